@@ -1,0 +1,71 @@
+import js from '@eslint/js';
+import importPlugin from 'eslint-plugin-import';
+import reactHooks from 'eslint-plugin-react-hooks';
+import globals from 'globals';
+import tseslint from 'typescript-eslint';
+
+const forbid = (files, group, message) => ({
+  files,
+  rules: {
+    '@typescript-eslint/no-restricted-imports': ['error', { patterns: [{ group, message, allowTypeImports: true }] }],
+  },
+});
+const platform = ['react', 'react-*', 'expo', 'expo-*', 'node:*'];
+
+export default tseslint.config(
+  { ignores: ['**/dist', '**/.expo', '.cache', 'data', '**/test-results', 'apps/mobile/{android,ios}'] },
+  js.configs.recommended,
+  tseslint.configs.strict,
+  {
+    plugins: { import: importPlugin },
+    languageOptions: { globals: { ...globals.node, ...globals.browser } },
+    rules: {
+      eqeqeq: 'error',
+      'import/no-duplicates': 'error',
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', ['sibling', 'index']],
+          pathGroups: [{ pattern: '@parchi/**', group: 'internal' }],
+          pathGroupsExcludedImportTypes: [],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'always',
+        },
+      ],
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-invalid-void-type': 'off',
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+    },
+  },
+  {
+    files: ['{apps/mobile,packages/widgets}/src/**'],
+    plugins: { 'react-hooks': reactHooks },
+    rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+  {
+    files: ['**/test/**', '**/*.js', '**/*.cjs'],
+    languageOptions: { globals: globals.jest },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  forbid(['packages/rules/src/**'], ['@parchi/*', ...platform], 'Rules are pure: no React, no I/O, nothing of ours.'),
+  forbid(['packages/records/src/**'], ['@parchi/widgets', '@parchi/backend', ...platform], 'Records use only rules.'),
+  forbid(['packages/widgets/src/**'], ['@parchi/records', '@parchi/backend'], 'Widgets know nothing of storage.'),
+  forbid(
+    ['apps/mobile/src/{screens,navigation}/**'],
+    ['@parchi/records', 'expo-sqlite'],
+    'Data runs screen → store → records: go through the store.',
+  ),
+  {
+    files: ['apps/mobile/src/screens/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'BinaryExpression[operator=/^[-+*\\u002F]$/] > MemberExpression[property.name=/^(estimatedCost|amount|paid)$/]',
+          message: 'Arithmetic on money belongs in @parchi/rules.',
+        },
+      ],
+    },
+  },
+);
