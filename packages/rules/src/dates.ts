@@ -1,0 +1,10 @@
+import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
+import { startOfDay } from 'date-fns/startOfDay';
+
+import type { Instant } from './model';
+
+export const formatDate = (at: Instant) => format(at, 'd MMM yyyy');
+export const formatDateTime = (at: Instant) => format(at, 'd MMM yyyy, h:mm aaa');
+export const lastMidnight = (now: Instant): Instant => startOfDay(now).getTime();
+export const daysAfter = (at: Instant, days: number): Instant => addDays(at, days).getTime();

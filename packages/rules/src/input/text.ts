@@ -1,0 +1,73 @@
+import type { Reader } from './form';
+
+export const TEXT_LIMITS = {
+  name: 120,
+  brand: 60,
+  model: 120,
+  problem: 2000,
+  note: 500,
+  shopName: 120,
+  address: 400,
+  terms: 20_000,
+  checklistLabel: 60,
+  template: 2000,
+  message: 12_000,
+};
+
+const INVISIBLE = /[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+// eslint-disable-next-line no-control-regex -- SQLite ends text at a NUL
+const CONTROLS = /[\u0000-\u0008\u000b-\u001f\u007f]/g;
+/** Arabic, Urdu, the nine Brahmic scripts, Ol Chiki and Meetei: the code of each one's zero. */
+const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xa66, 0xae6, 0xb66, 0xbe6, 0xc66, 0xce6, 0xd66, 0x1c50, 0xabf0];
+
+function asciiDigit(character: string) {
+  const code = character.charCodeAt(0);
+  const zero = ZEROS.find((start) => code >= start && code <= start + 9);
+  return zero === undefined ? character : String(code - zero);
+}
+
+/** Replaces half an emoji, which no link or database can hold. */
+export const wellFormed = (text: string) => text.replace(/[\ud800-\udfff]/gu, '\ufffd');
+
+export const digitsOf = (text: string) => text.replace(/\D/g, '');
+
+/** Text on one line with ASCII digits and dashes and no invisible marks, for reading numbers out of. */
+export const plainText = (typed: string) =>
+  typed
+    .normalize('NFKC')
+    .replace(INVISIBLE, '')
+    .replace(CONTROLS, ' ')
+    .replace(/[\u0660-\uabf9]/g, asciiDigit)
+    .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .replace(/\s+/g, ' ')
+    .trim();
+
+/** The form in which text is compared: case, Latin accents and the style of apostrophe do not count. */
+export const foldText = (typed: string) =>
+  plainText(wellFormed(typed))
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[‘’ʼ`]/g, "'");
+
+export const optionalText =
+  (kind: keyof typeof TEXT_LIMITS): Reader<string> =>
+  (typed) => {
+    const limit = TEXT_LIMITS[kind];
+    const value = wellFormed(typed).replace(CONTROLS, '').trim();
+    const tooLong = value.length > 2 * limit || [...value].length > limit;
+    return tooLong ? { error: `Too long: the limit is ${limit} characters.` } : { value };
+  };
+
+export const requiredText =
+  (kind: keyof typeof TEXT_LIMITS, whenEmpty: string): Reader<string> =>
+  (typed) => {
+    const reading = optionalText(kind)(typed);
+    return reading.value !== undefined && plainText(reading.value) === '' ? { error: whenEmpty } : reading;
+  };
+
+/** Lets an empty field through as null. */
+export const unlessEmpty =
+  <Value>(read: Reader<Value>): Reader<Value | null> =>
+  (typed) =>
+    plainText(typed) === '' ? { value: null } : read(typed);

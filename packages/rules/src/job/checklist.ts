@@ -1,0 +1,49 @@
+import { requiredText } from '../input/text';
+import type { ChecklistEntry, CheckState, LabelledCheck } from '../model';
+
+export const DEFAULT_CHECKLIST_LABELS = [
+  'Power',
+  'Display',
+  'Touch',
+  'Body and back glass',
+  'Charging and battery',
+  'Cameras',
+  'Speaker and earpiece',
+  'Microphone',
+  'Network and SIM',
+  'Wi-Fi and Bluetooth',
+  'Buttons and fingerprint',
+  'Liquid check',
+];
+
+export const readChecklistLabel = requiredText('checklistLabel', 'Enter a label.');
+
+export const blankChecklist = (): ChecklistEntry[] =>
+  DEFAULT_CHECKLIST_LABELS.map(() => ({ state: 'unchecked', note: '' }));
+
+export const withLabels = (checklist: ChecklistEntry[], labels: string[]): LabelledCheck[] =>
+  checklist.map((entry, index) => ({ ...entry, label: labels[index] ?? '' }));
+
+export const inState = <Entry extends ChecklistEntry>(checklist: Entry[], state: CheckState) =>
+  checklist.filter((entry) => entry.state === state);
+
+/** A dead device cannot be tested. Power is the first item, unless the shop has moved its label elsewhere. */
+export const isDead = (checklist: LabelledCheck[]) =>
+  (checklist.find(({ label }) => /^power$/i.test(label)) ?? checklist[0])?.state === 'faulty';
+
+const COUNTED_AS: [CheckState, string][] = [
+  ['ok', 'OK'],
+  ['faulty', 'faulty'],
+  ['unchecked', 'not checked'],
+];
+
+export const summariseChecklist = (checklist: ChecklistEntry[]) =>
+  COUNTED_AS.map(([state, words]) => ({ count: inState(checklist, state).length, words }))
+    .filter(({ count }) => count > 0)
+    .map(({ count, words }) => `${count} ${words}`)
+    .join(', ');
+
+export const listFaults = (checklist: LabelledCheck[]) =>
+  inState(checklist, 'faulty')
+    .map(({ label, note }) => (note ? `${label} (${note})` : label))
+    .join(', ');

@@ -1,0 +1,13 @@
+import { foldText } from '../input/text';
+import type { Device } from '../model';
+
+/** "Samsung Galaxy M31", without repeating a brand that the model already begins with. Empty if neither is known. */
+export const deviceName = ({ brand, model }: Device) =>
+  `${foldText(model)} `.startsWith(`${foldText(brand)} `) ? model : `${brand} ${model}`.trim();
+
+export const deviceTitle = (device: Device) => deviceName(device) || 'Device';
+
+/** Spacing and punctuation do not tell models apart, but a plus does. */
+export const compactKey = (text: string) => foldText(text).replace(/[\s.,_'"()/-]/g, '');
+
+export const deviceKey = (device: Device) => compactKey(deviceName(device));

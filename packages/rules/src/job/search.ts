@@ -1,0 +1,31 @@
+import { readImei } from '../input/imei';
+import { readPhone } from '../input/phone';
+import { digitsOf, foldText } from '../input/text';
+import type { Status } from '../model';
+
+import { parseJobNumber } from './jobNumber';
+
+export type JobFilter = 'all' | 'open' | 'today' | 'dues' | 'uncollected' | Status;
+
+const MAX_QUERY = 200;
+const LOOKS_LIKE_NUMBER = /^[\d\s+().-]*\d[\d\s+().-]*$/;
+
+function numberForms(text: string) {
+  if (text.startsWith('imei')) return [readImei(text).value?.toLowerCase()];
+  if (!LOOKS_LIKE_NUMBER.test(text)) return [];
+  const digits = digitsOf(text);
+  // A zero before a long number is the trunk prefix; before a short one it is a job number's padding.
+  const withoutTrunk = /^0[1-9]\d{4,}$/.test(digits) ? digits.slice(1) : undefined;
+  const phone = readPhone(text).value;
+  return [digits, withoutTrunk, phone];
+}
+
+/** What a search box's text may stand for: pieces to look for, and a job number that would come first. */
+export function readSearch(typed: string) {
+  const text = foldText(typed.slice(0, MAX_QUERY));
+  if (text === '') return null;
+  const forms = [...new Set([text, ...numberForms(text)])].filter((form) => form !== undefined);
+  // A form that ends with a shorter one finds no more than that one does.
+  const needles = forms.filter((form) => !forms.some((other) => other !== form && form === `91${other}`));
+  return { needles, exact: parseJobNumber(text) };
+}

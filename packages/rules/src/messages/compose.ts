@@ -1,0 +1,61 @@
+import { formatMoney } from '../input/money';
+import { formatPhone } from '../input/phone';
+import { requiredText, wellFormed } from '../input/text';
+import { formatBalance } from '../job/balance';
+import { inState, listFaults } from '../job/checklist';
+import { deviceName } from '../job/device';
+import { type Account, type Device, type Job, type MessageKind, type Shop, STAGES } from '../model';
+
+import { fillTemplate } from './template';
+import { WORDING } from './wording';
+
+export type MessageSubject = Account & Device & Pick<Job, 'jobNumber' | 'customerName' | 'problem' | 'checklist'>;
+type Sender = Pick<Shop, 'name' | 'phone' | 'language' | 'templates'>;
+
+export const defaultTemplate = (shop: Pick<Shop, 'language'>, kind: MessageKind) =>
+  WORDING[shop.language].templates[kind];
+
+export const templateOf = (shop: Sender, kind: MessageKind) => shop.templates[kind] ?? defaultTemplate(shop, kind);
+
+export function renderMessage(template: string, job: MessageSubject, shop: Sender) {
+  const { words } = WORDING[shop.language];
+  const unchecked = inState(job.checklist, 'unchecked').length;
+  // "None" alone would vouch for items that nobody tested.
+  const untested = unchecked > 0 ? `; ${unchecked}/${job.checklist.length} ${words.notChecked}` : '';
+  return fillTemplate(template, {
+    customerName: job.customerName,
+    jobNumber: job.jobNumber,
+    device: deviceName(job) || words.device,
+    balance: formatBalance(job, words),
+    problem: job.problem,
+    estimate: job.estimatedCost === null ? words.noEstimate : formatMoney(job.estimatedCost),
+    paid: formatMoney(job.paid),
+    faults: (listFaults(job.checklist) || words.noFaults) + untested,
+    shopName: shop.name,
+    shopPhone: formatPhone(shop.phone),
+  });
+}
+
+export const composeMessage = (kind: MessageKind, job: MessageSubject, shop: Sender) =>
+  renderMessage(templateOf(shop, kind), job, shop);
+
+export const readMessage = requiredText('message', 'Write a message first.');
+
+/** A cancelled job has only its own message, which asks for no money. */
+export function messageKindsFor(job: Pick<Job, 'status' | 'log'>): MessageKind[] {
+  if (job.status === 'cancelled') return ['cancelled'];
+  return job.log.some(({ kind }) => kind === 'estimate') ? [...STAGES, 'estimate'] : [...STAGES];
+}
+
+/** The message that the latest change calls for, until the customer has been contacted about it. */
+export function offeredMessage(job: Pick<Job, 'status' | 'told' | 'log' | 'estimatedCost'>): MessageKind | null {
+  const latest = job.log.filter(({ kind }) => ['status', 'estimate', 'message', 'call'].includes(kind)).at(-1);
+  if (latest?.kind === 'estimate' && job.estimatedCost !== null) {
+    return job.status === 'cancelled' ? 'cancelled' : 'estimate';
+  }
+  return job.told ? null : job.status;
+}
+
+export const recipientOf = (job: Pick<Job, 'phone' | 'messagePhone'>) => job.messagePhone ?? job.phone;
+
+export const encodeMessage = (text: string) => encodeURIComponent(wellFormed(text));

@@ -1,0 +1,137 @@
+import { BALANCE_WORDS } from '../job/balance';
+import type { Language, MessageKind } from '../model';
+
+interface Wording {
+  templates: Record<MessageKind, string>;
+  /** What placeholders say where there is no plain value. */
+  words: typeof BALANCE_WORDS & { device: string; noEstimate: string; noFaults: string; notChecked: string };
+}
+
+const SIGN_OFF = '{shopName}, {shopPhone}';
+const lines = (...parts: string[]) => [...parts, SIGN_OFF].join('\n');
+
+// The Hindi and Hinglish sets are model-made.
+export const WORDING: Record<Language, Wording> = {
+  english: {
+    words: {
+      ...BALANCE_WORDS,
+      device: 'device',
+      noEstimate: 'To be confirmed after inspection',
+      noFaults: 'None',
+      notChecked: 'not checked',
+    },
+    templates: {
+      received: lines(
+        'Hello {customerName}, we have received your {device}. Your job number is {jobNumber}.',
+        'Problem: {problem}\nFaults noted at intake: {faults}\nEstimate: {estimate}\nAdvance paid: {paid}',
+        'Balance: {balance}',
+      ),
+      in_repair: lines(
+        'Hello {customerName}, we are now repairing your {device} ({jobNumber}). We will tell you when it is ready.',
+        'Balance: {balance}',
+      ),
+      waiting_parts: lines(
+        'Hello {customerName}, we are waiting for parts for your {device} ({jobNumber}). Thank you for your patience.',
+        'Balance: {balance}',
+      ),
+      ready: lines(
+        'Hello {customerName}, your {device} ({jobNumber}) is ready for pickup. Please bring your job card.',
+        'Balance: {balance}',
+      ),
+      delivered: lines(
+        'Hello {customerName}, your {device} ({jobNumber}) has been delivered. Thank you for choosing us.',
+        'Balance: {balance}',
+      ),
+      cancelled: lines(
+        'Hello {customerName}, the repair of your {device} ({jobNumber}) is cancelled. If it is still with us, please collect it.',
+        'Balance: {balance}',
+      ),
+      estimate: lines(
+        'Hello {customerName}, here is the new estimate for your {device} ({jobNumber}).',
+        'Estimate: {estimate}\nPaid: {paid}\nBalance: {balance}',
+      ),
+    },
+  },
+  hindi: {
+    words: {
+      pending: 'अनुमान अभी तय नहीं',
+      refund: 'आपको वापस मिलेंगे',
+      device: 'डिवाइस',
+      noEstimate: 'जाँच के बाद बताएँगे',
+      noFaults: 'कोई नहीं',
+      notChecked: 'की जाँच नहीं हुई',
+    },
+    templates: {
+      received: lines(
+        'नमस्ते {customerName} जी, आपका {device} हमें मिल गया है। आपका जॉब नंबर {jobNumber} है।',
+        'समस्या: {problem}\nजमा करते समय मिली खराबियाँ: {faults}\nअनुमानित खर्च: {estimate}\nएडवांस: {paid}',
+        'बाकी रकम: {balance}',
+      ),
+      in_repair: lines(
+        'नमस्ते {customerName} जी, आपके {device} ({jobNumber}) की मरम्मत चल रही है। तैयार होते ही हम आपको बताएँगे।',
+        'बाकी रकम: {balance}',
+      ),
+      waiting_parts: lines(
+        'नमस्ते {customerName} जी, आपके {device} ({jobNumber}) के पार्ट्स का इंतज़ार है। आपके धैर्य के लिए धन्यवाद।',
+        'बाकी रकम: {balance}',
+      ),
+      ready: lines(
+        'नमस्ते {customerName} जी, आपका {device} ({jobNumber}) तैयार है। लेने आते समय कृपया जॉब कार्ड साथ लाएँ।',
+        'बाकी रकम: {balance}',
+      ),
+      delivered: lines(
+        'नमस्ते {customerName} जी, आपका {device} ({jobNumber}) आपको सौंप दिया गया है। सेवा का मौका देने के लिए धन्यवाद।',
+        'बाकी रकम: {balance}',
+      ),
+      cancelled: lines(
+        'नमस्ते {customerName} जी, आपके {device} ({jobNumber}) की मरम्मत रद्द कर दी गई है। अगर वह अभी हमारे पास है, तो कृपया ले जाएँ।',
+        'बाकी रकम: {balance}',
+      ),
+      estimate: lines(
+        'नमस्ते {customerName} जी, आपके {device} ({jobNumber}) का नया अनुमान यह है।',
+        'अनुमानित खर्च: {estimate}\nजमा रकम: {paid}\nबाकी रकम: {balance}',
+      ),
+    },
+  },
+  hinglish: {
+    words: {
+      pending: 'Estimate abhi tay nahin',
+      refund: 'Aapko wapas milenge',
+      device: 'device',
+      noEstimate: 'Check karke batayenge',
+      noFaults: 'Koi nahin',
+      notChecked: 'check nahin hue',
+    },
+    templates: {
+      received: lines(
+        'Namaste {customerName} ji, aapka {device} humein mil gaya hai. Aapka job number {jobNumber} hai.',
+        'Problem: {problem}\nJama karte samay mile faults: {faults}\nEstimate: {estimate}\nAdvance: {paid}',
+        'Balance: {balance}',
+      ),
+      in_repair: lines(
+        'Namaste {customerName} ji, aapke {device} ({jobNumber}) ki repair chal rahi hai. Ready hote hi hum aapko batayenge.',
+        'Balance: {balance}',
+      ),
+      waiting_parts: lines(
+        'Namaste {customerName} ji, aapke {device} ({jobNumber}) ke parts ka intezaar hai. Aapke sahyog ke liye dhanyavaad.',
+        'Balance: {balance}',
+      ),
+      ready: lines(
+        'Namaste {customerName} ji, aapka {device} ({jobNumber}) ready hai. Lene aate samay kripya job card saath layein.',
+        'Balance: {balance}',
+      ),
+      delivered: lines(
+        'Namaste {customerName} ji, aapka {device} ({jobNumber}) aapko de diya gaya hai. Seva ka mauka dene ke liye dhanyavaad.',
+        'Balance: {balance}',
+      ),
+      cancelled: lines(
+        'Namaste {customerName} ji, aapke {device} ({jobNumber}) ki repair cancel kar di gayi hai. Agar woh abhi hamare paas hai, to kripya le jayein.',
+        'Balance: {balance}',
+      ),
+      estimate: lines(
+        'Namaste {customerName} ji, aapke {device} ({jobNumber}) ka naya estimate yeh hai.',
+        'Estimate: {estimate}\nJama: {paid}\nBalance: {balance}',
+      ),
+    },
+  },
+};

@@ -1,0 +1,128 @@
+/** Whole paise. A fraction is always a fault. */
+export type Paise = number;
+/** Milliseconds since 1970, UTC. */
+export type Instant = number;
+
+export const STAGES = ['received', 'in_repair', 'waiting_parts', 'ready', 'delivered'] as const;
+export const STATUSES = [...STAGES, 'cancelled'] as const;
+export const MESSAGE_KINDS = [...STATUSES, 'estimate'] as const;
+export const PHOTO_SLOTS = ['front', 'back', 'screen', 'accessories', 'damage'] as const;
+export const CHECK_STATES = ['ok', 'faulty', 'unchecked'] as const;
+export const PAYMENT_METHODS = ['cash', 'upi', 'card', 'other'] as const;
+export const LANGUAGES = ['english', 'hindi', 'hinglish'] as const;
+
+export type Stage = (typeof STAGES)[number];
+export type Status = (typeof STATUSES)[number];
+export type MessageKind = (typeof MESSAGE_KINDS)[number];
+export type PhotoSlot = (typeof PHOTO_SLOTS)[number];
+export type CheckState = (typeof CHECK_STATES)[number];
+export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
+export type PaymentKind = 'advance' | 'part' | 'final';
+export type Language = (typeof LANGUAGES)[number];
+export type MessageChannel = 'whatsapp' | 'shared' | 'copied';
+
+export interface ShopDetails {
+  name: string;
+  phone: string;
+  address: string;
+  terms: string;
+  jobPrefix: string;
+}
+
+export interface Shop extends ShopDetails {
+  id: string;
+  nextJobSeq: number;
+  checklistLabels: string[];
+  language: Language;
+  /** Only the templates that the shop has edited; the rest come from the language's set. */
+  templates: Partial<Record<MessageKind, string>>;
+}
+
+export interface Customer {
+  id: string;
+  phone: string;
+  name: string;
+  createdAt: Instant;
+}
+
+export interface Device {
+  brand: string;
+  model: string;
+}
+
+export interface ChecklistEntry {
+  state: CheckState;
+  note: string;
+}
+
+export interface LabelledCheck extends ChecklistEntry {
+  label: string;
+}
+
+export interface Photo {
+  id: string;
+  slot: PhotoSlot;
+  /** Relative to the document directory, which moves when iOS updates the app. */
+  filePath: string;
+  takenAt: Instant;
+}
+
+export interface NewPayment {
+  id: string;
+  amount: Paise;
+  method: PaymentMethod;
+  paidAt: Instant;
+  note: string;
+}
+
+export interface Payment extends NewPayment {
+  kind: PaymentKind;
+}
+
+/** All that a balance is computed from. A null estimate is pending, which is not zero. */
+export interface Account {
+  status: Status;
+  estimatedCost: Paise | null;
+  paid: Paise;
+}
+
+export interface JobSummary extends Account, Device {
+  id: string;
+  jobNumber: string;
+  customerName: string;
+  problem: string;
+  createdAt: Instant;
+  /** Whether the customer was contacted about the present status. */
+  told: boolean;
+}
+
+export type JobEvent =
+  | { kind: 'message'; about: MessageKind; channel: MessageChannel; text: string }
+  | { kind: 'call' }
+  | { kind: 'estimate'; from: Paise | null; to: Paise | null }
+  | { kind: 'payment_removed'; amount: Paise; method: PaymentMethod; paidAt: Instant }
+  | { kind: 'details' | 'checklist' | 'photos'; changes: string[] };
+
+export type LogEntry = { id: string; at: Instant } & (JobEvent | { kind: 'status'; from: Status | null; to: Status });
+
+export interface Job extends JobSummary {
+  phone: string;
+  /** Where messages go when the customer's own phone is the one on the bench. */
+  messagePhone: string | null;
+  imei: string | null;
+  terms: string;
+  updatedAt: Instant;
+  deliveredAt: Instant | null;
+  checklist: LabelledCheck[];
+  photos: Photo[];
+  payments: Payment[];
+  /** Oldest first. */
+  log: LogEntry[];
+}
+
+export interface Entitlement {
+  plan: 'free' | 'monthly' | 'yearly' | 'lifetime';
+  state: 'active' | 'pending' | 'expired';
+  validUntil: Instant | null;
+  lastTxnId: string | null;
+}
