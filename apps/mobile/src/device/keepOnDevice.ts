@@ -1,0 +1,2 @@
+/** An installed app has its code and its data on the device already. */
+export function keepOnDevice(): void {}

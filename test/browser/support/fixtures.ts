@@ -1,0 +1,29 @@
+import { test as base, expect } from '@playwright/test';
+
+import { type AppOptions, launchApp, type RunningApp } from './launchApp';
+
+interface Fixtures {
+  /** Opens the app on fresh storage. The test fails on an uncaught error or a request beyond loopback. */
+  openApp: (options?: AppOptions) => Promise<RunningApp>;
+  /** A fresh install. `page` and `context` are those of its first start. */
+  app: RunningApp;
+}
+
+export const test = base.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
+  openApp: async ({}, use) => {
+    const opened: RunningApp[] = [];
+    await use(async (options) => {
+      const app = await launchApp(options);
+      opened.push(app);
+      return app;
+    });
+    for (const app of opened) await app.close();
+    expect(opened.flatMap((app) => app.problems)).toEqual([]);
+  },
+  app: async ({ openApp }, use) => use(await openApp()),
+  page: ({ app }, use) => use(app.page),
+  context: ({ app }, use) => use(app.page.context()),
+});
+
+export { expect };

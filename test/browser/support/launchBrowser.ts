@@ -1,0 +1,42 @@
+import { type BrowserContext, chromium } from '@playwright/test';
+
+import { findBrowser } from '../../../scripts/lib/findPrograms.cjs';
+
+export type BrowserOptions = Parameters<typeof chromium.launchPersistentContext>[1];
+
+const NOT_LOOPBACK = /^(http|ws)s?:\/\/(?!(localhost|127\.0\.0\.1)[:/])/;
+
+// What the page's own policy stops never becomes a request, and must not pass unseen.
+const REPORT_POLICY_VIOLATIONS = `addEventListener('securitypolicyviolation', (event) =>
+  reportError(new Error('The page policy (' + event.violatedDirective + ') stopped ' + event.blockedURI)))`;
+
+/**
+ * Starts a phone-sized browser on a profile folder. Uncaught errors and requests beyond loopback, which are blocked,
+ * go into `problems`. A test that expects such an address, as for WhatsApp, answers it with its own `context.route`.
+ */
+export async function launchBrowser(
+  profile: string,
+  problems: string[],
+  options: BrowserOptions = {},
+): Promise<BrowserContext> {
+  const context = await chromium.launchPersistentContext(profile, {
+    executablePath: findBrowser(),
+    viewport: { width: 360, height: 740 },
+    locale: 'en-IN',
+    timezoneId: 'Asia/Kolkata',
+    ...options,
+    args: [
+      // Also stops what Chromium itself would fetch.
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
+      '--no-proxy-server',
+      ...(options.args ?? []),
+    ],
+  });
+  context.on('weberror', (thrown) => problems.push(`Uncaught: ${thrown.error().stack || thrown.error().message}`));
+  await context.addInitScript(REPORT_POLICY_VIOLATIONS);
+  await context.route(NOT_LOOPBACK, (route) => {
+    problems.push(`Request beyond loopback: ${route.request().url()}`);
+    return route.abort();
+  });
+  return context;
+}
