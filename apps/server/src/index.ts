@@ -1,0 +1,2 @@
+export { startSandboxServer } from './sandbox/server';
+export { startServer } from './server';

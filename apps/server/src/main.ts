@@ -1,0 +1,29 @@
+import { config } from 'dotenv';
+
+import { confirmPayment } from './confirm';
+import { startServer } from './server';
+
+const USAGE = `Commands:
+  serve                              run the server (the default)
+  confirm <txnId> <bank reference>   confirm a payment that is on the bank statement`;
+
+async function serve() {
+  const server = await startServer(process.env);
+  console.log(`Parchi server listening on ${server.url}`);
+  let closing: Promise<void> | undefined;
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (closing ??= server.close()));
+}
+
+async function run([command = 'serve', txnId, ...reference]: string[]) {
+  config({ quiet: true });
+  if (command === 'serve' && !txnId) await serve();
+  else if (command === 'confirm' && txnId && reference.length > 0) {
+    console.log(confirmPayment(process.env, txnId, reference.join('')));
+  } else if (['help', '--help', '-h'].includes(command)) console.log(USAGE);
+  else throw new Error(USAGE);
+}
+
+run(process.argv.slice(2)).catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});

@@ -1,0 +1,9 @@
+import { createApp } from './app';
+import { listen, type RunningServer } from './listen';
+import { createServices } from './services';
+import { readSettings, type Env } from './settings';
+
+export async function startServer(env: Env): Promise<RunningServer> {
+  const services = createServices(readSettings(env));
+  return listen(createApp(services), services);
+}

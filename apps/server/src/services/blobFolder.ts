@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+import { createReadStream, createWriteStream, mkdirSync, openSync, rmSync } from 'node:fs';
+import { open, rename, rm, statfs } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+
+import { OPENING_BYTES } from '@parchi/backend';
+
+import { Refusal } from '../refusal';
+
+/** Uploads never take the last of the disk, which the payment ledger needs. */
+const RESERVE_BYTES = 256 * 1024 * 1024;
+const BLOCK_BYTES = 1024 * 1024;
+
+const noRoom = () => new Refusal('server_full', 'The server has no room for this backup.');
+
+/** Makes a file durable, and gives its first bytes. */
+async function syncAndPeek(path: string) {
+  const handle = await open(path, 'r+');
+  try {
+    await handle.sync();
+    const { buffer, bytesRead } = await handle.read(Buffer.alloc(OPENING_BYTES), 0, OPENING_BYTES, 0);
+    return buffer.toString('hex', 0, bytesRead);
+  } finally {
+    await handle.close();
+  }
+}
+
+/** The encrypted files. One reaches `backups` only when it is whole and on disk. */
+export function createBlobFolder(dataDir: string) {
+  const incoming = join(dataDir, 'incoming');
+  const kept = join(dataDir, 'backups');
+  rmSync(incoming, { recursive: true, force: true });
+  [incoming, kept].forEach((folder) => mkdirSync(folder, { recursive: true }));
+  let promisedBytes = 0;
+
+  return {
+    async receive(body: Readable, sizeBytes: number, signal: AbortSignal) {
+      const file: string = randomUUID();
+      const part = join(incoming, file);
+      promisedBytes += sizeBytes;
+      try {
+        const { bavail, bsize } = await statfs(incoming);
+        if (bavail * bsize < promisedBytes + RESERVE_BYTES) throw noRoom();
+        await pipeline(body, createWriteStream(part, { highWaterMark: BLOCK_BYTES }), { signal });
+        const opening = await syncAndPeek(part);
+        await rename(part, join(kept, file));
+        return { file, opening };
+      } catch (error) {
+        await rm(part, { force: true });
+        throw (error as NodeJS.ErrnoException).code === 'ENOSPC' ? noRoom() : error;
+      } finally {
+        promisedBytes -= sizeBytes;
+      }
+    },
+    // Opened at once, so that a download survives its file being pruned.
+    read: (file: string) => createReadStream('', { fd: openSync(join(kept, file), 'r'), highWaterMark: BLOCK_BYTES }),
+    remove: (file: string) => rm(join(kept, file), { force: true }),
+  };
+}
+
+export type BlobFolder = ReturnType<typeof createBlobFolder>;

@@ -1,0 +1,36 @@
+import { randomBytes } from 'node:crypto';
+
+import { PAID_PLANS, type Offer, type Order, type PaidPlan } from '@parchi/backend';
+
+import { Refusal } from '../refusal';
+import type { Merchant } from '../settings';
+
+import type { Database } from './database';
+import { upiLink } from './upiLink';
+
+export function createSales(db: Database, merchant: Merchant | null) {
+  const insert = db.prepare(
+    'INSERT INTO orders (txn_id, account, plan, amount, auto_pay, created_at) VALUES (?, ?, ?, ?, ?, ?)',
+  );
+
+  function seller() {
+    if (!merchant) throw new Refusal('payments_not_set_up', 'Payments are not set up on this server.');
+    return merchant;
+  }
+
+  function offerFor(plan: PaidPlan): Offer {
+    const { prices, autoPay } = seller();
+    return { plan, price: prices[plan], autoPay: autoPay && plan !== 'lifetime' };
+  }
+
+  return {
+    offers: () => PAID_PLANS.map(offerFor),
+    start(account: string, plan: PaidPlan): Order {
+      const offer = offerFor(plan);
+      const txnId = `PCH${randomBytes(12).toString('hex').toUpperCase()}`;
+      const now = new Date();
+      insert.run(txnId, account, plan, offer.price, Number(offer.autoPay), now.getTime());
+      return { txnId, link: upiLink(seller(), offer, txnId, now) };
+    },
+  };
+}

@@ -1,0 +1,45 @@
+import { orderSchema, priceListSchema, statusSchema } from '../contract';
+import type { Order, PaidPlan, PriceList, PurchaseStatus } from '../contract';
+
+import { request, type ServerAddress } from './request';
+
+export interface UpiApp {
+  id: string;
+  name: string;
+  takesMandates: boolean;
+}
+
+export type PayMethod = UpiApp | 'qr';
+
+export interface PaymentGateway {
+  prices(): Promise<PriceList>;
+  listUpiApps(): Promise<UpiApp[]>;
+  /** Gives the txnId. The payment is on record before any UPI app opens. */
+  start(plan: PaidPlan, method: PayMethod): Promise<string>;
+  /** Rejects when the server cannot say, which leaves the payment as it was. */
+  status(txnId: string): Promise<PurchaseStatus>;
+}
+
+/** What the gateway needs from the phone that it runs on. */
+export interface Payer {
+  listUpiApps(): Promise<UpiApp[]>;
+  openUpiApp(app: UpiApp, link: string): Promise<void>;
+  recoveryCode(): Promise<string>;
+  remember(order: Order, plan: PaidPlan): Promise<void>;
+}
+
+export const createPaymentGateway = (server: ServerAddress, payer: Payer): PaymentGateway => ({
+  prices: () => request(server, '/plans', priceListSchema),
+  listUpiApps: payer.listUpiApps,
+  async start(plan, method) {
+    const order = await request(server, '/payments', orderSchema, { plan, recoveryCode: await payer.recoveryCode() });
+    await payer.remember(order, plan);
+    if (method !== 'qr') await payer.openUpiApp(method, order.link);
+    return order.txnId;
+  },
+  status: async (txnId) => (await request(server, `/payments/${encodeURIComponent(txnId)}`, statusSchema)).status,
+});
+
+/** Only the sandbox server has this route; its price list says `sandbox`. */
+export const settleInSandbox = (server: ServerAddress, txnId: string, event: 'paid' | 'failed') =>
+  request(server, '/sandbox/events', statusSchema, { txnId, event });

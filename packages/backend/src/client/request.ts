@@ -1,0 +1,67 @@
+import type { Schema } from 'yup';
+
+import { Failure, isFailureReason } from '../failure';
+
+export interface ServerAddress {
+  url: string | null;
+  /** For development builds, which reach a laptop over Wi-Fi. */
+  allowPlainHttp?: boolean;
+  /** How long a call may go without an answer, or a transfer without progress. */
+  patienceMs?: number;
+}
+
+export interface Reply {
+  status: number;
+  body: string;
+}
+
+const LOOPBACK = ['localhost', '127.0.0.1', '[::1]'];
+
+export function urlOf({ url, allowPlainHttp }: ServerAddress, path: string) {
+  if (!url) throw new Failure('no_server');
+  const { protocol, hostname } = new URL(url);
+  if (protocol !== 'https:' && !LOOPBACK.includes(hostname) && !allowPlainHttp) throw new Failure('insecure_server');
+  return url.replace(/\/+$/, '') + path;
+}
+
+/** Runs a network call, and gives up once it has been silent for too long. `alive` restarts the wait. */
+export async function patiently<T>(patienceMs: number, call: (signal: AbortSignal, alive: () => void) => Promise<T>) {
+  const controller = new AbortController();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const alive = () => {
+    clearTimeout(timer);
+    timer = setTimeout(() => controller.abort(), patienceMs);
+  };
+  alive();
+  try {
+    return await call(controller.signal, alive);
+  } catch (error) {
+    throw error instanceof Failure ? error : new Failure('unreachable');
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+/** Anything but our server's own answer (a proxy's error, a Wi-Fi sign-in page) counts as no connection. */
+export function readReply<T>({ status, body }: Reply, schema: Schema<T>): T {
+  let reason: unknown = status === 413 && 'too_large';
+  try {
+    const json = JSON.parse(body) as { error?: unknown };
+    if (status < 300) return schema.validateSync(json, { strict: true });
+    reason = json.error;
+  } catch {
+    // Falls through to the failure below.
+  }
+  throw new Failure(isFailureReason(reason) ? reason : 'unreachable');
+}
+
+/** A GET, or a POST when there is something to send. */
+export async function request<T>(server: ServerAddress, path: string, schema: Schema<T>, json?: object): Promise<T> {
+  const url = urlOf(server, path);
+  const post = json && { method: 'POST', headers: { 'Content-Type': 'application/json' }, body: JSON.stringify(json) };
+  const reply = await patiently(server.patienceMs ?? 15_000, async (signal) => {
+    const response = await fetch(url, { ...post, signal, redirect: 'error' });
+    return { status: response.status, body: await response.text() };
+  });
+  return readReply(reply, schema);
+}

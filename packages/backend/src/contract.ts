@@ -1,0 +1,56 @@
+import { array, boolean, number, object, string, type InferType } from 'yup';
+
+export const PAID_PLANS = ['monthly', 'yearly', 'lifetime'] as const;
+export type PaidPlan = (typeof PAID_PLANS)[number];
+
+const plan = string().oneOf(PAID_PLANS).required();
+const whole = number().integer().min(0).required();
+
+export const priceListSchema = object({
+  offers: array(object({ plan, price: whole, autoPay: boolean().required() })).required(),
+  sandbox: boolean().required(),
+});
+export type PriceList = InferType<typeof priceListSchema>;
+export type Offer = PriceList['offers'][number];
+
+export const orderSchema = object({
+  txnId: string().required(),
+  link: string()
+    .matches(/^upi:\/\/(pay|mandate)\?/)
+    .required(),
+});
+export type Order = InferType<typeof orderSchema>;
+
+export const statusSchema = object({
+  status: string()
+    .oneOf(['pending', 'success', 'failed'] as const)
+    .required(),
+});
+export type PurchaseStatus = InferType<typeof statusSchema>['status'];
+
+/** `opening` is the backup's first bytes in hex: enough to test a passphrase before downloading gigabytes. */
+export const storedBackupSchema = object({
+  id: string().required(),
+  createdAt: whole,
+  sizeBytes: whole,
+  opening: string().required(),
+});
+export type StoredBackup = InferType<typeof storedBackupSchema>;
+
+/** `validUntil` is null for a lifetime purchase. Times are milliseconds since 1970. */
+const grantSchema = object({ plan, validUntil: whole.nullable(), renews: boolean().required() });
+export type Grant = InferType<typeof grantSchema>;
+
+/** What a recovery code owns. Backups come newest first. */
+export const accountSchema = object({
+  grant: grantSchema.nullable().defined(),
+  premium: boolean().required(),
+  backups: array(storedBackupSchema).required(),
+  backupLimitBytes: whole,
+});
+export type Account = InferType<typeof accountSchema>;
+
+export const BACKUP_ID_HEADER = 'Backup-Id';
+/** Names the newest backup that the phone knows of, or NO_BACKUP. The upload is refused if there is a newer one. */
+export const REPLACES_HEADER = 'Backup-Replaces';
+export const NO_BACKUP = 'none';

@@ -1,0 +1,37 @@
+// Crockford's alphabet: no I, L, O or U, so nothing is misheard or misread.
+const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
+const RANDOM_LENGTH = 26; // 130 bits
+const CODE_LENGTH = RANDOM_LENGTH + 2;
+const CHECK_PRIME = 1021;
+
+/** Two characters that change with any one wrong character, or any two neighbours swapped. */
+function checkOf(body: string) {
+  const sum = [...body].reduce((total, letter) => ((total + ALPHABET.indexOf(letter)) * 32) % CHECK_PRIME, 0);
+  const check = (CHECK_PRIME - ((sum * 32) % CHECK_PRIME)) % CHECK_PRIME;
+  return ALPHABET.charAt(check >> 5) + ALPHABET.charAt(check & 31);
+}
+
+export function createRecoveryCode(fillRandom: (bytes: Uint8Array<ArrayBuffer>) => Uint8Array): string {
+  const body = Array.from(fillRandom(new Uint8Array(RANDOM_LENGTH)), (byte) => ALPHABET.charAt(byte & 31)).join('');
+  return body + checkOf(body);
+}
+
+export const formatRecoveryCode = (code: string) => code.replace(/.{4}(?!$)/g, '$&-');
+
+/** Reads a code as people retype it: any case, any spacing, O for 0, I or L for 1. */
+export function readRecoveryCode(typed: string): { code: string; error?: never } | { error: string; code?: never } {
+  const code = typed
+    .toUpperCase()
+    .replace(/[\s\p{P}\p{Cf}]/gu, '')
+    .replace(/O/g, '0')
+    .replace(/[IL]/g, '1');
+  const stranger = [...code].find((letter) => !ALPHABET.includes(letter));
+  if (stranger) return { error: `A recovery code has no “${stranger}” in it.` };
+  if (code.length !== CODE_LENGTH) {
+    return { error: `A recovery code has ${CODE_LENGTH} letters and digits. This has ${code.length}.` };
+  }
+  if (code.slice(RANDOM_LENGTH) !== checkOf(code.slice(0, RANDOM_LENGTH))) {
+    return { error: 'A letter or digit in this code is wrong. Check it against your copy.' };
+  }
+  return { code };
+}
