@@ -14,7 +14,7 @@ const phone = (platform) => ({
 const node = {
   displayName: 'node',
   testEnvironment: 'node',
-  testMatch: ['<rootDir>/{packages/*,apps/server,apps/host}/test/**/*.test.ts'],
+  testMatch: ['<rootDir>/{packages/*,apps/server,apps/host}/test/**/*.test.ts', '<rootDir>/test/*.test.ts'],
   transform: {
     '\\.ts$': [
       'babel-jest',

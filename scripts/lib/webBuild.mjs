@@ -1,23 +1,18 @@
 import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { oneAtATime } from './oneAtATime.mjs';
 import { expo, root } from './shell.mjs';
+import { appSources } from './sources.mjs';
 
-const NOT_SOURCE = /^(\..*|node_modules|test|dist|android|ios)$/;
 const webDir = join(root, 'dist/web');
 const stampFile = join(root, '.cache/web-sources');
 
-const filesUnder = (folder) =>
-  readdirSync(join(root, folder), { withFileTypes: true })
-    .filter(({ name }) => !NOT_SOURCE.test(name))
-    .flatMap((entry) => (entry.isDirectory() ? filesUnder(join(folder, entry.name)) : join(folder, entry.name)));
-
 function hashSources() {
   const hash = createHash('sha256');
-  for (const file of ['package-lock.json', ...filesUnder('apps/mobile'), ...filesUnder('packages')]) {
-    hash.update(file).update(readFileSync(join(root, file)));
+  for (const file of [join(root, 'package-lock.json'), ...appSources()]) {
+    hash.update(file).update(readFileSync(file));
   }
   return hash.digest('hex');
 }
