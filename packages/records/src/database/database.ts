@@ -1,0 +1,34 @@
+import type { Instant } from '@parchi/rules';
+
+import { type Notifier, storedNotifier } from '../reminders';
+
+import type { SqlDriver } from './driver';
+import { migrate } from './migrations';
+import type { Session } from './session';
+import { inTransaction } from './transaction';
+
+export interface Surroundings {
+  now(): Instant;
+  newId(): string;
+  notifier?: Notifier;
+}
+
+export interface Database {
+  read<Result>(work: (session: Session) => Promise<Result>): Promise<Result>;
+  write<Result>(work: (session: Session) => Promise<Result>): Promise<Result>;
+}
+
+/** Reads share the writes' queue, since on one connection they would otherwise see half a transaction. */
+export async function openDatabase(driver: SqlDriver, surroundings: Surroundings): Promise<Database> {
+  await migrate(driver);
+  await driver.exec('PRAGMA foreign_keys = ON; PRAGMA cache_size = -16000');
+  const { now, newId, notifier = storedNotifier(driver) } = surroundings;
+  let lastTurn: Promise<unknown> = Promise.resolve();
+
+  const read: Database['read'] = (work) => {
+    const turn = lastTurn.then(() => work({ ...driver, now: now(), newId, notifier }));
+    lastTurn = turn.catch(() => undefined);
+    return turn;
+  };
+  return { read, write: (work) => read((session) => inTransaction(driver, () => work(session))) };
+}

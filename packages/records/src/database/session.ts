@@ -1,0 +1,34 @@
+import type { Instant } from '@parchi/rules';
+
+import type { Notifier } from '../reminders';
+
+import type { SqlDriver, SqlValue } from './driver';
+
+/** One turn in the queue: the connection, and a clock that stands still meanwhile. */
+export interface Session extends SqlDriver {
+  now: Instant;
+  newId(): string;
+  notifier: Notifier;
+}
+
+export type Columns = Record<string, SqlValue>;
+
+export const firstRow = async <Row>(sql: SqlDriver, query: string, params?: SqlValue[]): Promise<Row | undefined> =>
+  (await sql.all<Row>(query, params))[0];
+
+export const marks = (count: number) => Array<string>(count).fill('?').join(', ');
+
+/** Table and column names come from the code alone; every value is bound. */
+export async function insertRows(sql: SqlDriver, table: string, rows: Columns[]) {
+  const names = Object.keys(rows[0] ?? {});
+  if (names.length === 0) return;
+  await sql.all(
+    `INSERT INTO ${table} (${names.join(', ')}) VALUES ${rows.map(() => `(${marks(names.length)})`).join(', ')}`,
+    rows.flatMap((row) => names.map((name) => row[name] ?? null)),
+  );
+}
+
+export async function updateRow(sql: SqlDriver, table: string, key: number, columns: Columns) {
+  const settings = Object.keys(columns).map((name) => `${name} = ?`);
+  await sql.all(`UPDATE ${table} SET ${settings.join(', ')} WHERE key = ?`, [...Object.values(columns), key]);
+}

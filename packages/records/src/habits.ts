@@ -1,0 +1,47 @@
+import { chipWorthyProblems, compactKey, type Device, deviceKey } from '@parchi/rules';
+
+import { reading } from './database/operation';
+import type { Session } from './database/session';
+
+const MAX_MODELS = 400;
+const MAX_LABELS = 40;
+
+/** Counts a job's brand, model and problems in, or out again when it is corrected or deleted. */
+export async function countHabits(session: Session, job: Device & { problem: string }, by: 1 | -1) {
+  const { brand, model, problem } = job;
+  const habits = [
+    ['brand', '', compactKey(brand), '', brand],
+    ['model', compactKey(brand), compactKey(model) && deviceKey(job), brand, model],
+    ...chipWorthyProblems(problem).map((label) => ['problem', '', compactKey(label), '', label]),
+  ].filter(([, , folded]) => folded);
+  await session.all(
+    `INSERT INTO habits (kind, scope, folded, brand, label, uses)
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, ? FROM json_each(?) WHERE true
+     ON CONFLICT DO UPDATE SET uses = uses + excluded.uses,
+       brand = iif(uses = 0, excluded.brand, brand), label = iif(uses = 0, excluded.label, label)`,
+    [by, JSON.stringify(habits)],
+  );
+}
+
+const frequentLabels = (kind: 'brand' | 'problem', minUses: number) =>
+  reading(async (session) => {
+    const rows = await session.all<{ label: string }>(
+      `SELECT label FROM habits WHERE kind = ? AND uses >= ? ORDER BY uses DESC LIMIT ${MAX_LABELS}`,
+      [kind, minUses],
+    );
+    return rows.map(({ label }) => label);
+  });
+
+export const getFrequentBrands = frequentLabels('brand', 1);
+/** Free text that was typed only once is no habit. */
+export const getFrequentProblems = frequentLabels('problem', 2);
+
+/** The shop's models of one brand, or of every brand when it is empty. */
+export const getFrequentModels = reading((session, brand: string) => {
+  const scope = compactKey(brand);
+  return session.all<Device>(
+    `SELECT brand, label AS model FROM habits WHERE kind = 'model' AND uses > 0 ${scope ? 'AND scope = ?' : ''}
+     ORDER BY uses DESC LIMIT ${MAX_MODELS}`,
+    scope ? [scope] : [],
+  );
+});

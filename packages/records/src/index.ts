@@ -1,0 +1,18 @@
+export { type CustomerListing, deleteCustomer, listCustomers, matchCustomers } from './customers';
+export { getDashboard } from './dashboard';
+export { type Database, openDatabase } from './database/database';
+export type { SqlDriver, SqlValue } from './database/driver';
+export type { Operation } from './database/operation';
+export { getDrafts, storeDrafts } from './drafts';
+export { getFrequentBrands, getFrequentModels, getFrequentProblems } from './habits';
+export { getCustomerHistory, getImeiHistory, getLastCharge } from './history';
+export { correctIntake, deleteJob } from './jobs/correctJob';
+export { type JobQuery, listJobs } from './jobs/listJobs';
+export { addPayment, removePayment, setEstimate } from './jobs/money';
+export { findJobByNumber, getJob } from './jobs/readJob';
+export { saveJob } from './jobs/saveJob';
+export { changeStatus, type Contact, logContact } from './jobs/status';
+export { reservePhoto, sweepLooseFiles } from './photoFiles';
+export { getJobsLeft } from './premium/entitlement';
+export type { Notifier } from './reminders';
+export { getShop, setTemplate, setUpShop, updateShop } from './shop';

@@ -1,0 +1,42 @@
+import { correctionsTo, type Intake, recipientOf } from '@parchi/rules';
+
+import { customerKeyFor, followLatestJob } from '../customers';
+import { updateRow } from '../database/session';
+import { dropDraft } from '../drafts';
+import { countHabits } from '../habits';
+import { setJobPhotos } from '../photoFiles';
+
+import { changingJob, logEvents } from './changeJob';
+import { intakeColumns, storeIntakeParts } from './intakeParts';
+import { readJob } from './readJob';
+
+/** Corrects an intake, apart from its amounts. A changed phone moves only this job. */
+export const correctIntake = changingJob(async (session, { key, jobNumber }, intake: Intake) => {
+  const was = await readJob(session, intake.jobId);
+  const customer = await customerKeyFor(session, intake.phone, intake.name);
+  // A message that went to another number told this customer nothing.
+  const told = Number(was.told && recipientOf(was) === recipientOf(intake));
+  await updateRow(session, 'jobs', key, { customer, told, ...intakeColumns(intake) });
+  await countHabits(session, was, -1);
+  await storeIntakeParts(session, { key, jobNumber, customer }, intake);
+  await logEvents(session, key, correctionsTo(was, intake));
+
+  if (was.phone === intake.phone) return;
+  await followLatestJob(session, await customerKeyFor(session, was.phone, was.customerName));
+  // A number that was only ever a typing mistake must not be suggested again.
+  await session.all(
+    'DELETE FROM customers WHERE phone = ? AND NOT EXISTS (SELECT 1 FROM jobs WHERE customer = customers.key)',
+    [was.phone],
+  );
+});
+
+export const deleteJob = changingJob<{ jobId: string }>(async (session, job) => {
+  await setJobPhotos(session, job.key, []);
+  await countHabits(session, job, -1);
+  await dropDraft(session, job.id);
+  await session.notifier.cancel(job.id);
+  const deleted = await session.all<{ customer: number }>('DELETE FROM jobs WHERE key = ? RETURNING customer', [
+    job.key,
+  ]);
+  for (const { customer } of deleted) await followLatestJob(session, customer);
+});

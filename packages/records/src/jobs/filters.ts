@@ -1,0 +1,35 @@
+import { type Instant, type JobFilter, lastMidnight, OPEN_STATUSES } from '@parchi/rules';
+
+import type { SqlValue } from '../database/driver';
+import { marks } from '../database/session';
+
+interface Selection {
+  /** The jobs table, with the index that keeps a large shop from being read whole. */
+  table: string;
+  condition: string;
+  params: SqlValue[];
+}
+
+const select = (index: string, condition: string, ...params: SqlValue[]): Selection => ({
+  table: `jobs INDEXED BY ${index}`,
+  condition,
+  params,
+});
+
+/** The dashboard counts and the list shows by this one definition, so a tile opens exactly what it counts. */
+export function selectionOf(filter: JobFilter, now: Instant): Selection {
+  switch (filter) {
+    case 'all':
+      return { table: 'jobs', condition: 'true', params: [] };
+    case 'open':
+      return select('jobs_by_status', `status IN (${marks(OPEN_STATUSES.length)})`, ...OPEN_STATUSES);
+    case 'today':
+      return select('jobs_by_time', 'createdAt >= ?', lastMidnight(now));
+    case 'dues':
+      return select('jobs_owing', 'owing');
+    case 'uncollected':
+      return select('jobs_by_status', `status = 'ready' AND id IN (SELECT id FROM reminders WHERE at <= ?)`, now);
+    default:
+      return select('jobs_by_status', 'status = ?', filter);
+  }
+}

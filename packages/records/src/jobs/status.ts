@@ -1,0 +1,57 @@
+import {
+  daysAfter,
+  deviceTitle,
+  type JobEvent,
+  type Paise,
+  Refusal,
+  STAGE_LABELS,
+  type Status,
+  statusRoute,
+  UNCOLLECTED_AFTER_DAYS,
+} from '@parchi/rules';
+
+import { updateRow } from '../database/session';
+
+import { changingJob, logEvents } from './changeJob';
+import { storeEstimate } from './money';
+
+interface StatusChange {
+  jobId: string;
+  to: Status;
+  /** An amount settled with the change: the final price, or what the shop keeps of a cancelled job. */
+  estimatedCost?: Paise;
+}
+
+/** Moves a job along the status flow, logging each step on the way. */
+export const changeStatus = changingJob(async (session, job, { to, estimatedCost }: StatusChange) => {
+  if (to === job.status) return;
+  const route = statusRoute(job.status, to);
+  if (route.length === 0) {
+    throw new Refusal(`A job cannot go from ${STAGE_LABELS[job.status]} to ${STAGE_LABELS[to]}.`);
+  }
+  if (estimatedCost !== undefined) await storeEstimate(session, job, estimatedCost);
+  await updateRow(session, 'jobs', job.key, {
+    status: to,
+    told: 0,
+    deliveredAt: to === 'delivered' ? session.now : null,
+  });
+  await logEvents(
+    session,
+    job.key,
+    route.map((step, index) => ({ kind: 'status', from: route[index - 1] ?? job.status, to: step })),
+  );
+
+  if (job.status === 'ready') await session.notifier.cancel(job.id);
+  if (to === 'ready') {
+    const text = `${deviceTitle(job)} (${job.jobNumber})`;
+    await session.notifier.schedule(job.id, daysAfter(session.now, UNCOLLECTED_AFTER_DAYS), text);
+  }
+});
+
+export type Contact = Extract<JobEvent, { kind: 'message' | 'call' }>;
+
+/** Logs a message or call. A call, or the present stage's message, counts as telling the customer. */
+export const logContact = changingJob(async (session, job, { contact }: { jobId: string; contact: Contact }) => {
+  await logEvents(session, job.key, [contact]);
+  if (contact.kind === 'call' || contact.about === job.status) await updateRow(session, 'jobs', job.key, { told: 1 });
+});

@@ -1,0 +1,55 @@
+import { DEFAULT_CHECKLIST_LABELS, type MessageKind, type Shop, type ShopDetails } from '@parchi/rules';
+
+import { reading, writing } from './database/operation';
+import { firstRow, insertRows, type Session, updateRow } from './database/session';
+
+type ShopRow = Omit<Shop, 'checklistLabels' | 'templates'> & { checklistLabels: string; templates: string };
+export type ShopChanges = Partial<ShopDetails & Pick<Shop, 'checklistLabels' | 'language'>>;
+
+export const SHOP_KEY = 1;
+
+async function findShop(session: Session): Promise<Shop | null> {
+  const row = await firstRow<ShopRow>(
+    session,
+    'SELECT id, name, phone, address, terms, jobPrefix, nextJobSeq, checklistLabels, language, templates FROM shop',
+  );
+  return row
+    ? { ...row, checklistLabels: JSON.parse(row.checklistLabels), templates: JSON.parse(row.templates) }
+    : null;
+}
+
+export async function requireShop(session: Session) {
+  const shop = await findShop(session);
+  if (!shop) throw new Error('The shop is not set up');
+  return shop;
+}
+
+export const getShop = reading(findShop);
+
+export const setUpShop = writing(async (session, details: ShopDetails) => {
+  if (await findShop(session)) return;
+  await insertRows(session, 'shop', [
+    {
+      key: SHOP_KEY,
+      id: session.newId(),
+      ...details,
+      nextJobSeq: 1,
+      checklistLabels: JSON.stringify(DEFAULT_CHECKLIST_LABELS),
+      language: 'english',
+      templates: '{}',
+    },
+  ]);
+});
+
+export const updateShop = writing((session, { checklistLabels, ...plain }: ShopChanges) =>
+  updateRow(session, 'shop', SHOP_KEY, {
+    ...plain,
+    ...(checklistLabels && { checklistLabels: JSON.stringify(checklistLabels) }),
+  }),
+);
+
+/** A null template goes back to the language's default. */
+export const setTemplate = writing(async (session, change: { kind: MessageKind; template: string | null }) => {
+  const templates = { ...(await requireShop(session)).templates, [change.kind]: change.template ?? undefined };
+  await updateRow(session, 'shop', SHOP_KEY, { templates: JSON.stringify(templates) });
+});
