@@ -1,8 +1,9 @@
 import { appendFileSync, cpSync, readdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { WEB_DIR } from '../../apps/host/src/checkout';
+
 import { expect, test } from './support/fixtures';
-import { WEB_DIR } from './support/launchApp';
 
 const keptForOffline = (page) => page.evaluate(() => navigator.serviceWorker.ready.then(() => undefined));
 const keptBuilds = (page) => page.evaluate(() => caches.keys());

@@ -1,9 +1,6 @@
-import { join } from 'node:path';
+// `npm start`
+import { DATA_DIR, WEB_DIR } from './checkout';
+import { exitWithMessage } from './serve';
+import { serveShop } from './serveShop';
 
-import { startHost } from './startHost';
-
-void startHost({
-  port: Number(process.env.PORT ?? 8090),
-  webDir: join(__dirname, '../../../dist/web'),
-  serverUrl: null,
-}).then(({ url }) => console.log(`Parchi is at ${url}`));
+serveShop(WEB_DIR, DATA_DIR).catch(exitWithMessage);

@@ -4,11 +4,12 @@ import { join } from 'node:path';
 
 import type { BrowserContext, Page } from '@playwright/test';
 
+import { startSandboxServer } from '@parchi/server';
+
+import { WEB_DIR } from '../../../apps/host/src/checkout';
 import { type Host, startHost } from '../../../apps/host/src/startHost';
 
 import { type BrowserOptions, launchBrowser } from './launchBrowser';
-
-export const WEB_DIR = join(__dirname, '../../../dist/web');
 
 export interface AppOptions {
   /** A SQLite file, not in WAL mode, that the app starts from. Without one it starts at first-run setup. */
@@ -33,6 +34,8 @@ export class RunningApp {
   constructor(
     private options: AppOptions,
     private readonly folder: string,
+    /** `backend.settle(txnId)` plays the bank. */
+    readonly backend: Awaited<ReturnType<typeof startSandboxServer>>,
   ) {}
 
   /** Quits the browser and starts it again on the same storage. */
@@ -50,12 +53,13 @@ export class RunningApp {
 
   async install(): Promise<Page> {
     const { seedFile, demo, webDir = WEB_DIR } = this.options;
-    this.host = await startHost({ port: 0, webDir, serverUrl: null, seedFile, demo });
+    this.host = await startHost({ port: 0, webDir, serverUrl: this.backend.url, seedFile, demo });
     return this.openBrowser('/');
   }
 
   async close() {
     await this.uninstall();
+    await this.backend.close();
     await rm(this.folder, { recursive: true, force: true });
   }
 
@@ -83,7 +87,8 @@ export class RunningApp {
 
 export async function launchApp(options: AppOptions = {}): Promise<RunningApp> {
   const folder = await mkdtemp(join(tmpdir(), 'parchi-'));
-  const app = new RunningApp(options, folder);
+  const backend = await startSandboxServer({ PORT: '0', DATA_DIR: folder, LOG_LEVEL: 'error' });
+  const app = new RunningApp(options, folder, backend);
   await app.install();
   return app;
 }
