@@ -1,6 +1,7 @@
 import { boolean, number, object, string } from 'yup';
 
 import type { PaidPlan } from '@parchi/backend';
+import { readPaymentAmount } from '@parchi/rules';
 
 export type Env = Record<string, string | undefined>;
 
@@ -12,8 +13,13 @@ export interface Merchant {
   autoPay: boolean;
 }
 
-const RUPEES = /^[1-9]\d{0,4}(\.\d{1,2})?$/;
-const price = string().matches(RUPEES, '${path} must be in rupees, such as 499 or 499.50, and below 100000');
+const UPI_LIMIT_PAISE = 100_000_00;
+const paise = (rupees = '') => readPaymentAmount(rupees).value ?? NaN;
+const price = string().test(
+  'price',
+  '${path} must be in rupees, such as 499 or 499.50, and at most 100000',
+  (rupees) => rupees === undefined || paise(rupees) <= UPI_LIMIT_PAISE,
+);
 const flag = boolean().default(false).typeError('${path} must be true or false');
 const amount = number().typeError('${path} must be a number');
 
@@ -35,7 +41,6 @@ const schema = object({
 });
 
 const NEEDED_TO_SELL = ['MERCHANT_UPI_ID', 'PRICE_MONTHLY', 'PRICE_YEARLY', 'PRICE_LIFETIME'] as const;
-const paise = (rupees?: string) => Math.round(Number(rupees) * 100);
 
 function readMerchant(values: ReturnType<typeof schema.validateSync>): Merchant | null {
   const missing = NEEDED_TO_SELL.filter((name) => !values[name]);

@@ -1,8 +1,12 @@
 export * from './client/backupStore';
 export * from './client/paymentGateway';
-export type { ServerAddress } from './client/request';
+export type { Reply, ServerAddress } from './client/request';
 export * from './contract';
 export * from './failure';
-export { normalisePassphrase, OPENING_BYTES, type BackupCrypto, type Secrets } from './format/envelope';
+export { OPENING_BYTES, type BackupCrypto, type Secrets } from './format/envelope';
+export * from './passphrase';
 export * from './recoveryCode';
+export * from './transfer/fetchBackup';
+export * from './transfer/sendBackup';
 export * from './transfer/spool';
+export * from './transfer/tools';

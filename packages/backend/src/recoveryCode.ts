@@ -1,3 +1,5 @@
+import { plainText, type Reader } from '@parchi/rules';
+
 // Crockford's alphabet: no I, L, O or U, so nothing is misheard or misread.
 const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 const RANDOM_LENGTH = 26; // 130 bits
@@ -19,10 +21,10 @@ export function createRecoveryCode(fillRandom: (bytes: Uint8Array<ArrayBuffer>) 
 export const formatRecoveryCode = (code: string) => code.replace(/.{4}(?!$)/g, '$&-');
 
 /** Reads a code as people retype it: any case, any spacing, O for 0, I or L for 1. */
-export function readRecoveryCode(typed: string): { code: string; error?: never } | { error: string; code?: never } {
-  const code = typed
+export const readRecoveryCode: Reader<string> = (typed) => {
+  const code = plainText(typed)
     .toUpperCase()
-    .replace(/[\s\p{P}\p{Cf}]/gu, '')
+    .replace(/[\s.,_-]/gu, '')
     .replace(/O/g, '0')
     .replace(/[IL]/g, '1');
   const stranger = [...code].find((letter) => !ALPHABET.includes(letter));
@@ -33,5 +35,5 @@ export function readRecoveryCode(typed: string): { code: string; error?: never }
   if (code.slice(RANDOM_LENGTH) !== checkOf(code.slice(0, RANDOM_LENGTH))) {
     return { error: 'A letter or digit in this code is wrong. Check it against your copy.' };
   }
-  return { code };
-}
+  return { value: code };
+};

@@ -6,7 +6,7 @@ import { Refusal } from '../refusal';
 
 /** A recovery code goes no further than this. It is random enough that a plain hash cannot be searched. */
 export function accountOf(typedCode = '') {
-  const { code, error } = readRecoveryCode(typedCode);
+  const { value: code, error } = readRecoveryCode(typedCode);
   if (code === undefined) throw new Refusal('bad_request', error);
   return createHash('sha256').update(code).digest('hex');
 }

@@ -1,6 +1,7 @@
 import { utf8 } from '@scure/base';
 
 import { Failure } from '../failure';
+import { normalisePassphrase } from '../passphrase';
 import type { Bytes } from '../transfer/spool';
 
 /** The part of WebCrypto that a backup needs. Browsers, Node and react-native-quick-crypto all have it. */
@@ -26,9 +27,6 @@ export const CHUNK_BYTES = 1024 * 1024;
 export const OPENING_BYTES = HEADER_BYTES + TAG_BYTES;
 
 export const viewOf = (bytes: Uint8Array) => new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-
-/** The same passphrase from another keyboard may differ in Unicode form, or carry a space that autocomplete added. */
-export const normalisePassphrase = (typed: string) => typed.normalize('NFKC').trim();
 
 async function cipherFor({ subtle }: BackupCrypto, header: Bytes, { code, passphrase }: Secrets) {
   const secret = new Uint8Array(utf8.decode(code + normalisePassphrase(passphrase)));

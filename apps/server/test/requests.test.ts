@@ -1,0 +1,54 @@
+import { readSettings } from '../src/settings';
+
+import { newCode, serve, SHOP_ENV } from './support/serve';
+
+test.each([
+  ['{"plan":', 400, /not valid JSON/],
+  ['[]', 400, /request body/],
+  [JSON.stringify({ plan: 'free', recoveryCode: newCode() }), 400, /plan/],
+  [JSON.stringify({ plan: 'monthly', recoveryCode: { a: 1 } }), 400, /recoveryCode/],
+  [JSON.stringify({ plan: 'monthly', recoveryCode: 'short' }), 400, /28 letters/],
+  [JSON.stringify({ plan: 'x'.repeat(20_000) }), 413, /16 kB/],
+])('bad request %# is refused with its cause', async (body, status, cause) => {
+  const { http } = await serve();
+  expect((await http.post('/payments').type('json').send(body).expect(status)).body.message).toMatch(cause);
+});
+
+test('each address has a rate limit, and only a trusted proxy may say who is calling', async () => {
+  for (const [BEHIND_PROXY, otherCaller] of [
+    ['false', 429],
+    ['true', 404],
+  ]) {
+    const { http } = await serve({ BEHIND_PROXY });
+    const get = (from) => http.get(`/backup/${newCode()}`).set('X-Forwarded-For', from);
+    for (let call = 0; call < 60; call++) await get('127.0.0.2').expect(404);
+    await get('127.0.0.9, 127.0.0.2').expect(429).expect('Retry-After', /\d+/);
+    await get('127.0.0.3').expect(otherCaller);
+  }
+});
+
+test('a browser can read a refusal', async () => {
+  const { http } = await serve({});
+  await http.get('/plans').set('Origin', 'http://localhost:1').expect(503).expect('Access-Control-Allow-Origin', '*');
+});
+
+test('the defaults are loopback, no sales and no proxy', () => {
+  expect(readSettings({ PORT: '' })).toMatchObject({
+    host: '127.0.0.1',
+    port: 8091,
+    merchant: null,
+    behindProxy: false,
+  });
+});
+
+test.each([
+  [{ PORT: 'eighty' }, /PORT/],
+  [{ PRICE_MONTHLY: '0' }, /PRICE_MONTHLY/],
+  [{ PRICE_YEARLY: '' }, /also set PRICE_YEARLY/],
+  [{ MERCHANT_UPI_ID: 'owner&am=1' }, /name@bank/],
+  [{ BANK_SECRET: 'hunter2' }, /^BANK_SECRET must be at least 32 characters$/],
+  [{ AUTOPAY: 'true', BANK_SECRET: '' }, /AUTOPAY needs BANK_SECRET/],
+  [{ BACKUP_LIMIT_GB: '1' }, /BACKUP_LIMIT_GB/],
+])('the setting %j stops the server with its name', (change, message) => {
+  expect(() => readSettings({ ...SHOP_ENV, ...change })).toThrow(message);
+});

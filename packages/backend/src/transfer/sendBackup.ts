@@ -1,0 +1,43 @@
+import type { StoredBackup } from '../contract';
+import { Failure } from '../failure';
+import { writeArchive, type AddEntry } from '../format/archive';
+import { createEnvelope, type Secrets } from '../format/envelope';
+
+import { formatSize, type BackupTools } from './tools';
+
+export interface Outgoing {
+  id: string;
+  /** Whether this phone may put its backup on top of the server's newest. */
+  mayReplace(newest: StoredBackup): Promise<boolean>;
+  fill(add: AddEntry, onProgress: (fraction: number) => void): Promise<void>;
+}
+
+/** Asks the server first, so that a backup which would be refused costs no time and no data. */
+export async function sendBackup(tools: BackupTools, secrets: Secrets, outgoing: Outgoing): Promise<StoredBackup> {
+  const { store, crypto, onProgress } = tools;
+  const { premium, backups, backupLimitBytes } = await store.account(secrets.code);
+  if (!premium) throw new Failure('premium_needed');
+  const [newest] = backups;
+  if (newest && !(await outgoing.mayReplace(newest))) throw new Failure('other_backup');
+
+  const spool = await tools.createSpool();
+  try {
+    let size = 0;
+    await writeArchive(
+      await createEnvelope(crypto, secrets),
+      async (bytes) => {
+        size += bytes.length;
+        if (size > backupLimitBytes) {
+          throw new Failure('too_large', `This backup is over the limit of ${formatSize(backupLimitBytes)}.`);
+        }
+        await spool.append(bytes);
+      },
+      (add) => outgoing.fill(add, (fraction) => onProgress('encrypting', fraction)),
+    );
+    await spool.finish();
+    const ids = { id: outgoing.id, replaces: newest?.id };
+    return await store.put(secrets.code, ids, spool, (sent) => onProgress('uploading', sent / size));
+  } finally {
+    await spool.discard();
+  }
+}
