@@ -1,0 +1,31 @@
+import Sqlite from 'better-sqlite3';
+
+import type { SqlDriver, SqlValue } from '@parchi/records';
+
+export interface SqliteFile extends SqlDriver {
+  close(): void;
+}
+
+/** better-sqlite3 binds every number as a float, where expo-sqlite binds a whole one as an integer. */
+const bindable = (value: SqlValue) => (typeof value === 'number' && Number.isInteger(value) ? BigInt(value) : value);
+
+/** Opens a file, or ":memory:", the way that expo-sqlite does on a phone. */
+export function openSqlite(file: string): SqliteFile {
+  const connection = new Sqlite(file);
+  connection.pragma('foreign_keys = OFF');
+  const statements = new Map<string, Sqlite.Statement>();
+
+  return {
+    async exec(sql) {
+      connection.exec(sql);
+    },
+    async all<Row>(sql: string, params: SqlValue[] = []) {
+      const statement = statements.get(sql) ?? connection.prepare(sql);
+      statements.set(sql, statement);
+      if (statement.reader) return statement.all(params.map(bindable)) as Row[];
+      statement.run(params.map(bindable));
+      return [];
+    },
+    close: () => void connection.close(),
+  };
+}

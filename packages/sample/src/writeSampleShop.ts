@@ -1,0 +1,61 @@
+import { mkdir, rename, rm } from 'node:fs/promises';
+import { dirname } from 'node:path';
+
+import { type Database, openDatabase, saveJob, setUpShop, type SqlDriver } from '@parchi/records';
+import { type Instant, NEW_SHOP } from '@parchi/rules';
+
+import { drawLife } from './jobLife';
+import { seededRandom } from './random';
+import { openSqlite } from './sqlite';
+import { drawVisits } from './visits';
+
+export interface SampleOptions {
+  jobs: number;
+  seed: number;
+  /** Without it the shop is on the free plan, however many jobs it has. */
+  premium: boolean;
+  now?: Instant;
+}
+
+const SHOP = {
+  ...NEW_SHOP,
+  name: 'Shree Ganesh Mobile Care',
+  phone: '918023456789',
+  address: 'Shop 14, Station Road, Bengaluru 560002',
+};
+
+async function fillShop(driver: SqlDriver, { jobs, seed, premium, now = Date.now() }: SampleOptions) {
+  const random = seededRandom(seed);
+  let clock = now;
+  const { read } = await openDatabase(driver, { now: () => clock, newId: random.id });
+  // The whole history is one unchecked transaction, for speed, since a half-written file is thrown away.
+  const database: Database = { read, write: read };
+  await driver.exec('PRAGMA journal_mode = MEMORY; PRAGMA foreign_keys = OFF; PRAGMA cache_size = -400000; BEGIN');
+  await setUpShop(database, SHOP);
+  await driver.exec(`UPDATE entitlement SET plan = 'lifetime'`);
+
+  for (const visit of drawVisits(jobs, now, random)) {
+    clock = visit.at;
+    await saveJob(database, visit.intake);
+    for (const { after, run } of drawLife(visit, random)) {
+      clock += after;
+      if (clock > now) break;
+      await run(database, clock);
+    }
+  }
+  if (!premium) await driver.exec(`UPDATE entitlement SET plan = 'free'`);
+  await driver.exec('COMMIT');
+}
+
+/** Writes a shop's history through the app's own operations. The file appears, or is replaced, only once it is whole. */
+export async function writeSampleShop(file: string, options: SampleOptions) {
+  await mkdir(dirname(file), { recursive: true });
+  const unfinished = `${file}.${crypto.randomUUID()}.part`;
+  const driver = openSqlite(unfinished);
+  try {
+    await fillShop(driver, options).finally(driver.close);
+    await rename(unfinished, file);
+  } finally {
+    await rm(unfinished, { force: true });
+  }
+}
