@@ -16,6 +16,7 @@ export * from './job/jobNumber';
 export * from './job/log';
 export * from './job/search';
 export * from './job/status';
+export * from './jobCard';
 export * from './labels';
 export * from './messages/compose';
 export * from './messages/template';

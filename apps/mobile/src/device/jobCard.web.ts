@@ -1,0 +1,39 @@
+import type { Job, Shop } from '@parchi/rules';
+
+import { jobCardPage } from './jobCardPage';
+
+async function fontUrl(uri: string) {
+  const font = await (await fetch(uri)).blob();
+  return new Promise<string>((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(reader.result as string);
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(font);
+  });
+}
+
+// Kept until the next card, since not every browser waits in `print` for its dialog to close.
+let lastFrame: HTMLIFrameElement | undefined;
+
+async function loadInFrame(srcdoc: string) {
+  lastFrame?.remove();
+  const frame = Object.assign(document.createElement('iframe'), { srcdoc, title: 'Job card' });
+  // A frame with `display: none` loads no fonts.
+  frame.style.cssText = 'position: fixed; top: 0; width: 0; height: 0; border: 0; visibility: hidden';
+  lastFrame = document.body.appendChild(frame);
+  await new Promise((resolve) => frame.addEventListener('load', resolve));
+  await frame.contentDocument?.fonts.ready;
+  return frame;
+}
+
+export async function printJobCard(job: Job, shop: Shop): Promise<void> {
+  const frame = await loadInFrame(await jobCardPage(job, shop, fontUrl));
+  // Chromium names a saved PDF after the tab, whichever frame is printed.
+  const { title } = document;
+  document.title = job.jobNumber;
+  frame.contentWindow?.print();
+  document.title = title;
+}
+
+/** A browser makes a PDF only in its print dialog, under Save as PDF. */
+export const shareJobCard = printJobCard;

@@ -1,0 +1,24 @@
+import type { Job, ShopDetails } from '../model';
+
+import { html } from './markup';
+import { amounts, condition, customerAndDevice, letterhead, numberBox, problem, signatures, terms } from './sections';
+import { type CardFonts, cardStyles } from './styles';
+
+export { CARD_PAGE } from './styles';
+
+/** A page that loads nothing. Terms and checklist labels are the job's own, as they stood at intake. */
+export const jobCardHtml = (job: Job, shop: ShopDetails, fonts: CardFonts) =>
+  html`<!doctype html>
+    <html lang="en">
+      <head>
+        <meta charset="utf-8" />
+        <title>${job.jobNumber}</title>
+        <style>
+          ${cardStyles(fonts)}
+        </style>
+      </head>
+      <body>
+        ${letterhead(job, shop)} ${numberBox(job)} ${customerAndDevice(job)} ${problem(job)} ${condition(job)}
+        ${amounts(job)} ${terms(job)} ${signatures(job)}
+      </body>
+    </html>`.source;
