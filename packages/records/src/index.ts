@@ -1,3 +1,7 @@
+export { beginBackup, completeBackup, getLastBackup, knowsBackup } from './backup/backupRecords';
+export type { Manifest, PhotoFiles } from './backup/contents';
+export { exportShop } from './backup/exportShop';
+export { type StagedRestore, stageRestore } from './backup/stageRestore';
 export { type CustomerListing, deleteCustomer, listCustomers, matchCustomers } from './customers';
 export { getDashboard } from './dashboard';
 export { type Database, openDatabase } from './database/database';
@@ -14,5 +18,7 @@ export { saveJob } from './jobs/saveJob';
 export { changeStatus, type Contact, logContact } from './jobs/status';
 export { reservePhoto, sweepLooseFiles } from './photoFiles';
 export { getJobsLeft } from './premium/entitlement';
+export { addPurchase, getPremium, type Premium, type Purchase, settlePurchases } from './premium/purchases';
+export { adoptRecoveryCode, ensureRecoveryCode, getRecoveryCodes } from './premium/recoveryCodes';
 export type { Notifier } from './reminders';
 export { getShop, setTemplate, setUpShop, updateShop } from './shop';

@@ -34,10 +34,19 @@ const getUnclaimedFiles = reading(async (session) => {
   return loose.map(({ filePath }) => filePath).filter((filePath) => !inDrafts.has(filePath));
 });
 
+const holds = new WeakMap<Database, number>();
+
+/** Suspends sweeping until the result is called: a backup still has files to read, or a restore to claim. */
+export function holdLooseFiles(database: Database) {
+  const count = (change: number) => void holds.set(database, (holds.get(database) ?? 0) + change);
+  count(1);
+  return () => count(-1);
+}
+
 /** Deletes the loose files that no job or stored draft uses. Never run it while a file is being written. */
 export async function sweepLooseFiles(database: Database, deleteFile: (filePath: string) => Promise<void>) {
   const filePaths = await getUnclaimedFiles(database);
-  if (filePaths.length === 0) return;
+  if (filePaths.length === 0 || holds.get(database)) return;
   for (const filePath of filePaths) await deleteFile(filePath);
   await database.write((session) =>
     session.all('DELETE FROM loose_files WHERE filePath IN (SELECT value FROM json_each(?))', [

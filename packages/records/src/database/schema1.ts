@@ -143,4 +143,31 @@ CREATE TABLE entitlement (
   lastTxnId TEXT
 ) STRICT;
 INSERT INTO entitlement (key, plan, state) VALUES (1, 'free', 'active');
+
+-- Each code made or typed on this phone, with what the server last said it has paid for.
+CREATE TABLE recovery_codes (
+  key INTEGER PRIMARY KEY,
+  code TEXT NOT NULL UNIQUE,
+  plan TEXT,
+  validUntil INTEGER,
+  renews INTEGER NOT NULL DEFAULT 0
+) STRICT;
+
+CREATE TABLE purchases (
+  key INTEGER PRIMARY KEY,
+  txnId TEXT NOT NULL UNIQUE,
+  code TEXT NOT NULL,
+  plan TEXT NOT NULL,
+  link TEXT NOT NULL,
+  status TEXT NOT NULL CHECK (status IN ('pending', 'success', 'failed')),
+  startedAt INTEGER NOT NULL
+) STRICT;
+
+CREATE TABLE backup_records (
+  id TEXT PRIMARY KEY,
+  createdAt INTEGER NOT NULL,
+  sizeBytes INTEGER NOT NULL,
+  remoteKey TEXT NOT NULL,
+  status TEXT NOT NULL CHECK (status IN ('ok', 'failed'))
+) STRICT;
 `;

@@ -1,0 +1,51 @@
+import type { Grant, PaidPlan, PurchaseStatus } from '@parchi/backend';
+import type { Instant } from '@parchi/rules';
+
+import { reading, writing } from '../database/operation';
+import { insertRows } from '../database/session';
+
+import { readCodeInUse, storeGrant, updateEntitlement } from './recoveryCodes';
+
+export interface Purchase {
+  txnId: string;
+  code: string;
+  plan: PaidPlan;
+  link: string;
+  status: PurchaseStatus;
+  startedAt: Instant;
+}
+
+export interface Premium {
+  code: string | null;
+  grant: Grant | null;
+  /** The newest payment, and every other that is still pending. Newest first. */
+  purchases: Purchase[];
+}
+
+interface ServerNews {
+  code: string;
+  grant: Grant | null;
+  statuses: { txnId: string; status: PurchaseStatus }[];
+}
+
+export const getPremium = reading(async (session): Promise<Premium> => ({
+  ...(await readCodeInUse(session)),
+  purchases: await session.all<Purchase>(
+    `SELECT txnId, code, plan, link, status, startedAt FROM purchases
+       WHERE status = 'pending' OR key = (SELECT max(key) FROM purchases) ORDER BY key DESC`,
+  ),
+}));
+
+export const addPurchase = writing(async (session, purchase: Omit<Purchase, 'status' | 'startedAt'>) => {
+  await insertRows(session, 'purchases', [{ ...purchase, status: 'pending', startedAt: session.now }]);
+  await updateEntitlement(session);
+});
+
+/** Stores a payment's success and what it bought together. A server that has lost a purchase takes nothing away. */
+export const settlePurchases = writing(async (session, { code, grant, statuses }: ServerNews) => {
+  for (const { txnId, status } of statuses) {
+    await session.all("UPDATE purchases SET status = ? WHERE txnId = ? AND status != 'success'", [status, txnId]);
+  }
+  if (grant) await storeGrant(session, code, grant);
+  await updateEntitlement(session);
+});
