@@ -9,6 +9,13 @@ export interface Prefill extends Device {
   name: string;
 }
 
+/** Where the picture that the camera is taking will go. */
+export interface CameraErrand {
+  slot: Photo['slot'];
+  /** The id of a photo that is being retaken. */
+  replacing?: string;
+}
+
 /** An intake as typed so far. Name, brand and model stay null until touched, and show the prefill meanwhile. */
 export interface IntakeDraft {
   /** The id that the job will have, which makes a second save of the same draft harmless. */
@@ -28,6 +35,7 @@ export interface IntakeDraft {
   advanceMethod: PaymentMethod;
   checklist: ChecklistEntry[];
   photos: Photo[];
+  atCamera?: CameraErrand;
 }
 
 export const blankDraft = (jobId: string): IntakeDraft => ({

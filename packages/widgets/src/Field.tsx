@@ -1,0 +1,100 @@
+import { createContext, type ReactNode, type Ref, useContext, useId, useImperativeHandle, useRef } from 'react';
+import { StyleSheet, type TextInput as NativeInput, View } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native-paper';
+
+import { IconAction } from './Action';
+import { colors, space, TOUCH_TARGET } from './theme';
+import { Words } from './Words';
+
+export interface Focusable {
+  focus(): void;
+}
+
+export interface FieldProps extends Omit<TextInputProps, 'error' | 'label' | 'ref' | 'style'> {
+  ref?: Ref<Focusable>;
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  error?: string;
+  warning?: string;
+  /** Says that the value is right. */
+  confirmation?: string;
+  hint?: string;
+  /** Buttons to the right of the box. */
+  beside?: ReactNode;
+  /** Off for a long text, which one stray tap must not wipe. */
+  clearable?: boolean;
+}
+
+/** Lets a sheet supply the input that keeps it above the keyboard. */
+export const InputRenderer = createContext<TextInputProps['render']>(undefined);
+
+export function Field({ ref, label, error, warning, confirmation, hint, beside, clearable, ...input }: FieldProps) {
+  const box = useRef<NativeInput>(null);
+  useImperativeHandle(ref, () => ({ focus: () => box.current?.focus() }), []);
+  const render = useContext(InputRenderer);
+  const remarkId = useId();
+  const remark = error ?? warning ?? confirmation ?? hint;
+  const tone = error ? 'danger' : warning ? 'warning' : confirmation ? 'good' : 'secondary';
+  const showsClear = (clearable ?? !input.multiline) && input.value !== '';
+
+  const clear = () => {
+    input.onChangeText('');
+    box.current?.focus();
+  };
+
+  return (
+    <View>
+      <View style={styles.row}>
+        <View style={styles.box}>
+          <TextInput
+            ref={box}
+            mode="outlined"
+            label={label}
+            aria-label={label}
+            aria-invalid={Boolean(error)}
+            aria-describedby={remark ? remarkId : undefined}
+            error={Boolean(error)}
+            autoComplete="off"
+            maxFontSizeMultiplier={2}
+            // Return moves on without dropping the keyboard. A browser needs blurOnSubmit for that in a text area.
+            {...(input.onSubmitEditing && {
+              returnKeyType: 'next',
+              submitBehavior: 'submit',
+              blurOnSubmit: !!input.multiline,
+            })}
+            {...(render && { render })}
+            {...input}
+            style={styles.input}
+            contentStyle={[showsClear && styles.besideClear, input.contentStyle]}
+          />
+          {showsClear && (
+            <IconAction
+              label="Clear"
+              icon="close"
+              tone="secondary"
+              tabIndex={-1}
+              onPress={clear}
+              style={styles.clear}
+            />
+          )}
+        </View>
+        {beside}
+      </View>
+      {remark ? (
+        <Words id={remarkId} role={error ? 'alert' : undefined} kind="caption" tone={tone} style={styles.remark}>
+          {remark}
+        </Words>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-end' },
+  box: { flex: 1 },
+  input: { backgroundColor: colors.card },
+  besideClear: { paddingRight: TOUCH_TARGET - space.xs },
+  clear: { position: 'absolute', right: 0, top: 7 },
+  remark: { paddingHorizontal: space.xs, paddingTop: 2 },
+});

@@ -1,0 +1,79 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, readableColumn, space, TOUCH_TARGET } from './theme';
+import { Words } from './Words';
+
+export interface PageProps {
+  title: string;
+  leading?: ReactNode;
+  /** Icon buttons at the right of the app bar. */
+  actions?: ReactNode;
+  /** Stays put under the app bar. */
+  pinned?: ReactNode;
+  /** Stays at the foot, above the keyboard. */
+  footer?: ReactNode;
+  /** The content is a list that scrolls by itself. */
+  list?: boolean;
+  /** A new key scrolls back to the top. */
+  contentKey?: string;
+  children: ReactNode;
+}
+
+/** Room under the focused field for its error or a line of suggestions. */
+const BELOW_FIELD = 80;
+
+export function Page({ title, leading, actions, pinned, footer, list, contentKey, children }: PageProps) {
+  const { top, bottom } = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <View style={[styles.page, !footer && { paddingBottom: bottom }]}>
+      <View style={[styles.top, { paddingTop: top }]}>
+        <View style={[styles.column, styles.bar, !leading && styles.indented]}>
+          {leading}
+          <Words role="heading" aria-level={1} kind="title" numberOfLines={2} style={styles.fill}>
+            {title}
+          </Words>
+          {actions}
+        </View>
+        {pinned && <View style={styles.column}>{pinned}</View>}
+      </View>
+      {list ? (
+        <View style={[styles.column, styles.fill]}>{children}</View>
+      ) : (
+        <KeyboardAwareScrollView
+          key={contentKey}
+          bottomOffset={footerHeight + BELOW_FIELD}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.column, styles.content]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      )}
+      {footer && (
+        <KeyboardStickyView offset={{ opened: bottom }} style={[styles.foot, { paddingBottom: bottom }]}>
+          <View
+            style={[styles.column, styles.footer]}
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  column: readableColumn,
+  top: { borderBottomWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
+  bar: { flexDirection: 'row', alignItems: 'center', minHeight: TOUCH_TARGET + space.s, paddingHorizontal: space.xs },
+  indented: { paddingLeft: space.l },
+  content: { flexGrow: 1, gap: space.s, padding: space.m },
+  foot: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
+  footer: { gap: space.s, paddingHorizontal: space.m, paddingVertical: space.s },
+});

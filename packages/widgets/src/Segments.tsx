@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radius, space, type Tone } from './theme';
+import { Touch } from './Touch';
+import { Words } from './Words';
+
+interface Props<Option extends string> {
+  label: string;
+  options: readonly Option[];
+  labels: Record<Option, string>;
+  tones?: Record<Option, Tone>;
+  value: Option;
+  onChange: (option: Option) => void;
+}
+
+/** A radio group drawn as joined buttons. */
+export function Segments<Option extends string>({ label, options, labels, tones, value, onChange }: Props<Option>) {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map((option, index) => {
+        const chosen = option === value;
+        const fill = { backgroundColor: colors[tones?.[option] ?? 'primary'] };
+        return (
+          <Touch
+            key={option}
+            role="radio"
+            aria-checked={chosen}
+            onPress={() => onChange(option)}
+            style={[styles.segment, index > 0 && styles.divided, chosen && fill]}
+          >
+            <Words kind={chosen ? 'label' : 'caption'} tone={chosen ? 'onPrimary' : 'text'} style={styles.label}>
+              {labels[option]}
+            </Words>
+          </Touch>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: {
+    flexDirection: 'row',
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.control,
+    backgroundColor: colors.card,
+  },
+  segment: { flex: 1, paddingHorizontal: space.xs },
+  divided: { borderLeftWidth: 1, borderColor: colors.outline },
+  label: { textAlign: 'center' },
+});

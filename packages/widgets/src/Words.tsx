@@ -1,0 +1,23 @@
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import { colors, fonts, type Tone } from './theme';
+
+interface Props extends TextProps {
+  kind?: keyof typeof styles;
+  tone?: Tone;
+}
+
+export function Words({ kind = 'body', tone = 'text', style, ...text }: Props) {
+  return <Text {...text} style={[styles[kind], { color: colors[tone] }, style]} />;
+}
+
+const sized = (fontFamily: string, fontSize: number) => ({ fontFamily, fontSize, flexShrink: 1 });
+
+const styles = StyleSheet.create({
+  figure: sized(fonts.bold, 24),
+  title: sized(fonts.bold, 19),
+  strong: sized(fonts.bold, 16),
+  body: sized(fonts.regular, 16),
+  label: sized(fonts.bold, 14),
+  caption: sized(fonts.regular, 14),
+});

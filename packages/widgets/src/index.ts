@@ -1,0 +1,18 @@
+export { Action, IconAction } from './Action';
+export { Blank, Waiting } from './Blank';
+export { Field, type FieldProps, type Focusable } from './Field';
+export { Glyph, glyphFont, type GlyphName } from './Glyph';
+export { Fact, Heading, Panel, Row } from './layout';
+export { ListRow } from './ListRow';
+export { Notice } from './Notice';
+export { Overlay } from './overlays/Overlay';
+export { Presenter, usePresent } from './overlays/Presenter';
+export { useAsk } from './overlays/Question';
+export { Sheet } from './overlays/Sheet';
+export { Page, type PageProps } from './Page';
+export { Pill, PillChoice, Pills } from './Pill';
+export { Segments } from './Segments';
+export * from './theme';
+export { Tick } from './Tick';
+export { Touch } from './Touch';
+export { Words } from './Words';

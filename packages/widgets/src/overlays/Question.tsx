@@ -1,0 +1,64 @@
+import { useCallback } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Action } from '../Action';
+import { colors, radius, space } from '../theme';
+import { Words } from '../Words';
+
+import { Overlay } from './Overlay';
+import { usePresent } from './Presenter';
+import { Scrim } from './Scrim';
+
+interface Question<Choice extends string> {
+  title: string;
+  text?: string;
+  /** The first is the main one. */
+  choices?: readonly Choice[];
+  destructive?: boolean;
+  /** The button that chooses nothing. */
+  dismiss: string;
+}
+
+function QuestionBox<Choice extends string>(props: Question<Choice> & { close: (choice?: Choice) => void }) {
+  const { title, text, choices = [], destructive, dismiss, close } = props;
+  return (
+    <Overlay label={title} onClose={() => close()}>
+      <View style={styles.centre}>
+        <Scrim onPress={() => close()} />
+        <ScrollView style={styles.box} contentContainerStyle={styles.content}>
+          <Words role="heading" aria-level={2} kind="title">
+            {title}
+          </Words>
+          {text ? <Words style={styles.text}>{text}</Words> : null}
+          <Action label={dismiss} onPress={() => close()} />
+          {choices.map((choice, index) => (
+            <Action
+              key={choice}
+              label={choice}
+              look={index === 0 ? 'filled' : 'outlined'}
+              tone={destructive ? 'danger' : 'primary'}
+              onPress={() => close(choice)}
+            />
+          ))}
+        </ScrollView>
+      </View>
+    </Overlay>
+  );
+}
+
+/** Asks in a dialog, and gives the label that was chosen. The way out comes first, so a stray Return does no harm. */
+export function useAsk() {
+  const present = usePresent();
+  return useCallback(
+    <const Choice extends string = never>(question: Question<Choice>) =>
+      present<Choice>((close) => <QuestionBox {...question} close={close} />),
+    [present],
+  );
+}
+
+const styles = StyleSheet.create({
+  centre: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.xl },
+  box: { flexGrow: 0, width: '100%', maxWidth: 400, borderRadius: radius.card, backgroundColor: colors.card },
+  content: { gap: space.s, padding: space.l },
+  text: { marginBottom: space.s },
+});
