@@ -27,5 +27,8 @@ export function run(command, args, options) {
 
 /** Expo's command, kept from calling Expo's servers. */
 export function expo(args) {
-  run('expo', args, { cwd: 'apps/mobile', env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_TYPESCRIPT_SETUP: '1' } });
+  run('expo', args, {
+    cwd: 'apps/mobile',
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_TYPESCRIPT_SETUP: '1' },
+  });
 }
