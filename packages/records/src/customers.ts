@@ -1,5 +1,6 @@
 import { countOf, type Customer, phoneFragment, Refusal } from '@parchi/rules';
 
+import type { SqlValue } from './database/driver';
 import { reading, writing } from './database/operation';
 import { firstRow, type Session } from './database/session';
 
@@ -9,26 +10,29 @@ export interface CustomerListing extends Customer {
 
 const MAX_MATCHES = 5;
 const PAGE_SIZE = 50;
-const LISTING = `id, phone, name, createdAt, (SELECT count(*) FROM jobs WHERE customer = customers.key) AS jobCount`;
+const LISTING = 'id, phone, name, createdAt, jobCount';
 
 export async function customerKeyFor(session: Session, phone: string, name: string) {
-  const row = await firstRow<{ key: number }>(
-    session,
-    `INSERT INTO customers (id, phone, name, createdAt, latestJob) VALUES (?, ?, ?, ?, 0)
-     ON CONFLICT (phone) DO UPDATE SET phone = phone RETURNING key`,
-    [session.newId(), phone, name, session.now],
-  );
+  const keyFrom = (sql: string, ...params: SqlValue[]) => firstRow<{ key: number }>(session, sql, params);
+  const add = 'INSERT INTO customers (id, phone, name, createdAt) VALUES (?, ?, ?, ?) RETURNING key';
+  const row =
+    (await keyFrom('SELECT key FROM customers WHERE phone = ?', phone)) ??
+    (await keyFrom(add, session.newId(), phone, name, session.now));
   if (!row) throw new Error('The customer was not stored');
   return row.key;
 }
 
-/** A customer goes by the name on their latest job. Older jobs keep the name that they were taken in under. */
-export async function followLatestJob(session: Session, customer: number) {
+/**
+ * Follows a change to a customer's jobs. A customer goes by the name on their latest job, and older jobs keep the name
+ * that they were taken in under. The count is stored since a shop may put every walk-in under one number.
+ */
+export async function followJobs(session: Session, customer: number, gained: 1 | 0 | -1) {
+  const latest = (column: string) =>
+    `(SELECT ${column} FROM jobs WHERE customer = customers.key ORDER BY key DESC LIMIT 1)`;
   await session.all(
-    `UPDATE customers SET name = latest.customerName, latestJob = latest.key
-     FROM (SELECT key, customerName FROM jobs WHERE customer = ? ORDER BY key DESC LIMIT 1) AS latest
-     WHERE customers.key = ?`,
-    [customer, customer],
+    `UPDATE customers SET jobCount = jobCount + ?, name = coalesce(${latest('customerName')}, name),
+       latestJob = coalesce(${latest('key')}, 0) WHERE key = ?`,
+    [gained, customer],
   );
 }
 

@@ -16,6 +16,8 @@ import { readJob, readSummaries } from './jobs/readJob';
 const MAX_RECENT_JOBS = 20;
 const MAX_DEVICES = 5;
 const MAX_DEVICE_JOBS = 3;
+/** Worded as in the schema, or SQLite would not use the indexes on it. */
+const IS_OPEN = `status NOT IN ('delivered', 'cancelled')`;
 
 /** What the shop knows of a phone number: the name, their devices (latest first), open jobs and dues. */
 export const getCustomerHistory = reading(async (session, phone: string) => {
@@ -27,9 +29,9 @@ export const getCustomerHistory = reading(async (session, phone: string) => {
   if (!customer) return null;
   const jobs = await readSummaries(
     session,
-    `jobs INDEXED BY jobs_by_customer WHERE customer = ? AND (
-       owing OR status NOT IN ('delivered', 'cancelled')
-       OR key IN (SELECT key FROM jobs WHERE customer = ? ORDER BY key DESC LIMIT ${MAX_RECENT_JOBS})
+    `jobs WHERE key IN (
+       SELECT key FROM (SELECT key FROM jobs WHERE customer = ? ORDER BY key DESC LIMIT ${MAX_RECENT_JOBS})
+       UNION ALL SELECT key FROM jobs INDEXED BY jobs_unsettled WHERE customer = ? AND (owing OR ${IS_OPEN})
      ) ORDER BY key DESC`,
     [customer.key, customer.key],
   );
@@ -47,7 +49,7 @@ export const getImeiHistory = reading(async (session, { imei, exceptJobId }: { i
   if (/^0+$/.test(imei)) return { jobs: [], sameType: null };
   const ids = await session.all<{ id: string }>(
     `SELECT id FROM jobs WHERE imei = ? AND id != ?
-     ORDER BY status IN ('delivered', 'cancelled'), key DESC LIMIT ${MAX_DEVICE_JOBS}`,
+     ORDER BY ${IS_OPEN} DESC, key DESC LIMIT ${MAX_DEVICE_JOBS}`,
     [imei, exceptJobId],
   );
   const jobs: Job[] = [];

@@ -1,12 +1,24 @@
 import { DEFAULT_CHECKLIST_LABELS, type MessageKind, type Shop, type ShopDetails } from '@parchi/rules';
 
 import { reading, writing } from './database/operation';
-import { firstRow, insertRows, type Session, updateRow } from './database/session';
+import { type Columns, firstRow, insertRows, type Session, updateRow } from './database/session';
 
 type ShopRow = Omit<Shop, 'checklistLabels' | 'templates'> & { checklistLabels: string; templates: string };
 export type ShopChanges = Partial<ShopDetails & Pick<Shop, 'checklistLabels' | 'language'>>;
 
 export const SHOP_KEY = 1;
+
+const SETTINGS = ['name', 'phone', 'address', 'terms', 'jobPrefix', 'language', 'checklistLabels'] as const;
+
+/** Takes only the settings, since a form may hand back a whole shop whose next job number is out of date. */
+function settingsIn(changes: ShopChanges) {
+  const columns: Columns = {};
+  for (const name of SETTINGS) {
+    const value = changes[name];
+    if (value !== undefined) columns[name] = typeof value === 'string' ? value : JSON.stringify(value);
+  }
+  return columns;
+}
 
 async function findShop(session: Session): Promise<Shop | null> {
   const row = await firstRow<ShopRow>(
@@ -32,7 +44,7 @@ export const setUpShop = writing(async (session, details: ShopDetails) => {
     {
       key: SHOP_KEY,
       id: session.newId(),
-      ...details,
+      ...settingsIn(details),
       nextJobSeq: 1,
       checklistLabels: JSON.stringify(DEFAULT_CHECKLIST_LABELS),
       language: 'english',
@@ -41,12 +53,10 @@ export const setUpShop = writing(async (session, details: ShopDetails) => {
   ]);
 });
 
-export const updateShop = writing((session, { checklistLabels, ...plain }: ShopChanges) =>
-  updateRow(session, 'shop', SHOP_KEY, {
-    ...plain,
-    ...(checklistLabels && { checklistLabels: JSON.stringify(checklistLabels) }),
-  }),
-);
+export const updateShop = writing(async (session, changes: ShopChanges) => {
+  const settings = settingsIn(changes);
+  if (Object.keys(settings).length > 0) await updateRow(session, 'shop', SHOP_KEY, settings);
+});
 
 /** A null template goes back to the language's default. */
 export const setTemplate = writing(async (session, change: { kind: MessageKind; template: string | null }) => {

@@ -19,8 +19,12 @@ export interface Database {
 }
 
 /** Reads share the writes' queue, since on one connection they would otherwise see half a transaction. */
-export async function openDatabase(driver: SqlDriver, surroundings: Surroundings): Promise<Database> {
-  await migrate(driver);
+export async function openDatabase(
+  driver: SqlDriver,
+  surroundings: Surroundings,
+  migrations?: string[],
+): Promise<Database> {
+  await migrate(driver, migrations);
   await driver.exec('PRAGMA foreign_keys = ON; PRAGMA cache_size = -16000');
   const { now, newId, notifier = storedNotifier(driver) } = surroundings;
   let lastTurn: Promise<unknown> = Promise.resolve();

@@ -19,7 +19,8 @@ CREATE TABLE customers (
   phone TEXT NOT NULL UNIQUE,
   name TEXT NOT NULL,
   createdAt INTEGER NOT NULL,
-  latestJob INTEGER NOT NULL
+  latestJob INTEGER NOT NULL DEFAULT 0,
+  jobCount INTEGER NOT NULL DEFAULT 0
 ) STRICT;
 CREATE INDEX customers_by_start ON customers (phone, latestJob);
 CREATE INDEX customers_by_ending ON customers (substr(phone, -4), latestJob);
@@ -57,8 +58,9 @@ CREATE INDEX jobs_by_customer ON jobs (customer);
 CREATE INDEX jobs_by_status ON jobs (status);
 CREATE INDEX jobs_by_time ON jobs (createdAt);
 CREATE INDEX jobs_owing ON jobs (key, estimatedCost) WHERE owing;
-CREATE INDEX jobs_by_imei ON jobs (imei) WHERE imei IS NOT NULL;
-CREATE INDEX jobs_by_type_code ON jobs (substr(imei, 1, 8)) WHERE imei IS NOT NULL;
+CREATE INDEX jobs_unsettled ON jobs (customer) WHERE owing OR status NOT IN ('delivered', 'cancelled');
+CREATE INDEX jobs_by_imei ON jobs (imei, status NOT IN ('delivered', 'cancelled')) WHERE imei IS NOT NULL;
+CREATE INDEX jobs_by_type_code ON jobs (substr(imei, 1, 8)) WHERE imei IS NOT NULL AND model != '';
 CREATE INDEX jobs_by_repair ON jobs (repairKey) WHERE estimatedCost > 0 AND status != 'cancelled';
 
 CREATE TABLE checklist_entries (
@@ -102,11 +104,16 @@ CREATE TABLE job_events (
 ) STRICT;
 CREATE INDEX job_events_by_job ON job_events (job);
 
--- Folded name, number and phones, then the IMEI, which begins at character imeiAt.
+-- A job's name, number and phones, in the form that search/searchText.ts gives them.
 CREATE TABLE job_search (
   job INTEGER PRIMARY KEY REFERENCES jobs ON DELETE CASCADE,
-  imeiAt INTEGER NOT NULL,
   text TEXT NOT NULL
+) STRICT;
+
+-- The same text again, for many jobs in a row.
+CREATE TABLE search_blocks (
+  block INTEGER PRIMARY KEY,
+  blockText TEXT NOT NULL
 ) STRICT;
 
 -- How often the shop has seen each brand, problem and model of a brand.

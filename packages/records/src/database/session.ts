@@ -16,16 +16,16 @@ export type Columns = Record<string, SqlValue>;
 export const firstRow = async <Row>(sql: SqlDriver, query: string, params?: SqlValue[]): Promise<Row | undefined> =>
   (await sql.all<Row>(query, params))[0];
 
-export const marks = (count: number) => Array<string>(count).fill('?').join(', ');
+export const marks = (count: number) => '?, '.repeat(count).slice(0, -2);
 
 /** Table and column names come from the code alone; every value is bound. */
 export async function insertRows(sql: SqlDriver, table: string, rows: Columns[]) {
   const names = Object.keys(rows[0] ?? {});
   if (names.length === 0) return;
-  await sql.all(
-    `INSERT INTO ${table} (${names.join(', ')}) VALUES ${rows.map(() => `(${marks(names.length)})`).join(', ')}`,
-    rows.flatMap((row) => names.map((name) => row[name] ?? null)),
-  );
+  const values: SqlValue[] = [];
+  for (const row of rows) for (const name of names) values.push(row[name] ?? null);
+  const tuple = `(${marks(names.length)})`;
+  await sql.all(`INSERT INTO ${table} (${names.join(', ')}) VALUES ${rows.map(() => tuple).join(', ')}`, values);
 }
 
 export async function updateRow(sql: SqlDriver, table: string, key: number, columns: Columns) {

@@ -1,9 +1,9 @@
 import { type Account, amountDue, type JobEvent, type Status } from '@parchi/rules';
 
 import { writing } from '../database/operation';
-import { insertRows, type Session, updateRow } from '../database/session';
+import { firstRow, insertRows, type Session, updateRow } from '../database/session';
 
-import { type KeyedSummary, missingJob, readSummaries } from './readJob';
+import { type KeyedSummary, missingJob, PAID, readSummaries } from './readJob';
 
 type Event = JobEvent | { kind: 'status'; from: Status | null; to: Status };
 
@@ -22,19 +22,19 @@ export const logEvents = (session: Session, job: number, events: Event[]) =>
 
 export const owingMark = (account: Account) => Number(amountDue(account) > 0);
 
-async function findSummary(session: Session, jobId: string) {
-  const [job] = await readSummaries(session, 'jobs WHERE id = ?', [jobId]);
-  return job;
-}
-
 /** Every change to a saved job passes here, so that its time and its place among the dues always follow. */
 export const changingJob = <Input extends { jobId: string }>(
-  change: (session: Session, job: KeyedSummary, input: Input) => Promise<void>,
+  change: (session: Session, job: KeyedSummary, input: Input) => Promise<'unchanged' | void>,
 ) =>
   writing(async (session, input: Input) => {
-    const job = await findSummary(session, input.jobId);
+    const [job] = await readSummaries(session, 'jobs WHERE id = ?', [input.jobId]);
     if (!job) throw missingJob();
-    await change(session, job, input);
-    const changed = await findSummary(session, input.jobId);
-    if (changed) await updateRow(session, 'jobs', job.key, { updatedAt: session.now, owing: owingMark(changed) });
+    if ((await change(session, job, input)) === 'unchanged') return;
+    const account = await firstRow<Account & { owing: number }>(
+      session,
+      `UPDATE jobs SET updatedAt = ? WHERE key = ? RETURNING status, estimatedCost, owing, ${PAID} AS paid`,
+      [session.now, job.key],
+    );
+    if (account && account.owing !== owingMark(account))
+      await updateRow(session, 'jobs', job.key, { owing: owingMark(account) });
   });

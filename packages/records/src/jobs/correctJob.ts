@@ -1,10 +1,11 @@
 import { correctionsTo, type Intake, recipientOf } from '@parchi/rules';
 
-import { customerKeyFor, followLatestJob } from '../customers';
+import { customerKeyFor, followJobs } from '../customers';
 import { updateRow } from '../database/session';
 import { dropDraft } from '../drafts';
 import { countHabits } from '../habits';
 import { setJobPhotos } from '../photoFiles';
+import { rebuildSearchBlock } from '../search/searchIndex';
 
 import { changingJob, logEvents } from './changeJob';
 import { intakeColumns, storeIntakeParts } from './intakeParts';
@@ -18,16 +19,14 @@ export const correctIntake = changingJob(async (session, { key, jobNumber }, int
   const told = Number(was.told && recipientOf(was) === recipientOf(intake));
   await updateRow(session, 'jobs', key, { customer, told, ...intakeColumns(intake) });
   await countHabits(session, was, -1);
-  await storeIntakeParts(session, { key, jobNumber, customer }, intake);
+  await storeIntakeParts(session, { key, jobNumber }, intake);
   await logEvents(session, key, correctionsTo(was, intake));
 
-  if (was.phone === intake.phone) return;
-  await followLatestJob(session, await customerKeyFor(session, was.phone, was.customerName));
+  if (was.phone === intake.phone) return followJobs(session, customer, 0);
+  await followJobs(session, customer, 1);
+  await followJobs(session, await customerKeyFor(session, was.phone, was.customerName), -1);
   // A number that was only ever a typing mistake must not be suggested again.
-  await session.all(
-    'DELETE FROM customers WHERE phone = ? AND NOT EXISTS (SELECT 1 FROM jobs WHERE customer = customers.key)',
-    [was.phone],
-  );
+  await session.all('DELETE FROM customers WHERE phone = ? AND jobCount = 0', [was.phone]);
 });
 
 export const deleteJob = changingJob<{ jobId: string }>(async (session, job) => {
@@ -38,5 +37,6 @@ export const deleteJob = changingJob<{ jobId: string }>(async (session, job) => 
   const deleted = await session.all<{ customer: number }>('DELETE FROM jobs WHERE key = ? RETURNING customer', [
     job.key,
   ]);
-  for (const { customer } of deleted) await followLatestJob(session, customer);
+  for (const { customer } of deleted) await followJobs(session, customer, -1);
+  await rebuildSearchBlock(session, job.key);
 });

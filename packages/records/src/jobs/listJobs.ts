@@ -1,6 +1,7 @@
 import { type JobFilter, readSearch } from '@parchi/rules';
 
 import { reading } from '../database/operation';
+import { inMatchingBlocks, matchingJobs } from '../search/searchIndex';
 
 import { selectionOf } from './filters';
 import { readSummaries } from './readJob';
@@ -11,14 +12,27 @@ export interface JobQuery {
 }
 
 const PAGE_SIZE = 30;
-/** The IMEI comes last, so a first match no later than its start is in another field or is the IMEI's prefix. */
-const MATCH = 'instr(text, ?) BETWEEN 1 AND imeiAt';
+/** These hold the shop's whole past. The other filters leave few enough jobs to test each one. */
+const LONG_LISTS: JobFilter[] = ['all', 'delivered', 'cancelled'];
+
+function pageSource(filter: JobFilter, table: string, needles: string[] | undefined, before: number) {
+  const newestFirst = 'jobs.key < ? ORDER BY jobs.key DESC';
+  if (!needles) return { sql: table, params: [], ending: newestFirst };
+  const jobs = matchingJobs(needles);
+  if (!LONG_LISTS.includes(filter)) return { sql: `${table} ${jobs.sql}`, params: jobs.params, ending: newestFirst };
+  const blocks = inMatchingBlocks(table, needles, before);
+  return {
+    sql: `${blocks.sql} ${jobs.sql}`,
+    params: [...blocks.params, ...jobs.params],
+    // The plus keeps SQLite from taking this bound in place of the block's.
+    ending: '+jobs.key < ? ORDER BY block DESC, jobs.key DESC',
+  };
+}
 
 /** A page of jobs, newest first after an exact job number. Pass `next` as `before` for the following page. */
 export const listJobs = reading(async (session, query: JobQuery & { before: number | null }) => {
   const { table, condition, params } = selectionOf(query.filter, session.now);
   const search = readSearch(query.search);
-  const needles = search?.needles ?? [];
   const exact = search?.exact
     ? await readSummaries(session, `jobs WHERE key = ? AND jobNumber = coalesce(?, jobNumber) AND ${condition}`, [
         search.exact.sequence,
@@ -27,15 +41,12 @@ export const listJobs = reading(async (session, query: JobQuery & { before: numb
       ])
     : [];
 
-  // Where the filter lets most jobs through, the narrow search table is the cheaper one to walk.
-  const walksSearch = search && (query.filter === 'all' || query.filter === 'delivered');
-  const tables = walksSearch ? 'job_search CROSS JOIN jobs' : `${table} CROSS JOIN job_search`;
-  const key = walksSearch ? 'job' : 'jobs.key';
-  const source = search ? `${tables} ON job = jobs.key AND (${needles.map(() => MATCH).join(' OR ')})` : table;
+  const before = query.before ?? Number.MAX_SAFE_INTEGER;
+  const source = pageSource(query.filter, table, search?.needles, before);
   const page = await readSummaries(
     session,
-    `${source} WHERE ${condition} AND ${key} < ? ORDER BY ${key} DESC LIMIT ${PAGE_SIZE}`,
-    [...needles, ...params, query.before ?? Number.MAX_SAFE_INTEGER],
+    `${source.sql} WHERE ${condition} AND ${source.ending} LIMIT ${PAGE_SIZE}`,
+    [...source.params, ...params, before],
   );
 
   const rest = page.filter((job) => job.key !== exact[0]?.key);

@@ -8,7 +8,7 @@ import type { KeyedSummary } from './readJob';
 /** Adding the same payment again changes nothing. */
 export const addPayment = changingJob(async (session, job, input: NewPayment & { jobId: string }) => {
   const { id, amount, method, paidAt, note } = input;
-  if (await firstRow(session, 'SELECT 1 FROM payments WHERE id = ?', [id])) return;
+  if (await firstRow(session, 'SELECT 1 FROM payments WHERE id = ?', [id])) return 'unchanged';
   const kind = kindOfPayment(job, assertPaise(amount));
   await insertRows(session, 'payments', [{ id, job: job.key, amount, method, kind, paidAt, note }]);
 });

@@ -1,6 +1,6 @@
 import { assertPaise, formatJobNumber, FREE_JOB_LIMIT, type Intake, jobsLeft, Refusal, type Shop } from '@parchi/rules';
 
-import { customerKeyFor } from '../customers';
+import { customerKeyFor, followJobs } from '../customers';
 import { writing } from '../database/operation';
 import { firstRow, insertRows, type Session, updateRow } from '../database/session';
 import { readEntitlement } from '../premium/entitlement';
@@ -48,6 +48,7 @@ export const saveJob = writing(async (session, intake: Intake) => {
   };
   await insertRows(session, 'jobs', [job]);
   await storeIntakeParts(session, job, intake);
+  await followJobs(session, job.customer, 1);
   if (paid > 0) {
     const advance = { amount: paid, method: intake.advanceMethod, kind: 'advance', paidAt: now, note: '' };
     await insertRows(session, 'payments', [{ id: session.newId(), job: key, ...advance }]);

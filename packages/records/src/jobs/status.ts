@@ -24,7 +24,7 @@ interface StatusChange {
 
 /** Moves a job along the status flow, logging each step on the way. */
 export const changeStatus = changingJob(async (session, job, { to, estimatedCost }: StatusChange) => {
-  if (to === job.status) return;
+  if (to === job.status) return 'unchanged';
   const route = statusRoute(job.status, to);
   if (route.length === 0) {
     throw new Refusal(`A job cannot go from ${STAGE_LABELS[job.status]} to ${STAGE_LABELS[to]}.`);
