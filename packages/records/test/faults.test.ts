@@ -1,0 +1,5 @@
+import { testFaults } from './faults/testFaults';
+
+describe.each(['save', 'payment', 'firstMigration', 'secondMigration'])('%s', (name) => {
+  testFaults(require.resolve('./faults/scenarios'), name);
+});
