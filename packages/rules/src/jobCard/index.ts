@@ -1,7 +1,7 @@
 import type { Job, ShopDetails } from '../model';
 
 import { html } from './markup';
-import { amounts, condition, customerAndDevice, letterhead, numberBox, problem, signatures, terms } from './sections';
+import { amounts, condition, customerAndDevice, letterhead, numberBox, problem, termsAndSignatures } from './sections';
 import { type CardFonts, cardStyles } from './styles';
 
 export { CARD_PAGE } from './styles';
@@ -19,6 +19,6 @@ export const jobCardHtml = (job: Job, shop: ShopDetails, fonts: CardFonts) =>
       </head>
       <body>
         ${letterhead(job, shop)} ${numberBox(job)} ${customerAndDevice(job)} ${problem(job)} ${condition(job)}
-        ${amounts(job)} ${terms(job)} ${signatures(job)}
+        ${amounts(job)} ${termsAndSignatures(job)}
       </body>
     </html>`.source;

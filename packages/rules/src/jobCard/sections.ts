@@ -66,7 +66,7 @@ const check = ({ label, state }: LabelledCheck, index: number) =>
     <span>${index + 1}. ${label}</span><span class="state">${CHECK_LABELS[state]}</span>
   </div>`;
 
-const faultNote = ({ label, note }: LabelledCheck) => html`<p class="note typed"><b>${label}:</b> ${note}</p>`;
+const faultNote = ({ label, note }: LabelledCheck) => html`<span><b>${label}:</b> ${note}</span> `;
 
 /** The checklist is the proof of prior condition, so a later correction is dated on the card too. */
 export function condition({ checklist, log }: Job) {
@@ -74,8 +74,8 @@ export function condition({ checklist, log }: Job) {
   return html`<section>
     ${heading('Condition at intake', summariseChecklist(checklist))}
     <div class="checks">${checklist.map(check)}</div>
-    ${checklist.filter(({ note }) => note).map(faultNote)}
-    ${correctedAt !== undefined && html`<p class="note small">Checklist corrected ${formatDateTime(correctedAt)}</p>`}
+    <p class="notes">${checklist.filter(({ note }) => note).map(faultNote)}</p>
+    ${correctedAt !== undefined && html`<p class="small">Checklist corrected ${formatDateTime(correctedAt)}</p>`}
   </section>`;
 }
 
@@ -94,18 +94,20 @@ export function amounts(job: Job) {
   </section>`;
 }
 
-export const terms = (job: Job) =>
-  job.terms !== '' &&
-  html`<section>
-    ${heading('Terms')} ${job.terms.split('\n').map((line) => html`<p class="term typed small">${line}</p>`)}
-  </section>`;
+const term = (line: string) => html`<p class="term typed small">${line}</p>`;
 
-/** Names the job, since long terms can carry the signatures onto a page of their own. */
-export const signatures = (job: Job) =>
-  html`<footer class="small">
-    <p><b>I accept the condition${job.terms && ' and terms'} recorded on job card ${job.jobNumber}.</b></p>
-    <div class="row halves">
-      <p class="signature">Customer’s signature</p>
-      <p class="signature">For the shop</p>
-    </div>
-  </footer>`;
+/** The last term stays with the signatures, which name the job, so that nobody signs a page that says nothing. */
+export function termsAndSignatures({ terms, jobNumber }: Job) {
+  const lines = terms === '' ? [] : terms.split('\n').map(term);
+  return html`<section>
+    ${terms && heading('Terms')} ${lines.slice(0, -1)}
+    <footer class="small">
+      ${lines.slice(-1)}
+      <p class="consent"><b>I accept the condition${terms && ' and terms'} recorded on job card ${jobNumber}.</b></p>
+      <div class="row halves">
+        <p class="signature">Customer’s signature</p>
+        <p class="signature">For the shop</p>
+      </div>
+    </footer>
+  </section>`;
+}

@@ -1,0 +1,54 @@
+import { DEFAULT_CHECKLIST_LABELS, type Job, NEW_SHOP, type Shop } from '../../src';
+
+export const RECEIVED_AT = new Date(2027, 0, 6, 15, 45).getTime();
+
+export const sampleShop = (changes: Partial<Shop> = {}): Shop => ({
+  ...NEW_SHOP,
+  id: 'shop',
+  name: 'Sharma Mobile Care',
+  phone: '919810012345',
+  address: 'Shop 14, Gaffar Market, Karol Bagh\nNew Delhi 110005',
+  nextJobSeq: 43,
+  checklistLabels: DEFAULT_CHECKLIST_LABELS,
+  language: 'english',
+  templates: {},
+  ...changes,
+});
+
+/** All OK but for the items given, by index. */
+export const checklistWith = (changes = {}): Job['checklist'] =>
+  DEFAULT_CHECKLIST_LABELS.map((label, index) => ({ label, state: 'ok', note: '', ...changes[index] }));
+
+export const samplePayment = (amount, kind) => ({
+  id: kind,
+  amount,
+  kind,
+  method: 'cash' as const,
+  paidAt: RECEIVED_AT,
+  note: '',
+});
+
+export const sampleJob = (changes: Partial<Job> = {}): Job => ({
+  id: 'job',
+  jobNumber: 'JOB-00042',
+  customerName: 'Asha Verma',
+  phone: '919123456780',
+  messagePhone: null,
+  brand: 'Samsung',
+  model: 'Galaxy M31',
+  imei: '490154203237518',
+  problem: 'Broken screen',
+  status: 'received',
+  told: false,
+  estimatedCost: 200000,
+  paid: 50000,
+  terms: NEW_SHOP.terms,
+  createdAt: RECEIVED_AT,
+  updatedAt: RECEIVED_AT,
+  deliveredAt: null,
+  checklist: checklistWith({ 2: { state: 'faulty', note: 'dead strip at the top' } }),
+  photos: [],
+  payments: [samplePayment(50000, 'advance')],
+  log: [{ id: 'received', at: RECEIVED_AT, kind: 'status', from: null, to: 'received' }],
+  ...changes,
+});
