@@ -7,8 +7,11 @@ const MAX_TYPED = 200;
 /** The first eight digits, the type allocation code, name the make and model. */
 export const TYPE_CODE_DIGITS = 8;
 
-const LABEL = /^IMEI(?:\s*(?:NO\.?|NUMBER|\/\s*MEID|\(?(?:SIM\s*)?(?:SLOT\s*)?[12]\)?(?!\d)))?[\s:#=-]*/;
-const SOFTWARE_VERSION = /\s*\/\s*\d{1,2}$/;
+/** As in "IMEI:", "IMEI No. 2", "IMEI (SIM slot 1)" and "IMEI1" run together with the number. */
+const LABEL =
+  /^IMEI(?:NO|NUMBER|MEID|SIM|SLOT|[\s.:#=/()-])*(?:[12](?=\D*\d(?:\D?\d){14}(?: ?\/ ?\d\d?)?$)|[12](?=[:)]))?[\s:#=)-]*/;
+/** Only after all fifteen digits: older labels part the check digit with a slash too. */
+const SOFTWARE_VERSION = /^(\d(?:\D?\d){14}) ?\/ ?\d\d?$/;
 
 export function passesLuhn(digits: string) {
   const weighted = [...digits].reverse().map((digit, place) => Number(digit) * (place % 2 === 1 ? 2 : 1));
@@ -29,7 +32,7 @@ export const readImei: Reader<string | null> = unlessEmpty((typed) => {
   if ((text.match(/\d(?:[\s-]?\d){14}/g) ?? []).length > 1) return { error: 'This is two IMEIs. Keep the first.' };
 
   const bare = text.replace(LABEL, '') || text;
-  const digits = bare.replace(SOFTWARE_VERSION, '').replace(/[\s./-]/g, '');
+  const digits = bare.replace(SOFTWARE_VERSION, '$1').replace(/[\s./-]/g, '');
   const isNumber = /^\d+$/.test(digits);
   const value = isNumber ? digits : bare;
   if (value.length > MAX_SERIAL) return tooLong;
@@ -38,6 +41,6 @@ export const readImei: Reader<string | null> = unlessEmpty((typed) => {
 
 /** The IMEI in a scanned code, or null for the serial and product codes printed beside it. */
 export function imeiInCode(scanned: string) {
-  const numbers = scanned.split(/[^A-Za-z0-9]+|IMEI(?:[12](?=\D))?/i);
+  const numbers = scanned.split(/[^A-Za-z0-9]+|IMEI(?:[12](?=\D|\d{15}))?/i);
   return numbers.find((number) => /^\d+$/.test(number) && !doubtAbout(number)) ?? null;
 }

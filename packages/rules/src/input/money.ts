@@ -8,8 +8,8 @@ const MAX_TYPED = 60;
 
 const CURRENCY = '(?:₹|rs\\.?|inr|rupees?|रुपये|रुपए|रु\\.?|रू\\.?)';
 const ORNAMENTS = new RegExp(`^${CURRENCY}\\s*:?\\s*|\\s*${CURRENCY}?\\s*(?:/[-=]?)?\\s*(?:only)?$`, 'gi');
-/** Indian or Western grouping: the last group has three digits. */
-const GROUPED = /^[1-9]\d{0,2}(?:[, ]\d{2,3})*[, ]\d{3}$/;
+/** Indian or Western grouping: the last group has three digits, and one kind of mark parts them all. */
+const GROUPED = /^[1-9]\d{0,2}([, ])(?:\d{2,3}\1)*\d{3}$/;
 
 export function assertPaise(amount: number): Paise {
   if (!Number.isSafeInteger(amount)) throw new TypeError(`An amount must be whole paise, not ${amount}`);
@@ -36,8 +36,8 @@ export const readAmount: Reader<Paise> = (typed) => {
   if (/\d\s*(-|~|to)\D*\d/i.test(text)) return { error: 'This is a range. Enter one amount.' };
 
   const [, rupees, decimals = ''] = /^([\d, ]*)(?:\.(\d*))?$/.exec(text) ?? [];
-  if (rupees === undefined || !/\d/.test(text)) return notAnAmount;
   if (/,\d{1,2}$/.test(text)) return { error: 'A comma stands where the decimal point goes. Use a point for paise.' };
+  if (rupees === undefined || !/\d/.test(text)) return notAnAmount;
   if (/\D/.test(rupees) && !GROUPED.test(rupees)) return { error: 'A comma or space is out of place.' };
   if (decimals.length > 2) return { error: 'Three or more decimals: paise have only two.' };
 

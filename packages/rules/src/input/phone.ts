@@ -7,15 +7,16 @@ const MAX_DIGITS = 15;
 const MAX_TYPED = 200;
 /** Countries whose numbers keep a leading zero after the country code. */
 const KEEPS_ZERO = /^(39|378|379|225|229|241|242)/;
-const COUNTRY_THEN_ZERO = /^(\d{1,3})[\s().-]+0/;
+/** No country code begins another, so its length follows from its first digits. */
+const COUNTRY_CODE = /^([17]|2[07]|3[0-469]|4[013-9]|5[1-8]|6[0-6]|8[1246]|9[0-58]|\d{3})0?/;
 
 const tooFew = (count: number) => ({ error: `Too few digits: ${count} of ${NATIONAL_DIGITS}.` });
 
 function readIndian(national: string): Reading<string> {
   const digits = national.replace(/^0/, '');
   if (digits.length < NATIONAL_DIGITS) return tooFew(digits.length);
-  if (digits.length > NATIONAL_DIGITS) return doubtful(INDIA + digits, digits.length);
-  return digits.startsWith('0') ? { error: 'An Indian number does not begin with 0.' } : { value: INDIA + digits };
+  if (digits.startsWith('0')) return { error: 'An Indian number does not begin with 0.' };
+  return digits.length > NATIONAL_DIGITS ? doubtful(INDIA + digits, digits.length) : { value: INDIA + digits };
 }
 
 const doubtful = (value: string, count: number): Reading<string> => ({
@@ -24,9 +25,10 @@ const doubtful = (value: string, count: number): Reading<string> => ({
 });
 
 function readInternational(number: string): Reading<string> {
-  const digits = digitsOf(KEEPS_ZERO.test(number) ? number : number.replace(COUNTRY_THEN_ZERO, '$1'));
-  if (digits.startsWith(INDIA)) return readIndian(digits.slice(INDIA.length));
-  if (digits.startsWith('0')) return { error: 'A country code does not begin with 0.' };
+  if (number.startsWith(INDIA)) return readIndian(number.slice(INDIA.length));
+  if (number.startsWith('0')) return { error: 'A country code does not begin with 0.' };
+  if (number.replace(COUNTRY_CODE, '').startsWith('0')) return { error: 'Too many zeros after the country code.' };
+  const digits = KEEPS_ZERO.test(number) ? number : number.replace(COUNTRY_CODE, '$1');
   return digits.length < NATIONAL_DIGITS ? tooFew(digits.length) : { value: digits };
 }
 
@@ -54,14 +56,16 @@ export const readPhone: Reader<string> = (typed) => {
     return { error: 'A phone number has only digits, with no letters or signs between.' };
 
   const international = /\+[\s(]*$/.test(text.slice(0, number.index)) || digits.startsWith('00');
-  const reading = international ? readInternational(written.replace(/^00\D*/, '')) : readNational(digits);
+  const reading = international ? readInternational(digits.replace(/^00/, '')) : readNational(digits);
   return (reading.value?.length ?? 0) > MAX_DIGITS ? { error: `Too many digits: at most ${MAX_DIGITS}.` } : reading;
 };
 
 /** Shows a stored number in a form that reads back as the same number. */
 export function formatPhone(stored: string) {
   const indian = /^91([1-9]\d{4})(\d{5})$/.exec(stored);
-  return indian ? `${indian[1]} ${indian[2]}` : `+${stored}`;
+  if (indian) return `${indian[1]} ${indian[2]}`;
+  // A number that was saved despite its warning may mean another one, or none, once it has a plus.
+  return readInternational(stored).value === stored ? `+${stored}` : stored;
 }
 
 export const MIN_PHONE_FRAGMENT = 4;

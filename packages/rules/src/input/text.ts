@@ -26,8 +26,12 @@ function asciiDigit(character: string) {
   return zero === undefined ? character : String(code - zero);
 }
 
+// Without the `u` flag, which Metro's Babel rewrites into a pattern that also eats the character before.
+const SURROGATES = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
+
 /** Replaces half an emoji, which no link or database can hold. */
-export const wellFormed = (text: string) => text.replace(/[\ud800-\udfff]/gu, '\ufffd');
+export const wellFormed = (text: string) =>
+  text.replace(SURROGATES, (found) => (found.length === 2 ? found : '\ufffd'));
 
 export const digitsOf = (text: string) => text.replace(/\D/g, '');
 

@@ -31,10 +31,12 @@ export const problemChips = (mostFrequent: string[]) =>
 export const hasProblem = (text: string, problem: string) =>
   splitProblems(text).some((part) => compactKey(part) === compactKey(problem));
 
+/** Adds or removes a chip's words, and leaves the rest as it was typed. */
 export function toggleProblem(text: string, problem: string) {
-  if (!hasProblem(text, problem)) return [text.replace(/[\s,]+$/, ''), problem].filter(Boolean).join(', ');
-  const others = splitProblems(text).filter((part) => compactKey(part) !== compactKey(problem));
-  return others.join(',').trim();
+  const typed = text.trimEnd();
+  if (!hasProblem(text, problem)) return typed ? `${typed.replace(/,$/, '')}, ${problem}` : problem;
+  const others = typed.split(/(?=[,\n])/).filter((part) => compactKey(part) !== compactKey(problem));
+  return others.join('').replace(/^[\s,]+/, '');
 }
 
 /** Equal for the same model with the same problems, in any order or spelling. Null where either is missing. */

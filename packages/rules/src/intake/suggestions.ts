@@ -1,4 +1,4 @@
-import { foldText } from '../input/text';
+import { foldText, TEXT_LIMITS } from '../input/text';
 import { compactKey, deviceKey, deviceName } from '../job/device';
 import type { Device } from '../model';
 
@@ -16,12 +16,17 @@ interface Candidate {
   device: Device;
   brandKey: string;
   key: string;
+  /** The model from each of its words on: galaxym31, m31. */
+  tails: string[];
 }
+
+const wordsOf = (text: string) => foldText(text).split(' ').map(compactKey);
 
 const candidateOf = (device: Device): Candidate => ({
   device,
   brandKey: compactKey(device.brand),
   key: deviceKey(device),
+  tails: wordsOf(device.model).map((_, index, words) => words.slice(index).join('')),
 });
 
 let bundled: Candidate[] | undefined;
@@ -30,10 +35,16 @@ const bundledModels = () =>
     models.split(', ').map((model) => candidateOf({ brand, model })),
   ));
 
-/** 0: the name ends with what was typed ("m31" is the M31, not the M31s). 1: holds it. 2: holds each of its words. */
-function closeness(key: string, whole: string, words: string[]) {
-  if (key.includes(whole)) return key.endsWith(whole) ? 0 : 1;
-  return words.every((word) => key.includes(word)) ? 2 : null;
+/** The ways a model can match, closest first: "m31" is the M31 before the M31s, and "s" the S9 before the A05s. */
+function matchersFor(typed: string) {
+  const words = wordsOf(typed);
+  const whole = words.join('');
+  const exact = ({ key, tails }: Candidate) => key === whole || tails[0] === whole;
+  const named = ({ key, tails }: Candidate) => key === whole || tails.includes(whole);
+  const begun = ({ tails }: Candidate) => tails.some((tail) => tail.startsWith(whole));
+  const held = ({ key }: Candidate) => key.includes(whole);
+  const scattered = ({ key }: Candidate) => words.every((word) => key.includes(word));
+  return { named, matchers: [exact, named, begun, held, scattered] };
 }
 
 /** Prepares suggestions for one brand, or for all when none is chosen: the shop's own models, then the bundled list. */
@@ -43,14 +54,13 @@ export function modelSuggester(brand: string, mostFrequent: Device[]) {
   const listed = bundledModels().filter((candidate) => !brandKey || candidate.brandKey === brandKey);
 
   return (typed: string): Device[] => {
-    const whole = compactKey(typed);
-    const words = foldText(typed).split(' ').map(compactKey);
-    const matching = (candidates: Candidate[]) =>
-      [0, 1, 2].flatMap((rank) => candidates.filter(({ key }) => closeness(key, whole, words) === rank));
+    if (typed.length > TEXT_LIMITS.model) return [];
+    const { named, matchers } = matchersFor(typed);
+    const matching = (candidates: Candidate[]) => matchers.flatMap((matches) => candidates.filter(matches));
     const found = uniqueBy([...matching(own), ...matching(listed)], ({ key }) => key);
     // A model named in full never drops off the end behind the shop's longer ones.
-    const named = found.findIndex(({ key }) => key.endsWith(whole));
-    if (named >= MAX_SUGGESTIONS) found.copyWithin(MAX_SUGGESTIONS - 1, named, named + 1);
+    const place = found.findIndex(named);
+    if (place >= MAX_SUGGESTIONS) found.copyWithin(MAX_SUGGESTIONS - 1, place, place + 1);
     return found.slice(0, MAX_SUGGESTIONS).map(({ device }) => device);
   };
 }

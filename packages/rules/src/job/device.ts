@@ -7,7 +7,10 @@ export const deviceName = ({ brand, model }: Device) =>
 
 export const deviceTitle = (device: Device) => deviceName(device) || 'Device';
 
-/** Spacing and punctuation do not tell models apart, but a plus does. */
-export const compactKey = (text: string) => foldText(text).replace(/[\s.,_'"()/-]/g, '');
+/** Spacing and punctuation do not tell models apart, but a plus does, as a sign or as a word. */
+export const compactKey = (text: string) =>
+  foldText(text)
+    .replace(/\+/g, 'plus')
+    .replace(/[\s.,_'"()/-]/g, '');
 
 export const deviceKey = (device: Device) => compactKey(deviceName(device));

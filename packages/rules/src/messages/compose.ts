@@ -17,20 +17,27 @@ export const defaultTemplate = (shop: Pick<Shop, 'language'>, kind: MessageKind)
 
 export const templateOf = (shop: Sender, kind: MessageKind) => shop.templates[kind] ?? defaultTemplate(shop, kind);
 
+/** "None" alone would vouch for items that nobody tested. */
+function faultsIn({ checklist }: MessageSubject, { language }: Sender) {
+  const { words } = WORDING[language];
+  const unchecked = inState(checklist, 'unchecked').length;
+  if (unchecked === checklist.length) return words.nothingChecked;
+  const faults = listFaults(checklist) || words.noFaults;
+  return unchecked === 0 ? faults : `${faults}; ${words.notChecked(unchecked, checklist.length)}`;
+}
+
 export function renderMessage(template: string, job: MessageSubject, shop: Sender) {
   const { words } = WORDING[shop.language];
-  const unchecked = inState(job.checklist, 'unchecked').length;
-  // "None" alone would vouch for items that nobody tested.
-  const untested = unchecked > 0 ? `; ${unchecked}/${job.checklist.length} ${words.notChecked}` : '';
   return fillTemplate(template, {
     customerName: job.customerName,
     jobNumber: job.jobNumber,
-    device: deviceName(job) || words.device,
+    // A brand alone would read "your Apple is ready".
+    device: deviceName({ brand: job.brand, model: job.model || words.device }),
     balance: formatBalance(job, words),
     problem: job.problem,
     estimate: job.estimatedCost === null ? words.noEstimate : formatMoney(job.estimatedCost),
     paid: formatMoney(job.paid),
-    faults: (listFaults(job.checklist) || words.noFaults) + untested,
+    faults: faultsIn(job, shop),
     shopName: shop.name,
     shopPhone: formatPhone(shop.phone),
   });

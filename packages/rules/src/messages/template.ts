@@ -15,7 +15,7 @@ export const PLACEHOLDERS = [
 ] as const;
 export type Placeholder = (typeof PLACEHOLDERS)[number];
 
-const BRACED = /\{+([^{}]*)\}+/g;
+const BRACED = /\{\{?([^{}]*)\}\}?/g;
 
 /** Phone keyboards add capitals and spaces by themselves, so neither counts. */
 function placeholderNamed(written: string) {

@@ -4,7 +4,13 @@ import type { Language, MessageKind } from '../model';
 interface Wording {
   templates: Record<MessageKind, string>;
   /** What placeholders say where there is no plain value. */
-  words: typeof BALANCE_WORDS & { device: string; noEstimate: string; noFaults: string; notChecked: string };
+  words: typeof BALANCE_WORDS & {
+    device: string;
+    noEstimate: string;
+    noFaults: string;
+    nothingChecked: string;
+    notChecked: (count: number, total: number) => string;
+  };
 }
 
 const SIGN_OFF = '{shopName}, {shopPhone}';
@@ -18,7 +24,8 @@ export const WORDING: Record<Language, Wording> = {
       device: 'device',
       noEstimate: 'To be confirmed after inspection',
       noFaults: 'None',
-      notChecked: 'not checked',
+      nothingChecked: 'Not checked',
+      notChecked: (count, total) => `${count} of ${total} items not checked`,
     },
     templates: {
       received: lines(
@@ -47,19 +54,20 @@ export const WORDING: Record<Language, Wording> = {
         'Balance: {balance}',
       ),
       estimate: lines(
-        'Hello {customerName}, here is the new estimate for your {device} ({jobNumber}).',
+        'Hello {customerName}, we have updated the estimate for your {device} ({jobNumber}).',
         'Estimate: {estimate}\nPaid: {paid}\nBalance: {balance}',
       ),
     },
   },
   hindi: {
     words: {
-      pending: 'अनुमान अभी तय नहीं',
-      refund: 'आपको वापस मिलेंगे',
+      pending: 'अभी तय नहीं',
+      refund: 'आपका रिफ़ंड',
       device: 'डिवाइस',
       noEstimate: 'जाँच के बाद बताएँगे',
       noFaults: 'कोई नहीं',
-      notChecked: 'की जाँच नहीं हुई',
+      nothingChecked: 'जाँच नहीं हुई',
+      notChecked: (count, total) => `${total} में से ${count} पॉइंट की जाँच नहीं हुई`,
     },
     templates: {
       received: lines(
@@ -88,19 +96,20 @@ export const WORDING: Record<Language, Wording> = {
         'बाकी रकम: {balance}',
       ),
       estimate: lines(
-        'नमस्ते {customerName} जी, आपके {device} ({jobNumber}) का नया अनुमान यह है।',
+        'नमस्ते {customerName} जी, आपके {device} ({jobNumber}) की मरम्मत का नया अनुमान नीचे दिया है।',
         'अनुमानित खर्च: {estimate}\nजमा रकम: {paid}\nबाकी रकम: {balance}',
       ),
     },
   },
   hinglish: {
     words: {
-      pending: 'Estimate abhi tay nahin',
-      refund: 'Aapko wapas milenge',
+      pending: 'Abhi tay nahin',
+      refund: 'Aapka refund',
       device: 'device',
       noEstimate: 'Check karke batayenge',
       noFaults: 'Koi nahin',
-      notChecked: 'check nahin hue',
+      nothingChecked: 'Checking nahin hui',
+      notChecked: (count, total) => `${total} mein se ${count} point ki checking nahin hui`,
     },
     templates: {
       received: lines(
@@ -129,7 +138,7 @@ export const WORDING: Record<Language, Wording> = {
         'Balance: {balance}',
       ),
       estimate: lines(
-        'Namaste {customerName} ji, aapke {device} ({jobNumber}) ka naya estimate yeh hai.',
+        'Namaste {customerName} ji, aapke {device} ({jobNumber}) ka naya estimate neeche diya hai.',
         'Estimate: {estimate}\nJama: {paid}\nBalance: {balance}',
       ),
     },
