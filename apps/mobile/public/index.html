@@ -19,6 +19,9 @@
       #root {
         display: flex;
       }
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

@@ -2,6 +2,7 @@ export * from './dates';
 export * from './input/form';
 export * from './input/imei';
 export * from './input/money';
+export * from './input/paymentDate';
 export * from './input/phone';
 export * from './input/text';
 export * from './intake/corrections';

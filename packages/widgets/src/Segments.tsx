@@ -8,18 +8,18 @@ interface Props<Option extends string> {
   label: string;
   options: readonly Option[];
   labels: Record<Option, string>;
-  tones?: Record<Option, Tone>;
+  looks: Record<Option, { tone: Tone }>;
   value: Option;
   onChange: (option: Option) => void;
 }
 
 /** A radio group drawn as joined buttons. */
-export function Segments<Option extends string>({ label, options, labels, tones, value, onChange }: Props<Option>) {
+export function Segments<Option extends string>({ label, options, labels, looks, value, onChange }: Props<Option>) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option, index) => {
         const chosen = option === value;
-        const fill = { backgroundColor: colors[tones?.[option] ?? 'primary'] };
+        const fill = { backgroundColor: colors[looks[option].tone] };
         return (
           <Touch
             key={option}
@@ -28,7 +28,7 @@ export function Segments<Option extends string>({ label, options, labels, tones,
             onPress={() => onChange(option)}
             style={[styles.segment, index > 0 && styles.divided, chosen && fill]}
           >
-            <Words kind={chosen ? 'label' : 'caption'} tone={chosen ? 'onPrimary' : 'text'} style={styles.label}>
+            <Words kind="caption" tone={chosen ? 'onPrimary' : 'text'} style={styles.label}>
               {labels[option]}
             </Words>
           </Touch>
@@ -41,12 +41,13 @@ export function Segments<Option extends string>({ label, options, labels, tones,
 const styles = StyleSheet.create({
   group: {
     flexDirection: 'row',
+    maxWidth: '100%',
     borderWidth: 1,
     borderColor: colors.outline,
     borderRadius: radius.control,
     backgroundColor: colors.card,
   },
-  segment: { flex: 1, paddingHorizontal: space.xs },
+  segment: { flexShrink: 1, paddingHorizontal: space.s },
   divided: { borderLeftWidth: 1, borderColor: colors.outline },
   label: { textAlign: 'center' },
 });

@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { colors, radius, space, type Tone } from './theme';
 import { Words } from './Words';
 
 /** Children side by side, wrapping when they no longer fit. */
-export function Row({ spread, style, ...view }: ViewProps & { spread?: boolean }) {
+export function Row({ spread, style, ...view }: ViewProps & { ref?: Ref<View>; spread?: boolean }) {
   return <View {...view} style={[styles.row, spread && styles.spread, style]} />;
 }
 

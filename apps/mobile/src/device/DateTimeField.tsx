@@ -1,0 +1,39 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { Platform } from 'react-native';
+
+import { formatDateTime, type Instant } from '@parchi/rules';
+import { Action, Row, Words } from '@parchi/widgets';
+
+export interface DateTimeFieldProps {
+  label: string;
+  value: Instant;
+  /** NaN while the date is incomplete. */
+  onChange: (value: Instant) => void;
+}
+
+export function DateTimeField({ label, value, onChange }: DateTimeFieldProps) {
+  const picker = { value: new Date(value), maximumDate: new Date() };
+  const report = (_event: unknown, picked: Date) => onChange(picked.getTime());
+
+  // Android has no single dialog for both.
+  const pickDateThenTime = () =>
+    DateTimePickerAndroid.open({
+      ...picker,
+      mode: 'date',
+      onValueChange: (event, day) => {
+        report(event, day);
+        DateTimePickerAndroid.open({ value: day, mode: 'time', onValueChange: report });
+      },
+    });
+
+  return (
+    <Row spread>
+      <Words tone="secondary">{label}</Words>
+      {Platform.OS === 'ios' ? (
+        <DateTimePicker {...picker} mode="datetime" accessibilityLabel={label} onValueChange={report} />
+      ) : (
+        <Action look="plain" icon="calendar-outline" label={formatDateTime(value)} onPress={pickDateThenTime} />
+      )}
+    </Row>
+  );
+}

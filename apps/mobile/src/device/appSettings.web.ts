@@ -1,0 +1,5 @@
+/** A page cannot open the browser's settings. */
+export const cameraSettings = {
+  where: 'Allow the camera for this site from the icon beside the browser’s address.',
+  open: null,
+};

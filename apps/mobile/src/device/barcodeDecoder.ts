@@ -1,0 +1,2 @@
+/** The phone's camera module brings its own decoder. */
+export function prepareBarcodeDecoder(): void {}

@@ -1,0 +1,20 @@
+import { openURL } from 'expo-linking';
+import { Share } from 'react-native';
+
+import { encodeMessage } from '@parchi/rules';
+
+/** Opens the chat with the text filled in, or else the share sheet. Null means that the share sheet was dismissed. */
+export async function openChat(phone: string, text: string): Promise<'whatsapp' | 'shared' | null> {
+  try {
+    // canOpenURL says no on Android 11 and later. WhatsApp Business answers the same scheme.
+    await openURL(`whatsapp://send?phone=${phone}&text=${encodeMessage(text)}`);
+    return 'whatsapp';
+  } catch {
+    const { action } = await Share.share({ message: text });
+    return action === Share.sharedAction ? 'shared' : null;
+  }
+}
+
+export async function openDialler(phone: string): Promise<void> {
+  await openURL(`tel:+${phone}`);
+}

@@ -1,0 +1,13 @@
+import { encodeMessage, Refusal } from '@parchi/rules';
+
+export async function openChat(phone: string, text: string): Promise<'whatsapp'> {
+  const tab = window.open(`https://wa.me/${phone}?text=${encodeMessage(text)}`, '_blank');
+  if (!tab) throw new Refusal('The browser blocked the WhatsApp tab. Allow pop-ups for this site and send again.');
+  // Not the "noopener" feature, which would hide whether the tab opened.
+  tab.opener = null;
+  return 'whatsapp';
+}
+
+export async function openDialler(phone: string): Promise<void> {
+  window.open(`tel:+${phone}`, '_self');
+}

@@ -1,0 +1,51 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { ChecklistEntry, IntakeDraft, Photo } from '@parchi/rules';
+
+/** A new job's draft waits while another job is corrected, so there can be one of each. */
+export type DraftKind = 'fresh' | 'edit';
+
+interface DraftsState extends Partial<Record<DraftKind, IntakeDraft>> {
+  /** Why the drafts could not be stored, until they can again. */
+  storageFailure?: string;
+}
+
+type On<Payload> = PayloadAction<{ kind: DraftKind } & Payload>;
+
+export const kindOfDraft = (draft: IntakeDraft): DraftKind => (draft.editing ? 'edit' : 'fresh');
+
+export const draftsSlice = createSlice({
+  name: 'drafts',
+  initialState: {} as DraftsState,
+  reducers: {
+    opened(state, { payload }: PayloadAction<IntakeDraft>) {
+      state[kindOfDraft(payload)] = payload;
+    },
+    closed(state, { payload }: PayloadAction<DraftKind>) {
+      state[payload] = undefined;
+    },
+    changed(state, { payload }: On<{ changes: Partial<IntakeDraft> }>) {
+      Object.assign(state[payload.kind] ?? {}, payload.changes);
+    },
+    checked(state, { payload }: On<{ positions: number[]; entry: Partial<ChecklistEntry> }>) {
+      for (const position of payload.positions) {
+        Object.assign(state[payload.kind]?.checklist[position] ?? {}, payload.entry);
+      }
+    },
+    /** Only damage holds several photos: elsewhere a new one takes the old one's place. */
+    photoAdded(state, { payload: { kind, photo, replacing } }: On<{ photo: Photo; replacing?: string }>) {
+      const photos = state[kind]?.photos ?? [];
+      const place = photos.findIndex(({ id, slot }) => id === replacing || (slot === photo.slot && slot !== 'damage'));
+      photos[place < 0 ? photos.length : place] = photo;
+    },
+    photoRemoved(state, { payload }: On<{ photoId: string }>) {
+      const draft = state[payload.kind];
+      if (draft) draft.photos = draft.photos.filter(({ id }) => id !== payload.photoId);
+    },
+    stored(state, { payload }: PayloadAction<string | undefined>) {
+      state.storageFailure = payload;
+    },
+  },
+});
+
+export const draftActions = draftsSlice.actions;

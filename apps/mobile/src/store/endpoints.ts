@@ -1,0 +1,37 @@
+import type { BaseQueryApi } from '@reduxjs/toolkit/query/react';
+
+import type { Database, Operation } from '@parchi/records';
+
+import { failureOf } from './failure';
+
+/** What thunks and endpoints get as their extra argument. */
+export interface Services {
+  database: Database;
+}
+
+export const TAGS = ['Shop', 'Jobs', 'Entitlement', 'Clock'] as const;
+type Tag = (typeof TAGS)[number];
+
+export const perform =
+  <Input, Result>(operation: Operation<Input, Result>) =>
+  (input: Input, { extra }: BaseQueryApi) =>
+    operation((extra as Services).database, input).then(
+      (result) => ({ data: (result ?? null) as Result }),
+      (error: unknown) => ({ error: failureOf(error) }),
+    );
+
+export const reads = <Input, Result>(operation: Operation<Input, Result>, ...providesTags: Tag[]) => ({
+  queryFn: perform(operation),
+  providesTags,
+});
+
+export const writes = <Input, Result>(operation: Operation<Input, Result>, ...invalidatesTags: Tag[]) => ({
+  queryFn: perform(operation),
+  invalidatesTags,
+});
+
+/** For lists whose operation gives the `next` key to go on from. */
+export const newestFirst = {
+  initialPageParam: null as number | null,
+  getNextPageParam: (page: { next: number | null }) => page.next ?? undefined,
+};

@@ -1,0 +1,39 @@
+import { getDrafts, openDatabase } from '@parchi/records';
+
+import { hostSettings } from '../device/hostSettings';
+import { newId } from '../device/ids';
+import { seedDatabase } from '../device/seedDatabase';
+import { claimSoleInstance } from '../device/soleInstance';
+import { openSqlite } from '../device/sqlite';
+
+import { followClock } from './clock';
+import { draftActions, kindOfDraft } from './drafts';
+import { keepDraftsStored } from './draftStorage';
+import { recoverPhoto, tidyFiles } from './photos';
+import { recordsApi } from './recordsApi';
+import { type AppStore, createStore } from './store';
+
+const databaseName = hostSettings.demo ? `demo${hostSettings.seedUrl?.replace(/\W/g, '-')}.db` : 'parchi.db';
+
+/** Opens the database, and gives a store that holds the shop and any unfinished intake. */
+export async function openStore() {
+  await claimSoleInstance();
+  await seedDatabase(databaseName);
+  const database = await openDatabase(await openSqlite(databaseName), { now: () => Date.now(), newId });
+  const store = createStore({ database });
+  await store.dispatch(recordsApi.endpoints.shop.initiate()).unwrap();
+
+  for (const draft of await getDrafts(database)) {
+    store.dispatch(draftActions.opened(draft));
+    // A picture that cannot be recovered leaves its slot empty, for the operator to take again.
+    if (draft.atCamera) store.dispatch(recoverPhoto(kindOfDraft(draft), draft.atCamera)).catch(() => undefined);
+  }
+  void store.dispatch(tidyFiles());
+  return store;
+}
+
+/** Starts what runs beside the screens, and gives the way to stop it. */
+export function runBackgroundWork(store: AppStore) {
+  const stops = [keepDraftsStored(store), followClock(store)];
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,0 +1,63 @@
+import { reservePhoto, sweepLooseFiles } from '@parchi/records';
+import type { CameraErrand } from '@parchi/rules';
+
+import { keepShot, recoverShot, type Shot, takeShot } from '../device/camera';
+import { deleteFile } from '../device/files';
+
+import { draftActions, type DraftKind } from './drafts';
+import { flushDrafts } from './draftStorage';
+import type { Thunk } from './store';
+
+let lastFileWork: Promise<unknown> = Promise.resolve();
+
+/** Runs work on photo files one piece at a time, so that a sweep never takes a file that is about to be claimed. */
+export function withFiles<Result>(work: () => Promise<Result>) {
+  const turn = lastFileWork.then(work);
+  lastFileWork = turn.catch(() => undefined);
+  return turn;
+}
+
+/** Deletes the files that no job or draft uses. What it cannot delete now stays listed for the next time. */
+export const tidyFiles =
+  (): Thunk =>
+  (dispatch, _getState, { database }) =>
+    withFiles(async () => {
+      await dispatch(flushDrafts());
+      await sweepLooseFiles(database, deleteFile);
+    }).catch(() => undefined);
+
+const finishErrand =
+  (kind: DraftKind, errand: CameraErrand, getShot: () => Promise<Shot | undefined>): Thunk =>
+  async (dispatch, getState, { database }) => {
+    const jobId = getState().drafts[kind]?.jobId;
+    try {
+      const shot = await getShot();
+      if (!shot) return;
+      await withFiles(async () => {
+        const photo = await reservePhoto(database, errand.slot);
+        await keepShot(shot, photo.filePath);
+        if (getState().drafts[kind]?.jobId !== jobId) return;
+        dispatch(draftActions.photoAdded({ kind, photo, replacing: errand.replacing }));
+      });
+    } finally {
+      dispatch(draftActions.changed({ kind, changes: { atCamera: undefined } }));
+      void dispatch(tidyFiles());
+    }
+  };
+
+/** The draft is stored first, with the slot, since Android may kill the app behind the camera. */
+export const takePhoto =
+  (kind: DraftKind, errand: CameraErrand): Thunk =>
+  (dispatch) => {
+    dispatch(draftActions.changed({ kind, changes: { atCamera: errand } }));
+    return dispatch(finishErrand(kind, errand, () => dispatch(flushDrafts()).then(takeShot)));
+  };
+
+export const recoverPhoto = (kind: DraftKind, errand: CameraErrand) => finishErrand(kind, errand, recoverShot);
+
+export const removePhoto =
+  (kind: DraftKind, photoId: string): Thunk =>
+  (dispatch) => {
+    dispatch(draftActions.photoRemoved({ kind, photoId }));
+    return dispatch(tidyFiles());
+  };

@@ -1,0 +1,24 @@
+import { combineSlices, configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
+import { useDispatch, useSelector, useStore } from 'react-redux';
+
+import { draftsSlice } from './drafts';
+import type { Services } from './endpoints';
+import { messageEditsSlice } from './messageEdits';
+import { recordsApi } from './recordsApi';
+
+const reducer = combineSlices(recordsApi, draftsSlice, messageEditsSlice);
+
+export const createStore = (services: Services) =>
+  configureStore({
+    reducer,
+    devTools: false,
+    middleware: (defaults) => defaults({ thunk: { extraArgument: services } }).concat(recordsApi.middleware),
+  });
+
+export type AppStore = ReturnType<typeof createStore>;
+export type AppState = ReturnType<typeof reducer>;
+export type Thunk<Result = Promise<void>> = ThunkAction<Result, AppState, Services, UnknownAction>;
+
+export const useAppStore = useStore.withTypes<AppStore>();
+export const useAppDispatch = useDispatch.withTypes<AppStore['dispatch']>();
+export const useAppSelector = useSelector.withTypes<AppState>();
