@@ -1,0 +1,70 @@
+import { ActionSheetProvider } from '@expo/react-native-action-sheet';
+import { NotoSans_400Regular } from '@expo-google-fonts/noto-sans/400Regular';
+import { NotoSans_600SemiBold } from '@expo-google-fonts/noto-sans/600SemiBold';
+import { loadAsync } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { ThemeProvider } from 'react-native-paper';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+
+import { Action, Blank, colors, fonts, glyphFont, paperTheme } from '@parchi/widgets';
+
+import { RootNavigator } from './navigation/RootNavigator';
+import { failureOf } from './store/failure';
+import { openStore, runBackgroundWork } from './store/openStore';
+import type { AppStore } from './store/store';
+
+const FONT_FILES = { [fonts.regular]: NotoSans_400Regular, [fonts.bold]: NotoSans_600SemiBold, ...glyphFont };
+
+function Startup() {
+  const [{ store, failure }, setOutcome] = useState<{ store?: AppStore; failure?: string }>({});
+  const start = () =>
+    void Promise.all([openStore(), loadAsync(FONT_FILES)]).then(
+      ([opened]) => setOutcome({ store: opened }),
+      (error: unknown) => setOutcome({ failure: failureOf(error).message }),
+    );
+  useEffect(start, []);
+  useEffect(() => store && runBackgroundWork(store), [store]);
+
+  if (failure) {
+    const retry = () => {
+      setOutcome({});
+      start();
+    };
+    return (
+      <Blank icon="alert-circle-outline" text={failure}>
+        <Action label="Try again" look="filled" onPress={retry} />
+      </Blank>
+    );
+  }
+  return (
+    store && (
+      <Provider store={store}>
+        <RootNavigator />
+      </Provider>
+    )
+  );
+}
+
+export function App() {
+  return (
+    <GestureHandlerRootView style={styles.app}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <ThemeProvider theme={paperTheme}>
+            <StatusBar style="dark" />
+            <ActionSheetProvider>
+              <Startup />
+            </ActionSheetProvider>
+          </ThemeProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ app: { flex: 1, backgroundColor: colors.page } });

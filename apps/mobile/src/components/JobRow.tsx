@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+
+import { awaitsTelling, balanceOf, deviceTitle, formatBalance, type JobSummary, STAGE_LABELS } from '@parchi/rules';
+import { ListRow, Row, Words } from '@parchi/widgets';
+
+import { BALANCE_TONES, STATUS_LOOK } from './statusLook';
+
+export const JobRow = memo(function JobRow({ job }: { job: JobSummary }) {
+  const navigation = useNavigation();
+  const look = STATUS_LOOK[job.status];
+  return (
+    <ListRow {...look} onPress={() => navigation.navigate('Job', { jobId: job.id })}>
+      <Row spread>
+        <Words kind="strong" numberOfLines={2}>
+          {job.customerName}
+        </Words>
+        <Words kind="label" tone={BALANCE_TONES[balanceOf(job).state]}>
+          {formatBalance(job)}
+        </Words>
+      </Row>
+      <Words kind="caption" tone="secondary" numberOfLines={2}>
+        {job.jobNumber} · {deviceTitle(job)}
+      </Words>
+      <Row spread>
+        <Words kind="caption" tone={look.tone}>
+          {STAGE_LABELS[job.status]}
+        </Words>
+        {awaitsTelling(job) && (
+          <Words kind="label" tone="danger">
+            Customer not told
+          </Words>
+        )}
+      </Row>
+    </ListRow>
+  );
+});

@@ -1,0 +1,68 @@
+import { useEffect, useState } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { formatDateTime, type Photo, SLOT_LABELS } from '@parchi/rules';
+import { colors, IconAction, Overlay, radius, Row, space, Touch, usePresent, Words } from '@parchi/widgets';
+
+import { showFile } from '../device/files';
+
+const nameOf = (photo: Photo) => `${SLOT_LABELS[photo.slot]} photo`;
+
+function Picture({ photo, fit }: { photo: Photo; fit: 'cover' | 'contain' }) {
+  const [uri, setUri] = useState<string>();
+  useEffect(() => {
+    const shown = showFile(photo.filePath);
+    void shown.then((file) => setUri(file.uri));
+    return () => void shown.then((file) => file.release());
+  }, [photo.filePath]);
+  return uri ? (
+    <Image source={{ uri }} accessibilityLabel={nameOf(photo)} resizeMode={fit} style={styles.fill} />
+  ) : null;
+}
+
+function FullScreenPhoto({ photo, onClose }: { photo: Photo; onClose: () => void }) {
+  return (
+    <Overlay label={nameOf(photo)} onClose={onClose}>
+      <SafeAreaView style={styles.viewer}>
+        <Row style={styles.caption}>
+          <Words tone="onPrimary" style={styles.fill}>
+            {SLOT_LABELS[photo.slot]} · {formatDateTime(photo.takenAt)}
+          </Words>
+          <IconAction label="Close" icon="close" tone="onPrimary" onPress={onClose} />
+        </Row>
+        <Picture photo={photo} fit="contain" />
+      </SafeAreaView>
+    </Overlay>
+  );
+}
+
+/** A small picture that opens full screen. */
+export function Thumbnail({ photo }: { photo: Photo }) {
+  const present = usePresent();
+  return (
+    <Touch
+      aria-label={`View ${nameOf(photo).toLowerCase()}`}
+      onPress={() => present((close) => <FullScreenPhoto photo={photo} onClose={close} />)}
+    >
+      <View style={styles.thumbnail}>
+        <Picture photo={photo} fit="cover" />
+      </View>
+    </Touch>
+  );
+}
+
+export const THUMBNAIL_SIZE = 72;
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  viewer: { flex: 1, backgroundColor: colors.viewfinder },
+  caption: { paddingLeft: space.l },
+  thumbnail: {
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
+    overflow: 'hidden',
+    borderRadius: radius.control,
+    backgroundColor: colors.band,
+  },
+});

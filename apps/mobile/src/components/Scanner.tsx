@@ -1,0 +1,79 @@
+import { type BarcodeType, CameraView, useCameraPermissions } from 'expo-camera';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, IconAction, Page, radius, space, Words } from '@parchi/widgets';
+
+import { prepareBarcodeDecoder } from '../device/barcodeDecoder';
+
+import { CameraRefused } from './CameraRefused';
+
+prepareBarcodeDecoder();
+
+interface Props {
+  title: string;
+  hint: string;
+  barcodeTypes: BarcodeType[];
+  /** Called for every code in view, again and again. */
+  onCode: (code: string) => void;
+  onClose: () => void;
+  /** The way to type the code instead. */
+  footer: ReactNode;
+}
+
+export function Scanner({ title, hint, barcodeTypes, onCode, onClose, footer }: Props) {
+  const [permission] = useCameraPermissions({ request: true, get: false });
+  const [broken, setBroken] = useState(false);
+  const [torch, setTorch] = useState(false);
+  const live = permission?.granted && !broken;
+
+  return (
+    <Page
+      list
+      title={title}
+      leading={<IconAction label="Close" icon="close" onPress={onClose} />}
+      actions={
+        live && (
+          <IconAction
+            label={torch ? 'Torch off' : 'Torch'}
+            icon={torch ? 'flash-off' : 'flash'}
+            onPress={() => setTorch(!torch)}
+          />
+        )
+      }
+      footer={footer}
+    >
+      <View style={[styles.viewfinder, live && styles.dark]}>
+        {live && (
+          <>
+            <CameraView
+              style={StyleSheet.absoluteFill}
+              enableTorch={torch}
+              barcodeScannerSettings={{ barcodeTypes }}
+              onBarcodeScanned={({ data }) => onCode(data)}
+              onMountError={() => setBroken(true)}
+            />
+            <View style={styles.frame} />
+            <Words tone="onPrimary" style={styles.hint}>
+              {hint}
+            </Words>
+          </>
+        )}
+        {permission && !live && <CameraRefused meanwhile="You can also type the number." />}
+      </View>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewfinder: { flex: 1, justifyContent: 'center', gap: space.l, padding: space.xl, overflow: 'hidden' },
+  dark: { backgroundColor: colors.viewfinder },
+  frame: { flexBasis: 240, flexShrink: 1, borderWidth: 2, borderColor: colors.onPrimary, borderRadius: radius.card },
+  hint: {
+    zIndex: 1,
+    padding: space.s,
+    textAlign: 'center',
+    borderRadius: radius.control,
+    backgroundColor: colors.text,
+  },
+});

@@ -1,0 +1,33 @@
+import { DrawerActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { IconAction, Notice, Page, type PageProps } from '@parchi/widgets';
+
+import { hostSettings } from '../device/hostSettings';
+
+/** A page with its way out: the drawer's button on the drawer's screens, and elsewhere the way back. */
+export function Screen({ pinned, ...page }: PageProps) {
+  const navigation = useNavigation();
+  const [leading] = useState(() =>
+    navigation.getState()?.type === 'drawer' ? (
+      <IconAction label="Menu" icon="menu" onPress={() => navigation.dispatch(DrawerActions.openDrawer())} />
+    ) : (
+      navigation.canGoBack() && <IconAction label="Go back" icon="chevron-left" onPress={() => navigation.goBack()} />
+    ),
+  );
+  const demoMark = hostSettings.demo && (
+    <Notice tone="warning" icon="flask-outline" text="Demo shop with sample data" />
+  );
+  return (
+    <Page
+      leading={leading}
+      {...page}
+      pinned={
+        <>
+          {demoMark}
+          {pinned}
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import { type DrawerContentComponentProps, useDrawerStatus } from '@react-navigation/drawer';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { formatPhone } from '@parchi/rules';
+import { colors, Glyph, radius, space, Touch, Words } from '@parchi/widgets';
+
+import { useShop } from '../hooks/useShop';
+
+import { DRAWER_SCREENS } from './screens';
+
+export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
+  const shop = useShop();
+  const closed = useDrawerStatus() === 'closed';
+  return (
+    <SafeAreaView aria-hidden={closed} style={styles.menu}>
+      <View style={styles.header}>
+        <View style={styles.badge}>
+          <Glyph name="storefront-outline" tone="onPrimary" size={26} />
+        </View>
+        <View style={styles.menu}>
+          <Words kind="title">{shop.name}</Words>
+          <Words kind="caption" tone="secondary">
+            {formatPhone(shop.phone)}
+          </Words>
+        </View>
+      </View>
+      <ScrollView contentContainerStyle={styles.items}>
+        {Object.entries(DRAWER_SCREENS).map(([name, { icon }]) => {
+          const active = name === state.routes[state.index]?.name;
+          const ink = active ? 'onPrimary' : 'secondary';
+          return (
+            <Touch
+              key={name}
+              aria-label={name}
+              tabIndex={closed ? -1 : 0}
+              onPress={() => navigation.navigate(name)}
+              style={[styles.item, active && styles.active]}
+            >
+              <Glyph name={icon} tone={ink} />
+              <Words kind="strong" tone={ink}>
+                {name}
+              </Words>
+            </Touch>
+          );
+        })}
+      </ScrollView>
+    </SafeAreaView>
+  );
+}
+
+const row = { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start' } as const;
+
+const styles = StyleSheet.create({
+  menu: { flex: 1 },
+  header: { ...row, gap: space.m, padding: space.l, borderBottomWidth: 1, borderColor: colors.border },
+  badge: { padding: space.m, borderRadius: 2 * radius.pill, backgroundColor: colors.primary },
+  items: { gap: space.xs, padding: space.s },
+  item: { ...row, gap: space.l, paddingHorizontal: space.m, borderRadius: radius.control },
+  active: { backgroundColor: colors.primary },
+});

@@ -1,0 +1,22 @@
+import { createDrawerNavigator } from '@react-navigation/drawer';
+
+import { DrawerMenu } from './DrawerMenu';
+import type { DrawerParams } from './routes';
+import { DRAWER_SCREENS } from './screens';
+import { screenShell } from './ScreenShell';
+
+const Drawer = createDrawerNavigator<DrawerParams>();
+
+export function HomeDrawer() {
+  return (
+    <Drawer.Navigator
+      drawerContent={(props) => <DrawerMenu {...props} />}
+      screenLayout={screenShell}
+      screenOptions={{ headerShown: false, drawerType: 'front', drawerStyle: { width: 280 } }}
+    >
+      {Object.entries(DRAWER_SCREENS).map(([name, { component }]) => (
+        <Drawer.Screen key={name} name={name as keyof DrawerParams} component={component} />
+      ))}
+    </Drawer.Navigator>
+  );
+}

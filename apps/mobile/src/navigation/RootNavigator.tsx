@@ -1,0 +1,55 @@
+import { type LinkingOptions, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import type { ComponentType } from 'react';
+import { Platform } from 'react-native';
+
+import { useShopIfSetUp } from '../hooks/useShop';
+import { useAppStore } from '../store/store';
+
+import { HomeDrawer } from './HomeDrawer';
+import type { StackParams } from './routes';
+import { DRAWER_SCREENS, STACK_SCREENS } from './screens';
+import { screenShell } from './ScreenShell';
+
+const Stack = createStackNavigator<StackParams>();
+
+const pathsOf = (table: Record<string, { path: string }>) =>
+  Object.fromEntries(Object.entries(table).map(([name, { path }]) => [name, path]));
+
+/** Addresses give the browser its back button and reload. No other app can link into the phone's. */
+const linking: LinkingOptions<StackParams> = {
+  enabled: Platform.OS === 'web',
+  prefixes: [],
+  config: {
+    initialRouteName: 'Home',
+    screens: { Home: { screens: pathsOf(DRAWER_SCREENS) }, ...pathsOf(STACK_SCREENS) },
+  },
+};
+
+export function RootNavigator() {
+  const isSetUp = useShopIfSetUp() !== null;
+  const navigation = useNavigationContainerRef<StackParams>();
+  const store = useAppStore();
+
+  function resumeDraft() {
+    const { fresh, edit } = store.getState().drafts;
+    if ((navigation.getCurrentRoute()?.name as string) !== 'Dashboard') return;
+    if (edit) {
+      navigation.navigate('Job', { jobId: edit.jobId });
+      navigation.navigate('EditIntake', { jobId: edit.jobId });
+    } else if (fresh) navigation.navigate('NewJob');
+  }
+
+  return (
+    <NavigationContainer ref={navigation} linking={linking} documentTitle={{ enabled: false }} onReady={resumeDraft}>
+      <Stack.Navigator screenLayout={screenShell} screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
+        {isSetUp && <Stack.Screen name="Home" component={HomeDrawer} />}
+        {Object.entries(STACK_SCREENS)
+          .filter(([, { shown }]) => shown === 'always' || isSetUp !== (shown === 'before setup'))
+          .map(([name, { component }]) => (
+            <Stack.Screen key={name} name={name as keyof StackParams} component={component as ComponentType} />
+          ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

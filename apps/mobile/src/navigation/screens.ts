@@ -1,0 +1,46 @@
+import type { ComponentType } from 'react';
+
+import type { GlyphName } from '@parchi/widgets';
+
+import { CustomersScreen } from '../screens/Customers/CustomersScreen';
+import { DashboardScreen } from '../screens/Dashboard/DashboardScreen';
+import { EditIntakeScreen } from '../screens/Intake/EditIntakeScreen';
+import { NewJobScreen } from '../screens/Intake/NewJobScreen';
+import { JobScreen } from '../screens/Job/JobScreen';
+import { JobsScreen } from '../screens/Jobs/JobsScreen';
+import { ScanScreen } from '../screens/Scan/ScanScreen';
+import { ChecklistLabelsScreen } from '../screens/Settings/ChecklistLabelsScreen';
+import { MessagesScreen } from '../screens/Settings/MessagesScreen';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { ShopDetailsScreen } from '../screens/Settings/ShopDetailsScreen';
+import { TemplateScreen } from '../screens/Settings/TemplateScreen';
+import { SetupScreen } from '../screens/Setup/SetupScreen';
+
+import type { DrawerParams, ScreenProps, StackParams } from './routes';
+
+interface StackEntry<Name extends keyof StackParams> {
+  /** The browser's address for the screen. */
+  path: string;
+  component: ComponentType<ScreenProps<Name>>;
+  /** Most screens need a shop that is set up. */
+  shown?: 'before setup' | 'always';
+}
+
+export const DRAWER_SCREENS: Record<keyof DrawerParams, { path: string; icon: GlyphName; component: ComponentType }> = {
+  Dashboard: { path: '', icon: 'view-dashboard-outline', component: DashboardScreen },
+  Jobs: { path: 'jobs', icon: 'clipboard-list-outline', component: JobsScreen },
+  Customers: { path: 'customers', icon: 'account-multiple-outline', component: CustomersScreen },
+  Settings: { path: 'settings', icon: 'tune', component: SettingsScreen },
+};
+
+export const STACK_SCREENS: { [Name in keyof StackParams]?: StackEntry<Name> } = {
+  Setup: { path: 'setup', component: SetupScreen, shown: 'before setup' },
+  NewJob: { path: 'new', component: NewJobScreen },
+  Job: { path: 'jobs/:jobId', component: JobScreen },
+  EditIntake: { path: 'jobs/:jobId/edit', component: EditIntakeScreen },
+  Scan: { path: 'scan', component: ScanScreen },
+  ShopDetails: { path: 'settings/shop', component: ShopDetailsScreen },
+  ChecklistLabels: { path: 'settings/checklist', component: ChecklistLabelsScreen },
+  Messages: { path: 'settings/messages', component: MessagesScreen },
+  Template: { path: 'settings/messages/:kind', component: TemplateScreen },
+};

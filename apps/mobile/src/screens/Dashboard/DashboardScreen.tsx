@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Action, IconAction, Row, space } from '@parchi/widgets';
+
+import { JobList } from '../../components/JobList';
+import { Screen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { useNewJob } from '../../hooks/useNewJob';
+import { useShop } from '../../hooks/useShop';
+
+import { Overview } from './Overview';
+
+export function DashboardScreen() {
+  const navigation = useNavigation();
+  const shop = useShop();
+  const startJob = useNewJob();
+  const [search, setSearch] = useState('');
+
+  return (
+    <Screen
+      list
+      title={shop.name}
+      actions={
+        <IconAction
+          label="Settings"
+          icon="cog-outline"
+          onPress={() => navigation.navigate('Home', { screen: 'Settings' })}
+        />
+      }
+      pinned={
+        <View style={styles.search}>
+          <SearchField value={search} onChangeText={setSearch} />
+        </View>
+      }
+      footer={
+        <Row>
+          <Action label="Scan" icon="qrcode-scan" onPress={() => navigation.navigate('Scan')} />
+          <Action label="New job" icon="plus" look="filled" grow onPress={startJob} />
+        </Row>
+      }
+    >
+      <JobList key={search ? 'found' : 'all'} filter="all" search={search} header={search ? undefined : <Overview />} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ search: { paddingHorizontal: space.m, paddingBottom: space.s } });

@@ -1,0 +1,94 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  countOf,
+  draftFields,
+  FEW_JOBS_LEFT,
+  formatMoney,
+  isBlankDraft,
+  type JobFilter,
+  UNCOLLECTED_AFTER_DAYS,
+} from '@parchi/rules';
+import { Action, Notice, space, tileColors } from '@parchi/widgets';
+
+import { Loaded } from '../../components/Loaded';
+import { recordsApi } from '../../store/recordsApi';
+import { useAppSelector } from '../../store/store';
+
+import { Tile } from './Tile';
+
+const TILES = [
+  { filter: 'open', label: 'Open jobs', icon: 'wrench-outline', color: tileColors[0] },
+  { filter: 'ready', label: 'Ready for pickup', icon: 'check-circle-outline', color: tileColors[1] },
+  { filter: 'today', label: "Today's intake", icon: 'calendar-today-outline', color: tileColors[2] },
+  { filter: 'dues', label: 'Pending dues', icon: 'currency-inr', color: tileColors[3] },
+] as const;
+
+function UnfinishedIntake() {
+  const navigation = useNavigation();
+  // Under the intake itself, this would redraw with every key.
+  const focused = useIsFocused();
+  const whose = useAppSelector(({ drafts: { fresh } }) =>
+    focused && fresh && !isBlankDraft(fresh) ? draftFields(fresh).name : null,
+  );
+  if (whose === null) return null;
+  return (
+    <Notice icon="file-edit-outline" text={whose ? `Unfinished intake for ${whose}` : 'Unfinished intake'}>
+      <Action look="plain" label="Continue" onPress={() => navigation.navigate('NewJob')} />
+    </Notice>
+  );
+}
+
+function FreeJobsLeft() {
+  const navigation = useNavigation();
+  const left = recordsApi.useJobsLeftQuery().data ?? null;
+  if (left === null || left > FEW_JOBS_LEFT) return null;
+  return (
+    <Notice tone="warning" text={`${countOf(left, 'free job card')} left.`}>
+      <Action look="plain" label="See Premium" onPress={() => navigation.navigate('Premium')} />
+    </Notice>
+  );
+}
+
+export function Overview() {
+  const navigation = useNavigation();
+  const dashboard = recordsApi.useDashboardQuery();
+  const openList = (filter: JobFilter) => navigation.navigate('Home', { screen: 'Jobs', params: { filter } });
+  const uncollected = dashboard.data?.uncollected ?? 0;
+
+  return (
+    <View style={styles.overview}>
+      <Loaded query={dashboard}>
+        {(figures) => (
+          <View style={styles.tiles}>
+            {TILES.map(({ filter, ...tile }) => (
+              <Tile
+                key={filter}
+                {...tile}
+                figure={filter === 'dues' ? formatMoney(figures.dues) : String(figures[filter])}
+                onPress={() => openList(filter)}
+              />
+            ))}
+          </View>
+        )}
+      </Loaded>
+      <UnfinishedIntake />
+      {uncollected > 0 && (
+        <Notice
+          tone="warning"
+          icon="bell-outline"
+          text={`${countOf(uncollected, 'device')} ready for ${UNCOLLECTED_AFTER_DAYS} days or more and not collected.`}
+        >
+          <Action look="plain" label="Show" onPress={() => openList('uncollected')} />
+        </Notice>
+      )}
+      <FreeJobsLeft />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overview: { gap: space.s, padding: space.m },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+});

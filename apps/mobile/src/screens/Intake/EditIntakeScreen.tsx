@@ -1,0 +1,45 @@
+import { useState } from 'react';
+
+import { correctionsTo, draftOfJob, type Job, readIntake } from '@parchi/rules';
+
+import { Loaded } from '../../components/Loaded';
+import { Screen } from '../../components/Screen';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import type { ScreenProps } from '../../navigation/routes';
+import { closeDraft } from '../../store/intake';
+import { recordsApi } from '../../store/recordsApi';
+import { useAppSelector, useAppStore } from '../../store/store';
+
+import { IntakeForm } from './IntakeForm';
+
+function Correction({ job }: { job: Job }) {
+  const store = useAppStore();
+  const [opening] = useState(() => {
+    const { edit } = store.getState().drafts;
+    return edit?.jobId === job.id ? edit : draftOfJob(job);
+  });
+  const changed = useAppSelector(({ drafts }) => {
+    const { intake } = readIntake(drafts.edit ?? opening);
+    return !intake || correctionsTo(job, intake).length > 0;
+  });
+  const leave = useLeaveGuard(changed, () => store.dispatch(closeDraft('edit')));
+
+  return (
+    <IntakeForm
+      title={`Edit ${job.jobNumber}`}
+      opening={opening}
+      checklistLabels={job.checklist.map(({ label }) => label)}
+      onSaved={leave}
+    />
+  );
+}
+
+export function EditIntakeScreen({ route }: ScreenProps<'EditIntake'>) {
+  const query = recordsApi.useJobQuery(route.params.jobId);
+  if (query.data) return <Correction job={query.data} />;
+  return (
+    <Screen title="Edit intake">
+      <Loaded query={query} />
+    </Screen>
+  );
+}

@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import type { IntakeDraft, IntakeStep } from '@parchi/rules';
+import { Notice } from '@parchi/widgets';
+
+import { Screen } from '../../components/Screen';
+import { useAction } from '../../hooks/useAction';
+import { failureOf } from '../../store/failure';
+import { saveDraft } from '../../store/intake';
+import { useAppDispatch, useAppSelector } from '../../store/store';
+
+import { ChecklistStep } from './components/ChecklistStep';
+import { CustomerStep } from './components/CustomerStep';
+import { DeviceStep } from './components/DeviceStep';
+import { IntakeFooter } from './components/IntakeFooter';
+import { PhotosStep } from './components/PhotosStep';
+import { StepBar } from './components/StepBar';
+import { InsistContext, IntakeContext } from './draftContext';
+import { useIntakeFlow } from './useIntakeFlow';
+
+interface Props {
+  title: string;
+  opening: IntakeDraft;
+  checklistLabels: string[];
+  actions?: ReactNode;
+  onSaved: () => void;
+}
+
+/** The four steps, for a new job and for a correction alike. */
+export function IntakeForm({ title, opening, checklistLabels, actions, onSaved }: Props) {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { controls, step, insisting, showFlaw } = useIntakeFlow(opening);
+  const storageFailure = useAppSelector(({ drafts }) => drafts.storageFailure);
+
+  const save = useAction('The job was not saved. What you typed is still here.', async () => {
+    try {
+      const flaw = await dispatch(saveDraft(controls.kind));
+      if (flaw) showFlaw(flaw);
+      else onSaved();
+    } catch (error) {
+      if (failureOf(error).code !== 'free_limit') throw error;
+      navigation.navigate('Premium');
+    }
+  });
+
+  const steps: Record<IntakeStep, ReactNode> = {
+    Customer: <CustomerStep />,
+    Device: <DeviceStep />,
+    Photos: <PhotosStep />,
+    Checklist: <ChecklistStep labels={checklistLabels} />,
+  };
+
+  return (
+    <IntakeContext value={controls}>
+      <InsistContext value={insisting}>
+        <Screen
+          title={title}
+          actions={actions}
+          pinned={<StepBar step={step} />}
+          contentKey={step}
+          footer={<IntakeFooter step={step} checklistLabels={checklistLabels} onSave={save} />}
+        >
+          {storageFailure && (
+            <Notice tone="danger" text={`This draft would not survive a restart. ${storageFailure}`} />
+          )}
+          {steps[step]}
+        </Screen>
+      </InsistContext>
+    </IntakeContext>
+  );
+}

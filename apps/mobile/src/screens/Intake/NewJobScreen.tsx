@@ -1,0 +1,44 @@
+import { useState } from 'react';
+
+import { blankDraft, isBlankDraft } from '@parchi/rules';
+import { IconAction, useAsk } from '@parchi/widgets';
+
+import { newId } from '../../device/ids';
+import { useShop } from '../../hooks/useShop';
+import type { ScreenProps } from '../../navigation/routes';
+import { closeDraft } from '../../store/intake';
+import { useAppStore } from '../../store/store';
+
+import { IntakeForm } from './IntakeForm';
+
+/** Leaving keeps the draft, and the dashboard offers it again. */
+export function NewJobScreen({ navigation }: ScreenProps<'NewJob'>) {
+  const store = useAppStore();
+  const ask = useAsk();
+  const { checklistLabels } = useShop();
+  const begunDraft = () => [store.getState().drafts.fresh].find((draft) => draft && !isBlankDraft(draft));
+  const [opening] = useState(() => begunDraft() ?? blankDraft(newId()));
+
+  async function discard() {
+    const question = { title: 'Discard this intake?', text: 'What you typed and its photos will be deleted.' };
+    if (begunDraft() && !(await ask({ ...question, choices: ['Discard'], destructive: true, dismiss: 'Keep it' })))
+      return;
+    navigation.goBack();
+    await store.dispatch(closeDraft('fresh'));
+  }
+
+  function openJob() {
+    navigation.replace('Job', { jobId: opening.jobId });
+    void store.dispatch(closeDraft('fresh'));
+  }
+
+  return (
+    <IntakeForm
+      title="New job"
+      opening={opening}
+      checklistLabels={checklistLabels}
+      actions={<IconAction label="Discard draft" icon="trash-can-outline" onPress={discard} />}
+      onSaved={openJob}
+    />
+  );
+}

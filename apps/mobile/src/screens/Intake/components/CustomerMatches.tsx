@@ -1,0 +1,39 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { View } from 'react-native';
+
+import { formatPhone, phoneFragment, readPhone } from '@parchi/rules';
+import { ListRow } from '@parchi/widgets';
+
+import { enterPhone } from '../../../store/intake';
+import { recordsApi } from '../../../store/recordsApi';
+import { useAppDispatch } from '../../../store/store';
+import { useDraftText, useIntake } from '../draftContext';
+
+/** The customers that part of a number could belong to. A tap fills them in and moves on. */
+export function CustomerMatches() {
+  const { kind, change } = useIntake();
+  const dispatch = useAppDispatch();
+  const typed = useDraftText('phone');
+  const isPart = phoneFragment(typed) !== null && readPhone(typed).value === undefined;
+  const { data: matches } = recordsApi.useCustomerMatchesQuery(isPart ? typed : skipToken);
+  if (!isPart || !matches?.length) return null;
+
+  async function choose(phone: string) {
+    await dispatch(enterPhone(kind, formatPhone(phone)));
+    if (kind === 'fresh') change({ step: 'Device' });
+  }
+
+  return (
+    <View role="group" aria-label="Matching customers">
+      {matches.map(({ id, name, phone }) => (
+        <ListRow
+          key={id}
+          icon="account-outline"
+          title={name}
+          detail={formatPhone(phone)}
+          onPress={() => choose(phone)}
+        />
+      ))}
+    </View>
+  );
+}

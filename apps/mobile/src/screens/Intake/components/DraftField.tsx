@@ -1,0 +1,36 @@
+import { useContext, useState } from 'react';
+
+import { INTAKE_READERS, type IntakeField } from '@parchi/rules';
+import { Field, type FieldProps } from '@parchi/widgets';
+
+import { InsistContext, useDraftText, useIntake } from '../draftContext';
+
+interface Props extends Omit<FieldProps, 'value' | 'onChangeText'>, Partial<Pick<FieldProps, 'onChangeText'>> {
+  name: IntakeField;
+  /** Where Return goes. Without it, Return goes to the next step. */
+  then?: IntakeField;
+}
+
+/** One field of the draft. Half-typed text is no error, so an error waits until the field is left. */
+export function DraftField({ name, then, ...field }: Props) {
+  const { change, inputs, focus, next } = useIntake();
+  const value = useDraftText(name);
+  const insisting = useContext(InsistContext);
+  const [focused, setFocused] = useState(false);
+  const { error, warning } = INTAKE_READERS[name](value);
+
+  return (
+    <Field
+      ref={(input) => void inputs.set(name, input)}
+      value={value}
+      onChangeText={(text) => change({ [name]: text })}
+      onFocus={() => setFocused(true)}
+      onBlur={() => setFocused(false)}
+      onSubmitEditing={() => (then ? focus(then) : next())}
+      error={insisting || (!focused && value !== '') ? error : undefined}
+      warning={warning}
+      autoCorrect={false}
+      {...field}
+    />
+  );
+}

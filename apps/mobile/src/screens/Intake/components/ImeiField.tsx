@@ -1,0 +1,67 @@
+import { useState } from 'react';
+
+import { imeiInCode, readImei } from '@parchi/rules';
+import { Action, IconAction, Overlay, usePresent } from '@parchi/widgets';
+
+import { Scanner } from '../../../components/Scanner';
+import { useDraftText, useIntake } from '../draftContext';
+
+import { DraftField } from './DraftField';
+
+function ImeiScanner({ close }: { close: (imei?: string) => void }) {
+  return (
+    <Overlay label="Scan IMEI" onClose={() => close()}>
+      <Scanner
+        title="Scan IMEI"
+        hint="Point at the IMEI barcode on the box, or dial *#06# on the device."
+        barcodeTypes={['code128', 'code39', 'qr', 'datamatrix']}
+        onCode={(code) => {
+          const imei = imeiInCode(code);
+          if (imei) close(imei);
+        }}
+        onClose={() => close()}
+        footer={<Action label="Type it instead" icon="keyboard-outline" onPress={() => close('')} />}
+      />
+    </Overlay>
+  );
+}
+
+export function ImeiField() {
+  const { change, focus } = useIntake();
+  const present = usePresent();
+  const { value } = readImei(useDraftText('imei'));
+  const [letters, setLetters] = useState(false);
+
+  async function scan() {
+    const imei = await present<string>((close) => <ImeiScanner close={close} />);
+    if (imei) change({ imei });
+    // The scanner must have left before the field can take the focus.
+    else if (imei === '') requestAnimationFrame(() => focus('imei'));
+  }
+
+  function switchKeyboard() {
+    setLetters(!letters);
+    focus('imei');
+  }
+
+  return (
+    <DraftField
+      name="imei"
+      then="problem"
+      label="IMEI"
+      inputMode={letters ? 'text' : 'numeric'}
+      autoCapitalize="characters"
+      confirmation={value ? 'Valid IMEI' : undefined}
+      beside={
+        <>
+          <IconAction
+            label={letters ? 'Type digits' : 'Type a serial number'}
+            icon={letters ? 'numeric' : 'alphabetical'}
+            onPress={switchKeyboard}
+          />
+          <IconAction label="Scan IMEI" icon="barcode-scan" onPress={scan} />
+        </>
+      }
+    />
+  );
+}

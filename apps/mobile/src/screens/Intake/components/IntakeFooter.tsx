@@ -1,0 +1,39 @@
+import { useEffect, useRef } from 'react';
+import type { View } from 'react-native';
+
+import { INTAKE_STEPS, type IntakeStep } from '@parchi/rules';
+import { Action, Row } from '@parchi/widgets';
+
+import { useIntake } from '../draftContext';
+
+import { RestOk } from './RestOk';
+
+interface Props {
+  step: IntakeStep;
+  checklistLabels: string[];
+  onSave: () => void;
+}
+
+export function IntakeFooter({ step, checklistLabels, onSave }: Props) {
+  const { kind, change, next } = useIntake();
+  const previous = INTAKE_STEPS[INTAKE_STEPS.indexOf(step) - 1];
+  const isLast = step === 'Checklist';
+  const canSave = isLast || kind === 'edit';
+
+  // Photos has no field to hold the focus, so Return goes on from here.
+  const nextButton = useRef<View>(null);
+  useEffect(() => {
+    if (step === 'Photos') nextButton.current?.focus();
+  }, [step]);
+
+  return (
+    <>
+      {isLast && <RestOk labels={checklistLabels} />}
+      <Row>
+        {previous && <Action label="Back" onPress={() => change({ step: previous })} />}
+        {!isLast && <Action ref={nextButton} label="Next" look={canSave ? 'outlined' : 'filled'} grow onPress={next} />}
+        {canSave && <Action label="Save job" look="filled" grow onPress={onSave} />}
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import { deviceKey, deviceName, draftFields } from '@parchi/rules';
+import { Heading, Pill, Pills } from '@parchi/widgets';
+
+import { useDraft, useIntake } from '../draftContext';
+import { useCustomerHistory } from '../useCustomerHistory';
+
+export function KnownDevices() {
+  const { change } = useIntake();
+  const history = useCustomerHistory();
+  const chosenKey = useDraft((draft) => deviceKey(draftFields(draft)));
+  if (!history?.devices.length) return null;
+  const label = `Devices of ${history.name}`;
+  return (
+    <>
+      <Heading>{label}</Heading>
+      <Pills oneLine label={label}>
+        {history.devices.map((device) => (
+          <Pill
+            key={deviceKey(device)}
+            icon="history"
+            label={deviceName(device)}
+            chosen={deviceKey(device) === chosenKey}
+            onPress={() => change(device)}
+          />
+        ))}
+      </Pills>
+    </>
+  );
+}

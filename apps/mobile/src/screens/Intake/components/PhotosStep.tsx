@@ -1,0 +1,105 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { type CameraErrand, type Photo, PHOTO_SLOTS, type PhotoSlot, SLOT_LABELS } from '@parchi/rules';
+import { colors, Glyph, IconAction, radius, space, Touch, Words } from '@parchi/widgets';
+
+import { CameraRefused } from '../../../components/CameraRefused';
+import { Thumbnail, THUMBNAIL_SIZE } from '../../../components/PhotoView';
+import { mayUseCamera } from '../../../device/camera';
+import { useAction } from '../../../hooks/useAction';
+import { removePhoto, takePhoto } from '../../../store/photos';
+import { useAppDispatch } from '../../../store/store';
+import { useDraft, useIntake } from '../draftContext';
+
+const MAX_DAMAGE_PHOTOS = 20;
+
+function EmptySlot({ slot, another, onPress }: { slot: PhotoSlot; another: boolean; onPress: () => void }) {
+  return (
+    <Touch aria-label={`Take ${slot} photo`} onPress={onPress} style={styles.slot}>
+      <View style={styles.placeholder}>
+        <Glyph name="camera-plus-outline" size={28} />
+      </View>
+      <Words kind="strong">{another ? 'More damage' : SLOT_LABELS[slot]}</Words>
+    </Touch>
+  );
+}
+
+function FilledSlot({ photo, onRetake, onRemove }: { photo: Photo; onRetake: () => void; onRemove: () => void }) {
+  return (
+    <View style={styles.slot}>
+      <Thumbnail photo={photo} />
+      <Words kind="strong" style={styles.name}>
+        {SLOT_LABELS[photo.slot]}
+      </Words>
+      <IconAction label={`Retake ${photo.slot} photo`} icon="camera-retake-outline" onPress={onRetake} />
+      <IconAction label={`Remove ${photo.slot} photo`} icon="trash-can-outline" tone="danger" onPress={onRemove} />
+    </View>
+  );
+}
+
+export function PhotosStep() {
+  const { kind } = useIntake();
+  const dispatch = useAppDispatch();
+  const photos = useDraft((draft) => draft.photos);
+  const [refused, setRefused] = useState(false);
+
+  const take = useAction('This photo was not kept. The job can be saved without it.', async (errand: CameraErrand) => {
+    const allowed = await mayUseCamera();
+    setRefused(!allowed);
+    if (allowed) await dispatch(takePhoto(kind, errand));
+  });
+
+  return (
+    <>
+      {refused ? (
+        <CameraRefused meanwhile="Photos are optional, so you can go on without them." />
+      ) : (
+        <Words kind="caption" tone="secondary">
+          Optional. Photos prove the condition that the device came in.
+        </Words>
+      )}
+      {PHOTO_SLOTS.flatMap((slot) => {
+        const taken = photos.filter((photo) => photo.slot === slot);
+        const hasRoom = taken.length < (slot === 'damage' ? MAX_DAMAGE_PHOTOS : 1);
+        return [
+          ...taken.map((photo) => (
+            <FilledSlot
+              key={photo.id}
+              photo={photo}
+              onRetake={() => take({ slot, replacing: photo.id })}
+              onRemove={() => dispatch(removePhoto(kind, photo.id))}
+            />
+          )),
+          hasRoom && <EmptySlot key={slot} slot={slot} another={taken.length > 0} onPress={() => take({ slot })} />,
+        ];
+      })}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  slot: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    columnGap: space.s,
+    padding: space.s,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  name: { flexGrow: 1 },
+  placeholder: {
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.outline,
+  },
+});

@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+
+import { INTAKE_STEPS, type IntakeStep } from '@parchi/rules';
+import { colors, space, Touch, Words } from '@parchi/widgets';
+
+import { useIntake } from '../draftContext';
+
+export function StepBar({ step: current }: { step: IntakeStep }) {
+  const { change } = useIntake();
+  return (
+    <View role="tablist" aria-label="Steps" style={styles.bar}>
+      {INTAKE_STEPS.map((step) => (
+        <Touch
+          key={step}
+          role="tab"
+          aria-selected={step === current}
+          onPress={() => change({ step })}
+          style={[styles.step, step === current && styles.current]}
+        >
+          <Words kind={step === current ? 'label' : 'caption'} tone={step === current ? 'primary' : 'secondary'}>
+            {step}
+          </Words>
+        </Touch>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', flexWrap: 'wrap' },
+  step: {
+    flexGrow: 1,
+    minWidth: '25%',
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+    borderBottomWidth: 3,
+    borderColor: 'transparent',
+  },
+  current: { borderColor: colors.primary },
+});

@@ -1,0 +1,36 @@
+import { createContext, useContext } from 'react';
+import { shallowEqual } from 'react-redux';
+
+import { draftFields, type IntakeDraft, type IntakeField } from '@parchi/rules';
+import type { Focusable } from '@parchi/widgets';
+
+import type { DraftKind } from '../../store/drafts';
+import { type AppState, useAppSelector } from '../../store/store';
+
+/** What the steps share. It never changes, so that a key redraws only the parts that read its field. */
+export interface IntakeControls {
+  kind: DraftKind;
+  select(state: AppState): IntakeDraft;
+  change(changes: Partial<IntakeDraft>): void;
+  inputs: Map<IntakeField, Focusable | null>;
+  focus(field: IntakeField): void;
+  next(): void;
+}
+
+export const IntakeContext = createContext<IntakeControls | null>(null);
+
+/** Whether the operator has tried to go on, after which empty required fields show their errors too. */
+export const InsistContext = createContext(false);
+
+export function useIntake() {
+  const controls = useContext(IntakeContext);
+  if (!controls) throw new Error('This part belongs inside an intake');
+  return controls;
+}
+
+export function useDraft<Part>(pick: (draft: IntakeDraft) => Part) {
+  const { select } = useIntake();
+  return useAppSelector((state) => pick(select(state)), shallowEqual);
+}
+
+export const useDraftText = (field: IntakeField) => useDraft((draft) => draftFields(draft)[field]);

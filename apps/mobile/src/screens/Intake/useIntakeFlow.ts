@@ -1,0 +1,68 @@
+import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
+
+import {
+  draftFields,
+  INTAKE_STEPS,
+  type IntakeDraft,
+  type IntakeField,
+  type IntakeFlaw,
+  readIntake,
+} from '@parchi/rules';
+
+import { draftActions, kindOfDraft } from '../../store/drafts';
+import { useAppSelector, useAppStore } from '../../store/store';
+
+import type { IntakeControls } from './draftContext';
+
+function firstField(draft: IntakeDraft): IntakeField | undefined {
+  if (draft.step === 'Customer') return 'phone';
+  if (draft.step === 'Device') return draftFields(draft).model ? 'problem' : 'model';
+  return undefined;
+}
+
+/** Opens a draft, and moves the step and the focus through it. */
+export function useIntakeFlow(opening: IntakeDraft) {
+  const store = useAppStore();
+  const [insisting, setInsisting] = useState(false);
+  const flawedField = useRef<IntakeField>(undefined);
+
+  const { controls, showFlaw } = useMemo(() => {
+    const kind = kindOfDraft(opening);
+    // A saved draft is closed while its screen is still sliding away.
+    let lastSeen = opening;
+
+    const controls: IntakeControls = {
+      kind,
+      inputs: new Map(),
+      select: ({ drafts }) => (lastSeen = drafts[kind]?.jobId === opening.jobId ? drafts[kind] : lastSeen),
+      change: (changes) => store.dispatch(draftActions.changed({ kind, changes })),
+      focus: (field) => controls.inputs.get(field)?.focus(),
+      next() {
+        const draft = controls.select(store.getState());
+        const { flaw } = readIntake(draft);
+        if (flaw?.step === draft.step) return showFlaw(flaw);
+        setInsisting(false);
+        controls.change({ step: INTAKE_STEPS[INTAKE_STEPS.indexOf(draft.step) + 1] ?? draft.step });
+      },
+    };
+
+    function showFlaw({ step, field }: IntakeFlaw) {
+      setInsisting(true);
+      if (step !== controls.select(store.getState()).step) flawedField.current = field;
+      else if (field) controls.focus(field);
+      controls.change({ step });
+    }
+    return { controls, showFlaw };
+  }, [opening, store]);
+
+  useLayoutEffect(() => void store.dispatch(draftActions.opened(opening)), [opening, store]);
+
+  const step = useAppSelector((state) => controls.select(state).step);
+  useEffect(() => {
+    const field = flawedField.current ?? firstField(controls.select(store.getState()));
+    flawedField.current = undefined;
+    if (field) controls.focus(field);
+  }, [step, controls, store]);
+
+  return { controls, step, insisting, showFlaw };
+}

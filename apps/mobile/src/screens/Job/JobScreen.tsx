@@ -1,0 +1,64 @@
+import { type Job, type MessageKind, offeredMessage, STAGE_LABELS } from '@parchi/rules';
+import { Action, Notice, Row, usePresent } from '@parchi/widgets';
+
+import { Loaded } from '../../components/Loaded';
+import { Screen } from '../../components/Screen';
+import type { ScreenProps } from '../../navigation/routes';
+import { recordsApi } from '../../store/recordsApi';
+import { MessageSheet } from '../Message/MessageSheet';
+
+import { ConditionPanel } from './components/ConditionPanel';
+import { DevicePanel } from './components/DevicePanel';
+import { HistoryPanel } from './components/HistoryPanel';
+import { JobMenu } from './components/JobMenu';
+import { MoneyPanel } from './components/MoneyPanel';
+import { useTakePayment } from './components/PaymentSheet';
+import { StatusPanel } from './components/StatusPanel';
+import { Totals } from './components/Totals';
+
+function JobDetail({ job }: { job: Job }) {
+  const present = usePresent();
+  const takePayment = useTakePayment();
+  const offered = offeredMessage(job);
+  const openMessage = (kind: MessageKind) =>
+    present((close) => <MessageSheet jobId={job.id} opensOn={kind} onClose={close} />);
+
+  return (
+    <Screen
+      title={job.jobNumber}
+      actions={<JobMenu job={job} />}
+      pinned={
+        offered && (
+          <Notice tone="good" icon="whatsapp" text={`Tell the customer: ${STAGE_LABELS[offered]}`}>
+            <Action look="plain" label="Preview message" onPress={() => openMessage(offered)} />
+          </Notice>
+        )
+      }
+      footer={
+        <>
+          <Totals account={job} />
+          <Row>
+            <Action label="Add payment" grow onPress={() => takePayment(job)} />
+            <Action label="WhatsApp update" look="filled" grow onPress={() => openMessage(job.status)} />
+          </Row>
+        </>
+      }
+    >
+      <StatusPanel job={job} />
+      <DevicePanel job={job} />
+      <ConditionPanel job={job} />
+      <MoneyPanel job={job} />
+      <HistoryPanel log={job.log} />
+    </Screen>
+  );
+}
+
+export function JobScreen({ route }: ScreenProps<'Job'>) {
+  const query = recordsApi.useJobQuery(route.params.jobId);
+  if (query.currentData) return <JobDetail job={query.currentData} />;
+  return (
+    <Screen title="Job">
+      <Loaded query={{ ...query, data: undefined }} />
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import { useState } from 'react';
+
+import { type Account, amountAsTyped, formatBalance, type Job, type Paise, type Reader } from '@parchi/rules';
+import { Action, Fact, Field, Sheet, usePresent, Words } from '@parchi/widgets';
+
+import { useAction } from '../../../hooks/useAction';
+import { recordsApi } from '../../../store/recordsApi';
+import { useAppDispatch } from '../../../store/store';
+
+interface Wording<Amount> {
+  title: string;
+  text?: string;
+  label: string;
+  button: string;
+  read: Reader<Amount>;
+}
+
+interface Props<Amount> extends Wording<Amount> {
+  initial: Paise | null;
+  account: Account;
+  save: (amount: Amount) => Promise<unknown>;
+  close: (saved?: true) => void;
+}
+
+/** Asks for an amount that becomes the job's estimate, and shows the balance that would follow. */
+export function AmountSheet<Amount extends Paise | null>(props: Props<Amount>) {
+  const { title, text, label, button, read, initial, account, save, close } = props;
+  const [typed, setTyped] = useState(amountAsTyped(initial));
+  const [tried, setTried] = useState(false);
+  const { value, error } = read(typed);
+
+  const submit = useAction('The amount was not saved', async () => {
+    setTried(true);
+    if (value === undefined) return;
+    await save(value);
+    close(true);
+  });
+
+  return (
+    <Sheet title={title} onClose={() => close()}>
+      {text ? <Words>{text}</Words> : null}
+      <Field
+        label={label}
+        value={typed}
+        onChangeText={setTyped}
+        error={tried ? error : undefined}
+        inputMode="decimal"
+        autoFocus
+        selectTextOnFocus
+        returnKeyType="done"
+        onSubmitEditing={submit}
+      />
+      {value !== undefined && <Fact label="Balance" value={formatBalance({ ...account, estimatedCost: value })} />}
+      <Action label={button} look="filled" onPress={submit} />
+    </Sheet>
+  );
+}
+
+/** Gives true once the estimate is stored. */
+export function useEstimateSheet() {
+  const present = usePresent();
+  const dispatch = useAppDispatch();
+  return (job: Job, wording: Wording<Paise | null>) => {
+    const save = (estimatedCost: Paise | null) =>
+      dispatch(recordsApi.endpoints.setEstimate.initiate({ jobId: job.id, estimatedCost }, { track: false })).unwrap();
+    return present<true>((close) => (
+      <AmountSheet {...wording} initial={job.estimatedCost} account={job} save={save} close={close} />
+    ));
+  };
+}

@@ -1,0 +1,71 @@
+import { StyleSheet, View } from 'react-native';
+
+import {
+  CHECK_LABELS,
+  type CheckState,
+  formatDateTime,
+  inState,
+  type Job,
+  lastChangeOf,
+  PHOTO_SLOTS,
+  SLOT_LABELS,
+  summariseChecklist,
+} from '@parchi/rules';
+import { Glyph, Notice, Panel, Row, space, Words } from '@parchi/widgets';
+
+import { Thumbnail } from '../../../components/PhotoView';
+import { CHECK_LOOK } from '../../../components/statusLook';
+
+function CheckLine({ state, items }: { state: CheckState; items: string }) {
+  const look = CHECK_LOOK[state];
+  return (
+    <View style={styles.line}>
+      <Glyph name={look.icon} tone={look.tone} size={20} />
+      <Words kind={state === 'faulty' ? 'label' : 'caption'} tone={state === 'faulty' ? 'danger' : 'text'}>
+        {items}
+      </Words>
+    </View>
+  );
+}
+
+function LaterChange({ job, of }: { job: Job; of: 'checklist' | 'photos' }) {
+  const at = lastChangeOf(job.log, of);
+  if (at === undefined) return null;
+  return (
+    <Notice tone="warning" icon="pencil-outline" text={`The ${of} changed after intake, on ${formatDateTime(at)}.`} />
+  );
+}
+
+export function ConditionPanel({ job }: { job: Job }) {
+  const photos = PHOTO_SLOTS.flatMap((slot) => job.photos.filter((photo) => photo.slot === slot));
+  return (
+    <Panel title="Condition at intake">
+      <Words>{summariseChecklist(job.checklist)}</Words>
+      {inState(job.checklist, 'faulty').map(({ label, note }, index) => (
+        <CheckLine key={index} state="faulty" items={`${label}: ${CHECK_LABELS.faulty}${note ? ` (${note})` : ''}`} />
+      ))}
+      {(['unchecked', 'ok'] as const).map((state) => {
+        const labels = inState(job.checklist, state).map(({ label }) => label);
+        return (
+          labels.length > 0 && (
+            <CheckLine key={state} state={state} items={`${CHECK_LABELS[state]}: ${labels.join(', ')}`} />
+          )
+        );
+      })}
+      <LaterChange job={job} of="checklist" />
+      <Row>
+        {photos.map((photo) => (
+          <View key={photo.id}>
+            <Thumbnail photo={photo} />
+            <Words kind="caption" tone="secondary">
+              {SLOT_LABELS[photo.slot]}
+            </Words>
+          </View>
+        ))}
+      </Row>
+      <LaterChange job={job} of="photos" />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ line: { flexDirection: 'row', gap: space.s } });

@@ -1,0 +1,129 @@
+import { setStringAsync } from 'expo-clipboard';
+import { useState } from 'react';
+
+import type { Contact } from '@parchi/records';
+import {
+  formatBalance,
+  formatPhone,
+  isStepBack,
+  type Job,
+  type MessageChannel,
+  type MessageKind,
+  messageKindsFor,
+  readMessage,
+  readPhone,
+  recipientOf,
+  STAGE_LABELS,
+  STAGES,
+  statusRoute,
+} from '@parchi/rules';
+import { Action, Field, Notice, PillChoice, Row, Sheet, Tick, Words } from '@parchi/widgets';
+
+import { openChat, openDialler } from '../../device/messaging';
+import { useAction } from '../../hooks/useAction';
+import { currentJob } from '../../store/jobs';
+import { recordsApi } from '../../store/recordsApi';
+import { useAppDispatch } from '../../store/store';
+import { useStatusChange } from '../Job/useStatusChange';
+
+import { useMessageText } from './useMessageText';
+
+interface Props {
+  opensOn: MessageKind;
+  onClose: () => void;
+}
+
+function Composer({ job, opensOn, onClose }: Props & { job: Job }) {
+  const dispatch = useAppDispatch();
+  const changeStatus = useStatusChange();
+  const [logContact] = recordsApi.useLogContactMutation();
+  const [{ kind, setsStatus }, setChoice] = useState({ kind: opensOn, setsStatus: false });
+  const [copied, setCopied] = useState<string>();
+  const message = useMessageText(job, kind);
+
+  const text = message.textFor(job);
+  const { error } = readMessage(text);
+  const phone = recipientOf(job);
+  const stage = STAGES.find((known) => known === kind);
+  const route = stage ? statusRoute(job.status, stage) : [];
+  const log = (contact: Contact) => logContact({ jobId: job.id, contact }).unwrap();
+
+  function choose(chosen: MessageKind) {
+    // Sending an earlier stage's message again is no reason to move the job back.
+    setChoice({ kind: chosen, setsStatus: chosen !== 'estimate' && !isStepBack(job.status, chosen) });
+  }
+
+  /** Stores the status first, since the app may not survive the switch to another. */
+  const storeStatus = async () => !stage || !setsStatus || route.length === 0 || changeStatus(job, stage);
+
+  async function handOver(open: (text: string) => Promise<MessageChannel | null>) {
+    if (error || !(await storeStatus())) return null;
+    const current = await dispatch(currentJob(job.id));
+    // The balance changed just now under an edited text: stay, so that the operator sees the notice.
+    if (message.isBehind(current) && !message.isBehind(job)) return null;
+    const finalText = readMessage(message.textFor(current)).value ?? text;
+    const channel = await open(finalText);
+    if (channel) await log({ kind: 'message', about: kind, channel, text: finalText });
+    return channel;
+  }
+
+  const send = useAction('The message did not open', async () => {
+    if (!(await handOver((finalText) => openChat(phone, finalText)))) return;
+    onClose();
+    message.writeAnew();
+  });
+  const copy = useAction('The message was not copied', () =>
+    handOver(async (finalText) => {
+      if (!(await setStringAsync(finalText))) throw new Error('the clipboard refused it');
+      setCopied(finalText);
+      return 'copied';
+    }),
+  );
+  const call = useAction('The call did not start', async () => {
+    if (!(await storeStatus())) return;
+    await openDialler(phone);
+    await log({ kind: 'call' });
+  });
+
+  const { warning } = readPhone(`+${phone}`);
+  return (
+    <Sheet title="WhatsApp update" onClose={onClose}>
+      <PillChoice label="Stage" options={messageKindsFor(job)} labels={STAGE_LABELS} value={kind} onChange={choose} />
+      <Words kind="label">
+        To {job.customerName}, {formatPhone(phone)}
+      </Words>
+      {warning && <Notice tone="warning" text={warning} />}
+      <Field label="Message" multiline value={text} onChangeText={message.write} error={error} />
+      {message.isEdited && (
+        <Notice
+          tone={message.isBehind(job) ? 'warning' : 'info'}
+          text={
+            message.isBehind(job)
+              ? `The balance changed after you edited this text. It is now ${formatBalance(job)}.`
+              : 'You have edited this text.'
+          }
+        >
+          <Action look="plain" label="Write it anew" onPress={message.writeAnew} />
+        </Notice>
+      )}
+      {route.length > 0 && (
+        <Tick
+          label={`Also set the status to ${route.map((step) => STAGE_LABELS[step]).join(' and then ')}`}
+          ticked={setsStatus}
+          onChange={(ticked) => setChoice({ kind, setsStatus: ticked })}
+        />
+      )}
+      <Row>
+        <Action label={copied === text ? 'Copied' : 'Copy'} icon="content-copy" grow onPress={copy} />
+        <Action label="Call" icon="phone-outline" grow onPress={call} />
+      </Row>
+      <Action label="Send on WhatsApp" icon="whatsapp" look="filled" onPress={send} />
+    </Sheet>
+  );
+}
+
+/** Reads the job for itself, so that the text follows a payment made while the sheet is open. */
+export function MessageSheet({ jobId, ...props }: Props & { jobId: string }) {
+  const { data: job } = recordsApi.useJobQuery(jobId);
+  return job ? <Composer job={job} {...props} /> : null;
+}

@@ -1,0 +1,54 @@
+import { useRef, useState } from 'react';
+
+import { parseJobNumber } from '@parchi/rules';
+import { Field, IconAction, Notice } from '@parchi/widgets';
+
+import { Scanner } from '../../components/Scanner';
+import { useAction } from '../../hooks/useAction';
+import type { ScreenProps } from '../../navigation/routes';
+import { recordsApi } from '../../store/recordsApi';
+import { useAppDispatch } from '../../store/store';
+
+export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
+  const dispatch = useAppDispatch();
+  const [typed, setTyped] = useState('');
+  const [unknown, setUnknown] = useState(false);
+  const opened = useRef(false);
+
+  const open = useAction('The job could not be looked up', async (number: string) => {
+    if (opened.current) return;
+    const jobId = await dispatch(recordsApi.endpoints.jobByNumber.initiate(number, { subscribe: false })).unwrap();
+    setUnknown(!jobId);
+    if (!jobId) return;
+    opened.current = true;
+    navigation.replace('Job', { jobId });
+  });
+
+  // A card always carries its prefix, so bare digits in a code belong to something else.
+  const openScanned = (code: string) => (parseJobNumber(code)?.jobNumber === code ? open(code) : setUnknown(true));
+
+  return (
+    <Scanner
+      title="Scan a job card"
+      hint="Point the camera at the card’s QR code or barcode."
+      barcodeTypes={['qr', 'code128']}
+      onCode={openScanned}
+      onClose={navigation.goBack}
+      footer={
+        <>
+          {unknown && <Notice tone="danger" text="No job with this number on this phone." />}
+          <Field
+            label="Job number"
+            value={typed}
+            onChangeText={setTyped}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            returnKeyType="go"
+            onSubmitEditing={() => open(typed)}
+            beside={<IconAction label="Open job" icon="arrow-right" onPress={() => open(typed)} />}
+          />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import { View } from 'react-native';
+
+import { type Language, LANGUAGE_LABELS, LANGUAGES, MESSAGE_KINDS, STAGE_LABELS, templateOf } from '@parchi/rules';
+import { Heading, ListRow, PillChoice, Words } from '@parchi/widgets';
+
+import { Screen } from '../../components/Screen';
+import { useAction } from '../../hooks/useAction';
+import { useShop } from '../../hooks/useShop';
+import type { ScreenProps } from '../../navigation/routes';
+import { recordsApi } from '../../store/recordsApi';
+
+export function MessagesScreen({ navigation }: ScreenProps<'Messages'>) {
+  const shop = useShop();
+  const [updateShop] = recordsApi.useUpdateShopMutation();
+  const choose = useAction('The language was not changed', (language: Language) => updateShop({ language }).unwrap());
+
+  return (
+    <Screen title="Messages">
+      <Heading>Language</Heading>
+      <PillChoice
+        label="Language"
+        options={LANGUAGES}
+        labels={LANGUAGE_LABELS}
+        value={shop.language}
+        onChange={choose}
+      />
+      <Words kind="caption" tone="secondary">
+        A template that you have edited stays as you wrote it.
+      </Words>
+      <Heading>Templates</Heading>
+      <View>
+        {MESSAGE_KINDS.map((kind) => (
+          <ListRow
+            key={kind}
+            icon={shop.templates[kind] ? 'pencil-outline' : 'message-text-outline'}
+            title={STAGE_LABELS[kind] + (shop.templates[kind] ? ' (edited)' : '')}
+            onPress={() => navigation.navigate('Template', { kind })}
+          >
+            <Words kind="caption" tone="secondary" numberOfLines={2}>
+              {templateOf(shop, kind)}
+            </Words>
+          </ListRow>
+        ))}
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import { NEW_SHOP, readShopDetails } from '@parchi/rules';
+import { Action, Words } from '@parchi/widgets';
+
+import { Screen } from '../../components/Screen';
+import { ShopFields } from '../../components/ShopFields';
+import { useAction } from '../../hooks/useAction';
+import { useTypedForm } from '../../hooks/useTypedForm';
+import type { ScreenProps } from '../../navigation/routes';
+import { recordsApi } from '../../store/recordsApi';
+
+export function SetupScreen({ navigation }: ScreenProps<'Setup'>) {
+  const form = useTypedForm(readShopDetails, NEW_SHOP);
+  const [setUpShop] = recordsApi.useSetUpShopMutation();
+  const save = useAction('The shop was not saved', async () => {
+    const details = form.submit();
+    if (details) await setUpShop(details).unwrap();
+  });
+
+  return (
+    <Screen title="Set up your shop" footer={<Action label="Save" look="filled" onPress={save} />}>
+      <Words tone="secondary">These details go on your job cards. Everything stays on this phone.</Words>
+      <ShopFields form={form} />
+      <Action
+        label="Restore a backup"
+        look="plain"
+        icon="backup-restore"
+        onPress={() => navigation.navigate('Restore')}
+      />
+    </Screen>
+  );
+}
