@@ -31,21 +31,27 @@ export function drawLife({ intake, price }: Visit, random: Random): Step[] {
     due -= amount;
   };
 
+  if (intake.estimatedCost !== null && chance(0.45)) {
+    // Repaired while the customer waits.
+    pay(2, due);
+    move(0.05, 'delivered');
+    return steps;
+  }
   if (chance(0.25)) tell('received', 'we have received');
-  if (chance(0.04)) {
+  if (chance(0.07)) {
     move(72, 'cancelled', intake.advance ?? undefined);
     return steps;
   }
   if (intake.estimatedCost === null) within(24, (database) => setEstimate(database, { jobId, estimatedCost: price }));
-  if (chance(0.35)) move(8, 'in_repair');
-  const needsParts = chance(0.12);
+  if (chance(0.3)) move(8, 'in_repair');
+  const needsParts = chance(0.2);
   if (needsParts) move(8, 'waiting_parts');
   if (chance(0.08)) pay(24, Math.min(due, roundedRupees(due / 200)));
   move(needsParts ? 200 : 48, 'ready');
   if (chance(0.6)) tell('ready', 'please come and collect');
-  if (chance(0.003)) return steps;
+  if (chance(0.005)) return steps;
 
-  const leavesOwing = chance(0.02);
+  const leavesOwing = chance(0.035);
   pay(chance(0.15) ? 300 : 48, leavesOwing ? due - roundedRupees(due / 300) : due);
   move(0.05, 'delivered');
   return steps;

@@ -9,9 +9,9 @@ export interface SqliteFile extends SqlDriver {
 /** better-sqlite3 binds every number as a float, where expo-sqlite binds a whole one as an integer. */
 const bindable = (value: SqlValue) => (typeof value === 'number' && Number.isInteger(value) ? BigInt(value) : value);
 
-/** Opens a file, or ":memory:", the way that expo-sqlite does on a phone. */
+/** Opens a file, or ":memory:", as expo-sqlite does on a phone: foreign keys off, and no pragma refused. */
 export function openSqlite(file: string): SqliteFile {
-  const connection = new Sqlite(file);
+  const connection = new Sqlite(file).unsafeMode();
   connection.pragma('foreign_keys = OFF');
   const statements = new Map<string, Sqlite.Statement>();
 

@@ -14,7 +14,7 @@ export interface Visit {
 
 export const HOUR = 3_600_000;
 const DAY = 24 * HOUR;
-const MIN_JOBS_A_DAY = 6;
+const MIN_JOBS_A_DAY = 8;
 const MAX_DAYS = 5 * 365;
 
 export const drawMethod = ({ pick }: Random) => pick<PaymentMethod>(['cash', 'cash', 'upi', 'upi', 'upi', 'card']);

@@ -30,7 +30,8 @@ async function fillShop(driver: SqlDriver, { jobs, seed, premium, now = Date.now
   const { read } = await openDatabase(driver, { now: () => clock, newId: random.id });
   // The whole history is one unchecked transaction, for speed, since a half-written file is thrown away.
   const database: Database = { read, write: read };
-  await driver.exec('PRAGMA journal_mode = MEMORY; PRAGMA foreign_keys = OFF; PRAGMA cache_size = -400000; BEGIN');
+  await driver.exec(`PRAGMA journal_mode = OFF; PRAGMA foreign_keys = OFF; PRAGMA ignore_check_constraints = ON;
+    PRAGMA cache_size = -400000; BEGIN`);
   await setUpShop(database, SHOP);
   await driver.exec(`UPDATE entitlement SET plan = 'lifetime'`);
 

@@ -26,7 +26,7 @@ export const removePayment = changingJob(async (session, job, input: { jobId: st
 });
 
 export async function storeEstimate(session: Session, job: KeyedSummary, estimatedCost: Paise | null) {
-  if (estimatedCost === job.estimatedCost) return;
+  if (estimatedCost === job.estimatedCost) return 'unchanged';
   await updateRow(session, 'jobs', job.key, { estimatedCost });
   await logEvents(session, job.key, [{ kind: 'estimate', from: job.estimatedCost, to: estimatedCost }]);
 }

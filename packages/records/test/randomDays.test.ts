@@ -1,0 +1,103 @@
+import { STATUSES } from '@parchi/rules';
+import { seededRandom } from '@parchi/sample';
+
+import {
+  addPayment,
+  changeStatus,
+  correctIntake,
+  deleteJob,
+  getCustomerHistory,
+  getDashboard,
+  getJob,
+  matchCustomers,
+  removePayment,
+  setEstimate,
+} from '../src';
+
+import { PaperRegister } from './support/paperRegister';
+import { HOUR, intakeOf, listIds, openTestShop } from './support/testShop';
+
+const OPERATIONS = 3000;
+const FILTERS = ['all', 'open', 'today', 'dues', 'uncollected', ...STATUSES];
+const NAMES = ['Asha Verma', 'Ravi Kumar', 'Kumari Rao', 'राम शर्मा', 'Imran'];
+const idsOf = (jobs) => jobs.map(({ id }) => id);
+
+function operationsOn({ database, clock, save }, register, { between, chance, digits, id, pick }) {
+  // Few different amounts, so that exact settlements and refunds are common.
+  const amount = () => between(1, 4) * 50000 + (chance(0.1) ? between(1, 99) : 0);
+  const estimate = () => pick([null, 0, amount(), amount(), amount()]);
+  const details = () => ({
+    name: pick(NAMES),
+    phone: `9198765432${between(10, 49)}`,
+    imei: chance(0.5) ? `35${digits(13)}` : null,
+  });
+
+  async function takeIn() {
+    const intake = intakeOf(id(), { ...details(), estimatedCost: estimate(), advance: pick([null, 0, amount()]) });
+    const { payments } = await save(intake.jobId, intake);
+    const job = register.takeIn(intake, clock.now);
+    if (intake.advance) job.payments.set(payments[0].id, intake.advance);
+  }
+  async function pay(job) {
+    const payment = { jobId: job.id, id: id(), amount: amount(), method: 'upi', paidAt: clock.now, note: '' };
+    await Promise.all([addPayment(database, payment), chance(0.2) && addPayment(database, payment)]);
+    job.payments.set(payment.id, payment.amount);
+  }
+  async function unpay(job) {
+    const paymentId = pick([...job.payments.keys(), 'unknown']);
+    await removePayment(database, { jobId: job.id, paymentId });
+    job.payments.delete(paymentId);
+  }
+  async function reprice(job) {
+    job.estimatedCost = estimate();
+    await setEstimate(database, { jobId: job.id, estimatedCost: job.estimatedCost });
+  }
+  async function move(job) {
+    const [from, to, estimatedCost] = [job.status, pick(STATUSES), chance(0.2) ? amount() : undefined];
+    const change = changeStatus(database, { jobId: job.id, to, estimatedCost });
+    if (!register.move(job, to, clock.now)) return expect(change).rejects.toThrow('cannot go');
+    if (from !== to) job.estimatedCost = estimatedCost ?? job.estimatedCost;
+    await change;
+  }
+  async function correct(job) {
+    const changes = details();
+    await correctIntake(database, intakeOf(job.id, changes));
+    Object.assign(job, changes);
+  }
+  async function remove(job) {
+    await deleteJob(database, { jobId: job.id });
+    register.jobs = register.jobs.filter((other) => other !== job);
+  }
+  return [takeIn, takeIn, pay, pay, unpay, reprice, move, move, move, correct, remove];
+}
+
+async function expectSameJob(database, register, job) {
+  const { number: jobNumber, name: customerName, phone, status, estimatedCost } = job;
+  const paid = register.paidOn(job);
+  expect(await getJob(database, job.id)).toMatchObject({ jobNumber, customerName, phone, status, estimatedCost, paid });
+  const theirs = register.jobs.filter((other) => other.phone === phone);
+  const { name, dues, openJobs } = await getCustomerHistory(database, phone);
+  const open = register.list('open').filter((other) => other.phone === phone);
+  expect([name, dues, idsOf(openJobs)]).toEqual([theirs[0].name, register.duesOf(theirs), idsOf(open)]);
+  expect(await matchCustomers(database, phone)).toMatchObject([{ jobCount: theirs.length }]);
+}
+
+test.each([2, 3])(`${OPERATIONS} random operations agree with a paper register, on seed %i`, async (seed) => {
+  const [shop, register, random] = [await openTestShop(), new PaperRegister(), seededRandom(seed)];
+  const { database, clock, driver } = shop;
+  const operations = operationsOn(shop, register, random);
+
+  for (let step = 0; step < OPERATIONS; step++) {
+    clock.now += random.between(0, HOUR / 4);
+    const job = register.jobs.length > 0 ? random.pickPopular(register.jobs) : undefined;
+    await (job ? random.pick(operations) : operations[0])(job);
+
+    expect(await getDashboard(database)).toEqual(register.tiles(clock.now));
+    if (register.jobs.includes(job)) await expectSameJob(database, register, job);
+    const [filter, text] = [random.pick(FILTERS), random.pick(['', 'kumar', 'शर्मा', 'b-001', '543221', '3512'])];
+    expect(await listIds(database, filter, text)).toEqual(idsOf(register.search(filter, text, clock.now)));
+  }
+  expect(register.jobs.length).toBeGreaterThan(200);
+  for (const job of register.jobs) await expectSameJob(database, register, job);
+  expect(await driver.all('PRAGMA foreign_key_check')).toEqual([]);
+});

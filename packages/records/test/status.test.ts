@@ -1,0 +1,101 @@
+import { formatBalance } from '@parchi/rules';
+
+import { changeStatus, deleteJob, getDashboard, getJob, logContact } from '../src';
+
+import { DAY, listIds, NOON, openTestShop } from './support/testShop';
+
+async function shopWithJob(options?) {
+  const shop = await openTestShop(options);
+  await shop.save('a', { advance: 60000 });
+  const move = (to, estimatedCost?) => changeStatus(shop.database, { jobId: 'a', to, estimatedCost });
+  return { ...shop, move, job: () => getJob(shop.database, 'a') };
+}
+
+test('delivery passes through Ready, is dated, and loses its date when taken back', async () => {
+  const { clock, job, move } = await shopWithJob();
+  await move('in_repair');
+  clock.now += DAY;
+  await move('delivered');
+  expect(await job()).toMatchObject({ status: 'delivered', deliveredAt: NOON + DAY, updatedAt: NOON + DAY });
+  await move('ready');
+  const { deliveredAt, log } = await job();
+  expect(deliveredAt).toBeNull();
+  expect(log.map(({ from, to }) => `${from} ${to}`)).toEqual([
+    'null received',
+    'received in_repair',
+    'in_repair ready',
+    'ready delivered',
+    'delivered ready',
+  ]);
+});
+
+test.each([
+  ['delivered', 'cancelled'],
+  ['cancelled', 'ready'],
+  ['cancelled', 'delivered'],
+])('a %s job cannot become %s, nor take the amount that came with the request', async (from, to) => {
+  const { job, move } = await shopWithJob();
+  await move(from);
+  const before = await job();
+  await expect(move(to, 0)).rejects.toThrow('A job cannot go from');
+  expect(await job()).toEqual(before);
+});
+
+test.each([
+  [undefined, '₹0.00'],
+  [0, 'Refund due ₹600.00'],
+  [20000, 'Refund due ₹400.00'],
+])('a job cancelled with %s kept reads %s and owes nothing', async (kept, balance) => {
+  const { database, job, move } = await shopWithJob();
+  await move('cancelled', kept);
+  expect(formatBalance(await job())).toBe(balance);
+  expect((await getDashboard(database)).dues).toBe(0);
+});
+
+test('a call or the present stage’s message tells the customer, until the status changes', async () => {
+  const { database, job, move } = await shopWithJob();
+  const message = (about) => ({ kind: 'message', about, channel: 'whatsapp', text: 'नमस्ते 🙏' });
+  const toldAfter = (contact) =>
+    logContact(database, { jobId: 'a', contact })
+      .then(job)
+      .then(({ told }) => told);
+  expect(await toldAfter(message('ready'))).toBe(false);
+  expect(await toldAfter(message('received'))).toBe(true);
+  expect((await job()).log.at(-1)).toMatchObject(message('received'));
+  await move('ready');
+  expect((await job()).told).toBe(false);
+  expect(await toldAfter({ kind: 'call' })).toBe(true);
+});
+
+test('the Notifier hears of a device that is ready, and again when it stops waiting', async () => {
+  const calls = [];
+  const notifier = {
+    schedule: async (...args) => void calls.push(['schedule', ...args]),
+    cancel: async (...args) => void calls.push(['cancel', ...args]),
+  };
+  const { clock, database, move } = await shopWithJob({ notifier });
+  for (const status of ['in_repair', 'ready', 'ready', 'delivered']) await move(status);
+  clock.now += DAY;
+  await move('ready');
+  await deleteJob(database, { jobId: 'a' });
+  expect(calls).toEqual([
+    ['schedule', 'a', NOON + 3 * DAY, 'Apple iPhone 12 (JOB-00001)'],
+    ['cancel', 'a'],
+    ['schedule', 'a', NOON + 4 * DAY, 'Apple iPhone 12 (JOB-00001)'],
+    ['cancel', 'a'],
+  ]);
+});
+
+test('the shipped Notifier shows a device as uncollected from three days after it was last ready', async () => {
+  const { clock, database, driver, move } = await shopWithJob();
+  const uncollected = async () => [(await getDashboard(database)).uncollected, await listIds(database, 'uncollected')];
+  await move('ready');
+  clock.now += 3 * DAY - 1;
+  expect(await uncollected()).toEqual([0, []]);
+  clock.now += 1;
+  expect(await uncollected()).toEqual([1, ['a']]);
+  await move('in_repair');
+  expect(await driver.all('SELECT * FROM reminders')).toEqual([]);
+  await move('ready');
+  expect(await uncollected()).toEqual([0, []]);
+});
