@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconAction } from '../Action';
@@ -11,8 +11,6 @@ import { Words } from '../Words';
 import { Overlay } from './Overlay';
 import { Scrim } from './Scrim';
 import { renderSheetInput } from './sheetInput';
-
-const QUICK = { duration: 120 };
 
 /** A bottom sheet as tall as its content. It does not drag, so that scrolling a long text never closes it. */
 export function Sheet({ title, onClose, children }: { title: string; onClose: () => void; children: ReactNode }) {
@@ -28,7 +26,9 @@ export function Sheet({ title, onClose, children }: { title: string; onClose: ()
         backgroundComponent={null}
         enableContentPanningGesture={false}
         keyboardBlurBehavior="restore"
-        animationConfigs={QUICK}
+        overDragResistanceFactor={0}
+        // A browser would scroll to the focused field while it is still below the screen.
+        animateOnMount={Platform.OS !== 'web'}
         topInset={top + space.l}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled" style={styles.sheet}>

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Glyph, type GlyphName, radius, space, Touch, Words } from '@parchi/widgets';
 
@@ -11,10 +11,14 @@ interface Props {
 }
 
 const LONG_FIGURE = 10;
+const NARROW = 280;
 
 export function Tile({ label, figure, icon, color, onPress }: Props) {
+  // Two columns, or one where large text needs the width.
+  const { width, fontScale } = useWindowDimensions();
+  const flexBasis = width / fontScale < NARROW ? '100%' : '45%';
   return (
-    <Touch aria-label={`${label}: ${figure}`} onPress={onPress} style={[styles.tile, { backgroundColor: color }]}>
+    <Touch aria-label={`${label}: ${figure}`} onPress={onPress} style={[styles.tile, { backgroundColor: color, flexBasis }]}>
       <Glyph name={icon} tone="onPrimary" size={28} />
       <Words kind={figure.length > LONG_FIGURE ? 'strong' : 'figure'} tone="onPrimary">
         {figure}
@@ -29,9 +33,6 @@ export function Tile({ label, figure, icon, color, onPress }: Props) {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: '45%',
-    maxWidth: '100%',
-    flexBasis: 'auto',
     alignItems: 'center',
     justifyContent: 'space-between',
     padding: space.s,
