@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 
-import { type BrowserContext, test } from '@playwright/test';
+import { type BrowserContext, type Page, test } from '@playwright/test';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 
 import { type Job, jobCardHtml, type ShopDetails } from '../../../packages/rules/src';
@@ -50,4 +50,20 @@ export async function printToPdf(context: BrowserContext, html: string, name = '
     /** Where each code lies in the first picture. */
     corners: Object.fromEntries(codes.map(({ format, position }) => [format, position])),
   };
+}
+
+/** An init script. A headless browser has no print dialog, so this keeps what one would have been given. */
+export function catchPrints() {
+  window.print = () =>
+    (top.prints ??= []).push({
+      html: `<!doctype html>${document.documentElement.outerHTML}`,
+      tabTitle: top.document.title,
+      fonts: [...document.fonts].map(({ status }) => status),
+    });
+}
+
+/** Taps a button of the job on screen, and gives what it handed to the print dialog. */
+export async function printFromApp(page: Page, button = 'Print') {
+  await page.getByRole('button', { name: button, exact: true }).click();
+  return (await page.waitForFunction(() => window.prints?.pop())).jsonValue();
 }

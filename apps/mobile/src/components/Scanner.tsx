@@ -1,6 +1,6 @@
 import { type BarcodeType, CameraView, useCameraPermissions } from 'expo-camera';
-import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect, useState } from 'react';
+import { AppState, StyleSheet, View } from 'react-native';
 
 import { colors, IconAction, Page, radius, space, Words } from '@parchi/widgets';
 
@@ -14,18 +14,35 @@ interface Props {
   title: string;
   hint: string;
   barcodeTypes: BarcodeType[];
-  /** Called for every code in view, again and again. */
+  /** Called for every code in view, again and again. A browser keeps the first function given, so it must read no state. */
   onCode: (code: string) => void;
   onClose: () => void;
   /** The way to type the code instead. */
   footer: ReactNode;
 }
 
-export function Scanner({ title, hint, barcodeTypes, onCode, onClose, footer }: Props) {
-  const [permission] = useCameraPermissions({ request: true, get: false });
+/** Asks for the camera once. Without it, looks again whenever the operator comes back, as from the phone's settings. */
+function useCamera() {
+  const [permission, , recheck] = useCameraPermissions({ request: true, get: false });
   const [broken, setBroken] = useState(false);
+  const refused = permission !== null && (!permission.granted || broken);
+
+  useEffect(() => {
+    if (!refused) return;
+    const listener = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') return;
+      setBroken(false);
+      void recheck();
+    });
+    return () => listener.remove();
+  }, [refused, recheck]);
+
+  return { live: permission !== null && !refused, refused, onMountError: () => setBroken(true) };
+}
+
+export function Scanner({ title, hint, barcodeTypes, onCode, onClose, footer }: Props) {
+  const { live, refused, onMountError } = useCamera();
   const [torch, setTorch] = useState(false);
-  const live = permission?.granted && !broken;
 
   return (
     <Page
@@ -51,7 +68,7 @@ export function Scanner({ title, hint, barcodeTypes, onCode, onClose, footer }: 
               enableTorch={torch}
               barcodeScannerSettings={{ barcodeTypes }}
               onBarcodeScanned={({ data }) => onCode(data)}
-              onMountError={() => setBroken(true)}
+              onMountError={onMountError}
             />
             <View style={styles.frame} />
             <Words tone="onPrimary" style={styles.hint}>
@@ -59,7 +76,7 @@ export function Scanner({ title, hint, barcodeTypes, onCode, onClose, footer }: 
             </Words>
           </>
         )}
-        {permission && !live && <CameraRefused meanwhile="You can also type the number." />}
+        {refused && <CameraRefused meanwhile="You can also type the number." />}
       </View>
     </Page>
   );

@@ -9,23 +9,30 @@ import type { ScreenProps } from '../../navigation/routes';
 import { recordsApi } from '../../store/recordsApi';
 import { useAppDispatch } from '../../store/store';
 
+const NO_SUCH_JOB = 'No job with this number on this phone.';
+
 export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
   const dispatch = useAppDispatch();
   const [typed, setTyped] = useState('');
-  const [unknown, setUnknown] = useState(false);
+  const [miss, setMiss] = useState<string | null>(null);
   const opened = useRef(false);
 
   const open = useAction('The job could not be looked up', async (number: string) => {
     if (opened.current) return;
     const jobId = await dispatch(recordsApi.endpoints.jobByNumber.initiate(number, { subscribe: false })).unwrap();
-    setUnknown(!jobId);
-    if (!jobId) return;
+    if (!jobId) return setMiss(NO_SUCH_JOB);
     opened.current = true;
     navigation.replace('Job', { jobId });
   });
 
   // A card always carries its prefix, so bare digits in a code belong to something else.
-  const openScanned = (code: string) => (parseJobNumber(code)?.jobNumber === code ? open(code) : setUnknown(true));
+  const openScanned = (code: string) => (parseJobNumber(code)?.jobNumber === code ? open(code) : setMiss(NO_SUCH_JOB));
+  const openTyped = () => (typed.trim() ? open(typed) : setMiss('Type the number on the card, such as 42.'));
+
+  function retype(text: string) {
+    setTyped(text);
+    setMiss(null);
+  }
 
   return (
     <Scanner
@@ -36,16 +43,16 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
       onClose={navigation.goBack}
       footer={
         <>
-          {unknown && <Notice tone="danger" text="No job with this number on this phone." />}
+          {miss && <Notice tone="danger" text={miss} />}
           <Field
             label="Job number"
             value={typed}
-            onChangeText={setTyped}
+            onChangeText={retype}
             autoCapitalize="characters"
             autoCorrect={false}
             returnKeyType="go"
-            onSubmitEditing={() => open(typed)}
-            beside={<IconAction label="Open job" icon="arrow-right" onPress={() => open(typed)} />}
+            onSubmitEditing={openTyped}
+            beside={<IconAction label="Open job" icon="arrow-right" onPress={openTyped} />}
           />
         </>
       }

@@ -9,15 +9,22 @@ import { useDraftText, useIntake } from '../draftContext';
 import { DraftField } from './DraftField';
 
 function ImeiScanner({ close }: { close: (imei?: string) => void }) {
+  // Android reports one code a frame, so a serial number in view can hide the IMEI beside it.
+  const [sawOther, setSawOther] = useState(false);
   return (
     <Overlay label="Scan IMEI" onClose={() => close()}>
       <Scanner
         title="Scan IMEI"
-        hint="Point at the IMEI barcode on the box, or dial *#06# on the device."
+        hint={
+          sawOther
+            ? 'That code is not the IMEI. Move closer to the IMEI barcode, or cover the others.'
+            : 'Point at the IMEI barcode on the box, or dial *#06# on the device.'
+        }
         barcodeTypes={['code128', 'code39', 'qr', 'datamatrix']}
         onCode={(code) => {
           const imei = imeiInCode(code);
           if (imei) close(imei);
+          else setSawOther(true);
         }}
         onClose={() => close()}
         footer={<Action label="Type it instead" icon="keyboard-outline" onPress={() => close('')} />}
