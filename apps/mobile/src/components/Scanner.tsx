@@ -85,7 +85,15 @@ export function Scanner({ title, hint, barcodeTypes, onCode, onClose, footer }: 
 const styles = StyleSheet.create({
   viewfinder: { flex: 1, justifyContent: 'center', gap: space.l, padding: space.xl, overflow: 'hidden' },
   dark: { backgroundColor: colors.viewfinder },
-  frame: { flexBasis: 240, flexShrink: 1, borderWidth: 2, borderColor: colors.onPrimary, borderRadius: radius.card },
+  frame: {
+    flexBasis: 240,
+    flexShrink: 1,
+    borderWidth: 2,
+    borderColor: colors.onPrimary,
+    borderRadius: radius.card,
+    // Dims all around it, since a white outline is lost against a white card.
+    boxShadow: '0 0 0 1000px rgba(0, 0, 0, 0.45)',
+  },
   hint: {
     zIndex: 1,
     padding: space.s,
