@@ -26,7 +26,7 @@ test('the app’s client buys, backs up and restores against the real server', a
   expect(await gateway.status(txnId)).toBe('success');
 
   const createSpool = () => createFileSpool(join(scratchFolder(), 'spool'));
-  const tools = { store: createBackupStore(server), crypto, createSpool, onProgress() {} };
+  const tools = { store: createBackupStore(server), crypto, createSpool, freeBytes: () => Infinity, onProgress() {} };
   const photo = randomBytes(5e6);
   await sendBackup(tools, secrets, { id: 'one', fill: (add) => add('photo', photo) });
   const fetched = await fetchBackup(tools, secrets, (await tools.store.account(secrets.code)).backups[0]);
@@ -50,7 +50,9 @@ test.each([
   await expect(createPaymentGateway(address, {}).status('PCH1')).rejects.toThrow('Needs internet');
   const spool = await createFileSpool(join(scratchFolder(), 'spool'));
   await spool.append(randomBytes(10));
-  await expect(createBackupStore(address).put('CODE', { id: 'a' }, spool, () => {})).rejects.toThrow('Needs internet');
+  await expect(createBackupStore(address).put('CODE', { id: 'a' }, spool, { onBytes() {} })).rejects.toThrow(
+    'Needs internet',
+  );
   await spool.discard();
 });
 

@@ -1,11 +1,19 @@
-import type { Reader } from '@parchi/rules';
+import type { FormReading } from '@parchi/rules';
 
-export const MIN_PASSPHRASE = 8;
+const MIN_PASSPHRASE = 8;
 
 /** The same passphrase from another keyboard may differ in Unicode form, or carry a space that autocomplete added. */
 export const normalisePassphrase = (typed: string) => typed.normalize('NFKC').trim();
 
-export const readPassphrase: Reader<string> = (typed) => {
-  const value = normalisePassphrase(typed);
-  return [...value].length < MIN_PASSPHRASE ? { error: `Use at least ${MIN_PASSPHRASE} characters.` } : { value };
-};
+interface Typed {
+  passphrase: string;
+  repeated: string;
+}
+
+export function readNewPassphrase(typed: Typed): FormReading<Typed> {
+  const [passphrase, repeated] = [normalisePassphrase(typed.passphrase), normalisePassphrase(typed.repeated)];
+  if ([...passphrase].length < MIN_PASSPHRASE)
+    return { errors: { passphrase: `Use at least ${MIN_PASSPHRASE} characters.` } };
+  if (repeated !== passphrase) return { errors: { repeated: 'The two passphrases differ.' } };
+  return { values: { passphrase, repeated } };
+}

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { createRecoveryCode, formatRecoveryCode, readPassphrase, readRecoveryCode } from '@parchi/backend';
+import { createRecoveryCode, formatRecoveryCode, readNewPassphrase, readRecoveryCode } from '@parchi/backend';
 
 const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 const codes = fc.uint8Array({ minLength: 26, maxLength: 26 }).map((random) => createRecoveryCode(() => random));
@@ -44,7 +44,9 @@ test('other mistakes are named', () => {
   expect(readRecoveryCode('ABCU').error).toMatch(/no “U”/);
 });
 
-test('a passphrase needs eight characters, not counting spaces around it', () => {
-  expect(readPassphrase(' 1234567 ').error).toMatch(/at least 8/);
-  expect(readPassphrase('12345678 ')).toEqual({ value: '12345678' });
+test('a passphrase needs eight characters, not counting spaces around it, and is typed twice', () => {
+  const read = (passphrase, repeated) => readNewPassphrase({ passphrase, repeated });
+  expect(read(' 1234567 ', '1234567').errors.passphrase).toMatch(/at least 8/);
+  expect(read('12345678', '12345679').errors.repeated).toMatch(/differ/);
+  expect(read('12345678 ', '12345678').values.passphrase).toBe('12345678');
 });

@@ -1,4 +1,4 @@
-import { Failure, fetchBackup, sendBackup } from '@parchi/backend';
+import { BackendError, fetchBackup, sendBackup } from '@parchi/backend';
 
 import { createBlobMap, createMemorySpool } from './support/standIns';
 
@@ -9,7 +9,7 @@ beforeEach(() => {
   store = createBlobMap();
   spools = [];
   const createSpool = async () => spools[spools.push(createMemorySpool()) - 1];
-  tools = { store, crypto, createSpool, onProgress: jest.fn() };
+  tools = { store, crypto, createSpool, freeBytes: async () => 1e9, onProgress: jest.fn() };
 });
 afterEach(() => expect(spools.filter((spool) => !spool.discarded)).toEqual([]));
 
@@ -63,6 +63,13 @@ test('a backup over the limit stops there and is not uploaded', async () => {
 test('a full phone is named, and is not taken for a lost connection', async () => {
   const createSpool = tools.createSpool;
   tools.createSpool = async () =>
-    Object.assign(await createSpool(), { append: () => Promise.reject(new Failure('phone_full')) });
+    Object.assign(await createSpool(), { append: () => Promise.reject(new BackendError('phone_full')) });
   await expect(send()).rejects.toThrow('out of storage');
+});
+
+test('a restore that cannot fit is refused before the download', async () => {
+  const backup = await send();
+  tools.freeBytes = async () => backup.sizeBytes;
+  await expect(fetchBackup(tools, secrets, backup)).rejects.toThrow(/needs 0.2 kB of free storage/);
+  expect(spools[1].bytes).toHaveLength(0);
 });

@@ -1,5 +1,5 @@
 export { beginBackup, completeBackup, getLastBackup, knowsBackup } from './backup/backupRecords';
-export type { Manifest, PhotoFiles } from './backup/contents';
+export type { Manifest } from './backup/contents';
 export { exportShop } from './backup/exportShop';
 export { type StagedRestore, stageRestore } from './backup/stageRestore';
 export { type CustomerListing, deleteCustomer, listCustomers, matchCustomers } from './customers';

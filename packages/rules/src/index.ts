@@ -14,6 +14,7 @@ export * from './job/balance';
 export * from './job/checklist';
 export * from './job/device';
 export * from './job/jobNumber';
+export * from './job/lastNumberGiven';
 export * from './job/log';
 export * from './job/search';
 export * from './job/status';

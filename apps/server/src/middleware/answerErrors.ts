@@ -1,7 +1,7 @@
 import type { Middleware } from 'koa';
 
+import { ApiError } from '../apiError';
 import type { Log } from '../log';
-import { Refusal } from '../refusal';
 
 /** Turns every outcome into JSON, and logs the route's pattern: the path itself may hold a recovery code. */
 export const answerErrors =
@@ -11,9 +11,9 @@ export const answerErrors =
     ctx.set('Cache-Control', 'no-store');
     try {
       await next();
-      if (ctx.body === undefined) throw new Refusal('not_found', 'No such route.');
+      if (ctx.body === undefined) throw new ApiError('not_found', 'No such route.');
     } catch (error) {
-      const refusal = error instanceof Refusal ? error : null;
+      const refusal = error instanceof ApiError ? error : null;
       if (!refusal && ctx.writable) log.error('request failed', { stack: (error as Error).stack });
       ctx.status = refusal?.status ?? 500;
       ctx.body = { error: refusal?.reason ?? 'server_error', message: refusal?.message ?? 'The server failed.' };

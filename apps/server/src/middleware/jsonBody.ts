@@ -1,13 +1,13 @@
 import { bodyParser } from '@koa/bodyparser';
 
-import { Refusal } from '../refusal';
+import { ApiError } from '../apiError';
 
 export const jsonBody = bodyParser({
   enableTypes: ['json'],
   jsonLimit: '16kb',
   onError(error) {
     throw 'status' in error && error.status === 413
-      ? new Refusal('too_large', 'A JSON body may be 16 kB at most.')
-      : new Refusal('bad_request', 'The body is not valid JSON.');
+      ? new ApiError('too_large', 'A JSON body may be 16 kB at most.')
+      : new ApiError('bad_request', 'The body is not valid JSON.');
   },
 });

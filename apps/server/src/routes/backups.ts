@@ -4,8 +4,8 @@ import { Router } from '@koa/router';
 
 import { BACKUP_ID_HEADER, REPLACES_HEADER } from '@parchi/backend';
 
+import { ApiError } from '../apiError';
 import { limitRate } from '../middleware/limitRate';
-import { Refusal } from '../refusal';
 import type { Services } from '../services';
 import { accountOf } from '../validation/account';
 import { backupIdSchema, valid } from '../validation/requests';
@@ -20,7 +20,7 @@ export const backupRoutes = ({ backups }: Services) =>
     .put('/backup/:recoveryCode', limitRate(60), async (ctx) => {
       const account = accountOf(ctx.params.recoveryCode);
       const sizeBytes = Number(ctx.get('Content-Length'));
-      if (!sizeBytes) throw new Refusal('length_needed', 'A backup needs a body and its Content-Length.');
+      if (!sizeBytes) throw new ApiError('length_needed', 'A backup needs a body and its Content-Length.');
       const id = idFrom(ctx.get(BACKUP_ID_HEADER)) ?? randomUUID();
       ctx.body = await backups.store(account, { id, sizeBytes, replaces: idFrom(ctx.get(REPLACES_HEADER)) }, ctx.req);
       ctx.status = 201;

@@ -1,7 +1,7 @@
 import { Router } from '@koa/router';
 
+import { ApiError } from '../apiError';
 import { jsonBody } from '../middleware/jsonBody';
-import { Refusal } from '../refusal';
 import type { Services } from '../services';
 import { isSigned, SIGNATURE_HEADER } from '../services/signature';
 import { bankEventSchema, paidSchema, valid } from '../validation/requests';
@@ -11,7 +11,7 @@ export const CALLBACK_PATH = '/bank/callback';
 export const bankRoutes = ({ settings: { bankSecret }, ledger, log }: Services) =>
   new Router().post(CALLBACK_PATH, jsonBody, (ctx) => {
     if (!bankSecret || !isSigned(bankSecret, ctx.request.rawBody ?? '', ctx.get(SIGNATURE_HEADER))) {
-      throw new Refusal('bad_signature', 'The signature is missing or wrong.');
+      throw new ApiError('bad_signature', 'The signature is missing or wrong.');
     }
     const { txnId, event } = valid(bankEventSchema, ctx.request.body);
     log.info('bank callback', { txnId, event });

@@ -2,7 +2,7 @@ import type { Readable } from 'node:stream';
 
 import { NO_BACKUP, type Account, type StoredBackup } from '@parchi/backend';
 
-import { Refusal } from '../refusal';
+import { ApiError } from '../apiError';
 
 import type { BlobFolder } from './blobFolder';
 import type { Database } from './database';
@@ -33,7 +33,7 @@ export function createBackups(db: Database, ledger: Ledger, blobs: BlobFolder, l
   function checkSuccession(account: string, { id, replaces }: Upload) {
     const held = select.all(account);
     if (held.some((backup) => backup.id === id) || (replaces && replaces !== (held[0]?.id ?? NO_BACKUP))) {
-      throw new Refusal('other_backup', 'Another backup has been stored since.');
+      throw new ApiError('other_backup', 'Another backup has been stored since.');
     }
   }
 
@@ -65,8 +65,8 @@ export function createBackups(db: Database, ledger: Ledger, blobs: BlobFolder, l
     },
     async store(account: string, upload: Upload, body: Readable): Promise<StoredBackup> {
       const { id, sizeBytes } = upload;
-      if (!isInForce(ledger.grant(account))) throw new Refusal('premium_needed', 'Uploading needs Premium.');
-      if (sizeBytes > limitBytes) throw new Refusal('too_large', `A backup may be ${limitBytes} bytes at most.`);
+      if (!isInForce(ledger.grant(account))) throw new ApiError('premium_needed', 'Uploading needs Premium.');
+      if (sizeBytes > limitBytes) throw new ApiError('too_large', `A backup may be ${limitBytes} bytes at most.`);
       checkSuccession(account, upload);
       const { file, opening } = await receive(account, body, sizeBytes);
       const backup = { id, sizeBytes, opening, createdAt: Date.now() };
@@ -80,7 +80,7 @@ export function createBackups(db: Database, ledger: Ledger, blobs: BlobFolder, l
     },
     open(account: string, id?: string) {
       const backup = select.all(account).find((held) => !id || held.id === id);
-      if (!backup) throw new Refusal('not_found', 'No such backup is stored under this recovery code.');
+      if (!backup) throw new ApiError('not_found', 'No such backup is stored under this recovery code.');
       return { sizeBytes: backup.sizeBytes, stream: blobs.read(backup.file) };
     },
   };

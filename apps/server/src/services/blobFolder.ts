@@ -7,13 +7,13 @@ import { pipeline } from 'node:stream/promises';
 
 import { OPENING_BYTES } from '@parchi/backend';
 
-import { Refusal } from '../refusal';
+import { ApiError } from '../apiError';
 
 /** Uploads never take the last of the disk, which the payment ledger needs. */
 const RESERVE_BYTES = 256 * 1024 * 1024;
 const BLOCK_BYTES = 1024 * 1024;
 
-const noRoom = () => new Refusal('server_full', 'The server has no room for this backup.');
+const noRoom = () => new ApiError('server_full', 'The server has no room for this backup.');
 
 /** Makes a file durable, and gives its first bytes. */
 async function syncAndPeek(path: string) {

@@ -1,6 +1,6 @@
 import type { PaidPlan, PurchaseStatus } from '@parchi/backend';
 
-import { Refusal } from '../refusal';
+import { ApiError } from '../apiError';
 
 import type { Database } from './database';
 import { grantFrom } from './grant';
@@ -46,16 +46,16 @@ export function createLedger(db: Database) {
 
   function order(txnId: string) {
     const row = selectOrder.get(txnId);
-    if (!row) throw new Refusal('not_found', 'No payment has this txnId.');
+    if (!row) throw new ApiError('not_found', 'No payment has this txnId.');
     return row;
   }
 
   const receive = db.transaction(({ txnId, amount, bankReference, paidAt }: Receipt) => {
     const expected = order(txnId);
-    if (amount !== expected.amount) throw new Refusal('wrong_amount', `This payment is for ${expected.amount} paise.`);
+    if (amount !== expected.amount) throw new ApiError('wrong_amount', `This payment is for ${expected.amount} paise.`);
     const usedBy = selectReceipt.get(bankReference);
     if (usedBy === txnId) return 'repeat';
-    if (usedBy) throw new Refusal('reference_used', `This bank reference has already confirmed ${usedBy}.`);
+    if (usedBy) throw new ApiError('reference_used', `This bank reference has already confirmed ${usedBy}.`);
     insertReceipt.run(bankReference, txnId, paidAt);
     return expected.status === 'success' && !expected.autoPay ? 'paid_twice' : 'credited';
   });

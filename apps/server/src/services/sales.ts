@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 
 import { PAID_PLANS, type Offer, type Order, type PaidPlan } from '@parchi/backend';
 
-import { Refusal } from '../refusal';
+import { ApiError } from '../apiError';
 import type { Merchant } from '../settings';
 
 import type { Database } from './database';
@@ -14,7 +14,7 @@ export function createSales(db: Database, merchant: Merchant | null) {
   );
 
   function seller() {
-    if (!merchant) throw new Refusal('payments_not_set_up', 'Payments are not set up on this server.');
+    if (!merchant) throw new ApiError('payments_not_set_up', 'Payments are not set up on this server.');
     return merchant;
   }
 

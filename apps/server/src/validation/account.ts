@@ -2,11 +2,11 @@ import { createHash } from 'node:crypto';
 
 import { readRecoveryCode } from '@parchi/backend';
 
-import { Refusal } from '../refusal';
+import { ApiError } from '../apiError';
 
 /** A recovery code goes no further than this. It is random enough that a plain hash cannot be searched. */
 export function accountOf(typedCode = '') {
   const { value: code, error } = readRecoveryCode(typedCode);
-  if (code === undefined) throw new Refusal('bad_request', error);
+  if (code === undefined) throw new ApiError('bad_request', error);
   return createHash('sha256').update(code).digest('hex');
 }

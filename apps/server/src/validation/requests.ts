@@ -2,7 +2,7 @@ import { number, object, string, ValidationError, type Schema } from 'yup';
 
 import { PAID_PLANS } from '@parchi/backend';
 
-import { Refusal } from '../refusal';
+import { ApiError } from '../apiError';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -51,6 +51,6 @@ export function valid<T>(schema: Schema<T>, value: unknown): T {
     return schema.validateSync(value, { stripUnknown: true });
   } catch (error) {
     const field = error instanceof ValidationError && (error.params?.label ?? error.path);
-    throw new Refusal('bad_request', `Missing or invalid: ${field || 'the request body'}.`);
+    throw new ApiError('bad_request', `Missing or invalid: ${field || 'the request body'}.`);
   }
 }

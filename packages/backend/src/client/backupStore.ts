@@ -4,40 +4,40 @@ import type { Spool, TransferWatch } from '../transfer/spool';
 
 import { patiently, readReply, request, urlOf, type ServerAddress } from './request';
 
-type OnBytes = TransferWatch['onBytes'];
-
 export interface BackupStore {
   account(code: string): Promise<Account>;
-  put(code: string, ids: { id: string; replaces?: string }, spool: Spool, onBytes: OnBytes): Promise<StoredBackup>;
-  get(code: string, id: string, spool: Spool, onBytes: OnBytes): Promise<void>;
+  put(code: string, ids: { id: string; replaces?: string }, spool: Spool, watch: TransferWatch): Promise<StoredBackup>;
+  get(code: string, id: string, spool: Spool, watch: TransferWatch): Promise<void>;
 }
 
 export function createBackupStore(server: ServerAddress): BackupStore {
-  const watched = <T>(onBytes: OnBytes, transfer: (watch: TransferWatch) => Promise<T>) =>
-    patiently(server.patienceMs ?? 60_000, (signal, alive) =>
+  function watched<T>(watch: TransferWatch, transfer: (timed: TransferWatch) => Promise<T>) {
+    const call = (signal: AbortSignal, alive: () => void) =>
       transfer({
         signal,
         onBytes(soFar) {
+          if (signal.aborted) return;
           alive();
-          onBytes(soFar);
+          watch.onBytes(soFar);
         },
-      }),
-    );
+      });
+    return patiently(server.patienceMs ?? 60_000, call, watch.signal);
+  }
 
   return {
     account: (code) => request(server, `/accounts/${code}`, accountSchema),
-    async put(code, { id, replaces = NO_BACKUP }, spool, onBytes) {
+    async put(code, { id, replaces = NO_BACKUP }, spool, watch) {
       const url = urlOf(server, `/backup/${code}`);
       const headers = {
         'Content-Type': 'application/octet-stream',
         [BACKUP_ID_HEADER]: id,
         [REPLACES_HEADER]: replaces,
       };
-      return readReply(await watched(onBytes, (watch) => spool.upload(url, headers, watch)), storedBackupSchema);
+      return readReply(await watched(watch, (timed) => spool.upload(url, headers, timed)), storedBackupSchema);
     },
-    async get(code, id, spool, onBytes) {
+    async get(code, id, spool, watch) {
       const url = urlOf(server, `/backup/${code}?id=${encodeURIComponent(id)}`);
-      await watched(onBytes, (watch) => spool.download(url, watch));
+      await watched(watch, (timed) => spool.download(url, timed));
     },
   };
 }

@@ -1,6 +1,6 @@
 import type { Schema } from 'yup';
 
-import { Failure, isFailureReason } from '../failure';
+import { BackendError, isReason } from '../errors';
 
 export interface ServerAddress {
   url: string | null;
@@ -18,27 +18,36 @@ export interface Reply {
 const LOOPBACK = ['localhost', '127.0.0.1', '[::1]'];
 
 export function urlOf({ url, allowPlainHttp }: ServerAddress, path: string) {
-  if (!url) throw new Failure('no_server');
+  if (!url) throw new BackendError('no_server');
   const { protocol, hostname } = new URL(url);
-  if (protocol !== 'https:' && !LOOPBACK.includes(hostname) && !allowPlainHttp) throw new Failure('insecure_server');
+  if (protocol !== 'https:' && !LOOPBACK.includes(hostname) && !allowPlainHttp)
+    throw new BackendError('insecure_server');
   return url.replace(/\/+$/, '') + path;
 }
 
 /** Runs a network call, and gives up once it has been silent for too long. `alive` restarts the wait. */
-export async function patiently<T>(patienceMs: number, call: (signal: AbortSignal, alive: () => void) => Promise<T>) {
+export async function patiently<T>(
+  patienceMs: number,
+  call: (signal: AbortSignal, alive: () => void) => Promise<T>,
+  cancel?: AbortSignal,
+) {
   const controller = new AbortController();
+  const abort = () => controller.abort();
   let timer: ReturnType<typeof setTimeout> | undefined;
   const alive = () => {
     clearTimeout(timer);
-    timer = setTimeout(() => controller.abort(), patienceMs);
+    timer = setTimeout(abort, patienceMs);
   };
   alive();
+  cancel?.addEventListener('abort', abort);
+  if (cancel?.aborted) abort();
   try {
     return await call(controller.signal, alive);
   } catch (error) {
-    throw error instanceof Failure ? error : new Failure('unreachable');
+    throw error instanceof BackendError ? error : new BackendError('unreachable');
   } finally {
     clearTimeout(timer);
+    cancel?.removeEventListener('abort', abort);
   }
 }
 
@@ -52,7 +61,7 @@ export function readReply<T>({ status, body }: Reply, schema: Schema<T>): T {
   } catch {
     // Falls through to the failure below.
   }
-  throw new Failure(isFailureReason(reason) ? reason : 'unreachable');
+  throw new BackendError(isReason(reason) ? reason : 'unreachable');
 }
 
 /** A GET, or a POST when there is something to send. */

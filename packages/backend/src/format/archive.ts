@@ -1,6 +1,6 @@
 import { utf8 } from '@scure/base';
 
-import { Failure } from '../failure';
+import { BackendError } from '../errors';
 import type { Bytes, Spool } from '../transfer/spool';
 
 import { openChunks, sealChunks } from './chunks';
@@ -26,7 +26,8 @@ export async function writeArchive(
   const stream = sealChunks(cipher, append);
   try {
     await fill(async (name, bytes) => {
-      if (bytes.length > LARGEST_ENTRY) throw new Failure('too_large', 'A photo is over 64 MB, too large to back up.');
+      if (bytes.length > LARGEST_ENTRY)
+        throw new BackendError('too_large', 'A photo is over 64 MB, too large to back up.');
       const nameBytes = utf8.decode(name);
       const head = new Uint8Array(LENGTHS_BYTES + nameBytes.length);
       viewOf(head).setUint16(0, nameBytes.length);
@@ -48,12 +49,12 @@ export function readArchive(
   size: number,
   onProgress: (fraction: number) => void = () => {},
 ) {
-  if (size <= OPENING_BYTES) throw new Failure('damaged');
+  if (size <= OPENING_BYTES) throw new BackendError('damaged');
   const stream = openChunks(cipher, read, size);
   return async (): Promise<Entry | null> => {
     if (!(await stream.hasMore())) return null;
     const lengths = viewOf(await stream.read(LENGTHS_BYTES));
-    if (lengths.getUint32(2) > LARGEST_ENTRY) throw new Failure('damaged');
+    if (lengths.getUint32(2) > LARGEST_ENTRY) throw new BackendError('damaged');
     const name = utf8.encode(await stream.read(lengths.getUint16(0)));
     const bytes = await stream.read(lengths.getUint32(2));
     onProgress(stream.fractionRead());

@@ -1,4 +1,4 @@
-import { Failure } from '../failure';
+import { BackendError } from '../errors';
 import type { Bytes, Spool } from '../transfer/spool';
 
 import { CHUNK_BYTES, OPENING_BYTES, TAG_BYTES, type Cipher } from './envelope';
@@ -64,7 +64,7 @@ export function openChunks(cipher: Cipher, read: Spool['read'], size: number) {
       while (asked < count && ahead.length < DEPTH) ahead.push(queued(open(++asked)));
       if (ahead.length === 0) return false;
       const next = await ahead.shift();
-      if (!next) throw new Failure('damaged');
+      if (!next) throw new BackendError('damaged');
       chunk = next;
     }
     return true;
@@ -83,7 +83,7 @@ export function openChunks(cipher: Cipher, read: Spool['read'], size: number) {
       if (length <= chunk.length) return take(length);
       const bytes = new Uint8Array(length);
       for (let filled = 0; filled < length;) {
-        if (!(await hasMore())) throw new Failure('damaged');
+        if (!(await hasMore())) throw new BackendError('damaged');
         const part = take(length - filled);
         bytes.set(part, filled);
         filled += part.length;

@@ -1,6 +1,6 @@
 import { utf8 } from '@scure/base';
 
-import { Failure } from '../failure';
+import { BackendError } from '../errors';
 import { normalisePassphrase } from '../passphrase';
 import type { Bytes } from '../transfer/spool';
 
@@ -70,13 +70,13 @@ export async function createEnvelope(crypto: BackupCrypto, secrets: Secrets) {
 
 export async function openEnvelope(crypto: BackupCrypto, secrets: Secrets, opening: Uint8Array) {
   if (opening.length < OPENING_BYTES || utf8.encode(opening.slice(0, AT.version)) !== MAGIC) {
-    throw new Failure('damaged');
+    throw new BackendError('damaged');
   }
   const version = viewOf(opening).getUint32(AT.version);
   const rounds = viewOf(opening).getUint32(AT.rounds);
-  if (version > VERSION) throw new Failure('newer_backup');
-  if (version < 1 || rounds < ROUNDS || rounds > MOST_ROUNDS) throw new Failure('damaged');
+  if (version > VERSION) throw new BackendError('newer_backup');
+  if (version < 1 || rounds < ROUNDS || rounds > MOST_ROUNDS) throw new BackendError('damaged');
   const cipher = await cipherFor(crypto, opening.slice(0, HEADER_BYTES), secrets);
-  if (!(await cipher.open(0, false, opening.slice(HEADER_BYTES)))) throw new Failure('cannot_decrypt');
+  if (!(await cipher.open(0, false, opening.slice(HEADER_BYTES)))) throw new BackendError('cannot_decrypt');
   return cipher;
 }

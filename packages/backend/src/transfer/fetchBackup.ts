@@ -1,11 +1,11 @@
 import { hex } from '@scure/base';
 
 import type { StoredBackup } from '../contract';
-import { Failure } from '../failure';
+import { BackendError } from '../errors';
 import { readArchive, type Entry } from '../format/archive';
 import { openEnvelope, type Secrets } from '../format/envelope';
 
-import type { BackupTools } from './tools';
+import { formatSize, type BackupTools } from './tools';
 
 export interface FetchedBackup {
   /** Starts a pass over the entries. */
@@ -13,15 +13,23 @@ export interface FetchedBackup {
   discard(): Promise<void>;
 }
 
-/** A wrong passphrase is found before anything is downloaded. */
+/** A wrong passphrase, or too little room, is found before anything is downloaded. */
 export async function fetchBackup(tools: BackupTools, secrets: Secrets, backup: StoredBackup): Promise<FetchedBackup> {
   const { id, opening, sizeBytes } = backup;
   const cipher = await openEnvelope(tools.crypto, secrets, hex.decode(opening));
   const spool = await tools.createSpool();
   try {
-    await tools.store.get(secrets.code, id, spool, (received) => tools.onProgress('downloading', received / sizeBytes));
+    // The encrypted file and what comes out of it are on the phone together.
+    if ((await tools.freeBytes()) < 2 * sizeBytes) {
+      throw new BackendError(
+        'phone_full',
+        `This restore needs ${formatSize(2 * sizeBytes)} of free storage on this phone.`,
+      );
+    }
+    const onBytes = (received: number) => tools.onProgress('downloading', received / sizeBytes);
+    await tools.store.get(secrets.code, id, spool, { signal: tools.signal, onBytes });
     const size = await spool.size();
-    if (size !== sizeBytes) throw new Failure('damaged');
+    if (size !== sizeBytes) throw new BackendError('damaged');
     return { entries: (onProgress) => readArchive(cipher, spool.read, size, onProgress), discard: spool.discard };
   } catch (error) {
     await spool.discard();

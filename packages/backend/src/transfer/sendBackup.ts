@@ -1,5 +1,5 @@
 import type { StoredBackup } from '../contract';
-import { Failure } from '../failure';
+import { BackendError } from '../errors';
 import { writeArchive, type AddEntry } from '../format/archive';
 import { createEnvelope, type Secrets } from '../format/envelope';
 
@@ -14,11 +14,11 @@ export interface Outgoing {
 
 /** Asks the server first, so that a backup which would be refused costs no time and no data. */
 export async function sendBackup(tools: BackupTools, secrets: Secrets, outgoing: Outgoing): Promise<StoredBackup> {
-  const { store, crypto, onProgress } = tools;
+  const { store, crypto, signal, onProgress } = tools;
   const { premium, backups, backupLimitBytes } = await store.account(secrets.code);
-  if (!premium) throw new Failure('premium_needed');
+  if (!premium) throw new BackendError('premium_needed');
   const [newest] = backups;
-  if (newest && !(await outgoing.mayReplace(newest))) throw new Failure('other_backup');
+  if (newest && !(await outgoing.mayReplace(newest))) throw new BackendError('other_backup');
 
   const spool = await tools.createSpool();
   try {
@@ -28,7 +28,7 @@ export async function sendBackup(tools: BackupTools, secrets: Secrets, outgoing:
       async (bytes) => {
         size += bytes.length;
         if (size > backupLimitBytes) {
-          throw new Failure('too_large', `This backup is over the limit of ${formatSize(backupLimitBytes)}.`);
+          throw new BackendError('too_large', `This backup is over the limit of ${formatSize(backupLimitBytes)}.`);
         }
         await spool.append(bytes);
       },
@@ -36,7 +36,10 @@ export async function sendBackup(tools: BackupTools, secrets: Secrets, outgoing:
     );
     await spool.finish();
     const ids = { id: outgoing.id, replaces: newest?.id };
-    return await store.put(secrets.code, ids, spool, (sent) => onProgress('uploading', sent / size));
+    return await store.put(secrets.code, ids, spool, {
+      signal,
+      onBytes: (sent) => onProgress('uploading', sent / size),
+    });
   } finally {
     await spool.discard();
   }

@@ -9,7 +9,7 @@ export interface TransferWatch {
 
 /**
  * A scratch file that holds one encrypted backup on its way to or from the server, so that it is never in memory.
- * A write that finds no room rejects with the `phone_full` Failure.
+ * A write that finds no room rejects with the `phone_full` BackendError.
  */
 export interface Spool {
   append(bytes: Bytes): Promise<void>;

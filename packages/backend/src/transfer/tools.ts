@@ -8,6 +8,9 @@ export interface BackupTools {
   crypto: BackupCrypto;
   /** Gives an empty spool. Only one is in use at a time. */
   createSpool(): Promise<Spool>;
+  freeBytes(): Promise<number>;
+  /** Cancels an upload or a download. */
+  signal: AbortSignal;
   onProgress(step: 'encrypting' | 'uploading' | 'downloading', fraction: number): void;
 }
 

@@ -1,4 +1,4 @@
-import { Failure, OPENING_BYTES } from '@parchi/backend';
+import { BackendError, OPENING_BYTES } from '@parchi/backend';
 
 import { patiently, readReply } from '../../src/client/request';
 import { storedBackupSchema } from '../../src/contract';
@@ -41,15 +41,15 @@ export function createBlobMap() {
       const premium = grant !== null && (grant.validUntil ?? Infinity) > Date.now();
       return { grant, premium, backupLimitBytes, backups: held(code).map(listing) };
     },
-    async put(code, { id, replaces }, spool, onBytes) {
+    async put(code, { id, replaces }, spool, { onBytes }) {
       await reach();
-      if (replaces !== held(code)[0]?.id) throw new Failure('other_backup');
+      if (replaces !== held(code)[0]?.id) throw new BackendError('other_backup');
       const blob = { id, createdAt: Date.now(), bytes: Buffer.from(await spool.read(0, await spool.size())) };
       store.blobs.set(code, [blob, ...held(code)].slice(0, 3));
       onBytes(blob.bytes.length);
       return listing(blob);
     },
-    async get(code, id, spool, onBytes) {
+    async get(code, id, spool, { onBytes }) {
       await reach();
       const { bytes } = held(code).find((blob) => blob.id === id);
       await spool.append(bytes);
@@ -70,14 +70,14 @@ export function createScriptedGateway(payer) {
     started: [],
     asked: [],
     async prices() {
-      if (!gateway.online) throw new Failure('unreachable');
+      if (!gateway.online) throw new BackendError('unreachable');
       const prices = Object.entries({ monthly: 9900, yearly: 79900, lifetime: 199900 });
       const offers = prices.map(([plan, price]) => ({ plan, price, autoPay: gateway.autoPay && plan !== 'lifetime' }));
       return { offers, sandbox: false };
     },
     listUpiApps: async () => gateway.apps,
     async start(plan, method) {
-      if (!gateway.online) throw new Failure('unreachable');
+      if (!gateway.online) throw new BackendError('unreachable');
       const txnId = `TXN${gateway.started.push({ plan, method, code: await payer.recoveryCode() })}`;
       await payer.remember({ txnId, link: `upi://pay?tr=${txnId}` }, plan);
       return txnId;
@@ -85,7 +85,7 @@ export function createScriptedGateway(payer) {
     async status(txnId) {
       gateway.asked.push(txnId);
       const answer = gateway.script.length > 1 ? gateway.script.shift() : gateway.script[0];
-      if (answer === 'timeout' || !gateway.online) throw new Failure('unreachable');
+      if (answer === 'timeout' || !gateway.online) throw new BackendError('unreachable');
       return answer;
     },
   };

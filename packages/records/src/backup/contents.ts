@@ -14,13 +14,8 @@ export interface Manifest {
   nextJobSeq: number;
   jobCount: number;
   photoCount: number;
-}
-
-export interface PhotoFiles {
-  /** Gives null when the file is gone. */
-  read(filePath: string): Promise<Uint8Array | null>;
-  write(filePath: string, bytes: Entry['bytes']): Promise<void>;
-  remove(filePath: string): Promise<void>;
+  /** By table, the columns that each row gives values for. */
+  columns: Record<string, string[]>;
 }
 
 export const MANIFEST = 'manifest';

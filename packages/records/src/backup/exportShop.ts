@@ -2,7 +2,7 @@ import type { Database } from '../database/database';
 import { firstRow, type Session } from '../database/session';
 import { holdLooseFiles } from '../photoFiles';
 
-import { listShopTables, MANIFEST, ROWS, type Manifest, type PhotoFiles } from './contents';
+import { listColumns, listShopTables, MANIFEST, ROWS, type Manifest } from './contents';
 import { forEachPage } from './pages';
 
 type Add = (name: string, bytes: Uint8Array) => Promise<void>;
@@ -12,16 +12,18 @@ const ROWS_PER_PHOTO = 300;
 
 async function exportRows(session: Session, add: Add, onWork: (done: number, total: number) => void) {
   const addText = (name: string, text: string) => add(name, new TextEncoder().encode(text));
-  const manifest = await firstRow<Manifest>(
+  const manifest = await firstRow<Omit<Manifest, 'columns'>>(
     session,
     `SELECT user_version AS schemaVersion, name AS shopName, jobPrefix, nextJobSeq,
        (SELECT count(*) FROM jobs) AS jobCount, (SELECT count(*) FROM photos) AS photoCount
      FROM shop, pragma_user_version`,
   );
   if (!manifest) throw new Error('The shop is not set up');
-  await addText(MANIFEST, JSON.stringify(manifest));
-
   const tables = await listShopTables(session);
+  const columns: Manifest['columns'] = {};
+  for (const table of tables) columns[table] = (await listColumns(session, table)).map(({ name }) => name);
+  await addText(MANIFEST, JSON.stringify({ ...manifest, columns }));
+
   const counts = tables.map((table) => `(SELECT count(*) FROM ${table})`).join(' + ');
   const rowCount = (await firstRow<{ total: number }>(session, `SELECT ${counts} AS total`))?.total ?? 0;
   const total = rowCount + manifest.photoCount * ROWS_PER_PHOTO;
@@ -42,7 +44,7 @@ async function exportRows(session: Session, add: Add, onWork: (done: number, tot
  */
 export async function exportShop(
   database: Database,
-  files: Pick<PhotoFiles, 'read'>,
+  readFile: (filePath: string) => Promise<Uint8Array | null>,
   add: Add,
   onProgress: (fraction: number) => void,
 ) {
@@ -54,7 +56,7 @@ export async function exportShop(
     let missing = 0;
     for (const page of pathPages) {
       for (const filePath of JSON.parse(page) as string[]) {
-        const bytes = await files.read(filePath);
+        const bytes = await readFile(filePath);
         if (!bytes) missing += 1;
         await add(filePath, bytes ?? new Uint8Array());
         onWork(ROWS_PER_PHOTO, total);

@@ -16,12 +16,12 @@ export interface Replacement {
   backup: BackupRecord;
 }
 
-async function loadRows(session: Session, next: Replacement['next']) {
+async function loadRows(session: Session, { columns }: Manifest, next: Replacement['next']) {
   const loaders = new Map<string, (json: string) => Promise<unknown>>();
   for (const table of await listShopTables(session)) {
     // A migration may have put starting rows there.
     await session.exec(`DELETE FROM ${table}`);
-    loaders.set(ROWS + table, await pageLoader(session, table));
+    loaders.set(ROWS + table, await pageLoader(session, table, columns[table] ?? []));
   }
   for (let entry = await next(); entry?.name.startsWith(ROWS); entry = await next()) {
     const load = loaders.get(entry.name);
@@ -43,7 +43,7 @@ async function checkWhole(session: Session, { jobCount, photoCount }: Manifest) 
 /** Builds the schema that the backup was made with, fills it, then migrates it as an app update would. */
 async function rebuild(session: Session, { manifest, migrations, next, photoPrefix }: Replacement) {
   for (const migration of migrations.slice(0, manifest.schemaVersion)) await session.exec(migration);
-  await loadRows(session, next);
+  await loadRows(session, manifest, next);
   await checkWhole(session, manifest);
   await session.all(
     `UPDATE photos SET filePath = ? || nth || '.jpg'

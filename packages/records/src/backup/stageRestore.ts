@@ -2,13 +2,14 @@ import { Refusal } from '@parchi/rules';
 
 import type { Database } from '../database/database';
 import { MIGRATIONS } from '../database/migrations';
-import { holdLooseFiles, sweepLooseFiles } from '../photoFiles';
+import { holdLooseFiles } from '../photoFiles';
 
 import type { BackupRecord } from './backupRecords';
-import { damaged, type Entry, type Manifest, MANIFEST, type PhotoFiles, ROWS } from './contents';
+import { damaged, type Entry, type Manifest, MANIFEST, ROWS } from './contents';
 import { replaceShop } from './replaceShop';
 
 type Next = () => Promise<Entry | null>;
+type WriteFile = (filePath: string, bytes: Entry['bytes']) => Promise<void>;
 type OnProgress = (fraction: number) => void;
 
 interface Source {
@@ -22,8 +23,8 @@ export interface StagedRestore {
   manifest: Manifest;
   /** Replaces the shop. The next job number ends above `lastSeqGiven`, the backup's and this phone's. */
   commit(lastSeqGiven: number): Promise<void>;
-  /** Call once, committed or not: deletes whichever photos are no longer needed. */
-  finish(): Promise<void>;
+  /** Call once, committed or not. The photos that are left over are loose, and go with the next sweep. */
+  release(): void;
 }
 
 async function readManifest(next: Next, knownVersion: number) {
@@ -37,7 +38,7 @@ async function readManifest(next: Next, knownVersion: number) {
 }
 
 /** Photos get new names, so that none overwrites a file of the present shop. Gives the number of row pages. */
-async function stagePhotos(database: Database, files: PhotoFiles, next: Next, prefix: string, photoCount: number) {
+async function stagePhotos(database: Database, writeFile: WriteFile, next: Next, prefix: string, photoCount: number) {
   await database.write((session) =>
     session.all(
       `WITH RECURSIVE numbers (nth) AS (SELECT 1 UNION ALL SELECT nth + 1 FROM numbers LIMIT ?)
@@ -49,7 +50,7 @@ async function stagePhotos(database: Database, files: PhotoFiles, next: Next, pr
   for (let entry = await next(); entry; entry = await next()) {
     if (photos === 0 && entry.name.startsWith(ROWS)) pages += 1;
     else if (++photos > photoCount) throw damaged();
-    else if (entry.bytes.length > 0) await files.write(`${prefix}${photos}.jpg`, entry.bytes);
+    else if (entry.bytes.length > 0) await writeFile(`${prefix}${photos}.jpg`, entry.bytes);
   }
   if (photos !== photoCount) throw damaged();
   return pages;
@@ -58,22 +59,16 @@ async function stagePhotos(database: Database, files: PhotoFiles, next: Next, pr
 /** Reads a backup to its last byte and puts its photos on disk, while the present shop stays as it is. */
 export async function stageRestore(
   database: Database,
-  files: PhotoFiles,
+  writeFile: WriteFile,
   { backup, entries, onProgress }: Source,
   migrations = MIGRATIONS,
 ): Promise<StagedRestore> {
   const release = holdLooseFiles(database);
-  async function finish() {
-    release();
-    // What cannot be deleted now stays listed as loose, and goes with the next sweep.
-    await sweepLooseFiles(database, files.remove).catch(() => undefined);
-  }
-
   try {
     const firstPass = entries((fraction) => onProgress('checking', fraction));
     const manifest = await readManifest(firstPass, migrations.length);
     const photoPrefix = await database.read(async ({ newId }) => `photos/${newId()}-`);
-    const pages = await stagePhotos(database, files, firstPass, photoPrefix, manifest.photoCount);
+    const pages = await stagePhotos(database, writeFile, firstPass, photoPrefix, manifest.photoCount);
 
     async function commit(lastSeqGiven: number) {
       const secondPass = entries();
@@ -86,9 +81,9 @@ export async function stageRestore(
       const replacement = { manifest, migrations, next, photoPrefix, lastSeqGiven, backup };
       await database.read((session) => replaceShop(session, replacement));
     }
-    return { manifest, commit, finish };
+    return { manifest, commit, release };
   } catch (error) {
-    await finish();
+    release();
     throw error;
   }
 }

@@ -1,9 +1,10 @@
 import type { Grant, PaidPlan, PurchaseStatus } from '@parchi/backend';
-import type { Instant } from '@parchi/rules';
+import { hasPremium, type Instant } from '@parchi/rules';
 
 import { reading, writing } from '../database/operation';
 import { insertRows } from '../database/session';
 
+import { readEntitlement } from './entitlement';
 import { readCodeInUse, storeGrant, updateEntitlement } from './recoveryCodes';
 
 export interface Purchase {
@@ -18,6 +19,7 @@ export interface Purchase {
 export interface Premium {
   code: string | null;
   grant: Grant | null;
+  active: boolean;
   /** The newest payment, and every other that is still pending. Newest first. */
   purchases: Purchase[];
 }
@@ -28,13 +30,14 @@ interface ServerNews {
   statuses: { txnId: string; status: PurchaseStatus }[];
 }
 
-export const getPremium = reading(async (session): Promise<Premium> => ({
-  ...(await readCodeInUse(session)),
-  purchases: await session.all<Purchase>(
+export const getPremium = reading(async (session): Promise<Premium> => {
+  const { code, grant } = await readCodeInUse(session);
+  const purchases = await session.all<Purchase>(
     `SELECT txnId, code, plan, link, status, startedAt FROM purchases
-       WHERE status = 'pending' OR key = (SELECT max(key) FROM purchases) ORDER BY key DESC`,
-  ),
-}));
+     WHERE status = 'pending' OR key = (SELECT max(key) FROM purchases) ORDER BY key DESC`,
+  );
+  return { code, grant, active: grant !== null && hasPremium(await readEntitlement(session), session.now), purchases };
+});
 
 export const addPurchase = writing(async (session, purchase: Omit<Purchase, 'status' | 'startedAt'>) => {
   await insertRows(session, 'purchases', [{ ...purchase, status: 'pending', startedAt: session.now }]);

@@ -14,7 +14,7 @@ const STATUS = {
 };
 
 /** An answer of "no". Its message goes to the caller, so it never holds a recovery code or a secret. */
-export class Refusal extends Error {
+export class ApiError extends Error {
   readonly status: number;
 
   constructor(

@@ -1,3 +1,5 @@
+import { Refusal } from '@parchi/rules';
+
 const MESSAGES = {
   unreachable: 'Needs internet',
   no_server: 'This copy of the app has no server, so payments and backups are not set up.',
@@ -15,16 +17,16 @@ const MESSAGES = {
   newer_backup: 'A newer version of the app made this backup. Update the app to restore it.',
 };
 
-export type FailureReason = keyof typeof MESSAGES;
+export type Reason = keyof typeof MESSAGES;
 
 /** A failure whose message is fit to show. Only `unreachable` is worth retrying. */
-export class Failure extends Error {
+export class BackendError extends Refusal {
   constructor(
-    readonly reason: FailureReason,
+    readonly reason: Reason,
     message = MESSAGES[reason],
   ) {
     super(message);
   }
 }
 
-export const isFailureReason = (text: unknown): text is FailureReason => Object.keys(MESSAGES).includes(String(text));
+export const isReason = (text: unknown): text is Reason => Object.keys(MESSAGES).includes(String(text));
