@@ -13,6 +13,20 @@ export async function keepFile(temporaryUri: string, filePath: string): Promise<
   await new File(temporaryUri).move(target);
 }
 
+/** Gives null when the file is gone. */
+export async function readFile(filePath: string): Promise<Uint8Array | null> {
+  const file = stored(filePath);
+  return file.exists ? file.bytes() : null;
+}
+
+export async function writeFile(filePath: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
+  const file = stored(filePath);
+  file.create({ intermediates: true });
+  file.write(bytes);
+  // Android writes once and ignores the count, which on a full disk falls short with no error.
+  if (file.size !== bytes.length) throw new Error('No space left for a photo');
+}
+
 export async function deleteFile(filePath: string): Promise<void> {
   deleteIfThere(stored(filePath));
 }

@@ -7,6 +7,14 @@ export async function keepFile(temporaryUri: string, filePath: string): Promise<
   await set(filePath, await response.blob(), documents);
 }
 
+export async function readFile(filePath: string): Promise<Uint8Array | null> {
+  const blob = await get<Blob>(filePath, documents);
+  return blob ? new Uint8Array(await blob.arrayBuffer()) : null;
+}
+
+export const writeFile = (filePath: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> =>
+  set(filePath, new Blob([bytes], { type: 'image/jpeg' }), documents);
+
 export const deleteFile = (filePath: string): Promise<void> => del(filePath, documents);
 
 export const discardTemporary = (uri: string): void => URL.revokeObjectURL(uri);

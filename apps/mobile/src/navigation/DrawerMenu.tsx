@@ -5,6 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { formatPhone } from '@parchi/rules';
 import { colors, Glyph, radius, space, Touch, Words } from '@parchi/widgets';
 
+import { LastBackup } from '../components/LastBackup';
 import { useShop } from '../hooks/useShop';
 
 import { DRAWER_SCREENS } from './screens';
@@ -45,6 +46,9 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
           );
         })}
       </ScrollView>
+      <View style={styles.footer}>
+        <LastBackup />
+      </View>
     </SafeAreaView>
   );
 }
@@ -57,5 +61,6 @@ const styles = StyleSheet.create({
   badge: { padding: space.m, borderRadius: 2 * radius.pill, backgroundColor: colors.primary },
   items: { gap: space.xs, padding: space.s },
   item: { ...row, gap: space.l, paddingHorizontal: space.m, borderRadius: radius.control },
+  footer: { padding: space.l, borderTopWidth: 1, borderColor: colors.border },
   active: { backgroundColor: colors.primary },
 });

@@ -2,12 +2,15 @@ import type { ComponentType } from 'react';
 
 import type { GlyphName } from '@parchi/widgets';
 
+import { BackupScreen } from '../screens/Backup/BackupScreen';
+import { RestoreScreen } from '../screens/Backup/RestoreScreen';
 import { CustomersScreen } from '../screens/Customers/CustomersScreen';
 import { DashboardScreen } from '../screens/Dashboard/DashboardScreen';
 import { EditIntakeScreen } from '../screens/Intake/EditIntakeScreen';
 import { NewJobScreen } from '../screens/Intake/NewJobScreen';
 import { JobScreen } from '../screens/Job/JobScreen';
 import { JobsScreen } from '../screens/Jobs/JobsScreen';
+import { PremiumScreen } from '../screens/Premium/PremiumScreen';
 import { ScanScreen } from '../screens/Scan/ScanScreen';
 import { ChecklistLabelsScreen } from '../screens/Settings/ChecklistLabelsScreen';
 import { MessagesScreen } from '../screens/Settings/MessagesScreen';
@@ -33,7 +36,7 @@ export const DRAWER_SCREENS: Record<keyof DrawerParams, { path: string; icon: Gl
   Settings: { path: 'settings', icon: 'tune', component: SettingsScreen },
 };
 
-export const STACK_SCREENS: { [Name in keyof StackParams]?: StackEntry<Name> } = {
+export const STACK_SCREENS: { [Name in Exclude<keyof StackParams, 'Home'>]: StackEntry<Name> } = {
   Setup: { path: 'setup', component: SetupScreen, shown: 'before setup' },
   NewJob: { path: 'new', component: NewJobScreen },
   Job: { path: 'jobs/:jobId', component: JobScreen },
@@ -43,4 +46,7 @@ export const STACK_SCREENS: { [Name in keyof StackParams]?: StackEntry<Name> } =
   ChecklistLabels: { path: 'settings/checklist', component: ChecklistLabelsScreen },
   Messages: { path: 'settings/messages', component: MessagesScreen },
   Template: { path: 'settings/messages/:kind', component: TemplateScreen },
+  Premium: { path: 'premium', component: PremiumScreen },
+  Backup: { path: 'backup', component: BackupScreen },
+  Restore: { path: 'restore', component: RestoreScreen, shown: 'always' },
 };

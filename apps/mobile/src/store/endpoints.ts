@@ -9,7 +9,7 @@ export interface Services {
   database: Database;
 }
 
-export const TAGS = ['Shop', 'Jobs', 'Entitlement', 'Clock'] as const;
+export const TAGS = ['Shop', 'Jobs', 'Entitlement', 'Backups', 'Clock'] as const;
 type Tag = (typeof TAGS)[number];
 
 export const perform =

@@ -4,12 +4,14 @@ import { hostSettings } from '../device/hostSettings';
 import { newId } from '../device/ids';
 import { seedDatabase } from '../device/seedDatabase';
 import { claimSoleInstance } from '../device/soleInstance';
+import { discardSpool } from '../device/spool';
 import { openSqlite } from '../device/sqlite';
 
 import { followClock } from './clock';
 import { draftActions, kindOfDraft } from './drafts';
 import { keepDraftsStored } from './draftStorage';
 import { recoverPhoto, tidyFiles } from './photos';
+import { followPremium } from './premium';
 import { recordsApi } from './recordsApi';
 import { type AppStore, createStore } from './store';
 
@@ -29,11 +31,12 @@ export async function openStore() {
     if (draft.atCamera) store.dispatch(recoverPhoto(kindOfDraft(draft), draft.atCamera)).catch(() => undefined);
   }
   void store.dispatch(tidyFiles());
+  discardSpool().catch(() => undefined);
   return store;
 }
 
 /** Starts what runs beside the screens, and gives the way to stop it. */
 export function runBackgroundWork(store: AppStore) {
-  const stops = [keepDraftsStored(store), followClock(store)];
+  const stops = [keepDraftsStored(store), followClock(store), followPremium(store)];
   return () => stops.forEach((stop) => stop());
 }

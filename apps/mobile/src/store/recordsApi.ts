@@ -17,6 +17,8 @@ export const recordsApi = createApi({
   endpoints: (build) => ({
     shop: build.query(reads(records.getShop, 'Shop')),
     jobsLeft: build.query(reads(records.getJobsLeft, 'Jobs', 'Entitlement', 'Clock')),
+    premium: build.query(reads(records.getPremium, 'Entitlement', 'Clock')),
+    lastBackup: build.query(reads(records.getLastBackup, 'Backups')),
     dashboard: build.query(reads(records.getDashboard, 'Jobs', 'Clock')),
     job: build.query(reads(records.getJob, 'Jobs')),
     jobByNumber: build.query(reads(records.findJobByNumber, 'Jobs')),

@@ -3,10 +3,11 @@ import { useDispatch, useSelector, useStore } from 'react-redux';
 
 import { draftsSlice } from './drafts';
 import type { Services } from './endpoints';
+import { errandsSlice } from './errands';
 import { messageEditsSlice } from './messageEdits';
 import { recordsApi } from './recordsApi';
 
-const reducer = combineSlices(recordsApi, draftsSlice, messageEditsSlice);
+const reducer = combineSlices(recordsApi, draftsSlice, errandsSlice, messageEditsSlice);
 
 export const createStore = (services: Services) =>
   configureStore({

@@ -1,0 +1,14 @@
+import { formatDateTime } from '@parchi/rules';
+import { Words } from '@parchi/widgets';
+
+import { recordsApi } from '../store/recordsApi';
+
+export function LastBackup() {
+  const { data: backup } = recordsApi.useLastBackupQuery();
+  if (backup === undefined) return null;
+  return (
+    <Words tone="secondary" kind="caption">
+      {backup ? `Last backup: ${formatDateTime(backup.createdAt)}` : 'No backup yet'}
+    </Words>
+  );
+}

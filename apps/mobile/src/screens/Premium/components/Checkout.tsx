@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { PaidPlan, PayMethod } from '@parchi/backend';
+import type { Premium } from '@parchi/records';
+import { formatMoney } from '@parchi/rules';
+import { Action, Heading, space, useAsk } from '@parchi/widgets';
+
+import { Choice } from '../../../components/Choice';
+import { ErrandStatus } from '../../../components/ErrandStatus';
+import { useErrand } from '../../../hooks/useErrand';
+import { type Shelf, startPayment } from '../../../store/premium';
+import { useAppDispatch } from '../../../store/store';
+import { PLAN_NAMES, termsOf } from '../plans';
+
+function doubtAbout({ purchases: [newest], grant, active }: Premium) {
+  if (newest?.status === 'pending') {
+    return 'Your last payment is still pending. If money has left your account, wait for it instead of paying twice.';
+  }
+  if (active && grant?.renews) return 'Your AutoPay goes on as well, until you cancel it in your UPI app.';
+}
+
+export function Checkout({ shelf: { offers, apps }, premium }: { shelf: Shelf; premium: Premium }) {
+  const dispatch = useAppDispatch();
+  const ask = useAsk();
+  const busy = useErrand('payment');
+  const [plan, setPlan] = useState<PaidPlan>('monthly');
+  const needsMandate = offers.some((offer) => offer.plan === plan && offer.autoPay);
+
+  async function pay(method: PayMethod) {
+    const text = doubtAbout(premium);
+    if (text && !(await ask({ title: 'Start another payment?', text, choices: ['Pay'], dismiss: 'Not now' }))) return;
+    await dispatch(startPayment(plan, method));
+  }
+
+  return (
+    <>
+      <Heading>{premium.active ? 'Add to the time left' : 'Choose a plan'}</Heading>
+      <View role="radiogroup" aria-label="Plan" style={styles.plans}>
+        {offers.map((offer) => (
+          <Choice
+            key={offer.plan}
+            title={PLAN_NAMES[offer.plan]}
+            figure={formatMoney(offer.price)}
+            detail={termsOf(offer)}
+            chosen={offer.plan === plan}
+            disabled={busy}
+            onPress={() => setPlan(offer.plan)}
+          />
+        ))}
+      </View>
+      <ErrandStatus name="payment" />
+      {apps
+        .filter((app) => app.takesMandates || !needsMandate)
+        .map((app) => (
+          <Action key={app.id} label={`Pay with ${app.name}`} disabled={busy} onPress={() => pay(app)} />
+        ))}
+      <Action label="Pay by QR" icon="qrcode" look="filled" disabled={busy} onPress={() => pay('qr')} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ plans: { gap: space.s } });

@@ -1,0 +1,73 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+
+import type { Purchase } from '@parchi/records';
+import { formatDateTime } from '@parchi/rules';
+import { Action, Notice, Panel, Words } from '@parchi/widgets';
+
+import { useAction } from '../../../hooks/useAction';
+import { answerAsSandboxBank, syncPremium } from '../../../store/premium';
+import { useAppDispatch } from '../../../store/store';
+import { PLAN_NAMES } from '../plans';
+
+const POLL_MS = 3000;
+
+const LOOKS = {
+  pending: { title: 'Payment pending', stripe: 'warning' },
+  success: { title: 'Payment successful', stripe: 'good' },
+  failed: { title: 'Payment failed', stripe: 'danger' },
+} as const;
+
+function usePolling(waiting: boolean) {
+  const dispatch = useAppDispatch();
+  useEffect(() => {
+    let open = waiting;
+    let timer: ReturnType<typeof setTimeout>;
+    function wait() {
+      if (open) timer = setTimeout(() => void dispatch(syncPremium('payments')).finally(wait), POLL_MS);
+    }
+    wait();
+    return () => {
+      open = false;
+      clearTimeout(timer);
+    };
+  }, [waiting, dispatch]);
+}
+
+function PayCode({ purchase: { link, txnId }, sandbox }: { purchase: Purchase; sandbox: boolean }) {
+  const dispatch = useAppDispatch();
+  const answer = useAction('The sandbox bank did not answer', (event: 'paid' | 'failed') =>
+    dispatch(answerAsSandboxBank(txnId, event)),
+  );
+  return (
+    <>
+      <View accessible role="img" aria-label="UPI QR code" style={styles.code}>
+        <QRCode value={link} size={240} quietZone={12} />
+      </View>
+      <Words kind="caption">
+        Scan this with a UPI app, unless you have paid. You can close Parchi: Premium starts when the bank confirms.
+      </Words>
+      {sandbox && (
+        <Notice tone="warning" icon="flask-outline" text="Sandbox bank: no money moves.">
+          <Action label="Approve" look="plain" onPress={() => answer('paid')} />
+          <Action label="Decline" look="plain" onPress={() => answer('failed')} />
+        </Notice>
+      )}
+    </>
+  );
+}
+
+export function Purchases({ purchases, sandbox }: { purchases: Purchase[]; sandbox: boolean }) {
+  usePolling(purchases.some(({ status }) => status === 'pending'));
+  return purchases.map((purchase, index) => (
+    <Panel key={purchase.txnId} {...LOOKS[purchase.status]}>
+      {index === 0 && purchase.status === 'pending' && <PayCode purchase={purchase} sandbox={sandbox} />}
+      <Words selectable kind="caption" tone="secondary">
+        {`${PLAN_NAMES[purchase.plan]}, ${formatDateTime(purchase.startedAt)}\n${purchase.txnId}`}
+      </Words>
+    </Panel>
+  ));
+}
+
+const styles = StyleSheet.create({ code: { alignSelf: 'center' } });

@@ -1,0 +1,64 @@
+import { type Account, fetchBackup, type Secrets, type StoredBackup } from '@parchi/backend';
+import * as records from '@parchi/records';
+import { Refusal } from '@parchi/rules';
+
+import { writeFile } from '../device/files';
+
+import { toolsFor } from './backup';
+import { draftActions } from './drafts';
+import { TAGS } from './endpoints';
+import { type Errand, runErrand } from './errands';
+import { tidyFiles } from './photos';
+import { premiumChanged } from './premium';
+import { FRESH, recordsApi } from './recordsApi';
+import { backupStore } from './server';
+import type { Thunk } from './store';
+
+export type { Manifest } from '@parchi/records';
+
+/** Shows what a backup holds. Gives the last job number given out, or undefined to leave the shop as it is. */
+type Confirm = (manifest: records.Manifest) => Promise<number | undefined>;
+
+/** The code alone brings its purchase back, whether or not a backup is then restored. */
+export const lookUpCode =
+  (code: string): Thunk<Promise<Account | undefined>> =>
+  (dispatch, _getState, { database }) =>
+    dispatch(
+      runErrand('lookup', async () => {
+        const account = await backupStore.account(code);
+        if (!account.grant) throw new Refusal('No purchase or backup is stored under this recovery code.');
+        await records.adoptRecoveryCode(database, { code, grant: account.grant });
+        dispatch(premiumChanged());
+        return account;
+      }),
+    );
+
+/** Gives what was restored, or undefined if the shop is as it was. */
+export const restore =
+  (secrets: Secrets, backup: StoredBackup, confirm: Confirm): Thunk<Promise<records.Manifest | undefined>> =>
+  (dispatch, _getState, { database }) => {
+    async function attempt(errand: Errand) {
+      const { entries, discard } = await fetchBackup(await dispatch(toolsFor(errand)), secrets, backup);
+      let staged: records.StagedRestore | undefined;
+      try {
+        const source = { backup, entries, onProgress: errand.onProgress };
+        staged = await records.stageRestore(database, writeFile, source);
+        const cancelled = new Promise<undefined>((end) =>
+          errand.signal.addEventListener('abort', () => end(undefined)),
+        );
+        const lastSeqGiven = await Promise.race([confirm(staged.manifest), cancelled]);
+        if (lastSeqGiven === undefined) return;
+        await staged.commit(lastSeqGiven);
+        dispatch(draftActions.closed('edit'));
+        await dispatch(recordsApi.endpoints.shop.initiate(undefined, FRESH));
+        dispatch(recordsApi.util.invalidateTags([...TAGS]));
+        return staged.manifest;
+      } finally {
+        staged?.release();
+        // The spool goes first: on a full disk, the sweep needs that room to update its list.
+        await discard().catch(() => undefined);
+        void dispatch(tidyFiles());
+      }
+    }
+    return dispatch(runErrand('restore', attempt));
+  };
