@@ -14,12 +14,15 @@ export interface JobQuery {
 const PAGE_SIZE = 30;
 /** These hold the shop's whole past. The other filters leave few enough jobs to test each one. */
 const LONG_LISTS: JobFilter[] = ['all', 'delivered', 'cancelled'];
+/** One or two digits fill a page from the newest jobs, far sooner than all the IMEIs that they begin can be listed. */
+const COMMON_NEEDLE = /^\d\d?$/;
 
 function pageSource(filter: JobFilter, table: string, needles: string[] | undefined, before: number) {
   const newestFirst = 'jobs.key < ? ORDER BY jobs.key DESC';
   if (!needles) return { sql: table, params: [], ending: newestFirst };
   const jobs = matchingJobs(needles);
-  if (!LONG_LISTS.includes(filter)) return { sql: `${table} ${jobs.sql}`, params: jobs.params, ending: newestFirst };
+  const byBlocks = LONG_LISTS.includes(filter) && !needles.some((needle) => COMMON_NEEDLE.test(needle));
+  if (!byBlocks) return { sql: `${table} ${jobs.sql}`, params: jobs.params, ending: newestFirst };
   const blocks = inMatchingBlocks(table, needles, before);
   return {
     sql: `${blocks.sql} ${jobs.sql}`,
