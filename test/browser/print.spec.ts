@@ -1,5 +1,4 @@
-import { saveJob, updateShop } from '../../packages/records/src';
-import { intakeOf } from '../../packages/records/test/support/testShop';
+import { updateShop } from '../../packages/records/src';
 import { checklistWith } from '../../packages/rules/test/support/samples';
 
 import { expect, test } from './support/fixtures';
@@ -7,10 +6,9 @@ import { catchPrints, printFromApp, printToPdf } from './support/printedCard';
 import { seedShop } from './support/seedShop';
 
 async function openJob(openApp) {
-  const seedFile = await seedShop(async (database) => {
-    const checklist = checklistWith({ 2: { state: 'faulty' } });
-    await saveJob(database, intakeOf('job', { name: 'राम <b>Kumar</b>', advance: 50000, checklist }));
-    await updateShop(database, { terms: 'Terms written after the intake.' });
+  const seedFile = await seedShop(test.info().outputPath('seed.db'), {
+    jobs: [{ name: 'राम <b>Kumar</b>', checklist: checklistWith({ 2: { state: 'faulty' } }) }],
+    more: (database) => updateShop(database, { address: 'Karol Bagh', terms: 'Terms written after the intake.' }),
   });
   const app = await openApp({ seedFile, prepare: (context) => context.addInitScript(catchPrints) });
   await app.page.getByText('JOB-00001').click();
@@ -26,7 +24,7 @@ test('check 6: Print hands the print dialog an A5 card with all its parts', asyn
   expect(card).toMatchObject({ paper: 'A5', codes: { QRCode: 'JOB-00001', Code128: 'JOB-00001' } });
   expect(card.pages).toHaveLength(1);
   for (const part of [
-    ...['Sharma Mobile Care', 'Karol Bagh', '98100 12345', 'राम <b>Kumar</b>', 'Apple iPhone 12', '3. Touch Faulty'],
+    ...['Sharma Mobile Care', 'Karol Bagh', '98123 45678', 'राम <b>Kumar</b>', 'Apple iPhone 12', '3. Touch Faulty'],
     ...['₹2,000.00', '₹500.00', '₹1,500.00', 'Bring this card to collect your device.', 'Customer’s signature'],
   ]) {
     expect(card.text).toContain(part);
@@ -41,6 +39,8 @@ test('Share PDF gives the same card, and a reprint has the new balance', async (
   await page.getByRole('button', { name: 'Add payment' }).click();
   await page.getByRole('textbox', { name: 'Amount' }).fill('700');
   await page.getByRole('button', { name: 'Save payment' }).click();
+  // The sheet shows the new balance before the job does.
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(page.getByText('₹800.00').first()).toBeVisible();
 
   const card = await printToPdf(page.context(), (await printFromApp(page)).html);
@@ -52,7 +52,7 @@ test('the first card ever prints with no network and the host stopped', async ({
   const app = await openJob(openApp);
   await app.page.evaluate(() => navigator.serviceWorker.ready.then(() => undefined));
   await app.host.close();
-  const page = await app.restart('/jobs/job');
+  const page = await app.restart('/jobs/job1');
   await page.context().setOffline(true);
 
   expect((await printFromApp(page)).fonts).toEqual(['loaded', 'loaded']);

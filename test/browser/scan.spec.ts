@@ -17,11 +17,12 @@ const enlarged = (code, zoom) => `<div style="zoom: ${zoom}; margin: 6px 30px">$
 
 /** Two jobs under the prefix JOB, and a third after it has changed. */
 async function openShop(openApp, browser) {
-  const seedFile = await seedShop(async (database) => {
-    await saveJob(database, intakeOf('first'));
-    await saveJob(database, intakeOf('second', { name: 'Asha Verma', phone: '919123456780' }));
-    await updateShop(database, { jobPrefix: 'MOBICARE' });
-    await saveJob(database, intakeOf('third'));
+  const seedFile = await seedShop(test.info().outputPath('seed.db'), {
+    jobs: [{}, {}],
+    async more(database) {
+      await updateShop(database, { jobPrefix: 'MOBICARE' });
+      await saveJob(database, intakeOf('job3'));
+    },
   });
   const prepare = (context) => Promise.all([context.addInitScript(catchPrints), context.addInitScript(watchCamera)]);
   return openApp({ seedFile, browser, prepare });

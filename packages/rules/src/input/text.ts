@@ -26,7 +26,7 @@ function asciiDigit(character: string) {
   return zero === undefined ? character : String(code - zero);
 }
 
-// Without the `u` flag, which Metro's Babel rewrites into a pattern that also eats the character before.
+// Without the `u` flag, which Babel can rewrite into a pattern that also eats the character before.
 const SURROGATES = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
 
 /** Replaces half an emoji, which no link or database can hold. */
