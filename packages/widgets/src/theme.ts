@@ -11,7 +11,7 @@ export const colors = {
   card: '#ffffff',
   border: '#d8d8d8',
   band: '#e4e4e4',
-  scrim: 'rgba(19, 41, 61, 0.55)',
+  scrim: 'rgba(0, 0, 0, 0.45)',
   viewfinder: '#000000',
   info: '#06567D',
   good: '#47690e',

@@ -1,14 +1,20 @@
-import { Field } from '@parchi/widgets';
+import { StyleSheet, View } from 'react-native';
 
-export function SearchField(props: { value: string; onChangeText: (text: string) => void }) {
+import { Field, type FieldProps, space } from '@parchi/widgets';
+
+export function SearchField(props: Omit<FieldProps, 'label'>) {
   return (
-    <Field
-      {...props}
-      label="Search"
-      placeholder="Name, phone, IMEI or job number"
-      returnKeyType="search"
-      autoCapitalize="none"
-      autoCorrect={false}
-    />
+    <View style={styles.search}>
+      <Field
+        label="Search"
+        placeholder="Name, phone, IMEI or job number"
+        returnKeyType="search"
+        autoCapitalize="none"
+        autoCorrect={false}
+        {...props}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ search: { paddingHorizontal: space.m, paddingBottom: space.s } });

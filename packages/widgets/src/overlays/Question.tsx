@@ -30,23 +30,25 @@ function QuestionBox<Choice extends string>(props: Question<Choice> & { close: (
             {title}
           </Words>
           {text ? <Words style={styles.text}>{text}</Words> : null}
-          <Action label={dismiss} onPress={() => close()} />
-          {choices.map((choice, index) => (
-            <Action
-              key={choice}
-              label={choice}
-              look={index === 0 ? 'filled' : 'outlined'}
-              tone={destructive ? 'danger' : 'primary'}
-              onPress={() => close(choice)}
-            />
-          ))}
+          <View style={styles.bottomUp}>
+            <Action label={dismiss} onPress={() => close()} />
+            {[...choices].reverse().map((choice) => (
+              <Action
+                key={choice}
+                label={choice}
+                look={choice === choices[0] ? 'filled' : 'outlined'}
+                tone={destructive ? 'danger' : 'primary'}
+                onPress={() => close(choice)}
+              />
+            ))}
+          </View>
         </ScrollView>
       </View>
     </Overlay>
   );
 }
 
-/** Asks in a dialog, and gives the label that was chosen. The way out comes first, so a stray Return does no harm. */
+/** Asks in a dialog, and gives the label that was chosen. */
 export function useAsk() {
   const present = usePresent();
   return useCallback(
@@ -60,5 +62,7 @@ const styles = StyleSheet.create({
   centre: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.xl },
   box: { flexGrow: 0, width: '100%', maxWidth: 400, borderRadius: radius.card, backgroundColor: colors.card },
   content: { gap: space.s, padding: space.l },
+  // The way out stands last but takes the focus first, so that a stray Return does no harm.
+  bottomUp: { flexDirection: 'column-reverse', gap: space.s },
   text: { marginBottom: space.s },
 });

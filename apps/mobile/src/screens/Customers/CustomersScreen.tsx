@@ -1,11 +1,14 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
 
 import type { CustomerListing } from '@parchi/records';
-import { countOf, formatPhone } from '@parchi/rules';
+import { countOf, formatPhone, phoneFragment } from '@parchi/rules';
 import { Blank, ListRow, useAsk } from '@parchi/widgets';
 
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
 import { useAction } from '../../hooks/useAction';
 import { recordsApi } from '../../store/recordsApi';
 
@@ -14,6 +17,9 @@ const detailOf = ({ phone, jobCount }: CustomerListing) => `${formatPhone(phone)
 export function CustomersScreen() {
   const ask = useAsk();
   const list = recordsApi.useCustomersInfiniteQuery();
+  const [search, setSearch] = useState('');
+  const searching = phoneFragment(search) !== null;
+  const matches = recordsApi.useCustomerMatchesQuery(searching ? search : skipToken);
   const [deleteCustomer] = recordsApi.useDeleteCustomerMutation();
 
   const offerDeletion = useAction('The customer was not deleted', async (customer: CustomerListing) => {
@@ -24,9 +30,20 @@ export function CustomersScreen() {
   });
 
   return (
-    <Screen list title="Customers">
+    <Screen
+      list
+      title="Customers"
+      pinned={
+        <SearchField
+          value={search}
+          onChangeText={setSearch}
+          inputMode="tel"
+          placeholder="Phone, or its first or last 4 digits"
+        />
+      }
+    >
       <FlashList
-        data={list.data?.pages.flatMap(({ customers }) => customers)}
+        data={searching ? matches.data : list.data?.pages.flatMap(({ customers }) => customers)}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <ListRow
@@ -37,10 +54,17 @@ export function CustomersScreen() {
           />
         )}
         maintainVisibleContentPosition={{ disabled: true }}
-        onEndReached={() => list.hasNextPage && void list.fetchNextPage()}
+        onEndReached={() => !searching && list.hasNextPage && void list.fetchNextPage()}
         ListEmptyComponent={
           <Loaded query={list}>
-            {() => <Blank icon="account-outline" text="Customers appear here as you take in their devices." />}
+            {() => (
+              <Blank
+                icon="account-outline"
+                text={
+                  searching ? 'No customer has this number.' : 'Customers appear here as you take in their devices.'
+                }
+              />
+            )}
           </Loaded>
         }
       />

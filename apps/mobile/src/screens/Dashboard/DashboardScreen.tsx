@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { Action, IconAction, Row, space } from '@parchi/widgets';
+import { Action, IconAction, Row } from '@parchi/widgets';
 
 import { JobList } from '../../components/JobList';
 import { Screen } from '../../components/Screen';
@@ -29,11 +28,7 @@ export function DashboardScreen() {
           onPress={() => navigation.navigate('Home', { screen: 'Settings' })}
         />
       }
-      pinned={
-        <View style={styles.search}>
-          <SearchField value={search} onChangeText={setSearch} />
-        </View>
-      }
+      pinned={<SearchField value={search} onChangeText={setSearch} />}
       footer={
         <Row>
           <Action label="Scan" icon="qrcode-scan" onPress={() => navigation.navigate('Scan')} />
@@ -45,5 +40,3 @@ export function DashboardScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ search: { paddingHorizontal: space.m, paddingBottom: space.s } });

@@ -18,7 +18,11 @@ export function Tile({ label, figure, icon, color, onPress }: Props) {
   const { width, fontScale } = useWindowDimensions();
   const flexBasis = width / fontScale < NARROW ? '100%' : '45%';
   return (
-    <Touch aria-label={`${label}: ${figure}`} onPress={onPress} style={[styles.tile, { backgroundColor: color, flexBasis }]}>
+    <Touch
+      aria-label={`${label}: ${figure}`}
+      onPress={onPress}
+      style={[styles.tile, { backgroundColor: color, flexBasis }]}
+    >
       <Glyph name={icon} tone="onPrimary" size={28} />
       <Words kind={figure.length > LONG_FIGURE ? 'strong' : 'figure'} tone="onPrimary">
         {figure}

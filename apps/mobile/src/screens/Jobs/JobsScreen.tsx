@@ -37,17 +37,19 @@ export function JobsScreen() {
       title={filter === 'all' ? 'Jobs' : `Jobs: ${LABELS[filter]}`}
       actions={<IconAction label="New job" icon="plus" onPress={startJob} />}
       pinned={
-        <View style={styles.filters}>
+        <>
           <SearchField value={search} onChangeText={(text) => setChosen({ ...visit, search: text })} />
-          <PillChoice
-            oneLine
-            label="Status"
-            options={FILTERS}
-            labels={LABELS}
-            value={filter}
-            onChange={(next) => setChosen({ ...visit, filter: next })}
-          />
-        </View>
+          <View style={styles.filters}>
+            <PillChoice
+              oneLine
+              label="Status"
+              options={FILTERS}
+              labels={LABELS}
+              value={filter}
+              onChange={(next) => setChosen({ ...visit, filter: next })}
+            />
+          </View>
+        </>
       }
     >
       <JobList key={filter} filter={filter} search={search} />
@@ -55,4 +57,4 @@ export function JobsScreen() {
   );
 }
 
-const styles = StyleSheet.create({ filters: { gap: space.xs, paddingHorizontal: space.m, paddingBottom: space.xs } });
+const styles = StyleSheet.create({ filters: { paddingLeft: space.m, paddingBottom: space.xs } });

@@ -1,5 +1,6 @@
 import { useActionSheet } from '@expo/react-native-action-sheet';
 import { useNavigation } from '@react-navigation/native';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { canMove, type Job } from '@parchi/rules';
@@ -48,6 +49,7 @@ export function JobMenu({ job }: { job: Job }) {
         destructiveButtonIndex: items.map((_item, index) => index),
         destructiveColor: colors.danger,
         textStyle: { fontFamily: fonts.regular, color: colors.text },
+        useModal: Platform.OS === 'web',
         containerStyle: { paddingBottom: bottom },
       },
       (index = items.length) => items[index]?.run(),
