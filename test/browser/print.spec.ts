@@ -39,9 +39,7 @@ test('Share PDF gives the same card, and a reprint has the new balance', async (
   await page.getByRole('button', { name: 'Add payment' }).click();
   await page.getByRole('textbox', { name: 'Amount' }).fill('700');
   await page.getByRole('button', { name: 'Save payment' }).click();
-  // The sheet shows the new balance before the job does.
-  await expect(page.getByRole('dialog')).toHaveCount(0);
-  await expect(page.getByText('₹800.00').first()).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Balance ₹800.00', exact: true })).toBeVisible();
 
   const card = await printToPdf(page.context(), (await printFromApp(page)).html);
   expect(card.text).toContain('PAID LATER ₹700.00 BALANCE ₹800.00');
