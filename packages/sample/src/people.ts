@@ -21,4 +21,5 @@ export function drawName({ chance, pickPopular }: Random) {
   return chance(0.15) ? pickPopular(given) : `${pickPopular(given)} ${pickPopular(family)}`;
 }
 
-export const drawPhone = ({ pick, digits }: Random) => INDIA + pick('99998888776') + digits(9);
+/** No Indian mobile number begins with 5, so a message from the demo reaches no stranger's phone. */
+export const drawPhone = ({ digits }: Random) => `${INDIA}5${digits(9)}`;

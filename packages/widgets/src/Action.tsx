@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  grow: { flexGrow: 1 },
+  grow: { flexGrow: 1, paddingHorizontal: space.s },
   label: { textAlign: 'center' },
   icon: { alignItems: 'center' },
 });

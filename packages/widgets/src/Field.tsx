@@ -66,7 +66,7 @@ export function Field({ ref, label, error, warning, confirmation, hint, beside, 
             {...(render && { render })}
             {...input}
             style={styles.input}
-            contentStyle={[showsClear && styles.besideClear, input.contentStyle]}
+            contentStyle={[input.multiline && styles.lines, showsClear && styles.besideClear, input.contentStyle]}
           />
           {showsClear && (
             <IconAction
@@ -94,6 +94,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end' },
   box: { flex: 1 },
   input: { backgroundColor: colors.card },
+  // Tall enough for Devanagari's marks above and below.
+  lines: { lineHeight: 23 },
   besideClear: { paddingRight: TOUCH_TARGET - space.xs },
   clear: { position: 'absolute', right: 0, top: 7 },
   remark: { paddingHorizontal: space.xs, paddingTop: 2 },

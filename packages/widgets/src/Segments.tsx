@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radius, space, type Tone } from './theme';
+import { colors, radius, type Tone } from './theme';
 import { Touch } from './Touch';
 import { Words } from './Words';
 
@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: colors.card,
   },
-  segment: { flexShrink: 1, paddingHorizontal: space.s },
+  segment: { flexShrink: 1, paddingHorizontal: 6 },
   divided: { borderLeftWidth: 1, borderColor: colors.outline },
   label: { textAlign: 'center' },
 });

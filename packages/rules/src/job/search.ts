@@ -8,10 +8,11 @@ import { parseJobNumber } from './jobNumber';
 export type JobFilter = 'all' | 'open' | 'today' | 'dues' | 'uncollected' | Status;
 
 const MAX_QUERY = 200;
+const PASTED_IMEI = /^imei|^[\d -]{14,}\/ ?\d{1,2}$/;
 const LOOKS_LIKE_NUMBER = /^[\d\s+().-]*\d[\d\s+().-]*$/;
 
 function numberForms(text: string) {
-  if (text.startsWith('imei')) return [readImei(text).value?.toLowerCase()];
+  if (PASTED_IMEI.test(text)) return [readImei(text).value?.toLowerCase()];
   if (!LOOKS_LIKE_NUMBER.test(text)) return [];
   const digits = digitsOf(text);
   // A zero before a long number is the trunk prefix; before a short one it is a job number's padding.

@@ -90,5 +90,5 @@ export function Overview() {
 
 const styles = StyleSheet.create({
   overview: { gap: space.s, padding: space.m },
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Glyph, type GlyphName, radius, space, Touch, Words } from '@parchi/widgets';
 
@@ -11,36 +11,33 @@ interface Props {
 }
 
 const LONG_FIGURE = 10;
-const NARROW = 280;
 
+/** Half a row wide, or a whole one where large text needs it. */
 export function Tile({ label, figure, icon, color, onPress }: Props) {
-  // Two columns, or one where large text needs the width.
-  const { width, fontScale } = useWindowDimensions();
-  const flexBasis = width / fontScale < NARROW ? '100%' : '45%';
   return (
-    <Touch
-      aria-label={`${label}: ${figure}`}
-      onPress={onPress}
-      style={[styles.tile, { backgroundColor: color, flexBasis }]}
-    >
-      <Glyph name={icon} tone="onPrimary" size={28} />
-      <Words kind={figure.length > LONG_FIGURE ? 'strong' : 'figure'} tone="onPrimary">
-        {figure}
-      </Words>
-      <Words kind="label" tone="onPrimary" style={styles.label}>
-        {label}
-      </Words>
-    </Touch>
+    <View style={styles.cell}>
+      <Touch aria-label={`${label}: ${figure}`} onPress={onPress} style={[styles.tile, { backgroundColor: color }]}>
+        <Words kind="label" tone="onPrimary">
+          {label}{' '}
+        </Words>
+        <Words kind={figure.length > LONG_FIGURE ? 'strong' : 'figure'} tone="onPrimary">
+          {figure}
+        </Words>
+        <Glyph name={icon} tone="onPrimary" size={28} />
+      </Touch>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  cell: { flexGrow: 1, minWidth: '50%', maxWidth: '100%', padding: space.xs },
   tile: {
     flexGrow: 1,
+    flexDirection: 'column-reverse',
     alignItems: 'center',
     justifyContent: 'space-between',
-    padding: space.s,
+    paddingVertical: space.s,
+    paddingHorizontal: space.xs,
     borderRadius: radius.control,
   },
-  label: { textAlign: 'center' },
 });

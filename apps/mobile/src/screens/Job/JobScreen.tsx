@@ -1,3 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+
 import { type Job, type MessageKind, offeredMessage, STAGE_LABELS } from '@parchi/rules';
 import { Action, Notice, Row, usePresent } from '@parchi/widgets';
 
@@ -16,27 +18,30 @@ import { useTakePayment } from './components/PaymentSheet';
 import { StatusPanel } from './components/StatusPanel';
 import { Totals } from './components/Totals';
 
+const LARGE_TEXT = 1.5;
+
 function JobDetail({ job }: { job: Job }) {
   const present = usePresent();
   const takePayment = useTakePayment();
   const offered = offeredMessage(job);
   const openMessage = (kind: MessageKind) =>
     present((close) => <MessageSheet jobId={job.id} opensOn={kind} onClose={close} />);
+  const offer = offered && (
+    <Notice tone="good" icon="whatsapp" text={`Tell the customer: ${STAGE_LABELS[offered]}`}>
+      <Action look="plain" label="Preview message" onPress={() => openMessage(offered)} />
+    </Notice>
+  );
+  // With large text, pinned parts would leave no room for the job itself.
+  const pins = useWindowDimensions().fontScale < LARGE_TEXT;
 
   return (
     <Screen
       title={job.jobNumber}
       actions={<JobMenu job={job} />}
-      pinned={
-        offered && (
-          <Notice tone="good" icon="whatsapp" text={`Tell the customer: ${STAGE_LABELS[offered]}`}>
-            <Action look="plain" label="Preview message" onPress={() => openMessage(offered)} />
-          </Notice>
-        )
-      }
+      pinned={pins && offer}
       footer={
         <>
-          <Totals account={job} />
+          {pins && <Totals account={job} />}
           <Row>
             <Action label="Add payment" grow onPress={() => takePayment(job)} />
             <Action label="WhatsApp update" look="filled" grow onPress={() => openMessage(job.status)} />
@@ -44,6 +49,8 @@ function JobDetail({ job }: { job: Job }) {
         </>
       }
     >
+      {!pins && offer}
+      {!pins && <Totals account={job} />}
       <StatusPanel job={job} />
       <DevicePanel job={job} />
       <ConditionPanel job={job} />

@@ -55,5 +55,5 @@ export function ChecklistStep({ labels }: { labels: string[] }) {
 
 const styles = StyleSheet.create({
   list: { gap: space.xs },
-  label: { flexGrow: 1, flexBasis: 84 },
+  label: { flexGrow: 1, flexBasis: 80 },
 });

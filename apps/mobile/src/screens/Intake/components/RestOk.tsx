@@ -54,5 +54,5 @@ export function RestOk({ labels }: { labels: string[] }) {
 
 const styles = StyleSheet.create({
   row: { justifyContent: 'flex-end', outlineWidth: 0 },
-  summary: { flexGrow: 1, flexBasis: 110 },
+  summary: { flexGrow: 1, flexBasis: 90 },
 });

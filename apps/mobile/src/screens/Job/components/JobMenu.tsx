@@ -1,6 +1,5 @@
 import { useActionSheet } from '@expo/react-native-action-sheet';
 import { useNavigation } from '@react-navigation/native';
-import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { canMove, type Job } from '@parchi/rules';
@@ -49,7 +48,6 @@ export function JobMenu({ job }: { job: Job }) {
         destructiveButtonIndex: items.map((_item, index) => index),
         destructiveColor: colors.danger,
         textStyle: { fontFamily: fonts.regular, color: colors.text },
-        useModal: Platform.OS === 'web',
         containerStyle: { paddingBottom: bottom },
       },
       (index = items.length) => items[index]?.run(),
