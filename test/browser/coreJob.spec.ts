@@ -1,9 +1,6 @@
-import { join } from 'node:path';
-
 import { expect, test } from './support/fixtures';
 import { Operator } from './support/Operator';
-
-const PHOTO = join(__dirname, 'fixtures/photoWithLocation.jpg');
+import { PHOTO } from './support/tour';
 
 test('check 1: a fresh install leads through setup to an empty dashboard', async ({ page }) => {
   const shop = new Operator(page);

@@ -1,8 +1,5 @@
-import { join } from 'node:path';
-
 import { expect, test } from './support/fixtures';
-
-const PHOTO = join(__dirname, 'fixtures/photoWithLocation.jpg');
+import { PHOTO } from './support/tour';
 
 test('check 3: a number is never used again, and a deleted job takes its photos along', async ({ openShop }) => {
   const shop = await openShop();

@@ -1,13 +1,11 @@
-import { join } from 'node:path';
-
 import { formatMoney, formatPhone } from '@parchi/rules';
 
 import typedInput from '../../packages/rules/test/typedInput.json';
 
 import { expect, test } from './support/fixtures';
 import { Operator } from './support/Operator';
+import { PHOTO } from './support/tour';
 
-const PHOTO = join(__dirname, 'fixtures/photoWithLocation.jpg');
 const photoCount = (shop: Operator) => expect.poll(async () => Object.keys(await shop.storedPhotos()).length);
 
 test('a draft comes back at its step with its photos, and discarding leaves no file', async ({ openShop }) => {
