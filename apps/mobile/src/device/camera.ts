@@ -6,7 +6,7 @@ import {
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 
-import { discardTemporary, keepFile } from './files';
+import { discardCameraLeftovers, discardTemporary, keepFile } from './files';
 
 export type Shot = Pick<ImagePickerAsset, 'uri' | 'width' | 'height'>;
 
@@ -23,7 +23,9 @@ export async function takeShot(): Promise<Shot | undefined> {
 /** The picture taken while Android had killed the app behind the camera, if it kept one. */
 export async function recoverShot(): Promise<Shot | undefined> {
   const result = await getPendingResultAsync();
-  return result && 'assets' in result ? result.assets?.[0] : undefined;
+  const shot = result && 'assets' in result ? result.assets?.[0] : undefined;
+  discardCameraLeftovers(shot?.uri);
+  return shot;
 }
 
 /** Shrinks and re-encodes, which also drops the location, and leaves no copy of the original behind. */

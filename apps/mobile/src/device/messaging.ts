@@ -1,9 +1,9 @@
 import { openURL } from 'expo-linking';
 import { Share } from 'react-native';
 
-import { encodeMessage } from '@parchi/rules';
+import { encodeMessage, Refusal } from '@parchi/rules';
 
-/** Opens the chat with the text filled in, or else the share sheet. Null means that the share sheet was dismissed. */
+/** Opens the chat with the text filled in, or else the share sheet. Null is a dismissal, which only iOS reports. */
 export async function openChat(phone: string, text: string): Promise<'whatsapp' | 'shared' | null> {
   try {
     // canOpenURL says no on Android 11 and later. WhatsApp Business answers the same scheme.
@@ -16,5 +16,8 @@ export async function openChat(phone: string, text: string): Promise<'whatsapp' 
 }
 
 export async function openDialler(phone: string): Promise<void> {
-  await openURL(`tel:+${phone}`);
+  await openURL(`tel:+${phone}`).catch(() => {
+    // iOS asks before it calls, and reports Cancel as a failure.
+    throw new Refusal('It was cancelled, or this device cannot make calls.');
+  });
 }
