@@ -1,6 +1,10 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, readableColumn, space, TOUCH_TARGET } from './theme';
@@ -28,6 +32,9 @@ const BELOW_FIELD = 80;
 export function Page({ title, leading, actions, pinned, footer, list, contentKey, children }: PageProps) {
   const { top, bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  // One scroll view for every key: a new one would not know of a keyboard that is open already.
+  const scroller = useRef<KeyboardAwareScrollViewRef>(null);
+  useLayoutEffect(() => void scroller.current?.scrollTo({ y: 0, animated: false }), [contentKey]);
   return (
     <View style={[styles.page, !footer && { paddingBottom: bottom }]}>
       <View style={[styles.top, { paddingTop: top }]}>
@@ -44,7 +51,7 @@ export function Page({ title, leading, actions, pinned, footer, list, contentKey
         <View style={[styles.column, styles.fill]}>{children}</View>
       ) : (
         <KeyboardAwareScrollView
-          key={contentKey}
+          ref={scroller}
           bottomOffset={footerHeight + BELOW_FIELD}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.column, styles.content]}

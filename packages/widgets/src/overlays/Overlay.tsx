@@ -21,7 +21,7 @@ export function Overlay({ label, onClose, children }: OverlayProps) {
     };
   }, []);
   return (
-    <View aria-modal aria-label={label} onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+    <View aria-label={label} onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
       {children}
     </View>
   );

@@ -1,4 +1,4 @@
-import { createContext, Fragment, type ReactNode, useCallback, useContext, useRef, useState } from 'react';
+import { createContext, type ReactNode, useCallback, useContext, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 /** Shows an overlay and gives the answer that it closes with, or undefined if it was dismissed. */
@@ -27,11 +27,14 @@ export function Presenter({ children }: { children: ReactNode }) {
 
   return (
     <PresentContext value={present}>
-      <View aria-hidden={overlays.length > 0} style={styles.screen}>
+      {/* A phone would otherwise add and drop these views with aria-hidden, and move all that is in them. */}
+      <View collapsable={false} aria-hidden={overlays.length > 0} style={styles.screen}>
         {children}
       </View>
-      {overlays.map(({ key, content }) => (
-        <Fragment key={key}>{content}</Fragment>
+      {overlays.map(({ key, content }, index) => (
+        <View key={key} collapsable={false} aria-hidden={index < overlays.length - 1} style={StyleSheet.absoluteFill}>
+          {content}
+        </View>
       ))}
     </PresentContext>
   );
