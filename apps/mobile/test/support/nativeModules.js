@@ -10,3 +10,28 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
 jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes) }));
+
+const mockDefault = (value) => ({ __esModule: true, default: value });
+jest.mock('expo-image-picker/src/ExponentImagePicker', () => mockDefault(require('./nativeCamera').imagePicker));
+jest.mock('expo-image-manipulator/src/NativeImageManipulatorModule', () =>
+  mockDefault(require('./nativeCamera').imageManipulator),
+);
+jest.mock('expo-camera/build/ExpoCameraManager', () => mockDefault(require('./nativeCamera').permissions));
+jest.mock('expo-camera/build/ExpoCamera', () => mockDefault(require('./nativeCamera').Viewfinder));
+jest.mock('expo-intent-launcher/build/ExpoIntentLauncher', () => mockDefault({ startActivity: jest.fn() }));
+for (const dialog of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${dialog}`, () =>
+    mockDefault({ open: jest.fn() }),
+  );
+}
+
+// Nothing is laid out here, so a list is told that it has room for its rows.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 360, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(740),
+    measureFirstChildLayout: box(740),
+    measureItemLayout: box(60),
+  };
+});

@@ -1,0 +1,9 @@
+// One file loads the app, which is most of the cost, for all the flows.
+import './support/phone';
+
+describe('starting and finding the way', () => void require('./flows/navigation'));
+describe('intake', () => void require('./flows/intake'));
+describe('photos', () => void require('./flows/photos'));
+describe('scanner', () => void require('./flows/scanner'));
+describe('messages', () => void require('./flows/messages'));
+describe('payment date', () => void require('./flows/paymentDate'));

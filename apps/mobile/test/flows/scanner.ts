@@ -1,0 +1,75 @@
+import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { camera, permissions } from '../support/nativeCamera';
+import {
+  beginIntake,
+  expectHeading,
+  expectText,
+  field,
+  fill,
+  launchShop,
+  returnToApp,
+  settle,
+  tap,
+} from '../support/phone';
+
+const viewfinder = () => screen.queryByTestId('viewfinder');
+
+async function holdUp(data) {
+  act(() => void viewfinder().props.onBarcodeScanned({ nativeEvent: { type: 'code128', data } }));
+  await settle();
+}
+
+test('the IMEI scanner passes over the other codes on a box', async () => {
+  await launchShop();
+  await beginIntake();
+  await tap('Device', 'tab');
+  await tap('Scan IMEI');
+
+  for (const code of ['8806090412345', 'R58N12ABCDE', '490154203237518']) await holdUp(code);
+
+  expect(viewfinder()).toBeNull();
+  expect(field('IMEI')).toHaveDisplayValue('490154203237518');
+});
+
+test('the torch goes on and off, and a card’s code opens its job and frees the camera', async () => {
+  await launchShop({ jobs: [{}] });
+  await tap('Scan');
+  await tap('Torch');
+  expect(viewfinder()).toHaveProp('enableTorch', true);
+  await tap('Torch off');
+  expect(viewfinder()).toHaveProp('enableTorch', false);
+
+  await holdUp('JOB-00001');
+
+  expectHeading('JOB-00001');
+  expect(screen.queryByTestId('viewfinder', { includeHiddenElements: true })).toBeNull();
+});
+
+test('with the camera refused, the number can be typed', async () => {
+  camera.allowed = false;
+  await launchShop({ jobs: [{}] });
+  await tap('Scan');
+  expectText(/Allow the camera for Parchi/);
+  expect(viewfinder()).toBeNull();
+
+  await fill({ 'Job number': '1' });
+  await tap('Open job');
+
+  expectHeading('JOB-00001');
+});
+
+test('the scanner starts on return from allowing the camera in the settings, without asking again', async () => {
+  camera.allowed = false;
+  await launchShop();
+  await tap('Scan');
+  await tap('Open settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+
+  camera.allowed = true;
+  await returnToApp();
+
+  expect(viewfinder()).toBeOnTheScreen();
+  expect(permissions.requestCameraPermissionsAsync).toHaveBeenCalledTimes(1);
+});
