@@ -1,9 +1,18 @@
-import { createContext, type ReactNode, type Ref, useContext, useId, useImperativeHandle, useRef } from 'react';
-import { StyleSheet, type TextInput as NativeInput, View } from 'react-native';
+import {
+  createContext,
+  type ReactNode,
+  type Ref,
+  useContext,
+  useId,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import { StyleSheet, TextInput as NativeInput, View } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 
 import { IconAction } from './Action';
-import { colors, space, TOUCH_TARGET } from './theme';
+import { colors, radius, space, TOUCH_TARGET } from './theme';
 import { Words } from './Words';
 
 export interface Focusable {
@@ -27,7 +36,9 @@ export interface FieldProps extends Omit<TextInputProps, 'error' | 'label' | 're
 }
 
 /** Lets a sheet supply the input that keeps it above the keyboard. */
-export const InputRenderer = createContext<TextInputProps['render']>(undefined);
+export const InputRenderer = createContext<NonNullable<TextInputProps['render']>>((props) => (
+  <NativeInput {...props} />
+));
 
 export function Field({ ref, label, error, warning, confirmation, hint, beside, clearable, ...input }: FieldProps) {
   const box = useRef<NativeInput>(null);
@@ -36,6 +47,8 @@ export function Field({ ref, label, error, warning, confirmation, hint, beside, 
   const remarkId = useId();
   const remark = error ?? warning ?? confirmation ?? hint;
   const tone = error ? 'danger' : warning ? 'warning' : confirmation ? 'good' : 'secondary';
+  const [focused, setFocused] = useState(false);
+  const floats = focused || input.value !== '';
   const showsClear = (clearable ?? !input.multiline) && input.value !== '';
 
   const clear = () => {
@@ -45,12 +58,20 @@ export function Field({ ref, label, error, warning, confirmation, hint, beside, 
 
   return (
     <View>
+      {/* Paper's own floating label is clipped at large text sizes. */}
+      <Words
+        aria-hidden
+        kind="note"
+        tone={error ? 'danger' : 'secondary'}
+        style={[styles.label, !floats && styles.unseen]}
+      >
+        {label}
+      </Words>
       <View style={styles.row}>
         <View style={styles.box}>
           <TextInput
             ref={box}
             mode="outlined"
-            label={label}
             aria-label={label}
             aria-invalid={Boolean(error)}
             aria-describedby={remark ? remarkId : undefined}
@@ -63,8 +84,18 @@ export function Field({ ref, label, error, warning, confirmation, hint, beside, 
               submitBehavior: 'submit',
               blurOnSubmit: !!input.multiline,
             })}
-            {...(render && { render })}
+            // Paper shows a placeholder only after a delay.
+            render={(props) => render({ ...props, placeholderTextColor: colors.secondary })}
             {...input}
+            placeholder={floats ? input.placeholder : label}
+            onFocus={(event) => {
+              setFocused(true);
+              input.onFocus?.(event);
+            }}
+            onBlur={(event) => {
+              setFocused(false);
+              input.onBlur?.(event);
+            }}
             style={styles.input}
             contentStyle={[input.multiline && styles.lines, showsClear && styles.besideClear, input.contentStyle]}
           />
@@ -92,11 +123,23 @@ export function Field({ ref, label, error, warning, confirmation, hint, beside, 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end' },
+  label: {
+    zIndex: 1,
+    alignSelf: 'flex-start',
+    marginTop: -2,
+    marginBottom: -9,
+    marginHorizontal: space.m,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.control,
+    backgroundColor: colors.card,
+    pointerEvents: 'none',
+  },
+  unseen: { opacity: 0 },
   box: { flex: 1 },
   input: { backgroundColor: colors.card },
   // Tall enough for Devanagari's marks above and below.
   lines: { lineHeight: 23 },
   besideClear: { paddingRight: TOUCH_TARGET - space.xs },
-  clear: { position: 'absolute', right: 0, top: 7 },
+  clear: { position: 'absolute', right: 0, top: 4 },
   remark: { paddingHorizontal: space.xs, paddingTop: 2 },
 });

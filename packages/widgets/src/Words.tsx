@@ -20,4 +20,5 @@ const styles = StyleSheet.create({
   body: sized(fonts.regular, 16),
   label: sized(fonts.bold, 14),
   caption: sized(fonts.regular, 14),
+  note: sized(fonts.regular, 13),
 });

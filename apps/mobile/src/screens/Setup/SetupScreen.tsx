@@ -1,5 +1,5 @@
 import { NEW_SHOP, readShopDetails } from '@parchi/rules';
-import { Action, Words } from '@parchi/widgets';
+import { Action, Row, Words } from '@parchi/widgets';
 
 import { Screen } from '../../components/Screen';
 import { ShopFields } from '../../components/ShopFields';
@@ -17,15 +17,17 @@ export function SetupScreen({ navigation }: ScreenProps<'Setup'>) {
   });
 
   return (
-    <Screen title="Set up your shop" footer={<Action label="Save" look="filled" onPress={save} />}>
+    <Screen
+      title="Set up your shop"
+      footer={
+        <Row>
+          <Action label="Restore a backup" look="plain" onPress={() => navigation.navigate('Restore')} />
+          <Action label="Save" look="filled" grow onPress={save} />
+        </Row>
+      }
+    >
       <Words tone="secondary">These details go on your job cards. Everything stays on this phone.</Words>
       <ShopFields form={form} />
-      <Action
-        label="Restore a backup"
-        look="plain"
-        icon="backup-restore"
-        onPress={() => navigation.navigate('Restore')}
-      />
     </Screen>
   );
 }
