@@ -4,6 +4,7 @@ import { WEB_DIR } from '../../apps/host/src/checkout';
 import { startHost } from '../../apps/host/src/startHost';
 
 import { expect, test } from './support/fixtures';
+import { Operator } from './support/Operator';
 
 test('each size of the demo is its own shop, and none touches the real one', async ({ app, page }, testInfo) => {
   const port = Number(new URL(app.host.url).port);
@@ -13,9 +14,7 @@ test('each size of the demo is its own shop, and none touches the real one', asy
     await page.goto('/');
   }
 
-  await page.getByRole('textbox', { name: 'Shop name' }).fill('Sharma Mobiles');
-  await page.getByRole('textbox', { name: 'Shop phone' }).fill('9876500000');
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await new Operator(page).setUpShop();
   await expect(page.getByText('No jobs yet')).toBeVisible();
 
   // More sizes than expo-sqlite has room for at once.

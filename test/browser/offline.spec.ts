@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { WEB_DIR } from '../../apps/host/src/checkout';
 
 import { expect, test } from './support/fixtures';
+import { Operator } from './support/Operator';
 
 const keptForOffline = (page) => page.evaluate(() => navigator.serviceWorker.ready.then(() => undefined));
 const keptBuilds = (page) => page.evaluate(() => caches.keys());
@@ -20,9 +21,7 @@ function makeNewBuild(webDir) {
 }
 
 test('the shop opens with no network and the host stopped', async ({ app, page }) => {
-  await page.getByRole('textbox', { name: 'Shop name' }).fill('Sharma Mobiles');
-  await page.getByRole('textbox', { name: 'Shop phone' }).fill('9876500000');
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await new Operator(page).setUpShop();
   await expect(page.getByRole('button', { name: 'New job' })).toBeVisible();
   await keptForOffline(page);
 
