@@ -1,4 +1,5 @@
 import {
+  type ComponentType,
   createContext,
   type ReactNode,
   type Ref,
@@ -8,7 +9,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import { StyleSheet, TextInput as NativeInput, View } from 'react-native';
+import { StyleSheet, TextInput as NativeInput, type TextInputProps as NativeInputProps, View } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 
 import { IconAction } from './Action';
@@ -36,14 +37,12 @@ export interface FieldProps extends Omit<TextInputProps, 'error' | 'label' | 're
 }
 
 /** Lets a sheet supply the input that keeps it above the keyboard. */
-export const InputRenderer = createContext<NonNullable<TextInputProps['render']>>((props) => (
-  <NativeInput {...props} />
-));
+export const InputContext = createContext<ComponentType<NativeInputProps>>(NativeInput);
 
 export function Field({ ref, label, error, warning, confirmation, hint, beside, clearable, ...input }: FieldProps) {
   const box = useRef<NativeInput>(null);
   useImperativeHandle(ref, () => ({ focus: () => box.current?.focus() }), []);
-  const render = useContext(InputRenderer);
+  const Input = useContext(InputContext);
   const remarkId = useId();
   const remark = error ?? warning ?? confirmation ?? hint;
   const tone = error ? 'danger' : warning ? 'warning' : confirmation ? 'good' : 'secondary';
@@ -85,7 +84,7 @@ export function Field({ ref, label, error, warning, confirmation, hint, beside, 
               blurOnSubmit: !!input.multiline,
             })}
             // Paper shows a placeholder only after a delay.
-            render={(props) => render({ ...props, placeholderTextColor: colors.secondary })}
+            render={(props) => <Input {...props} placeholderTextColor={colors.secondary} />}
             {...input}
             placeholder={floats ? input.placeholder : label}
             onFocus={(event) => {

@@ -4,13 +4,13 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconAction } from '../Action';
-import { InputRenderer } from '../Field';
+import { InputContext } from '../Field';
 import { colors, radius, readableColumn, space } from '../theme';
 import { Words } from '../Words';
 
 import { Overlay } from './Overlay';
 import { Scrim } from './Scrim';
-import { renderSheetInput } from './sheetInput';
+import { SheetInput } from './SheetInput';
 
 /** A bottom sheet as tall as its content. It does not drag, so that scrolling a long text never closes it. */
 export function Sheet({ title, onClose, children }: { title: string; onClose: () => void; children: ReactNode }) {
@@ -39,7 +39,7 @@ export function Sheet({ title, onClose, children }: { title: string; onClose: ()
               </Words>
               <IconAction label="Close" icon="close" onPress={onClose} />
             </View>
-            <InputRenderer value={renderSheetInput}>{children}</InputRenderer>
+            <InputContext value={SheetInput}>{children}</InputContext>
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
