@@ -53,6 +53,21 @@ test('the last digits of a number bring back its customer and device', async () 
   expect(field('Model')).toHaveDisplayValue('iPhone 12');
 });
 
+test('each step’s first field asks for the keyboard as it appears', async () => {
+  const asking = () =>
+    ['Phone', 'Name', 'Model', 'Problem'].filter((name) => screen.queryByLabelText(name)?.props.autoFocus);
+  await launchShop();
+  await tap('New job');
+  expect(asking()).toEqual(['Phone']);
+
+  await fill({ Phone: '9123456780' });
+  await tap('Device', 'tab');
+  expect(asking()).toEqual(['Model']);
+
+  await saveIntake();
+  expect(asking()).toEqual(['Name']);
+});
+
 test('a draft comes back at its step after a restart', async () => {
   await launchShop();
   await beginIntake();

@@ -10,6 +10,8 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
 jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes) }));
+// React Navigation's stack touches an API that React Native has deprecated.
+jest.mock('react-native/Libraries/Utilities/warnOnce');
 
 const mockDefault = (value) => ({ __esModule: true, default: value });
 jest.mock('expo-image-picker/src/ExponentImagePicker', () => mockDefault(require('./nativeCamera').imagePicker));

@@ -24,11 +24,11 @@ beforeEach(() => {
   for (const folder of [Paths.document, Paths.cache]) for (const entry of folder.list()) entry.delete();
   jest.mocked(Linking.openURL).mockReset().mockResolvedValue(true);
   jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
-  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  for (const level of ['error', 'warn']) jest.spyOn(console, level).mockImplementation(() => undefined);
 });
 
 // React and the libraries report their complaints here, a missed act() among them.
-afterEach(() => expect(jest.mocked(console.error).mock.calls).toEqual([]));
+afterEach(() => expect([...console.error.mock.calls, ...console.warn.mock.calls]).toEqual([]));
 
 /** Lets queries, the renders that follow them and the animations come to rest. */
 export async function settle() {

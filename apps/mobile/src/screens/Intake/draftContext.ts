@@ -14,6 +14,8 @@ export interface IntakeControls {
   change(changes: Partial<IntakeDraft>): void;
   inputs: Map<IntakeField, Focusable | null>;
   focus(field: IntakeField): void;
+  /** The field that the step opens on. */
+  openingField(): IntakeField | undefined;
   next(): void;
 }
 

@@ -37,6 +37,7 @@ export function useIntakeFlow(opening: IntakeDraft) {
       select: ({ drafts }) => (lastSeen = drafts[kind]?.jobId === opening.jobId ? drafts[kind] : lastSeen),
       change: (changes) => store.dispatch(draftActions.changed({ kind, changes })),
       focus: (field) => controls.inputs.get(field)?.focus(),
+      openingField: () => flawedField.current ?? firstField(controls.select(store.getState())),
       next() {
         const draft = controls.select(store.getState());
         const { flaw } = readIntake(draft);
@@ -59,10 +60,10 @@ export function useIntakeFlow(opening: IntakeDraft) {
 
   const step = useAppSelector((state) => controls.select(state).step);
   useEffect(() => {
-    const field = flawedField.current ?? firstField(controls.select(store.getState()));
+    const field = controls.openingField();
     flawedField.current = undefined;
     if (field) controls.focus(field);
-  }, [step, controls, store]);
+  }, [step, controls]);
 
   return { controls, step, insisting, showFlaw };
 }

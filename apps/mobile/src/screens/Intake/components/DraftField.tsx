@@ -1,4 +1,5 @@
 import { useContext, useState } from 'react';
+import { Platform } from 'react-native';
 
 import { INTAKE_READERS, type IntakeField } from '@parchi/rules';
 import { Field, type FieldProps } from '@parchi/widgets';
@@ -13,10 +14,12 @@ interface Props extends Omit<FieldProps, 'value' | 'onChangeText'>, Partial<Pick
 
 /** One field of the draft. Half-typed text is no error, so an error waits until the field is left. */
 export function DraftField({ name, then, ...field }: Props) {
-  const { change, inputs, focus, next } = useIntake();
+  const { change, inputs, focus, openingField, next } = useIntake();
   const value = useDraftText(name);
   const insisting = useContext(InsistContext);
   const [focused, setFocused] = useState(false);
+  // On a phone, focus() can arrive before the view is on screen, and then brings up no keyboard.
+  const [autoFocus] = useState(() => Platform.OS !== 'web' && openingField() === name);
   const { error, warning } = INTAKE_READERS[name](value);
 
   return (
@@ -29,6 +32,7 @@ export function DraftField({ name, then, ...field }: Props) {
       onSubmitEditing={() => (then ? focus(then) : next())}
       error={insisting || (!focused && value !== '') ? error : undefined}
       warning={warning}
+      autoFocus={autoFocus}
       autoCorrect={false}
       {...field}
     />
