@@ -4,16 +4,17 @@ import { writeSampleShop } from '../../../packages/sample/src';
 
 import { expect } from './fixtures';
 import type { RunningApp } from './launchApp';
+import { Operator } from './Operator';
 
 export const PASSPHRASE = 'मेरी dukaan 2027';
 
-export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-export const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
-export const field = (page: Page, name: string) => page.getByLabel(name, { exact: true });
+export const button = (page: Page, name: string) => new Operator(page).button(name);
+export const heading = (page: Page, name: string) => new Operator(page).heading(name);
+export const field = (page: Page, name: string) => new Operator(page).field(name);
 
-export async function freeShopOf(jobs: number, seed = 3) {
-  const file = test.info().outputPath(`shop-${seed}.db`);
-  await writeSampleShop(file, { jobs, seed, premium: false });
+export async function freeShopOf(jobs: number) {
+  const file = test.info().outputPath('shop.db');
+  await writeSampleShop(file, { jobs, seed: 3, premium: false });
   return file;
 }
 
@@ -54,7 +55,7 @@ export async function findBackups(page: Page, code: string) {
 }
 
 export async function startRestore(page: Page, passphrase = PASSPHRASE) {
-  await page.getByRole('textbox', { name: 'Passphrase', exact: true }).fill(passphrase);
+  await field(page, 'Passphrase').fill(passphrase);
   await button(page, 'Restore').click();
 }
 

@@ -25,8 +25,10 @@ export function ErrandStatus({ name }: { name: ErrandName }) {
       <Notice tone="danger" text={errand.message} />
     ) : (
       <Notice tone="warning" icon="wifi-off" text={errand.message}>
-        <Action label="Try again" look="plain" onPress={() => retryErrand(name)} />
-        {cancel}
+        <Row>
+          <Action label="Try again" look="plain" onPress={() => retryErrand(name)} />
+          {cancel}
+        </Row>
       </Notice>
     );
   }

@@ -1,3 +1,3 @@
 import type { BackupCrypto } from '@parchi/backend';
 
-export const loadBackupCrypto = async (): Promise<BackupCrypto> => crypto;
+export const loadBackupCrypto = (): BackupCrypto => crypto;

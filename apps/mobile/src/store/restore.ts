@@ -38,7 +38,7 @@ export const restore =
   (secrets: Secrets, backup: StoredBackup, confirm: Confirm): Thunk<Promise<records.Manifest | undefined>> =>
   (dispatch, _getState, { database }) => {
     async function attempt(errand: Errand) {
-      const { entries, discard } = await fetchBackup(await dispatch(toolsFor(errand)), secrets, backup);
+      const { entries, discard } = await fetchBackup(dispatch(toolsFor(errand)), secrets, backup);
       let staged: records.StagedRestore | undefined;
       try {
         const source = { backup, entries, onProgress: errand.onProgress };

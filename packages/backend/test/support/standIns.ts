@@ -61,8 +61,9 @@ export function createBlobMap() {
 }
 
 /** The payment gateway's stand-in. `script` holds the coming answers of `status`; the last one repeats. */
-export function createScriptedGateway(payer) {
+export function createScriptedGateway() {
   const gateway = {
+    payer: null,
     script: ['pending'],
     online: true,
     autoPay: false,
@@ -78,8 +79,8 @@ export function createScriptedGateway(payer) {
     listUpiApps: async () => gateway.apps,
     async start(plan, method) {
       if (!gateway.online) throw new BackendError('unreachable');
-      const txnId = `TXN${gateway.started.push({ plan, method, code: await payer.recoveryCode() })}`;
-      await payer.remember({ txnId, link: `upi://pay?tr=${txnId}` }, plan);
+      const txnId = `TXN${gateway.started.push({ plan, method, code: await gateway.payer.recoveryCode() })}`;
+      await gateway.payer.remember({ txnId, link: `upi://pay?tr=${txnId}` }, plan);
       return txnId;
     },
     async status(txnId) {

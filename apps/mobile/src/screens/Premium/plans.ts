@@ -6,7 +6,5 @@ const PERIODS = { monthly: 'month', yearly: 'year' };
 
 export function termsOf({ plan, autoPay }: { plan: PaidPlan; autoPay: boolean }) {
   if (plan === 'lifetime') return 'One payment, for good';
-  return autoPay
-    ? `Renews each ${PERIODS[plan]} by UPI AutoPay`
-    : `One payment for one ${PERIODS[plan]}. It does not renew.`;
+  return autoPay ? `Renews each ${PERIODS[plan]} by UPI AutoPay` : `One ${PERIODS[plan]}; does not renew`;
 }

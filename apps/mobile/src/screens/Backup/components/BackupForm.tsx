@@ -7,7 +7,7 @@ import { Action, Notice, Panel, useAsk } from '@parchi/widgets';
 import { ErrandStatus } from '../../../components/ErrandStatus';
 import { useTypedForm } from '../../../hooks/useTypedForm';
 import { backUp } from '../../../store/backup';
-import { isUnderWay } from '../../../store/errands';
+import { dropErrand, isUnderWay } from '../../../store/errands';
 import { useAppDispatch, useAppSelector } from '../../../store/store';
 
 import { PassphraseField } from './PassphraseField';
@@ -24,7 +24,7 @@ export function BackupForm() {
     if (!values) return;
     setMissingPhotos(undefined);
     const outcome = await dispatch(backUp(values.passphrase, replacing));
-    if (!outcome?.stranger) return setMissingPhotos(outcome?.missingPhotos);
+    if (!outcome.stranger) return setMissingPhotos(outcome.missingPhotos);
     const agreed = await ask({
       title: 'Replace the backup on the server?',
       text: `This phone neither made nor restored the backup of ${formatDateTime(outcome.stranger.createdAt)}. It may hold jobs that are not here. It is deleted after three more backups.`,
@@ -32,6 +32,7 @@ export function BackupForm() {
       destructive: true,
       dismiss: 'Keep it',
     });
+    dispatch(dropErrand('backup'));
     if (agreed) await start(outcome.stranger.id);
   }
 

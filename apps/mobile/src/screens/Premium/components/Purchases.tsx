@@ -4,7 +4,7 @@ import QRCode from 'react-native-qrcode-svg';
 
 import type { Purchase } from '@parchi/records';
 import { formatDateTime } from '@parchi/rules';
-import { Action, Notice, Panel, Words } from '@parchi/widgets';
+import { Action, Notice, Panel, Row, Words } from '@parchi/widgets';
 
 import { useAction } from '../../../hooks/useAction';
 import { answerAsSandboxBank, syncPremium } from '../../../store/premium';
@@ -50,8 +50,10 @@ function PayCode({ purchase: { link, txnId }, sandbox }: { purchase: Purchase; s
       </Words>
       {sandbox && (
         <Notice tone="warning" icon="flask-outline" text="Sandbox bank: no money moves.">
-          <Action label="Approve" look="plain" onPress={() => answer('paid')} />
-          <Action label="Decline" look="plain" onPress={() => answer('failed')} />
+          <Row>
+            <Action label="Approve" look="plain" onPress={() => answer('paid')} />
+            <Action label="Decline" look="plain" onPress={() => answer('failed')} />
+          </Row>
         </Notice>
       )}
     </>
