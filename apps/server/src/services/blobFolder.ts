@@ -12,13 +12,27 @@ import { ApiError } from '../apiError';
 /** Uploads never take the last of the disk, which the payment ledger needs. */
 const RESERVE_BYTES = 256 * 1024 * 1024;
 const BLOCK_BYTES = 1024 * 1024;
+const FLUSH_BYTES = 128 * BLOCK_BYTES;
 
 const noRoom = () => new ApiError('server_full', 'The server has no room for this backup.');
 
-/** Makes a file durable, and gives its first bytes. */
-async function syncAndPeek(path: string) {
-  const handle = await open(path, 'r+');
+/** Writes a body to disk for good, and gives its first bytes. */
+async function writeDurably(body: Readable, path: string, signal: AbortSignal) {
+  const handle = await open(path, 'w+');
+  // Flushing along the way spares the phone a long silence after the last of several gigabytes.
+  let flushed = Promise.resolve();
+  let unflushed = 0;
   try {
+    const written = pipeline(body, createWriteStream(path, { flags: 'r+', highWaterMark: BLOCK_BYTES }), { signal });
+    body.on('data', ({ length }: Buffer) => {
+      unflushed += length;
+      if (unflushed < FLUSH_BYTES) return;
+      unflushed = 0;
+      flushed = flushed.then(() => handle.datasync());
+      flushed.catch(() => body.destroy());
+    });
+    await written;
+    await flushed;
     await handle.sync();
     const { buffer, bytesRead } = await handle.read(Buffer.alloc(OPENING_BYTES), 0, OPENING_BYTES, 0);
     return buffer.toString('hex', 0, bytesRead);
@@ -43,8 +57,7 @@ export function createBlobFolder(dataDir: string) {
       try {
         const { bavail, bsize } = await statfs(incoming);
         if (bavail * bsize < promisedBytes + RESERVE_BYTES) throw noRoom();
-        await pipeline(body, createWriteStream(part, { highWaterMark: BLOCK_BYTES }), { signal });
-        const opening = await syncAndPeek(part);
+        const opening = await writeDurably(body, part, signal);
         await rename(part, join(kept, file));
         return { file, opening };
       } catch (error) {

@@ -9,6 +9,8 @@ type Add = (name: string, bytes: Uint8Array) => Promise<void>;
 
 /** For the progress bar: one photo takes about as long as this many rows. */
 const ROWS_PER_PHOTO = 300;
+/** Each read crosses a thread, and most of its time is spent waiting. */
+const PHOTOS_AT_ONCE = 16;
 
 async function exportRows(session: Session, add: Add, onWork: (done: number, total: number) => void) {
   const addText = (name: string, text: string) => add(name, new TextEncoder().encode(text));
@@ -55,11 +57,14 @@ export async function exportShop(
     const { pathPages, total } = await database.read((session) => exportRows(session, add, onWork));
     let missing = 0;
     for (const page of pathPages) {
-      for (const filePath of JSON.parse(page) as string[]) {
-        const bytes = await readFile(filePath);
-        if (!bytes) missing += 1;
-        await add(filePath, bytes ?? new Uint8Array());
-        onWork(ROWS_PER_PHOTO, total);
+      const filePaths: string[] = JSON.parse(page);
+      while (filePaths.length > 0) {
+        const batch = filePaths.splice(0, PHOTOS_AT_ONCE).map(async (path) => ({ path, bytes: await readFile(path) }));
+        for (const { path, bytes } of await Promise.all(batch)) {
+          if (!bytes) missing += 1;
+          await add(path, bytes ?? new Uint8Array());
+          onWork(ROWS_PER_PHOTO, total);
+        }
       }
     }
     return missing;
