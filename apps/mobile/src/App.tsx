@@ -1,4 +1,3 @@
-import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import { NotoSans_400Regular } from '@expo-google-fonts/noto-sans/400Regular';
 import { NotoSans_600SemiBold } from '@expo-google-fonts/noto-sans/600SemiBold';
 import { loadAsync } from 'expo-font';
@@ -57,9 +56,7 @@ export function App() {
         <KeyboardProvider>
           <ThemeProvider theme={paperTheme}>
             <StatusBar style="dark" />
-            <ActionSheetProvider>
-              <Startup />
-            </ActionSheetProvider>
+            <Startup />
           </ThemeProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

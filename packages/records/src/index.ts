@@ -16,6 +16,7 @@ export { addPayment, removePayment, setEstimate } from './jobs/money';
 export { findJobByNumber, getJob } from './jobs/readJob';
 export { saveJob } from './jobs/saveJob';
 export { changeStatus, type Contact, logContact } from './jobs/status';
+export { getMessageEdits, storeMessageEdits } from './messageEdits';
 export { reservePhoto, sweepLooseFiles } from './photoFiles';
 export { getJobsLeft } from './premium/entitlement';
 export { addPurchase, getPremium, type Premium, type Purchase, settlePurchases } from './premium/purchases';

@@ -21,6 +21,7 @@ export * from './job/status';
 export * from './jobCard';
 export * from './labels';
 export * from './messages/compose';
+export * from './messages/edits';
 export * from './messages/template';
 export * from './model';
 export * from './plan';

@@ -5,7 +5,7 @@ import {
   deviceName,
   formatDateTime,
   formatJobNumber,
-  isDead,
+  signOfDeath,
   jobsLeft,
   lastMidnight,
   listFaults,
@@ -32,9 +32,14 @@ describe('the checklist', () => {
   });
 
   test('knows a dead device, also when Power was renamed or moved', () => {
-    expect(isDead(checklistWith({ 1: faulty }))).toBe(false);
-    expect(isDead(checklistWith({ 0: { ...faulty, label: 'पावर' } }))).toBe(true);
-    expect(isDead(checklistWith({ 0: { ...faulty, label: 'Hinge' }, 5: { label: 'power' } }))).toBe(false);
+    expect(signOfDeath(checklistWith({ 1: faulty }), '')).toBeNull();
+    expect(signOfDeath(checklistWith({ 0: { ...faulty, label: 'पावर' } }), '')).toBe('Power is faulty');
+    expect(signOfDeath(checklistWith({ 0: { ...faulty, label: 'Hinge' }, 5: { label: 'power' } }), '')).toBeNull();
+  });
+
+  test('takes the problem "Dead" as a sign until Power is marked', () => {
+    expect(signOfDeath(checklistWith({ 0: { state: 'unchecked' } }), 'Wet, dead')).toBe('The device came in dead');
+    expect(signOfDeath(checklistWith({ 0: { state: 'ok' } }), 'Wet, dead')).toBeNull();
   });
 });
 

@@ -1,6 +1,15 @@
-import type { Ref } from 'react';
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type View, type ViewStyle } from 'react-native';
+import { type Ref, useId } from 'react';
+import {
+  type GestureResponderEvent,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 
+import { repeatsLastTap } from './doubleTap';
 import { TOUCH_TARGET } from './theme';
 
 export interface TouchProps extends Omit<PressableProps, 'style' | 'onPress'> {
@@ -9,8 +18,17 @@ export interface TouchProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
 }
 
+let lastPressed: string | undefined;
+
 /** Anything that can be tapped: large enough for a thumb, and dimmed while pressed. */
 export function Touch({ style, onPress, role = 'button', ...pressable }: TouchProps) {
+  const id = useId();
+  // The second half of a double tap must not press whatever the first brought under the finger.
+  function press(event: GestureResponderEvent) {
+    if (repeatsLastTap(event) && lastPressed !== id) return;
+    lastPressed = id;
+    onPress();
+  }
   // In a browser, Pressable answers the space bar only as a button.
   const spaceBar = role !== 'button' && {
     onKeyDown: (event: KeyboardEvent) => {
@@ -24,7 +42,7 @@ export function Touch({ style, onPress, role = 'button', ...pressable }: TouchPr
       {...pressable}
       {...(spaceBar as object)}
       role={role}
-      onPress={() => onPress()}
+      onPress={press}
       style={({ pressed }) => [styles.target, style, (pressed || pressable.disabled) && styles.dimmed]}
     />
   );

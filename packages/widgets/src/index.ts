@@ -6,7 +6,7 @@ export { Fact, Heading, Panel, Row } from './layout';
 export { ListRow } from './ListRow';
 export { Notice } from './Notice';
 export { Overlay } from './overlays/Overlay';
-export { Presenter, usePresent } from './overlays/Presenter';
+export { Presenter, useDismissTop, usePresent } from './overlays/Presenter';
 export { useAsk } from './overlays/Question';
 export { Sheet } from './overlays/Sheet';
 export { Page, type PageProps } from './Page';

@@ -6,6 +6,8 @@ import {
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 
+import { Refusal } from '@parchi/rules';
+
 import { discardCameraLeftovers, discardTemporary, keepFile } from './files';
 
 export type Shot = Pick<ImagePickerAsset, 'uri' | 'width' | 'height'>;
@@ -35,7 +37,9 @@ export async function keepShot(shot: Shot, filePath: string) {
     editor.resize(shot.width > shot.height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE });
   }
   try {
-    const image = await editor.renderAsync();
+    const image = await editor.renderAsync().catch(() => {
+      throw new Refusal('It could not be read as a picture.');
+    });
     const { uri } = await image
       .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
       .finally(() => image.release());

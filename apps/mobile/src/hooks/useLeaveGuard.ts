@@ -8,6 +8,7 @@ export function useLeaveGuard(changed: boolean, onLeft?: () => unknown) {
   const navigation = useNavigation();
   const ask = useAsk();
   const leaving = useRef(false);
+  const asking = useRef(false);
 
   usePreventRemove(changed, async ({ data }) => {
     const question = {
@@ -16,12 +17,16 @@ export function useLeaveGuard(changed: boolean, onLeft?: () => unknown) {
       destructive: true,
       dismiss: 'Keep editing',
     };
-    if (!leaving.current && !(await ask(question))) return;
+    if (asking.current) return;
+    asking.current = true;
+    const mayLeave = leaving.current || (await ask(question));
+    asking.current = false;
+    if (!mayLeave) return;
     navigation.dispatch(data.action);
     onLeft?.();
   });
-  const leftUnasked = useEffectEvent(() => !changed && onLeft?.());
-  useEffect(() => navigation.addListener('beforeRemove', () => leftUnasked()), [navigation]);
+  const leftUnasked = useEffectEvent((stays: boolean) => !changed && !stays && onLeft?.());
+  useEffect(() => navigation.addListener('beforeRemove', (event) => leftUnasked(event.defaultPrevented)), [navigation]);
 
   return () => {
     leaving.current = true;

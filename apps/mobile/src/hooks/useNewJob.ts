@@ -1,16 +1,38 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { draftFields } from '@parchi/rules';
+import { useAsk } from '@parchi/widgets';
+
+import { begunDraft } from '../store/drafts';
+import { closeDraft } from '../store/intake';
 import { FRESH, recordsApi } from '../store/recordsApi';
-import { useAppDispatch } from '../store/store';
+import { useAppStore } from '../store/store';
 
 import { useAction } from './useAction';
 
 /** Opens the intake, or the upgrade sheet once the free job cards are used. */
 export function useNewJob() {
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
+  const { dispatch, getState } = useAppStore();
+  const ask = useAsk();
+
   return useAction('A new job could not be started', async () => {
     const left = await dispatch(recordsApi.endpoints.jobsLeft.initiate(undefined, FRESH)).unwrap();
-    navigation.navigate(left === 0 ? 'Premium' : 'NewJob');
+    if (left === 0) return navigation.navigate('Premium');
+
+    // The next customer must not inherit the last one's device and advance.
+    const draft = begunDraft(getState());
+    if (draft) {
+      const { name, phone } = draftFields(draft);
+      const answer = await ask({
+        title: 'An intake is unfinished',
+        text: [name, phone].filter(Boolean).join(', '),
+        choices: ['Continue it', 'Discard it and start anew'],
+        dismiss: 'Not now',
+      });
+      if (!answer) return;
+      if (answer !== 'Continue it') void dispatch(closeDraft('fresh'));
+    }
+    navigation.navigate('NewJob');
   });
 }

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useEffect } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 
-import { Action, Blank, Presenter } from '@parchi/widgets';
+import { Action, Blank, Presenter, useDismissTop } from '@parchi/widgets';
 
 import { Screen } from '../components/Screen';
 
@@ -18,9 +19,26 @@ function Crashed({ resetErrorBoundary }: FallbackProps) {
   );
 }
 
+/** A browser's back button, which arrives as a reset, closes a sheet or question before it leaves the screen. */
+function BackButton() {
+  const navigation = useNavigation();
+  const dismissTop = useDismissTop();
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', (event) => {
+        if (event.data.action.type === 'RESET' && dismissTop()) event.preventDefault();
+      }),
+    [navigation, dismissTop],
+  );
+  return null;
+}
+
 /** Gives every screen a place for its sheets, and keeps its crash from taking the app down. */
 export const screenShell = ({ children }: { children: ReactElement }) => (
   <ErrorBoundary FallbackComponent={Crashed}>
-    <Presenter>{children}</Presenter>
+    <Presenter>
+      <BackButton />
+      {children}
+    </Presenter>
   </ErrorBoundary>
 );

@@ -1,9 +1,11 @@
-import { storeDrafts } from '@parchi/records';
+import { shallowEqual } from 'react-redux';
+
+import { storeDrafts, storeMessageEdits } from '@parchi/records';
 import { isBlankDraft } from '@parchi/rules';
 
 import { draftActions } from './drafts';
 import { failureOf } from './failure';
-import type { AppStore, Thunk } from './store';
+import type { AppState, AppStore, Thunk } from './store';
 
 /** Stores the drafts as they stand now. */
 export const flushDrafts =
@@ -14,17 +16,25 @@ export const flushDrafts =
     await storeDrafts(database, drafts);
   };
 
-/** Stores drafts as they change. Keys typed during a write share the next one, so writes never pile up. */
-export function keepDraftsStored({ getState, dispatch, subscribe }: AppStore) {
-  let written = getState().drafts;
+const flushMessageEdits =
+  (): Thunk =>
+  (_dispatch, getState, { database }) =>
+    storeMessageEdits(database, getState().messageEdits);
+
+/** Flushes as the watched parts change. Keys typed during a write share the next one, so writes never pile up. */
+function keepStored(
+  { getState, dispatch, subscribe }: AppStore,
+  watch: (state: AppState) => unknown[],
+  flush: () => Thunk,
+) {
+  let written = watch(getState());
   let writing = false;
 
   async function catchUp() {
-    const { drafts } = getState();
-    if (writing || (drafts.fresh === written.fresh && drafts.edit === written.edit)) return;
+    if (writing || shallowEqual(written, watch(getState()))) return;
     writing = true;
-    written = drafts;
-    const failure = await dispatch(flushDrafts()).then(
+    written = watch(getState());
+    const failure = await dispatch(flush()).then(
       () => undefined,
       (error: unknown) => failureOf(error).message,
     );
@@ -34,3 +44,9 @@ export function keepDraftsStored({ getState, dispatch, subscribe }: AppStore) {
   }
   return subscribe(catchUp);
 }
+
+export const keepDraftsStored = (store: AppStore) =>
+  keepStored(store, ({ drafts }) => [drafts.fresh, drafts.edit], flushDrafts);
+
+export const keepMessageEditsStored = (store: AppStore) =>
+  keepStored(store, ({ messageEdits }) => messageEdits, flushMessageEdits);

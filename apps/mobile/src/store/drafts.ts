@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { ChecklistEntry, IntakeDraft, Photo } from '@parchi/rules';
+import { type ChecklistEntry, type IntakeDraft, isBlankDraft, type Photo } from '@parchi/rules';
 
 /** A new job's draft waits while another job is corrected, so there can be one of each. */
 export type DraftKind = 'fresh' | 'edit';
@@ -13,6 +13,10 @@ interface DraftsState extends Partial<Record<DraftKind, IntakeDraft>> {
 type On<Payload> = PayloadAction<{ kind: DraftKind } & Payload>;
 
 export const kindOfDraft = (draft: IntakeDraft): DraftKind => (draft.editing ? 'edit' : 'fresh');
+
+/** The new job's draft, if anything has been entered in it. */
+export const begunDraft = ({ drafts: { fresh } }: { drafts: DraftsState }) =>
+  fresh && !isBlankDraft(fresh) ? fresh : undefined;
 
 export const draftsSlice = createSlice({
   name: 'drafts',

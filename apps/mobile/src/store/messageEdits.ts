@@ -1,20 +1,22 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export interface MessageEdit {
-  text: string;
-  /** The balance when the operator began to edit, to notice when the text falls behind. */
-  balance: string;
-}
+import type { MessageEdit } from '@parchi/rules';
 
-/** The operator's own wording, by job and stage. It outlasts the sheet, until it is sent or written anew. */
+type Subject = Pick<MessageEdit, 'jobId' | 'kind'>;
+
+export const isAbout = (subject: Subject) => (edit: MessageEdit) =>
+  edit.jobId === subject.jobId && edit.kind === subject.kind;
+
+const without = (edits: MessageEdit[], subject: Subject) => edits.filter((edit) => !isAbout(subject)(edit));
+
+/** An edit outlasts its sheet and a restart, until it is sent or written anew. */
 export const messageEditsSlice = createSlice({
   name: 'messageEdits',
-  initialState: {} as Record<string, MessageEdit | undefined>,
+  initialState: [] as MessageEdit[],
   reducers: {
-    messageEdited(state, { payload }: PayloadAction<{ key: string; edit: MessageEdit | undefined }>) {
-      state[payload.key] = payload.edit;
-    },
+    messageEdited: (edits, { payload }: PayloadAction<MessageEdit>) => [...without(edits, payload), payload],
+    messageEditDropped: (edits, { payload }: PayloadAction<Subject>) => without(edits, payload),
   },
 });
 
-export const { messageEdited } = messageEditsSlice.actions;
+export const { messageEdited, messageEditDropped } = messageEditsSlice.actions;

@@ -1,4 +1,4 @@
-import { getDrafts, openDatabase } from '@parchi/records';
+import { getDrafts, getMessageEdits, openDatabase } from '@parchi/records';
 
 import { hostSettings } from '../device/hostSettings';
 import { newId } from '../device/ids';
@@ -9,7 +9,8 @@ import { openSqlite } from '../device/sqlite';
 
 import { followClock } from './clock';
 import { draftActions, kindOfDraft } from './drafts';
-import { keepDraftsStored } from './draftStorage';
+import { keepDraftsStored, keepMessageEditsStored } from './draftStorage';
+import { messageEdited } from './messageEdits';
 import { recoverPhoto, tidyFiles } from './photos';
 import { followPremium } from './premium';
 import { recordsApi } from './recordsApi';
@@ -30,6 +31,7 @@ export async function openStore() {
     // A picture that cannot be recovered leaves its slot empty, for the operator to take again.
     if (draft.atCamera) store.dispatch(recoverPhoto(kindOfDraft(draft), draft.atCamera)).catch(() => undefined);
   }
+  for (const edit of await getMessageEdits(database)) store.dispatch(messageEdited(edit));
   void store.dispatch(tidyFiles());
   discardSpool().catch(() => undefined);
   return store;
@@ -37,6 +39,6 @@ export async function openStore() {
 
 /** Starts what runs beside the screens, and gives the way to stop it. */
 export function runBackgroundWork(store: AppStore) {
-  const stops = [keepDraftsStored(store), followClock(store), followPremium(store)];
+  const stops = [keepDraftsStored, keepMessageEditsStored, followClock, followPremium].map((start) => start(store));
   return () => stops.forEach((stop) => stop());
 }

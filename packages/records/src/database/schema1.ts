@@ -133,6 +133,13 @@ CREATE TABLE drafts (
   draft TEXT NOT NULL
 ) STRICT;
 
+CREATE TABLE message_edits (
+  job INTEGER NOT NULL REFERENCES jobs ON DELETE CASCADE,
+  kind TEXT NOT NULL,
+  edit TEXT NOT NULL,
+  PRIMARY KEY (job, kind)
+) STRICT, WITHOUT ROWID;
+
 -- Files that may be on disk although no job owns them. Listed before they are written, so none is ever forgotten.
 CREATE TABLE loose_files (filePath TEXT PRIMARY KEY) STRICT, WITHOUT ROWID;
 

@@ -65,6 +65,8 @@ export function modelSuggester(brand: string, mostFrequent: Device[]) {
   };
 }
 
+export const isListedModel = (device: Device) => bundledModels().some(({ key }) => key === deviceKey(device));
+
 /** Brands beyond the quick chips, the shop's own first. */
 export function suggestBrands(typed: string, mostFrequent: string[]) {
   const wanted = compactKey(typed);

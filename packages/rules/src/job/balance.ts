@@ -1,5 +1,5 @@
-import { defineForm } from '../input/form';
-import { formatMoney, readPaymentAmount } from '../input/money';
+import { defineForm, type Reader } from '../input/form';
+import { formatMoney, readAmount, readPaymentAmount } from '../input/money';
 import { optionalText } from '../input/text';
 import type { Account, Paise, Payment, PaymentKind } from '../model';
 
@@ -10,10 +10,12 @@ export interface Balance {
 }
 
 export function balanceOf({ status, estimatedCost, paid }: Account): Balance {
-  if (estimatedCost === null) return { state: status === 'cancelled' ? 'settled' : 'pending', amount: 0 };
-  if (paid > estimatedCost) return { state: 'refund', amount: paid - estimatedCost };
-  if (paid === estimatedCost || status === 'cancelled') return { state: 'settled', amount: 0 };
-  return { state: 'due', amount: estimatedCost - paid };
+  if (estimatedCost === null && status !== 'cancelled') return { state: 'pending', amount: 0 };
+  // A job that was cancelled unpriced has earned nothing.
+  const price = estimatedCost ?? 0;
+  if (paid > price) return { state: 'refund', amount: paid - price };
+  if (paid === price || status === 'cancelled') return { state: 'settled', amount: 0 };
+  return { state: 'due', amount: price - paid };
 }
 
 export const amountDue = (account: Account): Paise => {
@@ -41,5 +43,13 @@ export function kindOfPayment(account: Account, amount: Paise): PaymentKind {
   const due = amountDue(account);
   return due > 0 && amount >= due ? 'final' : 'part';
 }
+
+/** Reads what the shop keeps of a cancelled job's payments. */
+export const readKeptAmount =
+  ({ paid }: Account): Reader<Paise> =>
+  (typed) => {
+    const reading = readAmount(typed);
+    return (reading.value ?? 0) > paid ? { error: `More than the ${formatMoney(paid)} that was paid.` } : reading;
+  };
 
 export const readPayment = defineForm({ amount: readPaymentAmount, note: optionalText('note') });

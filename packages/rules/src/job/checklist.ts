@@ -1,4 +1,5 @@
 import { requiredText } from '../input/text';
+import { hasProblem } from '../intake/problems';
 import type { ChecklistEntry, CheckState, LabelledCheck } from '../model';
 
 export const DEFAULT_CHECKLIST_LABELS = [
@@ -27,9 +28,13 @@ export const withLabels = (checklist: ChecklistEntry[], labels: string[]): Label
 export const inState = <Entry extends ChecklistEntry>(checklist: Entry[], state: CheckState) =>
   checklist.filter((entry) => entry.state === state);
 
-/** A dead device cannot be tested. Power is the first item, unless the shop has moved its label elsewhere. */
-export const isDead = (checklist: LabelledCheck[]) =>
-  (checklist.find(({ label }) => /^power$/i.test(label)) ?? checklist[0])?.state === 'faulty';
+/** Why the device seems dead, and so cannot be tested; null if it does not. */
+export function signOfDeath(checklist: LabelledCheck[], problem: string) {
+  // Power is the first item, unless the shop has moved its label elsewhere.
+  const power = (checklist.find(({ label }) => /^power$/i.test(label)) ?? checklist[0])?.state;
+  if (power === 'faulty') return 'Power is faulty';
+  return power === 'unchecked' && hasProblem(problem, 'Dead') ? 'The device came in dead' : null;
+}
 
 const COUNTED_AS: [CheckState, string][] = [
   ['ok', 'OK'],

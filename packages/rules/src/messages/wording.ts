@@ -30,7 +30,7 @@ export const WORDING: Record<Language, Wording> = {
     templates: {
       received: lines(
         'Hello {customerName}, we have received your {device}. Your job number is {jobNumber}.',
-        'Problem: {problem}\nFaults noted at intake: {faults}\nEstimate: {estimate}\nAdvance paid: {paid}',
+        'Problem: {problem}\nFaults noted at intake: {faults}\nEstimate: {estimate}\nPaid so far: {paid}',
         'Balance: {balance}',
       ),
       in_repair: lines(
@@ -72,7 +72,7 @@ export const WORDING: Record<Language, Wording> = {
     templates: {
       received: lines(
         'नमस्ते {customerName} जी, आपका {device} हमें मिल गया है। आपका जॉब नंबर {jobNumber} है।',
-        'समस्या: {problem}\nजमा करते समय मिली खराबियाँ: {faults}\nअनुमानित खर्च: {estimate}\nएडवांस: {paid}',
+        'समस्या: {problem}\nजमा करते समय मिली खराबियाँ: {faults}\nअनुमानित खर्च: {estimate}\nअब तक जमा: {paid}',
         'बाकी रकम: {balance}',
       ),
       in_repair: lines(
@@ -114,7 +114,7 @@ export const WORDING: Record<Language, Wording> = {
     templates: {
       received: lines(
         'Namaste {customerName} ji, aapka {device} humein mil gaya hai. Aapka job number {jobNumber} hai.',
-        'Problem: {problem}\nJama karte samay mile faults: {faults}\nEstimate: {estimate}\nAdvance: {paid}',
+        'Problem: {problem}\nJama karte samay mile faults: {faults}\nEstimate: {estimate}\nAb tak jama: {paid}',
         'Balance: {balance}',
       ),
       in_repair: lines(

@@ -1,32 +1,50 @@
-import { createContext, type ReactNode, useCallback, useContext, useRef, useState } from 'react';
+import { createContext, type ReactNode, useContext, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-/** Shows an overlay and gives the answer that it closes with, or undefined if it was dismissed. */
-type Present = <Answer>(render: (close: (answer?: Answer) => void) => ReactNode) => Promise<Answer | undefined>;
+interface Controls {
+  /** Shows an overlay and gives the answer that it closes with, or undefined if it was dismissed. */
+  present<Answer>(render: (close: (answer?: Answer) => void) => ReactNode): Promise<Answer | undefined>;
+  /** Gives false if no overlay is open. */
+  dismissTop(): boolean;
+}
 
-const PresentContext = createContext<Present | null>(null);
+interface Shown {
+  key: number;
+  content: ReactNode;
+  dismiss(): void;
+}
+
+function createControls(draw: (overlays: Shown[]) => void): Controls {
+  let shown: Shown[] = [];
+  let lastKey = 0;
+  return {
+    present: (render) =>
+      new Promise((resolve) => {
+        const key = ++lastKey;
+        const close: Parameters<typeof render>[0] = (answer) => {
+          draw((shown = shown.filter((overlay) => overlay.key !== key)));
+          resolve(answer);
+        };
+        Keyboard.dismiss();
+        draw((shown = [...shown, { key, content: render(close), dismiss: () => close() }]));
+      }),
+    dismissTop() {
+      const top = shown.at(-1);
+      top?.dismiss();
+      return top !== undefined;
+    },
+  };
+}
+
+const PresenterContext = createContext<Controls | null>(null);
 
 /** Holds one screen's sheets and questions, so that they leave with it. */
 export function Presenter({ children }: { children: ReactNode }) {
-  const [overlays, setOverlays] = useState<{ key: number; content: ReactNode }[]>([]);
-  const lastKey = useRef(0);
-
-  const present = useCallback<Present>(
-    (render) =>
-      new Promise((resolve) => {
-        const key = ++lastKey.current;
-        const content = render((answer) => {
-          setOverlays((shown) => shown.filter((overlay) => overlay.key !== key));
-          resolve(answer);
-        });
-        Keyboard.dismiss();
-        setOverlays((shown) => [...shown, { key, content }]);
-      }),
-    [],
-  );
+  const [overlays, setOverlays] = useState<Shown[]>([]);
+  const [controls] = useState(() => createControls(setOverlays));
 
   return (
-    <PresentContext value={present}>
+    <PresenterContext value={controls}>
       {/* A phone would otherwise add and drop these views with aria-hidden, and move all that is in them. */}
       <View collapsable={false} aria-hidden={overlays.length > 0} style={styles.screen}>
         {children}
@@ -36,14 +54,17 @@ export function Presenter({ children }: { children: ReactNode }) {
           {content}
         </View>
       ))}
-    </PresentContext>
+    </PresenterContext>
   );
 }
 
-export function usePresent() {
-  const present = useContext(PresentContext);
-  if (!present) throw new Error('usePresent needs a Presenter above it');
-  return present;
+function useControls() {
+  const controls = useContext(PresenterContext);
+  if (!controls) throw new Error('An overlay needs a Presenter above it');
+  return controls;
 }
+
+export const usePresent = () => useControls().present;
+export const useDismissTop = () => useControls().dismissTop;
 
 const styles = StyleSheet.create({ screen: { flex: 1 } });

@@ -1,6 +1,7 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconAction } from '../Action';
@@ -12,12 +13,28 @@ import { Overlay } from './Overlay';
 import { Scrim } from './Scrim';
 import { SheetInput } from './SheetInput';
 
+interface Props {
+  title: string;
+  /** The main button, which stays in view while the rest scrolls. */
+  footer?: ReactNode;
+  /** Something has been typed, which a stray tap beside the sheet must not lose. */
+  holdsInput?: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
+
 /** A bottom sheet as tall as its content. It does not drag, so that scrolling a long text never closes it. */
-export function Sheet({ title, onClose, children }: { title: string; onClose: () => void; children: ReactNode }) {
+export function Sheet({ title, footer, holdsInput, onClose, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(({ height }) => height);
+  const topInset = top + space.l;
+  const room = {
+    maxHeight: useWindowDimensions().height - topInset - keyboardHeight,
+    paddingBottom: space.m + (keyboardHeight > 0 ? 0 : bottom),
+  };
   return (
     <Overlay label={title} onClose={onClose}>
-      <Scrim onPress={onClose} />
+      <Scrim onPress={holdsInput ? undefined : onClose} />
       <BottomSheet
         accessible={false}
         accessibilityRole={null}
@@ -29,19 +46,22 @@ export function Sheet({ title, onClose, children }: { title: string; onClose: ()
         overDragResistanceFactor={0}
         // A browser would scroll to the focused field while it is still below the screen.
         animateOnMount={Platform.OS !== 'web'}
-        topInset={top + space.l}
+        topInset={topInset}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled" style={styles.sheet}>
-          <View style={[styles.content, { paddingBottom: bottom + space.m }]}>
+        <BottomSheetView>
+          <View style={[styles.sheet, room]}>
             <View style={styles.header}>
               <Words role="heading" aria-level={2} kind="title">
                 {title}
               </Words>
               <IconAction label="Close" icon="close" onPress={onClose} />
             </View>
-            <InputContext value={SheetInput}>{children}</InputContext>
+            <ScrollView keyboardShouldPersistTaps="handled" style={styles.body} contentContainerStyle={styles.content}>
+              <InputContext value={SheetInput}>{children}</InputContext>
+            </ScrollView>
+            <View style={styles.footer}>{footer}</View>
           </View>
-        </BottomSheetScrollView>
+        </BottomSheetView>
       </BottomSheet>
     </Overlay>
   );
@@ -54,6 +74,14 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.card,
     backgroundColor: colors.card,
   },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    padding: space.xs,
+    paddingLeft: space.m,
+  },
+  body: { flexGrow: 0, flexShrink: 1 },
   content: { gap: space.s, paddingHorizontal: space.m, paddingTop: space.xs },
-  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', marginRight: -space.s },
+  footer: { paddingHorizontal: space.m, paddingTop: space.s },
 });

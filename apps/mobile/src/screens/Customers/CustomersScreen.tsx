@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 
 import type { CustomerListing } from '@parchi/records';
-import { countOf, formatPhone, phoneFragment } from '@parchi/rules';
+import { countOf, formatPhone } from '@parchi/rules';
 import { Blank, ListRow, useAsk } from '@parchi/widgets';
 
 import { Loaded } from '../../components/Loaded';
@@ -18,7 +18,7 @@ export function CustomersScreen() {
   const ask = useAsk();
   const list = recordsApi.useCustomersInfiniteQuery();
   const [search, setSearch] = useState('');
-  const searching = phoneFragment(search) !== null;
+  const searching = search.trim() !== '';
   const matches = recordsApi.useCustomerMatchesQuery(searching ? search : skipToken);
   const [deleteCustomer] = recordsApi.useDeleteCustomerMutation();
 
@@ -61,7 +61,9 @@ export function CustomersScreen() {
               <Blank
                 icon="account-outline"
                 text={
-                  searching ? 'No customer has this number.' : 'Customers appear here as you take in their devices.'
+                  searching
+                    ? 'No match. Type at least four digits of the phone number.'
+                    : 'Customers appear here as you take in their devices.'
                 }
               />
             )}

@@ -6,13 +6,13 @@ import {
   draftFields,
   FEW_JOBS_LEFT,
   formatMoney,
-  isBlankDraft,
   type JobFilter,
   UNCOLLECTED_AFTER_DAYS,
 } from '@parchi/rules';
 import { Action, Notice, space, tileColors } from '@parchi/widgets';
 
 import { Loaded } from '../../components/Loaded';
+import { begunDraft } from '../../store/drafts';
 import { recordsApi } from '../../store/recordsApi';
 import { useAppSelector } from '../../store/store';
 
@@ -29,9 +29,10 @@ function UnfinishedIntake() {
   const navigation = useNavigation();
   // Under the intake itself, this would redraw with every key.
   const focused = useIsFocused();
-  const whose = useAppSelector(({ drafts: { fresh } }) =>
-    focused && fresh && !isBlankDraft(fresh) ? draftFields(fresh).name : null,
-  );
+  const whose = useAppSelector((state) => {
+    const draft = focused && begunDraft(state);
+    return draft ? draftFields(draft).name : null;
+  });
   if (whose === null) return null;
   return (
     <Notice icon="file-edit-outline" text={whose ? `Unfinished intake for ${whose}` : 'Unfinished intake'}>

@@ -36,7 +36,7 @@ function Correction({ job }: { job: Job }) {
 
 export function EditIntakeScreen({ route }: ScreenProps<'EditIntake'>) {
   const query = recordsApi.useJobQuery(route.params.jobId);
-  if (query.data) return <Correction job={query.data} />;
+  if (query.data && !query.error) return <Correction job={query.data} />;
   return (
     <Screen title="Edit intake">
       <Loaded query={query} />

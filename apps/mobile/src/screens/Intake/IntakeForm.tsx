@@ -11,6 +11,7 @@ import { saveDraft } from '../../store/intake';
 import { useAppDispatch, useAppSelector } from '../../store/store';
 
 import { ChecklistStep } from './components/ChecklistStep';
+import { PinnedStanding } from './components/CustomerStanding';
 import { CustomerStep } from './components/CustomerStep';
 import { DeviceStep } from './components/DeviceStep';
 import { IntakeFooter } from './components/IntakeFooter';
@@ -58,7 +59,12 @@ export function IntakeForm({ title, opening, checklistLabels, actions, onSaved }
         <Screen
           title={title}
           actions={actions}
-          pinned={<StepBar step={step} />}
+          pinned={
+            <>
+              <StepBar step={step} />
+              {step === 'Device' && !opening.editing && <PinnedStanding />}
+            </>
+          }
           contentKey={step}
           footer={<IntakeFooter step={step} checklistLabels={checklistLabels} onSave={save} />}
         >

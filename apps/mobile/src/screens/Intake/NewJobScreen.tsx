@@ -1,11 +1,12 @@
 import { useState } from 'react';
 
-import { blankDraft, isBlankDraft } from '@parchi/rules';
+import { blankDraft } from '@parchi/rules';
 import { IconAction, useAsk } from '@parchi/widgets';
 
 import { newId } from '../../device/ids';
 import { useShop } from '../../hooks/useShop';
 import type { ScreenProps } from '../../navigation/routes';
+import { begunDraft } from '../../store/drafts';
 import { closeDraft } from '../../store/intake';
 import { useAppStore } from '../../store/store';
 
@@ -16,12 +17,14 @@ export function NewJobScreen({ navigation }: ScreenProps<'NewJob'>) {
   const store = useAppStore();
   const ask = useAsk();
   const { checklistLabels } = useShop();
-  const begunDraft = () => [store.getState().drafts.fresh].find((draft) => draft && !isBlankDraft(draft));
-  const [opening] = useState(() => begunDraft() ?? blankDraft(newId()));
+  const [opening] = useState(() => begunDraft(store.getState()) ?? blankDraft(newId()));
 
   async function discard() {
     const question = { title: 'Discard this intake?', text: 'What you typed and its photos will be deleted.' };
-    if (begunDraft() && !(await ask({ ...question, choices: ['Discard'], destructive: true, dismiss: 'Keep it' })))
+    if (
+      begunDraft(store.getState()) &&
+      !(await ask({ ...question, choices: ['Discard'], destructive: true, dismiss: 'Keep it' }))
+    )
       return;
     navigation.goBack();
     await store.dispatch(closeDraft('fresh'));

@@ -1,3 +1,4 @@
+import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import { useWindowDimensions } from 'react-native';
 
 import { type Job, type MessageKind, offeredMessage, STAGE_LABELS } from '@parchi/rules';
@@ -62,7 +63,13 @@ function JobDetail({ job }: { job: Job }) {
 
 export function JobScreen({ route }: ScreenProps<'Job'>) {
   const query = recordsApi.useJobQuery(route.params.jobId);
-  if (query.currentData) return <JobDetail job={query.currentData} />;
+  if (query.currentData && !query.error) {
+    return (
+      <ActionSheetProvider>
+        <JobDetail job={query.currentData} />
+      </ActionSheetProvider>
+    );
+  }
   return (
     <Screen title="Job">
       <Loaded query={{ ...query, data: undefined }} />

@@ -1,4 +1,13 @@
-import { amountDue, formatMoney, type Job, type Paise, readAmount, STAGE_LABELS, type Status } from '@parchi/rules';
+import {
+  balanceOf,
+  formatMoney,
+  type Job,
+  type Paise,
+  readAmount,
+  readKeptAmount,
+  STAGE_LABELS,
+  type Status,
+} from '@parchi/rules';
 import { useAsk, usePresent } from '@parchi/widgets';
 
 import { currentJob } from '../../store/jobs';
@@ -29,10 +38,17 @@ export function useStatusChange() {
       const wording = { title: 'No estimate yet', label: 'Final amount', button: 'Save amount' };
       return (await askEstimate(job, { ...wording, read: readAmount })) ? deliver(jobId) : false;
     }
-    const due = amountDue(job);
-    if (due === 0) return store(job, 'delivered');
+    const { state, amount } = balanceOf(job);
+    if (state === 'refund') {
+      const question = {
+        title: `Refund due ${formatMoney(amount)}`,
+        text: 'The customer has paid more than the estimate.',
+      };
+      if (!(await ask({ ...question, choices: ['Mark delivered'], dismiss: 'Not now' }))) return false;
+    }
+    if (state !== 'due') return store(job, 'delivered');
     const answer = await ask({
-      title: `${formatMoney(due)} is still due`,
+      title: `${formatMoney(amount)} is still due`,
       text: 'Collect it before handing over the device?',
       choices: ['Add payment', 'Deliver anyway'],
       dismiss: 'Not now',
@@ -55,7 +71,7 @@ export function useStatusChange() {
         button="Cancel job"
         initial={0}
         account={{ ...job, status: 'cancelled' }}
-        read={readAmount}
+        read={readKeptAmount(job)}
         save={(kept) => store(job, 'cancelled', kept)}
         close={close}
       />

@@ -11,13 +11,14 @@ import { SearchField } from '../../components/SearchField';
 import { useNewJob } from '../../hooks/useNewJob';
 import type { DrawerParams } from '../../navigation/routes';
 
-const FILTERS: JobFilter[] = ['all', 'open', ...STATUSES, 'today', 'dues', 'uncollected'];
+/** The tiles' filters come first, where they are in view. */
+const FILTERS = [...new Set<JobFilter>(['all', 'open', 'today', 'dues', 'ready', ...STATUSES, 'uncollected'])];
 const LABELS: Record<JobFilter, string> = {
   ...STAGE_LABELS,
   all: 'All',
   open: 'Open',
   today: 'Today',
-  dues: 'With dues',
+  dues: 'Dues',
   uncollected: 'Not collected',
 };
 

@@ -3,7 +3,6 @@ import { useState } from 'react';
 
 import type { Contact } from '@parchi/records';
 import {
-  formatBalance,
   formatPhone,
   isStepBack,
   type Job,
@@ -43,6 +42,7 @@ function Composer({ job, opensOn, onClose }: Props & { job: Job }) {
 
   const text = message.textFor(job);
   const { error } = readMessage(text);
+  const staleness = message.changeUnder(job);
   const phone = recipientOf(job);
   const stage = STAGES.find((known) => known === kind);
   const route = stage ? statusRoute(job.status, stage) : [];
@@ -60,7 +60,7 @@ function Composer({ job, opensOn, onClose }: Props & { job: Job }) {
     if (error || !(await storeStatus())) return null;
     const current = await dispatch(currentJob(job.id));
     // The balance changed just now under an edited text: stay, so that the operator sees the notice.
-    if (message.isBehind(current) && !message.isBehind(job)) return null;
+    if (message.changeUnder(current) !== staleness) return null;
     const finalText = readMessage(message.textFor(current)).value ?? text;
     const channel = await open(finalText);
     if (channel) await log({ kind: 'message', about: kind, channel, text: finalText });
@@ -87,7 +87,11 @@ function Composer({ job, opensOn, onClose }: Props & { job: Job }) {
 
   const { warning } = readPhone(`+${phone}`);
   return (
-    <Sheet title="WhatsApp update" onClose={onClose}>
+    <Sheet
+      title="WhatsApp update"
+      onClose={onClose}
+      footer={<Action label="Send on WhatsApp" icon="whatsapp" look="filled" onPress={send} />}
+    >
       <PillChoice label="Stage" options={messageKindsFor(job)} labels={STAGE_LABELS} value={kind} onChange={choose} />
       <Words kind="label">
         To {job.customerName}, {formatPhone(phone)}
@@ -95,14 +99,7 @@ function Composer({ job, opensOn, onClose }: Props & { job: Job }) {
       {warning && <Notice tone="warning" text={warning} />}
       <Field label="Message" multiline value={text} onChangeText={message.write} error={error} />
       {message.isEdited && (
-        <Notice
-          tone={message.isBehind(job) ? 'warning' : 'info'}
-          text={
-            message.isBehind(job)
-              ? `The balance changed after you edited this text. It is now ${formatBalance(job)}.`
-              : 'You have edited this text.'
-          }
-        >
+        <Notice tone={staleness ? 'warning' : 'info'} text={staleness ?? 'You have edited this text.'}>
           <Action look="plain" label="Write it anew" onPress={message.writeAnew} />
         </Notice>
       )}
@@ -117,7 +114,6 @@ function Composer({ job, opensOn, onClose }: Props & { job: Job }) {
         <Action label={copied === text ? 'Copied' : 'Copy'} icon="content-copy" grow onPress={copy} />
         <Action label="Call" icon="phone-outline" grow onPress={call} />
       </Row>
-      <Action label="Send on WhatsApp" icon="whatsapp" look="filled" onPress={send} />
     </Sheet>
   );
 }

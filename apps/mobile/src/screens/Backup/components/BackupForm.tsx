@@ -56,7 +56,9 @@ export function BackupForm() {
         </>
       )}
       <ErrandStatus name="backup" />
-      {busy && <Notice text="You can go on working. Keep Parchi open until the backup ends." />}
+      {busy && (
+        <Notice text="Keep Parchi open until the backup ends. Other screens may wait while it reads your jobs." />
+      )}
       {missingPhotos === 0 && <Notice tone="good" text="Backup complete" />}
       {Boolean(missingPhotos) && (
         <Notice

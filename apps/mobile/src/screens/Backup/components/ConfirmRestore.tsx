@@ -16,7 +16,14 @@ export function ConfirmRestore({ manifest, close }: { manifest: Manifest; close:
   }
 
   return (
-    <Sheet title="Restore this backup?" onClose={() => close()}>
+    <Sheet
+      title="Restore this backup?"
+      holdsInput
+      onClose={() => close()}
+      footer={
+        <Action label="Replace and restore" look="filled" tone={present ? 'danger' : 'primary'} onPress={confirm} />
+      }
+    >
       <Fact label="Shop" value={shopName} />
       <Fact label="Jobs" value={String(jobCount)} />
       <Fact label="Photos" value={String(photoCount)} />
@@ -29,7 +36,6 @@ export function ConfirmRestore({ manifest, close }: { manifest: Manifest; close:
         {...form.field('last')}
       />
       {present && <Notice tone="warning" text="Every job, photo and setting now on this phone will be replaced." />}
-      <Action label="Replace and restore" look="filled" tone={present ? 'danger' : 'primary'} onPress={confirm} />
     </Sheet>
   );
 }

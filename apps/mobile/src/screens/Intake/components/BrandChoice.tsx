@@ -1,9 +1,10 @@
 import { useState } from 'react';
 
-import { QUICK_BRANDS, suggestBrands } from '@parchi/rules';
+import { draftFields, isListedModel, QUICK_BRANDS, suggestBrands } from '@parchi/rules';
 import { Pill, Pills } from '@parchi/widgets';
 
 import { recordsApi } from '../../../store/recordsApi';
+import { useAppStore } from '../../../store/store';
 import { useDraftText, useIntake } from '../draftContext';
 
 import { DraftField } from './DraftField';
@@ -26,7 +27,8 @@ function OtherBrand({ asked, onChoose }: { asked: boolean; onChoose: (brand: str
 }
 
 export function BrandChoice() {
-  const { change, focus } = useIntake();
+  const { change, focus, select } = useIntake();
+  const store = useAppStore();
   const brand = useDraftText('brand');
   const [asked, setAsked] = useState(false);
   const isQuick = QUICK_BRANDS.includes(brand);
@@ -35,16 +37,22 @@ export function BrandChoice() {
   const isOther = !isQuick && (asked || wasOther || brand !== '');
   if (isOther !== wasOther) setWasOther(isOther);
 
+  /** One brand's model does not follow to another. Free text stays. */
+  function setBrand(chosen: string) {
+    const isStranded = chosen !== brand && isListedModel(draftFields(select(store.getState())));
+    change(isStranded && brand ? { brand: chosen, model: '' } : { brand: chosen });
+  }
+
   function choose(chosen: string) {
     setAsked(false);
-    change({ brand: chosen });
+    setBrand(chosen);
     focus('model');
   }
 
   function chooseOther() {
     setAsked(true);
     if (isOther) focus('brand');
-    else change({ brand: '' });
+    else setBrand('');
   }
 
   return (

@@ -1,20 +1,37 @@
-import { countOf, deviceTitle, formatMoney, STAGE_LABELS } from '@parchi/rules';
+import { countOf, deviceName, deviceTitle, draftFields, formatMoney, STAGE_LABELS } from '@parchi/rules';
 import { Notice } from '@parchi/widgets';
 
+import { useDraft } from '../draftContext';
 import { useCustomerHistory } from '../useCustomerHistory';
 
+type History = NonNullable<ReturnType<typeof useCustomerHistory>>;
+
 const MAX_LISTED = 3;
+
+const standingOf = ({ name, openJobs, dues }: History) =>
+  openJobs.length > 0 || dues > 0
+    ? [
+        `${name} has ${countOf(openJobs.length, 'open job')} and ${dues > 0 ? `${formatMoney(dues)} due` : 'nothing due'}.`,
+      ]
+    : [];
+
+function Standing({ history, lines }: { history: History; lines: string[] }) {
+  const text = [...standingOf(history), ...lines].join('\n');
+  return text ? <Notice tone={history.dues > 0 ? 'warning' : 'info'} text={text} /> : null;
+}
 
 /** A returning customer's open jobs and dues, while they stand at the counter. */
 export function CustomerStanding() {
   const history = useCustomerHistory();
-  if (!history || (history.openJobs.length === 0 && history.dues === 0)) return null;
-  const { name, openJobs, dues } = history;
-  const lines = [
-    `${name} has ${countOf(openJobs.length, 'open job')} and ${dues > 0 ? `${formatMoney(dues)} due` : 'nothing due'}.`,
-    ...openJobs
-      .slice(0, MAX_LISTED)
-      .map((job) => `${job.jobNumber} · ${deviceTitle(job)} · ${STAGE_LABELS[job.status]}`),
-  ];
-  return <Notice tone={dues > 0 ? 'warning' : 'info'} text={lines.join('\n')} />;
+  if (!history) return null;
+  const jobs = history.openJobs.slice(0, MAX_LISTED);
+  const lines = jobs.map((job) => `${job.jobNumber} · ${deviceTitle(job)} · ${STAGE_LABELS[job.status]}`);
+  return <Standing history={history} lines={lines} />;
+}
+
+/** The Device step opens scrolled past what was prefilled, so this keeps it and the dues in sight. */
+export function PinnedStanding() {
+  const history = useCustomerHistory();
+  const device = useDraft((draft) => deviceName(draftFields(draft)));
+  return history ? <Standing history={history} lines={[`Device: ${device || 'not chosen'}`]} /> : null;
 }

@@ -2,7 +2,6 @@ import { useIntake } from '../draftContext';
 
 import { Amounts } from './Amounts';
 import { BrandChoice } from './BrandChoice';
-import { CustomerStanding } from './CustomerStanding';
 import { DraftField } from './DraftField';
 import { ImeiField } from './ImeiField';
 import { ImeiHistory } from './ImeiHistory';
@@ -14,7 +13,6 @@ export function DeviceStep() {
   const isNew = useIntake().kind === 'fresh';
   return (
     <>
-      {isNew && <CustomerStanding />}
       <KnownDevices />
       <BrandChoice />
       <ModelField />

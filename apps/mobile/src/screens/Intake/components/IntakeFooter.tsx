@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { View } from 'react-native';
 
 import { INTAKE_STEPS, type IntakeStep } from '@parchi/rules';
@@ -17,6 +17,7 @@ interface Props {
 export function IntakeFooter({ step, checklistLabels, onSave }: Props) {
   const { kind, change, next } = useIntake();
   const previous = INTAKE_STEPS[INTAKE_STEPS.indexOf(step) - 1];
+  const [marked, setMarked] = useState<number[]>([]);
   const isLast = step === 'Checklist';
   const canSave = isLast || kind === 'edit';
 
@@ -28,7 +29,7 @@ export function IntakeFooter({ step, checklistLabels, onSave }: Props) {
 
   return (
     <>
-      {isLast && <RestOk labels={checklistLabels} />}
+      {isLast && <RestOk labels={checklistLabels} marked={marked} setMarked={setMarked} />}
       <Row>
         {previous && <Action label="Back" onPress={() => change({ step: previous })} />}
         {!isLast && <Action ref={nextButton} label="Next" look={canSave ? 'outlined' : 'filled'} grow onPress={next} />}

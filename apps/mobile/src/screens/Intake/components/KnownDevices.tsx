@@ -20,7 +20,8 @@ export function KnownDevices() {
             icon="history"
             label={deviceName(device)}
             chosen={deviceKey(device) === chosenKey}
-            onPress={() => change(device)}
+            // As a prefill, it goes when the number changes.
+            onPress={() => change({ brand: null, model: null, prefill: { name: history.name, ...device } })}
           />
         ))}
       </Pills>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type CameraErrand, type Photo, PHOTO_SLOTS, type PhotoSlot, SLOT_LABELS } from '@parchi/rules';
-import { colors, Glyph, IconAction, radius, space, Touch, Words } from '@parchi/widgets';
+import { colors, Glyph, IconAction, radius, space, Touch, Waiting, Words } from '@parchi/widgets';
 
 import { CameraRefused } from '../../../components/CameraRefused';
 import { Thumbnail, THUMBNAIL_SIZE } from '../../../components/PhotoView';
@@ -15,10 +15,11 @@ import { useDraft, useIntake } from '../draftContext';
 const MAX_DAMAGE_PHOTOS = 20;
 
 function EmptySlot({ slot, another, onPress }: { slot: PhotoSlot; another: boolean; onPress: () => void }) {
+  const busySlot = useDraft((draft) => draft.atCamera?.slot);
   return (
-    <Touch aria-label={`Take ${slot} photo`} onPress={onPress} style={styles.slot}>
+    <Touch aria-label={`Take ${slot} photo`} disabled={busySlot !== undefined} onPress={onPress} style={styles.slot}>
       <View style={styles.placeholder}>
-        <Glyph name="camera-plus-outline" size={28} />
+        {busySlot === slot ? <Waiting /> : <Glyph name="camera-plus-outline" size={28} />}
       </View>
       <Words kind="strong">{another ? 'More damage' : SLOT_LABELS[slot]}</Words>
     </Touch>

@@ -1,19 +1,26 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, type View } from 'react-native';
 
-import { type CheckState, isDead, summariseChecklist, withLabels } from '@parchi/rules';
+import { type CheckState, signOfDeath, summariseChecklist, withLabels } from '@parchi/rules';
 import { Action, Row, useAsk, Words } from '@parchi/widgets';
 
 import { draftActions } from '../../../store/drafts';
 import { useAppDispatch } from '../../../store/store';
 import { useDraft, useIntake } from '../draftContext';
 
-export function RestOk({ labels }: { labels: string[] }) {
+interface Props {
+  labels: string[];
+  /** The items that Rest OK has set, kept above so that Undo outlasts a visit to another step. */
+  marked: number[];
+  setMarked: (positions: number[]) => void;
+}
+
+export function RestOk({ labels, marked, setMarked }: Props) {
   const { kind } = useIntake();
   const dispatch = useAppDispatch();
   const ask = useAsk();
   const checklist = useDraft((draft) => draft.checklist);
-  const [marked, setMarked] = useState<number[]>([]);
+  const problem = useDraft((draft) => draft.problem);
 
   const positionsIn = (state: CheckState) =>
     checklist.flatMap((entry, position) => (entry.state === state ? position : []));
@@ -23,9 +30,10 @@ export function RestOk({ labels }: { labels: string[] }) {
   const undoable = positionsIn('ok').filter((position) => marked.includes(position));
 
   async function markRest() {
-    if (isDead(withLabels(checklist, labels))) {
+    const title = signOfDeath(withLabels(checklist, labels), problem);
+    if (title) {
       const text = 'A dead device cannot be tested. Marking the rest OK says that they worked when it came in.';
-      const question = { title: 'Power is faulty', text, dismiss: 'Leave them not checked' };
+      const question = { title, text, dismiss: 'Leave them not checked' };
       if (!(await ask({ ...question, choices: ['Mark the rest OK'] }))) return;
     }
     setMarked([...undoable, ...rest]);

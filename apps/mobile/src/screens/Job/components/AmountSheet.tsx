@@ -37,7 +37,12 @@ export function AmountSheet<Amount extends Paise | null>(props: Props<Amount>) {
   });
 
   return (
-    <Sheet title={title} onClose={() => close()}>
+    <Sheet
+      title={title}
+      holdsInput={typed !== amountAsTyped(initial)}
+      onClose={() => close()}
+      footer={<Action label={button} look="filled" onPress={submit} />}
+    >
       {text ? <Words>{text}</Words> : null}
       <Field
         label={label}
@@ -51,7 +56,6 @@ export function AmountSheet<Amount extends Paise | null>(props: Props<Amount>) {
         onSubmitEditing={submit}
       />
       {value !== undefined && <Fact label="Balance" value={formatBalance({ ...account, estimatedCost: value })} />}
-      <Action label={button} look="filled" onPress={submit} />
     </Sheet>
   );
 }

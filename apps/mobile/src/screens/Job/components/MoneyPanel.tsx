@@ -4,10 +4,12 @@ import {
   formatDateTime,
   formatEstimate,
   formatMoney,
+  isOpen,
   type Job,
   METHOD_LABELS,
   type Payment,
   PAYMENT_KIND_LABELS,
+  readAmount,
   readOptionalAmount,
 } from '@parchi/rules';
 import { Action, colors, Fact, IconAction, Panel, space, useAsk, Words } from '@parchi/widgets';
@@ -21,12 +23,13 @@ const ESTIMATE_SHEET = {
   title: 'Edit estimate',
   label: 'Estimated cost',
   button: 'Save estimate',
-  read: readOptionalAmount,
 };
 
 export function MoneyPanel({ job }: { job: Job }) {
   const ask = useAsk();
   const askEstimate = useEstimateSheet();
+  // Only an open job can wait for its price.
+  const read = isOpen(job.status) ? readOptionalAmount : readAmount;
   const [removePayment] = recordsApi.useRemovePaymentMutation();
 
   const remove = useAction('The payment was not removed', async ({ id, amount }: Payment) => {
@@ -39,7 +42,9 @@ export function MoneyPanel({ job }: { job: Job }) {
   return (
     <Panel
       title="Payments"
-      action={<Action look="plain" label="Edit estimate" onPress={() => askEstimate(job, ESTIMATE_SHEET)} />}
+      action={
+        <Action look="plain" label="Edit estimate" onPress={() => askEstimate(job, { ...ESTIMATE_SHEET, read })} />
+      }
     >
       <Fact label="Estimated cost" value={formatEstimate(job.estimatedCost)} />
       {job.payments.length === 0 && <Words tone="secondary">Nothing paid yet.</Words>}

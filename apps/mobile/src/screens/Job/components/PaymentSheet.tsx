@@ -40,7 +40,12 @@ function PaymentSheet({ job, close }: { job: Job; close: (saved?: true) => void 
   });
 
   return (
-    <Sheet title="Add payment" onClose={() => close()}>
+    <Sheet
+      title="Add payment"
+      holdsInput={form.changed}
+      onClose={() => close()}
+      footer={<Action label="Save payment" look="filled" onPress={save} />}
+    >
       <Field {...amount} label="Amount" inputMode="decimal" autoFocus returnKeyType="done" onSubmitEditing={save} />
       {due > 0 && (
         <Pills label="Suggestions">
@@ -61,7 +66,6 @@ function PaymentSheet({ job, close }: { job: Job; close: (saved?: true) => void 
         label="Balance after this"
         value={formatBalance(afterPayment(job, readPaymentAmount(amount.value).value ?? 0))}
       />
-      <Action label="Save payment" look="filled" onPress={save} />
     </Sheet>
   );
 }
