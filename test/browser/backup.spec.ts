@@ -5,7 +5,19 @@ import { join } from 'node:path';
 import { openSqlite } from '../../packages/sample/src';
 
 import { expect, test } from './support/fixtures';
-import { backUp, button, buyPremium, confirmRestore, field, findBackups, freeShopOf , heading, payByQr, startBackup, startRestore } from './support/premium';
+import {
+  backUp,
+  button,
+  buyPremium,
+  confirmRestore,
+  field,
+  findBackups,
+  freeShopOf,
+  heading,
+  payByQr,
+  startBackup,
+  startRestore,
+} from './support/premium';
 
 const ICON = readFileSync(join(__dirname, '../../apps/mobile/assets/favicon.png'));
 /** Real pictures, each with a different tail, and large enough to cross the backup's chunks. */

@@ -98,6 +98,10 @@ test('cancelling with 600 paid and nothing kept is a refund, which lowers no due
   await shop.openJob('JOB-00002');
   await shop.tap('More actions', 'Cancel job');
   await expect(shop.field('Amount the shop keeps')).toHaveValue('0');
+  await shop.field('Amount the shop keeps').fill('900');
+  await shop.answer('Cancel job');
+  await expect(shop.text('More than the ₹600.00 that was paid.')).toBeVisible();
+  await shop.field('Amount the shop keeps').fill('0');
   await shop.answer('Cancel job');
   await shop.expectBalance('Refund due ₹600.00');
   await shop.tap('Go back');
