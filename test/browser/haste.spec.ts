@@ -100,3 +100,17 @@ test('a sheet’s main button stays in view when the keyboard takes half the scr
   await shop.tap('Close', 'WhatsApp update');
   await expect(shop.button('Send on WhatsApp')).toBeInViewport({ ratio: 1 });
 });
+
+test('the browser’s back button asks once about unsaved changes, and keeps its place', async ({ openShop }) => {
+  const shop = await openShop();
+  await shop.tap('Settings', /^Shop details/);
+  await shop.field('Address').fill('Station Road');
+  for (const answer of ['Keep editing', 'Discard']) {
+    await shop.page.evaluate(() => history.back());
+    await expect(shop.heading('Discard your changes?')).toHaveCount(1);
+    await expect(shop.page).toHaveURL(/\/settings\/shop$/);
+    await shop.answer(answer);
+  }
+  await expect(shop.heading('Settings')).toBeVisible();
+  await expect(shop.page).toHaveURL(/\/settings$/);
+});

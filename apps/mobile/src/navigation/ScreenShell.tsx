@@ -19,14 +19,14 @@ function Crashed({ resetErrorBoundary }: FallbackProps) {
   );
 }
 
-/** A browser's back button, which arrives as a reset, closes a sheet or question before it leaves the screen. */
+/** A browser's back button closes a sheet or question before it leaves the screen. */
 function BackButton() {
   const navigation = useNavigation();
   const dismissTop = useDismissTop();
   useEffect(
     () =>
       navigation.addListener('beforeRemove', (event) => {
-        if (event.data.action.type === 'RESET' && dismissTop()) event.preventDefault();
+        if (['GO_BACK', 'RESET'].includes(event.data.action.type) && dismissTop()) event.preventDefault();
       }),
     [navigation, dismissTop],
   );

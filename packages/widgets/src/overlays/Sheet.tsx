@@ -27,9 +27,9 @@ interface Props {
 export function Sheet({ title, footer, holdsInput, onClose, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(({ height }) => height);
-  const topInset = top + space.l;
   const room = {
-    maxHeight: useWindowDimensions().height - topInset - keyboardHeight,
+    // Always short of the top: the library never moves a sheet to position 0, and would leave it out of sight.
+    maxHeight: useWindowDimensions().height - top - space.l - keyboardHeight,
     paddingBottom: space.m + (keyboardHeight > 0 ? 0 : bottom),
   };
   return (
@@ -46,7 +46,7 @@ export function Sheet({ title, footer, holdsInput, onClose, children }: Props) {
         overDragResistanceFactor={0}
         // A browser would scroll to the focused field while it is still below the screen.
         animateOnMount={Platform.OS !== 'web'}
-        topInset={topInset}
+        topInset={top}
       >
         <BottomSheetView>
           <View style={[styles.sheet, room]}>

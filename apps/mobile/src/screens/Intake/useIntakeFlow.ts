@@ -10,6 +10,7 @@ import {
 } from '@parchi/rules';
 
 import { draftActions, kindOfDraft } from '../../store/drafts';
+import { enterPhone } from '../../store/intake';
 import { useAppSelector, useAppStore } from '../../store/store';
 
 import type { IntakeControls } from './draftContext';
@@ -38,7 +39,10 @@ export function useIntakeFlow(opening: IntakeDraft) {
       change: (changes) => store.dispatch(draftActions.changed({ kind, changes })),
       focus: (field) => controls.inputs.get(field)?.focus(),
       openingField: () => flawedField.current ?? firstField(controls.select(store.getState())),
-      next() {
+      async next() {
+        // A returning customer's name may still be on its way.
+        const typed = controls.select(store.getState());
+        if (typed.step === 'Customer' && !draftFields(typed).name) await store.dispatch(enterPhone(kind, typed.phone));
         const draft = controls.select(store.getState());
         const { flaw } = readIntake(draft);
         if (flaw?.step === draft.step) return showFlaw(flaw);
