@@ -1,13 +1,12 @@
 import { writeFileSync } from 'node:fs';
 
-import { type BrowserContext, test } from '@playwright/test';
+import { type BrowserContext, type Page, test } from '@playwright/test';
 
 /** What a browser's camera gives unless asked for more. */
 export const FRAME = { width: 640, height: 480 };
 
 /** Chromium's fake camera, which plays a file and reads it anew each time that it is switched on. */
-export function fakeCamera() {
-  const file = test.info().outputPath('camera.mjpeg');
+export function fakeCamera(file = test.info().outputPath('camera.mjpeg')) {
   return {
     browser: {
       permissions: ['camera'],
@@ -24,6 +23,10 @@ export function fakeCamera() {
   };
 }
 
+declare global {
+  var cameraTracks: MediaStreamTrack[];
+}
+
 /** An init script. It lists the camera's tracks in `cameraTracks`, to see that they are switched off. */
 export function watchCamera() {
   const getUserMedia = navigator.mediaDevices?.getUserMedia.bind(navigator.mediaDevices);
@@ -36,5 +39,5 @@ export function watchCamera() {
   };
 }
 
-export const cameraIsOn = (page) =>
+export const cameraIsOn = (page: Page) =>
   page.evaluate(() => globalThis.cameraTracks.some(({ readyState }) => readyState === 'live'));
