@@ -65,4 +65,13 @@ test('a long list loads as it scrolls, to the first job', async ({ openShop }) =
     await expect(shop.jobRow('JOB-00001')).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [50] });
   expect(await shop.jobRow().count()).toBeLessThan(60);
+
+  // Nor does it draw them all while another screen covers it.
+  const drawn = shop.page.locator('button', { hasText: 'JOB-' });
+  await shop.openJob('JOB-00001');
+  await shop.tap('Go back');
+  await expect(shop.jobRow('JOB-00001')).toBeInViewport();
+  await shop.tap('Menu', 'Settings');
+  await expect(shop.jobRow()).toHaveCount(0);
+  expect(await drawn.count()).toBeLessThan(90);
 });

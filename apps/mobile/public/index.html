@@ -19,6 +19,11 @@
       #root {
         display: flex;
       }
+      /* The navigators give a covered screen no size, and a list in it would then draw every row that it has loaded. */
+      #root div[style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       textarea {
         field-sizing: content;
       }
