@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Glyph, type GlyphName } from './Glyph';
-import { space } from './theme';
+import { colors, space } from './theme';
 import { Words } from './Words';
 
 /** Stands where there is nothing to show, and says what to do next. */
@@ -20,7 +19,7 @@ export function Blank({ icon, text, children }: { icon: GlyphName; text: string;
 }
 
 export function Waiting() {
-  return <ActivityIndicator aria-label="Loading" style={styles.blank} />;
+  return <ActivityIndicator aria-label="Loading" color={colors.primary} style={styles.blank} />;
 }
 
 const styles = StyleSheet.create({

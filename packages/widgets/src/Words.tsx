@@ -8,8 +8,11 @@ interface Props extends TextProps {
 }
 
 export function Words({ kind = 'body', tone = 'text', style, ...text }: Props) {
-  return <Text {...text} style={[styles[kind], { color: colors[tone] }, style]} />;
+  return <Text {...text} style={[styles[kind], inks[tone], style]} />;
 }
+
+// Declared styles become classes in a browser, where an inline one is compiled at every draw.
+const inks = StyleSheet.create(Object.fromEntries(Object.entries(colors).map(([tone, color]) => [tone, { color }])));
 
 const sized = (fontFamily: string, fontSize: number) => ({ fontFamily, fontSize, flexShrink: 1 });
 

@@ -1,4 +1,4 @@
-import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 export const colors = {
   primary: '#18435A',
@@ -32,12 +32,15 @@ export const TOUCH_TARGET = 48;
 /** Keeps content to a readable width on a wide screen. */
 export const readableColumn = { width: '100%', maxWidth: 640, alignSelf: 'center' } as const;
 
+/** Paper's Babel plugin knows its light theme only as DefaultTheme. Any name unknown to it bundles all of Paper. */
 export const paperTheme: MD3Theme = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
+  // An input would otherwise animate, at every key, a label that Field draws itself.
+  animation: { scale: 0 },
   roundness: radius.control,
   fonts: configureFonts({ config: { fontFamily: fonts.regular, fontWeight: '400', letterSpacing: 0 } }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.primary,
     background: colors.card,
     surface: colors.card,
