@@ -3,7 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { JobQuery } from '@parchi/records';
-import { formatDate, type JobSummary } from '@parchi/rules';
+import { formatDate, type JobSummary, lastMidnight } from '@parchi/rules';
 import { Blank, colors, space, Words } from '@parchi/widgets';
 
 import { recordsApi } from '../store/recordsApi';
@@ -15,9 +15,9 @@ type Line = JobSummary | { id: string; day: string };
 
 const withDays = (jobs: JobSummary[]) =>
   jobs.flatMap((job, index): Line[] => {
-    const day = formatDate(job.createdAt);
     const above = jobs[index - 1];
-    return above && formatDate(above.createdAt) === day ? [job] : [{ id: `day of ${job.id}`, day }, job];
+    if (above && lastMidnight(above.createdAt) === lastMidnight(job.createdAt)) return [job];
+    return [{ id: `day of ${job.id}`, day: formatDate(job.createdAt) }, job];
   });
 
 const renderLine = ({ item }: { item: Line }) =>

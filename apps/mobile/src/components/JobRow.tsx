@@ -4,13 +4,18 @@ import { memo } from 'react';
 import { awaitsTelling, balanceOf, deviceTitle, formatBalance, type JobSummary, STAGE_LABELS } from '@parchi/rules';
 import { ListRow, Row, Words } from '@parchi/widgets';
 
+import { loadJob } from '../store/recordsApi';
+import { useAppDispatch } from '../store/store';
+
 import { BALANCE_TONES, STATUS_LOOK } from './statusLook';
 
 export const JobRow = memo(function JobRow({ job }: { job: JobSummary }) {
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const open = () => dispatch(loadJob(job.id)).then(() => navigation.navigate('Job', { jobId: job.id }));
   const look = STATUS_LOOK[job.status];
   return (
-    <ListRow {...look} onPress={() => navigation.navigate('Job', { jobId: job.id })}>
+    <ListRow {...look} onPress={open}>
       <Row spread>
         <Words kind="strong" numberOfLines={2}>
           {job.customerName}

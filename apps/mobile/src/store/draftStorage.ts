@@ -33,6 +33,8 @@ function keepStored(
   async function catchUp() {
     if (writing || shallowEqual(written, watch(getState()))) return;
     writing = true;
+    // The suggestions that this key calls for get into the database's queue first.
+    await new Promise((resolve) => setTimeout(resolve));
     written = watch(getState());
     const failure = await dispatch(flush()).then(
       () => undefined,

@@ -9,7 +9,8 @@ export interface Services {
   database: Database;
 }
 
-export const TAGS = ['Shop', 'Jobs', 'Entitlement', 'Backups', 'Clock'] as const;
+/** 'Job' is one job in full. 'Jobs' is all that is drawn from many: lists, figures and suggestions. */
+export const TAGS = ['Shop', 'Job', 'Jobs', 'Entitlement', 'Backups', 'Clock'] as const;
 type Tag = (typeof TAGS)[number];
 
 export const perform =

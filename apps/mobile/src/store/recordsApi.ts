@@ -1,4 +1,4 @@
-import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
+import { type BaseQueryApi, createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 
 import * as records from '@parchi/records';
 
@@ -7,6 +7,22 @@ import type { Failure } from './failure';
 
 type JobPage = Awaited<ReturnType<typeof records.listJobs>>;
 type CustomerPage = Awaited<ReturnType<typeof records.listCustomers>>;
+
+/** For a thunk that needs what the database holds at this moment. */
+export const FRESH = { subscribe: false, forceRefetch: true };
+
+/** Reads a job ahead of its screen, which then draws once and not first as a spinner. A failure shows on that screen. */
+export const loadJob =
+  (jobId: string) =>
+  async (dispatch: BaseQueryApi['dispatch']): Promise<void> =>
+    void (await dispatch(recordsApi.endpoints.job.initiate(jobId, FRESH)));
+
+/** The changed job is read first, so that it does not queue behind the lists and figures of the screens under it. */
+const changesJob = <Input extends { jobId: string }, Result>(operation: records.Operation<Input, Result>) => ({
+  ...writes(operation, 'Jobs'),
+  queryFn: (input: Input, api: BaseQueryApi) =>
+    perform(operation)(input, api).finally(() => api.dispatch(loadJob(input.jobId))),
+});
 
 /** The database as screens see it. Network calls stay out, since a pending one would hold back every refresh. */
 export const recordsApi = createApi({
@@ -20,7 +36,7 @@ export const recordsApi = createApi({
     premium: build.query(reads(records.getPremium, 'Entitlement', 'Clock')),
     lastBackup: build.query(reads(records.getLastBackup, 'Backups')),
     dashboard: build.query(reads(records.getDashboard, 'Jobs', 'Clock')),
-    job: build.query(reads(records.getJob, 'Jobs')),
+    job: build.query(reads(records.getJob, 'Job')),
     jobByNumber: build.query(reads(records.findJobByNumber, 'Jobs')),
     customerMatches: build.query(reads(records.matchCustomers, 'Jobs')),
     customerHistory: build.query(reads(records.getCustomerHistory, 'Jobs')),
@@ -45,17 +61,14 @@ export const recordsApi = createApi({
     setUpShop: build.mutation(writes(records.setUpShop, 'Shop')),
     updateShop: build.mutation(writes(records.updateShop, 'Shop')),
     setTemplate: build.mutation(writes(records.setTemplate, 'Shop')),
-    saveJob: build.mutation(writes(records.saveJob, 'Jobs')),
-    correctIntake: build.mutation(writes(records.correctIntake, 'Jobs')),
-    deleteJob: build.mutation(writes(records.deleteJob, 'Jobs')),
-    changeStatus: build.mutation(writes(records.changeStatus, 'Jobs')),
-    addPayment: build.mutation(writes(records.addPayment, 'Jobs')),
-    removePayment: build.mutation(writes(records.removePayment, 'Jobs')),
-    setEstimate: build.mutation(writes(records.setEstimate, 'Jobs')),
-    logContact: build.mutation(writes(records.logContact, 'Jobs')),
+    saveJob: build.mutation(changesJob(records.saveJob)),
+    correctIntake: build.mutation(changesJob(records.correctIntake)),
+    deleteJob: build.mutation(writes(records.deleteJob, 'Job', 'Jobs')),
+    changeStatus: build.mutation(changesJob(records.changeStatus)),
+    addPayment: build.mutation(changesJob(records.addPayment)),
+    removePayment: build.mutation(changesJob(records.removePayment)),
+    setEstimate: build.mutation(changesJob(records.setEstimate)),
+    logContact: build.mutation(changesJob(records.logContact)),
     deleteCustomer: build.mutation(writes(records.deleteCustomer, 'Jobs')),
   }),
 });
-
-/** For a thunk that needs what the database holds at this moment. */
-export const FRESH = { subscribe: false, forceRefetch: true };

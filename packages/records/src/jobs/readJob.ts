@@ -1,14 +1,4 @@
-import {
-  type ChecklistEntry,
-  type Job,
-  type JobSummary,
-  type LogEntry,
-  parseJobNumber,
-  type Payment,
-  type Photo,
-  Refusal,
-  withLabels,
-} from '@parchi/rules';
+import { type Job, type JobSummary, type LogEntry, parseJobNumber, Refusal, withLabels } from '@parchi/rules';
 
 import type { SqlValue } from '../database/driver';
 import { reading } from '../database/operation';
@@ -16,7 +6,8 @@ import { firstRow, type Session } from '../database/session';
 
 export type KeyedSummary = JobSummary & { key: number };
 type Stored<Row> = Omit<Row, 'told'> & { told: number };
-type JobRow = Omit<Job, 'checklist' | 'photos' | 'payments' | 'log'> & { key: number; checklistLabels: string };
+type Part = 'checklist' | 'photos' | 'payments' | 'log';
+type JobRow = Omit<Job, Part> & Record<Part | 'checklistLabels', string> & { key: number };
 
 export const PAID = '(SELECT coalesce(sum(amount), 0) FROM payments WHERE payments.job = jobs.key)';
 const SUMMARY = `jobs.key, jobs.id, jobNumber, customerName, brand, model, problem, status, estimatedCost, told,
@@ -30,31 +21,32 @@ export async function readSummaries(session: Session, source: string, params: Sq
   return rows.map((row) => ({ ...row, told: row.told === 1 }));
 }
 
-export async function readJob(session: Session, id: string): Promise<Job> {
-  const row = await firstRow<Stored<JobRow>>(
-    session,
-    `SELECT ${SUMMARY}, phone, messagePhone, imei, updatedAt, deliveredAt, terms, checklistLabels
-     FROM jobs JOIN customers ON customers.key = customer JOIN intake_forms ON intake_forms.key = form
-     WHERE jobs.id = ?`,
-    [id],
-  );
-  if (!row) throw missingJob();
-  const { key, checklistLabels, told, ...job } = row;
-  const parts = <Part>(columns: string, table: string, order: string) =>
-    session.all<Part>(`SELECT ${columns} FROM ${table} WHERE job = ? ORDER BY ${order}`, [key]);
+/** A job's rows of another table, as one JSON column. */
+function partsIn(table: string, columns: string[], order: string) {
+  const fields = columns.map((column) => `'${column}', ${column}`).join(', ');
+  return `(SELECT json_group_array(json_object(${fields}) ORDER BY ${order}) FROM ${table} WHERE job = jobs.key)`;
+}
 
-  const [checklist, photos, payments, events] = await Promise.all([
-    parts<ChecklistEntry>('state, note', 'checklist_entries', 'position'),
-    parts<Photo>('id, slot, filePath, takenAt', 'photos', 'key'),
-    parts<Payment>('id, amount, method, kind, paidAt, note', 'payments', 'paidAt, key'),
-    parts<{ detail: string }>('id, at, kind, detail', 'job_events', 'key'),
-  ]);
+/** One statement, since each costs three trips to SQLite's thread. */
+const WHOLE_JOB = `SELECT ${SUMMARY}, phone, messagePhone, imei, updatedAt, deliveredAt, terms, checklistLabels,
+    ${partsIn('checklist_entries', ['state', 'note'], 'position')} AS checklist,
+    ${partsIn('photos', ['id', 'slot', 'filePath', 'takenAt'], 'key')} AS photos,
+    ${partsIn('payments', ['id', 'amount', 'method', 'kind', 'paidAt', 'note'], 'paidAt, key')} AS payments,
+    ${partsIn('job_events', ['id', 'at', 'kind', 'detail'], 'key')} AS log
+  FROM jobs JOIN customers ON customers.key = customer JOIN intake_forms ON intake_forms.key = form
+  WHERE jobs.id = ?`;
+
+export async function readJob(session: Session, id: string): Promise<Job> {
+  const row = await firstRow<Stored<JobRow>>(session, WHOLE_JOB, [id]);
+  if (!row) throw missingJob();
+  const { key, checklistLabels, ...job } = row;
+  const events: { detail: string }[] = JSON.parse(job.log);
   return {
     ...job,
-    told: told === 1,
-    checklist: withLabels(checklist, JSON.parse(checklistLabels)),
-    photos,
-    payments,
+    told: job.told === 1,
+    checklist: withLabels(JSON.parse(job.checklist), JSON.parse(checklistLabels)),
+    photos: JSON.parse(job.photos),
+    payments: JSON.parse(job.payments),
     log: events.map(({ detail, ...event }): LogEntry => ({ ...event, ...JSON.parse(detail) })),
   };
 }

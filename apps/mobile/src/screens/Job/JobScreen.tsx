@@ -1,4 +1,5 @@
 import { ActionSheetProvider } from '@expo/react-native-action-sheet';
+import { memo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { type Job, type MessageKind, offeredMessage, STAGE_LABELS } from '@parchi/rules';
@@ -21,7 +22,7 @@ import { Totals } from './components/Totals';
 
 const LARGE_TEXT = 1.5;
 
-function JobDetail({ job }: { job: Job }) {
+const JobDetail = memo(function JobDetail({ job }: { job: Job }) {
   const present = usePresent();
   const takePayment = useTakePayment();
   const offered = offeredMessage(job);
@@ -59,7 +60,7 @@ function JobDetail({ job }: { job: Job }) {
       <HistoryPanel log={job.log} />
     </Screen>
   );
-}
+});
 
 export function JobScreen({ route }: ScreenProps<'Job'>) {
   const query = recordsApi.useJobQuery(route.params.jobId);

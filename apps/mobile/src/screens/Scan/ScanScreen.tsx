@@ -6,7 +6,7 @@ import { Field, IconAction, Notice } from '@parchi/widgets';
 import { Scanner } from '../../components/Scanner';
 import { useAction } from '../../hooks/useAction';
 import type { ScreenProps } from '../../navigation/routes';
-import { recordsApi } from '../../store/recordsApi';
+import { loadJob, recordsApi } from '../../store/recordsApi';
 import { useAppDispatch } from '../../store/store';
 
 const NO_SUCH_JOB = 'No job with this number on this phone.';
@@ -22,6 +22,7 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
     const jobId = await dispatch(recordsApi.endpoints.jobByNumber.initiate(number, { subscribe: false })).unwrap();
     if (!jobId) return setMiss(NO_SUCH_JOB);
     opened.current = true;
+    await dispatch(loadJob(jobId));
     navigation.replace('Job', { jobId });
   });
 
