@@ -12,6 +12,7 @@ test.each([
   ['cancelled', 200000, 60000, '₹0.00', 0],
   ['cancelled', 0, 60000, 'Refund due ₹600.00', 0],
   ['cancelled', null, 0, '₹0.00', 0],
+  ['cancelled', null, 60000, 'Refund due ₹600.00', 0],
 ])('%s, estimate %s, paid %d reads %s', (status, estimatedCost, paid, text, due) => {
   expect(formatBalance({ status, estimatedCost, paid })).toBe(text);
   expect(amountDue({ status, estimatedCost, paid })).toBe(due);

@@ -120,3 +120,16 @@ onAndroid('the back button asks before it drops a correction', async () => {
 
   expect(field('Name')).toHaveDisplayValue('Ravi K');
 });
+
+test('the second half of a double tap presses nothing else, and a later tap does', async () => {
+  const tapAt = async (name, timestamp) => {
+    fireEvent.press(screen.getByRole('button', { name }), { nativeEvent: { pageX: 200, pageY: 700, timestamp } });
+    await settle();
+  };
+  await launchOnJob();
+  await tapAt('Add payment', 1000);
+  await tapAt('Close', 1200);
+  expectHeading('Add payment');
+  await tapAt('Close', 2000);
+  expect(screen.queryByRole('button', { name: 'Save payment' })).toBeNull();
+});

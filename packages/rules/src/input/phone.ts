@@ -68,7 +68,7 @@ export function formatPhone(stored: string) {
   return readInternational(stored).value === stored ? `+${stored}` : stored;
 }
 
-export const MIN_PHONE_FRAGMENT = 4;
+const MIN_PHONE_FRAGMENT = 4;
 
 /** The ways that part of a number could begin or end a stored one; null until it is long enough to look up. */
 export function phoneFragment(typed: string) {

@@ -11,7 +11,7 @@ const change = (what: string, from: string | null, to: string | null) =>
 const checkText = ({ state, note }: ChecklistEntry) => CHECK_LABELS[state] + (note ? ` (${note})` : '');
 const phoneText = (phone: string | null) => phone && formatPhone(phone);
 
-export const photosMissingFrom = (photos: Photo[], others: Photo[]) =>
+const photosMissingFrom = (photos: Photo[], others: Photo[]) =>
   photos.filter(({ id }) => !others.some((other) => other.id === id));
 
 /** What an edit changes, as lines for the job's log, since a job is evidence. */
