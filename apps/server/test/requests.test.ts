@@ -1,3 +1,5 @@
+import Sqlite from 'better-sqlite3';
+
 import { readSettings } from '../src/settings';
 
 import { newCode, serve, SHOP_ENV } from './support/serve';
@@ -30,6 +32,33 @@ test('each address has a rate limit, and only a trusted proxy may say who is cal
 test('a browser can read a refusal', async () => {
   const { http } = await serve({});
   await http.get('/plans').set('Origin', 'http://localhost:1').expect(503).expect('Access-Control-Allow-Origin', '*');
+});
+
+test.each([
+  ['POST', '/payments', 'content-type'],
+  ['PUT', `/backup/${newCode()}`, 'backup-id,backup-replaces,content-type'],
+])('a browser’s preflight for a %s is allowed', async (method, path, headers) => {
+  const { http } = await serve();
+  await http
+    .options(path)
+    .set({
+      Origin: 'http://localhost:1',
+      'Access-Control-Request-Method': method,
+      'Access-Control-Request-Headers': headers,
+    })
+    .expect(204)
+    .expect('Access-Control-Allow-Origin', '*')
+    .expect('Access-Control-Allow-Methods', new RegExp(method))
+    .expect('Access-Control-Allow-Headers', headers);
+});
+
+test('a newer release’s data is refused', async () => {
+  const { env, close } = await serve();
+  await close();
+  const database = new Sqlite(`${env.DATA_DIR}/server.db`);
+  database.pragma('user_version = 99');
+  database.close();
+  await expect(serve(env)).rejects.toThrow('A newer release');
 });
 
 test('the defaults are loopback, no sales and no proxy', () => {

@@ -26,7 +26,7 @@ export async function launchBrowser(
     timezoneId: 'Asia/Kolkata',
     ...options,
     args: [
-      // Also stops what Chromium itself would fetch.
+      // Blocks every other host, for the page and for Chromium itself.
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
       '--no-proxy-server',
       ...(options.args ?? []),
@@ -34,9 +34,9 @@ export async function launchBrowser(
   });
   context.on('weberror', (thrown) => problems.push(`Uncaught: ${thrown.error().stack || thrown.error().message}`));
   await context.addInitScript(REPORT_POLICY_VIOLATIONS);
-  await context.route(NOT_LOOPBACK, (route) => {
-    problems.push(`Request beyond loopback: ${route.request().url()}`);
-    return route.abort();
+  // Not a route: once one is set, Playwright answers CORS preflights itself, and hides a server that cannot.
+  context.on('requestfailed', (request) => {
+    if (NOT_LOOPBACK.test(request.url())) problems.push(`Request beyond loopback: ${request.url()}`);
   });
   return context;
 }

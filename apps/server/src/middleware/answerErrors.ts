@@ -11,7 +11,7 @@ export const answerErrors =
     ctx.set('Cache-Control', 'no-store');
     try {
       await next();
-      if (ctx.body === undefined) throw new ApiError('not_found', 'No such route.');
+      if (ctx.body === undefined && ctx.status === 404) throw new ApiError('not_found', 'No such route.');
     } catch (error) {
       const refusal = error instanceof ApiError ? error : null;
       if (!refusal && ctx.writable) log.error('request failed', { stack: (error as Error).stack });
