@@ -81,7 +81,7 @@ async function survey(page, job) {
   return { texts, photos };
 }
 
-test('acceptance 12: after a reinstall, the code and passphrase bring back jobs, photos and payments', async ({
+test('check 12: after a reinstall, the code and passphrase bring back jobs, photos and payments', async ({
   openApp,
 }) => {
   const { app, job, code } = await openShop(openApp);
@@ -167,6 +167,13 @@ test('a second phone asks before it replaces a backup, and keeps its pending pay
   await page.goto('/premium');
   await expect(heading(page, 'Payment pending')).toBeVisible();
   await expect(page.getByText(txnId)).toBeVisible();
+
+  const paidUntil = async () => (await (await fetch(`${app.backend.url}/accounts/${code}`)).json()).grant.validUntil;
+  const before = await paidUntil();
+  await app.backend.settle(txnId);
+  await expect(heading(page, 'Payment successful')).toBeVisible();
+  expect((await paidUntil()) - before).toBeGreaterThanOrEqual(28 * 864e5);
+  await expect(page.getByText(code)).toBeVisible();
 });
 
 test('a backup or restore with no connection says "Needs internet", and goes on by itself', async ({ openApp }) => {

@@ -1,9 +1,7 @@
 import { expect, test } from './support/fixtures';
 import { button, buyPremium, field, freeShopOf, heading, payByQr } from './support/premium';
 
-test('acceptance 11: a payment is pending after the app closes, then brings Premium and new jobs', async ({
-  openApp,
-}) => {
+test('check 11: a payment is pending after the app closes, then brings Premium and new jobs', async ({ openApp }) => {
   const app = await openApp({ seedFile: await freeShopOf(50) });
   await button(app.page, 'New job').click();
   await expect(app.page.getByText('All 50 free job cards are used. Your existing')).toBeVisible();

@@ -8,7 +8,12 @@ import { readSettings, type Env } from './settings';
 import { bankReferenceSchema, txnIdSchema, valid } from './validation/requests';
 
 /** The owner's way to confirm money seen on the bank statement. Safe beside a running server. */
-export function confirmPayment(env: Env, typedTxnId: string, typedReference: string): string {
+export async function confirmPayment(
+  env: Env,
+  typedTxnId: string,
+  typedReference: string,
+  statementShows: (amount: string) => Promise<boolean>,
+): Promise<string> {
   const txnId = valid(txnIdSchema, typedTxnId);
   const bankReference = valid(bankReferenceSchema, typedReference);
   const { dataDir } = readSettings(env);
@@ -16,10 +21,11 @@ export function confirmPayment(env: Env, typedTxnId: string, typedReference: str
   const db = openDatabase(dataDir);
   try {
     const ledger = createLedger(db);
-    const { plan, amount } = ledger.order(txnId);
-    return ledger.receive({ txnId, bankReference, amount, paidAt: Date.now() }) === 'credited'
-      ? `Confirmed ${txnId}: ${plan}, ₹${rupees(amount)}.`
-      : `${txnId} was already confirmed. Nothing was added.`;
+    const { plan, amount, status } = ledger.order(txnId);
+    if (status === 'success') return `${txnId} was already confirmed. Nothing was added.`;
+    if (!(await statementShows(`₹${rupees(amount)}`))) throw new Error('The amount must match. Nothing was added.');
+    ledger.receive({ txnId, bankReference, amount, paidAt: Date.now(), byOwner: true });
+    return `Confirmed ${txnId}: ${plan}, ₹${rupees(amount)}.`;
   } finally {
     db.close();
   }

@@ -82,6 +82,14 @@ test('an upload that is cut off leaves the last backup and no litter', async () 
   expect([String(await got()), filesIn('backups').length]).toEqual(['whole', 1]);
 });
 
+test('another server that starts on the same folder leaves a running upload alone', async () => {
+  const upload = beginUpload(1e6);
+  await until(() => filesIn('incoming').length === 1);
+  await serve(server.env);
+  expect(filesIn('incoming')).toHaveLength(1);
+  upload.destroy();
+});
+
 test('a retry is not blocked by the attempt that hangs', async () => {
   const hanging = beginUpload(1e6);
   await until(() => filesIn('incoming').length === 1);

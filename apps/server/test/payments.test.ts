@@ -4,6 +4,8 @@ import { confirmPayment } from '../src/confirm';
 
 import { newCode, serve, SHOP_ENV } from './support/serve';
 
+const confirm = (env, txnId, reference) => confirmPayment(env, txnId, reference, async () => true);
+
 test('with nothing set, buying says that payments are not set up, and no callback is believed', async () => {
   const { http, bank } = await serve({});
   await http.get('/health').expect(200);
@@ -82,14 +84,47 @@ test('the owner confirms beside the running server, once', async () => {
   const { env, bank, order, account } = await serve();
   const code = newCode();
   const { txnId, paid, status } = await order(code);
-  expect(confirmPayment(env, ` ${txnId.toLowerCase()}`, '4123 4567 8901')).toBe(`Confirmed ${txnId}: monthly, ₹99.00.`);
+  expect(await confirm(env, ` ${txnId.toLowerCase()}`, '4123 4567 8901')).toBe(`Confirmed ${txnId}: monthly, ₹99.00.`);
   expect(await status()).toBe('success');
   const before = await account(code);
-  expect(confirmPayment(env, txnId, '412345678901')).toMatch(/already confirmed/);
+  expect(await confirm(env, txnId, '412345678901')).toMatch(/already confirmed/);
   await bank(paid()).expect(200);
   expect(await account(code)).toEqual(before);
-  expect(() => confirmPayment(env, 'PCH0', '412345678902')).toThrow('No payment has this txnId');
-  expect(() => confirmPayment({ DATA_DIR: `${env.DATA_DIR}/typo` }, txnId, '412345678902')).toThrow('Set DATA_DIR');
+  await expect(confirm(env, 'PCH0', '412345678902')).rejects.toThrow('No payment has this txnId');
+  await expect(confirm({ DATA_DIR: `${env.DATA_DIR}/typo` }, txnId, '412345678902')).rejects.toThrow('Set DATA_DIR');
+});
+
+test('a confirm for the wrong amount or the wrong payment uses up nothing', async () => {
+  const { env, bank, order } = await serve();
+  const [earlier, later] = [await order(newCode()), await order(newCode())];
+  await bank(earlier.paid());
+  const statementShows = jest.fn(async () => false);
+  await expect(confirmPayment(env, later.txnId, '412345678901', statementShows)).rejects.toThrow('must match');
+  expect([statementShows.mock.calls, await later.status()]).toEqual([[['₹99.00']], 'pending']);
+  expect(await confirm(env, earlier.txnId, '412345678901')).toMatch(/already confirmed/);
+  expect(await confirm(env, later.txnId, '412345678901')).toMatch(/^Confirmed/);
+});
+
+test('a mandate’s debit counts once when the owner and then the bank report it', async () => {
+  const { env, bank, order, account } = await serve({ ...SHOP_ENV, AUTOPAY: 'true' });
+  const code = newCode();
+  const { txnId, paid } = await order(code, 'yearly');
+  const debit = paid(new Date(Date.now() - 60_000));
+  await confirm(env, txnId, '412345678901');
+  await bank(debit).expect(200);
+  expect((await account(code)).grant.validUntil).toBeLessThan(Date.now() + 370 * 864e5);
+});
+
+test('only the code that began a payment can move it to another', async () => {
+  const { http, bank, order, account } = await serve();
+  const [from, to] = [newCode(), newCode()];
+  const { txnId, paid } = await order(from);
+  const move = (codes) => http.post(`/payments/${txnId}/move`).send(codes);
+  await move({ from: newCode(), to }).expect(404);
+  await move({ from, to }).expect(200);
+  await move({ from, to }).expect(200);
+  await bank(paid());
+  expect([(await account(from)).premium, (await account(to)).premium]).toEqual([false, true]);
 });
 
 test('payments outlive a restart of the server', async () => {

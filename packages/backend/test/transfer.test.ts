@@ -67,6 +67,15 @@ test('a full phone is named, and is not taken for a lost connection', async () =
   await expect(send()).rejects.toThrow('out of storage');
 });
 
+test('a download that fails for good names its cause', async () => {
+  const backup = await send();
+  store.get = () => Promise.reject(new BackendError('unreachable'));
+  await expect(fetchBackup(tools, secrets, backup)).rejects.toThrow('Needs internet');
+  await expect(fetchBackup(tools, secrets, { ...backup, id: 'pruned' })).rejects.toThrow('Find the backups again');
+  tools.freeBytes = jest.fn().mockResolvedValueOnce(1e9).mockResolvedValue(0);
+  await expect(fetchBackup(tools, secrets, backup)).rejects.toThrow('out of storage');
+});
+
 test('a restore that cannot fit is refused before the download', async () => {
   const backup = await send();
   tools.freeBytes = async () => backup.sizeBytes;

@@ -19,7 +19,15 @@ export { changeStatus, type Contact, logContact } from './jobs/status';
 export { getMessageEdits, storeMessageEdits } from './messageEdits';
 export { reservePhoto, sweepLooseFiles } from './photoFiles';
 export { getJobsLeft } from './premium/entitlement';
-export { addPurchase, getPremium, type Premium, type Purchase, settlePurchases } from './premium/purchases';
+export {
+  addPurchase,
+  getFirstPurchases,
+  getPremium,
+  movePurchase,
+  type Premium,
+  type Purchase,
+  settlePurchases,
+} from './premium/purchases';
 export { adoptRecoveryCode, ensureRecoveryCode, getRecoveryCodes } from './premium/recoveryCodes';
 export type { Notifier } from './reminders';
 export { getShop, setTemplate, setUpShop, updateShop } from './shop';

@@ -10,7 +10,7 @@ import { useAppStore } from '../store/store';
 
 import { useAction } from './useAction';
 
-/** Opens the intake, or the upgrade sheet once the free job cards are used. */
+/** Opens the intake, or the paywall once the free job cards are used. */
 export function useNewJob() {
   const navigation = useNavigation();
   const { dispatch, getState } = useAppStore();

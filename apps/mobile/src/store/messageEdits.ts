@@ -14,9 +14,10 @@ export const messageEditsSlice = createSlice({
   name: 'messageEdits',
   initialState: [] as MessageEdit[],
   reducers: {
+    messageEditsLoaded: (_edits, { payload }: PayloadAction<MessageEdit[]>) => payload,
     messageEdited: (edits, { payload }: PayloadAction<MessageEdit>) => [...without(edits, payload), payload],
     messageEditDropped: (edits, { payload }: PayloadAction<Subject>) => without(edits, payload),
   },
 });
 
-export const { messageEdited, messageEditDropped } = messageEditsSlice.actions;
+export const { messageEditsLoaded, messageEdited, messageEditDropped } = messageEditsSlice.actions;

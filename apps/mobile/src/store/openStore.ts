@@ -10,7 +10,7 @@ import { openSqlite } from '../device/sqlite';
 import { followClock } from './clock';
 import { draftActions, kindOfDraft } from './drafts';
 import { keepDraftsStored, keepMessageEditsStored } from './draftStorage';
-import { messageEdited } from './messageEdits';
+import { messageEditsLoaded } from './messageEdits';
 import { recoverPhoto, tidyFiles } from './photos';
 import { followPremium } from './premium';
 import { recordsApi } from './recordsApi';
@@ -31,7 +31,7 @@ export async function openStore() {
     // A picture that cannot be recovered leaves its slot empty, for the operator to take again.
     if (draft.atCamera) store.dispatch(recoverPhoto(kindOfDraft(draft), draft.atCamera)).catch(() => undefined);
   }
-  for (const edit of await getMessageEdits(database)) store.dispatch(messageEdited(edit));
+  store.dispatch(messageEditsLoaded(await getMessageEdits(database)));
   void store.dispatch(tidyFiles());
   discardSpool().catch(() => undefined);
   return store;

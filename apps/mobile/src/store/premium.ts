@@ -70,6 +70,16 @@ export const syncPremium =
     await Promise.allSettled((await records.getRecoveryCodes(database)).map(syncCode));
   };
 
+/** A payment begun on a new phone, before its owner found their old code, adds to that code's time. */
+export const movePaymentsTo =
+  (to: string): Thunk =>
+  async (dispatch, _getState, { database }) => {
+    for (const { txnId, code } of await records.getFirstPurchases(database)) {
+      await dispatch(gateway()).move(txnId, { from: code, to });
+      await records.movePurchase(database, { txnId, code: to });
+    }
+  };
+
 export const answerAsSandboxBank =
   (txnId: string, event: 'paid' | 'failed'): Thunk =>
   async (dispatch) => {

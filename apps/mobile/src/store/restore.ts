@@ -8,8 +8,9 @@ import { toolsFor } from './backup';
 import { draftActions } from './drafts';
 import { TAGS } from './endpoints';
 import { type Errand, runErrand } from './errands';
+import { messageEditsLoaded } from './messageEdits';
 import { tidyFiles } from './photos';
-import { premiumChanged } from './premium';
+import { movePaymentsTo, premiumChanged } from './premium';
 import { FRESH, recordsApi } from './recordsApi';
 import { backupStore } from './server';
 import type { Thunk } from './store';
@@ -29,6 +30,7 @@ export const lookUpCode =
         if (!account.grant) throw new Refusal('No purchase or backup is stored under this recovery code.');
         await records.adoptRecoveryCode(database, { code, grant: account.grant });
         dispatch(premiumChanged());
+        await dispatch(movePaymentsTo(code));
         return account;
       }),
     );
@@ -50,6 +52,7 @@ export const restore =
         if (lastSeqGiven === undefined) return;
         await staged.commit(lastSeqGiven);
         dispatch(draftActions.closed('edit'));
+        dispatch(messageEditsLoaded(await records.getMessageEdits(database)));
         await dispatch(recordsApi.endpoints.shop.initiate(undefined, FRESH));
         dispatch(recordsApi.util.invalidateTags([...TAGS]));
         return staged.manifest;

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createReadStream, createWriteStream, mkdirSync, openSync, rmSync } from 'node:fs';
+import { createReadStream, createWriteStream, mkdirSync, openSync, readdirSync, rmSync, statSync } from 'node:fs';
 import { open, rename, rm, statfs } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Readable } from 'node:stream';
@@ -13,6 +13,9 @@ import { ApiError } from '../apiError';
 const RESERVE_BYTES = 256 * 1024 * 1024;
 const BLOCK_BYTES = 1024 * 1024;
 const FLUSH_BYTES = 128 * BLOCK_BYTES;
+
+/** A newer part may belong to another server that is running on this folder. */
+const ABANDONED_MS = 5 * 60_000;
 
 const noRoom = () => new ApiError('server_full', 'The server has no room for this backup.');
 
@@ -45,8 +48,11 @@ async function writeDurably(body: Readable, path: string, signal: AbortSignal) {
 export function createBlobFolder(dataDir: string) {
   const incoming = join(dataDir, 'incoming');
   const kept = join(dataDir, 'backups');
-  rmSync(incoming, { recursive: true, force: true });
   [incoming, kept].forEach((folder) => mkdirSync(folder, { recursive: true }));
+  for (const part of readdirSync(incoming).map((name) => join(incoming, name))) {
+    const touchedAt = statSync(part, { throwIfNoEntry: false })?.mtimeMs ?? 0;
+    if (Date.now() - touchedAt > ABANDONED_MS) rmSync(part, { force: true });
+  }
   let promisedBytes = 0;
 
   return {

@@ -14,7 +14,8 @@ const MIGRATIONS = [
    ) STRICT;
    CREATE INDEX orders_by_account ON orders (account);
    CREATE TABLE receipts (
-     bank_reference TEXT PRIMARY KEY, txn_id TEXT NOT NULL REFERENCES orders, paid_at INTEGER NOT NULL
+     bank_reference TEXT PRIMARY KEY, txn_id TEXT NOT NULL REFERENCES orders, paid_at INTEGER NOT NULL,
+     by_owner INTEGER NOT NULL
    ) STRICT;
    CREATE INDEX receipts_by_order ON receipts (txn_id);
    CREATE TABLE backups (

@@ -24,9 +24,11 @@ export interface Receipt {
   amount: number;
   bankReference: string;
   paidAt: number;
+  /** Given by `confirm`, and dated when that ran. */
+  byOwner?: boolean;
 }
 
-/** What the bank has said about each order. Facts are only ever added, so a repeat or a late arrival is harmless. */
+/** What the bank has said about each order. A repeat or a late arrival is harmless. */
 export function createLedger(db: Database) {
   const selectOrder = db.prepare<[string], OrderRow>(
     `SELECT plan, amount, auto_pay AS autoPay,
@@ -42,7 +44,11 @@ export function createLedger(db: Database) {
      WHERE auto_pay OR nth = 1 ORDER BY paid_at, bank_reference`,
   );
   const selectReceipt = db.prepare<[string], string>('SELECT txn_id FROM receipts WHERE bank_reference = ?').pluck();
-  const insertReceipt = db.prepare('INSERT INTO receipts (bank_reference, txn_id, paid_at) VALUES (?, ?, ?)');
+  const insertReceipt = db.prepare(
+    'INSERT INTO receipts (bank_reference, txn_id, paid_at, by_owner) VALUES (?, ?, ?, ?)',
+  );
+  const dropOwnersReceipt = db.prepare('DELETE FROM receipts WHERE txn_id = ? AND by_owner AND paid_at >= ?');
+  const moveOrder = db.prepare('UPDATE orders SET account = ? WHERE txn_id = ? AND account IN (?, ?)');
 
   function order(txnId: string) {
     const row = selectOrder.get(txnId);
@@ -50,14 +56,16 @@ export function createLedger(db: Database) {
     return row;
   }
 
-  const receive = db.transaction(({ txnId, amount, bankReference, paidAt }: Receipt) => {
+  const receive = db.transaction(({ txnId, amount, bankReference, paidAt, byOwner = false }: Receipt) => {
     const expected = order(txnId);
     if (amount !== expected.amount) throw new ApiError('wrong_amount', `This payment is for ${expected.amount} paise.`);
     const usedBy = selectReceipt.get(bankReference);
     if (usedBy === txnId) return 'repeat';
     if (usedBy) throw new ApiError('reference_used', `This bank reference has already confirmed ${usedBy}.`);
-    insertReceipt.run(bankReference, txnId, paidAt);
-    return expected.status === 'success' && !expected.autoPay ? 'paid_twice' : 'credited';
+    // The bank may report, under another reference, the very debit that the owner has since confirmed by hand.
+    const replaced = dropOwnersReceipt.run(txnId, paidAt).changes > 0;
+    insertReceipt.run(bankReference, txnId, paidAt, Number(byOwner));
+    return expected.status === 'success' && !expected.autoPay && !replaced ? 'paid_twice' : 'credited';
   });
 
   return {
@@ -65,6 +73,10 @@ export function createLedger(db: Database) {
     receive: (receipt: Receipt) => receive.immediate(receipt),
     mark(txnId: string, flag: 'failed' | 'revoked') {
       db.prepare(`UPDATE orders SET ${flag} = 1 WHERE txn_id = ?`).run(txnId);
+    },
+    move(txnId: string, from: string, to: string) {
+      if (moveOrder.run(to, txnId, from, to).changes === 0)
+        throw new ApiError('not_found', 'This code has no such payment.');
     },
     grant: (account: string) =>
       grantFrom(

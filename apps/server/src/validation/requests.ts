@@ -19,6 +19,8 @@ export const bankReferenceSchema = string()
   .matches(/^[A-Z\d/_-]{6,64}$/)
   .required();
 
+export const moveSchema = object({ from: string().max(100).required(), to: string().max(100).required() });
+
 export const newPaymentSchema = object({
   plan: string().oneOf(PAID_PLANS).required(),
   recoveryCode: string().max(100).required(),

@@ -18,6 +18,8 @@ export interface PaymentGateway {
   start(plan: PaidPlan, method: PayMethod): Promise<string>;
   /** Rejects when the server cannot say, which leaves the payment as it was. */
   status(txnId: string): Promise<PurchaseStatus>;
+  /** Credits a payment to another recovery code. */
+  move(txnId: string, codes: { from: string; to: string }): Promise<unknown>;
 }
 
 /** What the gateway needs from the phone that it runs on. */
@@ -38,6 +40,7 @@ export const createPaymentGateway = (server: ServerAddress, payer: Payer): Payme
     return order.txnId;
   },
   status: async (txnId) => (await request(server, `/payments/${encodeURIComponent(txnId)}`, statusSchema)).status,
+  move: (txnId, codes) => request(server, `/payments/${encodeURIComponent(txnId)}/move`, statusSchema, codes),
 });
 
 /** Only the sandbox server has this route; its price list says `sandbox`. */

@@ -13,6 +13,16 @@ export interface FetchedBackup {
   discard(): Promise<void>;
 }
 
+const NEARLY_FULL_BYTES = 10e6;
+
+/** A platform's downloader fails alike for every cause, so those that no retry can mend are looked for afterwards. */
+async function causeOfFailedDownload({ store, freeBytes }: BackupTools, code: string, id: string) {
+  if ((await freeBytes()) < NEARLY_FULL_BYTES) return new BackendError('phone_full');
+  const { backups } = await store.account(code);
+  if (backups.some((backup) => backup.id === id)) return null;
+  return new BackendError('not_found', 'A newer backup has taken this one’s place. Find the backups again.');
+}
+
 /** A wrong passphrase, or too little room, is found before anything is downloaded. */
 export async function fetchBackup(tools: BackupTools, secrets: Secrets, backup: StoredBackup): Promise<FetchedBackup> {
   const { id, opening, sizeBytes } = backup;
@@ -27,7 +37,9 @@ export async function fetchBackup(tools: BackupTools, secrets: Secrets, backup: 
       );
     }
     const onBytes = (received: number) => tools.onProgress('downloading', received / sizeBytes);
-    await tools.store.get(secrets.code, id, spool, { signal: tools.signal, onBytes });
+    await tools.store.get(secrets.code, id, spool, { signal: tools.signal, onBytes }).catch(async (error: unknown) => {
+      throw (await causeOfFailedDownload(tools, secrets.code, id)) ?? error;
+    });
     const size = await spool.size();
     if (size !== sizeBytes) throw new BackendError('damaged');
     return { entries: (onProgress) => readArchive(cipher, spool.read, size, onProgress), discard: spool.discard };

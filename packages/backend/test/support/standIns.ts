@@ -83,6 +83,9 @@ export function createScriptedGateway() {
       await gateway.payer.remember({ txnId, link: `upi://pay?tr=${txnId}` }, plan);
       return txnId;
     },
+    async move(txnId, { to }) {
+      gateway.started[Number(txnId.slice('TXN'.length)) - 1].code = to;
+    },
     async status(txnId) {
       gateway.asked.push(txnId);
       const answer = gateway.script.length > 1 ? gateway.script.shift() : gateway.script[0];

@@ -44,7 +44,18 @@ export const addPurchase = writing(async (session, purchase: Omit<Purchase, 'sta
   await updateEntitlement(session);
 });
 
-/** Stores a payment's success and what it bought together. A server that has lost a purchase takes nothing away. */
+/** Unsettled payments under a code that has bought nothing yet, and so has nothing else to keep it. */
+export const getFirstPurchases = reading((session) =>
+  session.all<Pick<Purchase, 'txnId' | 'code'>>(
+    "SELECT txnId, code FROM purchases JOIN recovery_codes USING (code) WHERE status != 'success' AND recovery_codes.plan IS NULL",
+  ),
+);
+
+export const movePurchase = writing(async (session, { txnId, code }: Pick<Purchase, 'txnId' | 'code'>) => {
+  await session.all('UPDATE purchases SET code = ? WHERE txnId = ?', [code, txnId]);
+});
+
+/** Stores a payment's success and what it bought together. A server that knows no purchase takes nothing away. */
 export const settlePurchases = writing(async (session, { code, grant, statuses }: ServerNews) => {
   for (const { txnId, status } of statuses) {
     await session.all("UPDATE purchases SET status = ? WHERE txnId = ? AND status != 'success'", [status, txnId]);

@@ -5,14 +5,11 @@ import { firstRow, type Session } from '../database/session';
 
 type CodeRow = { code: string; plan: Grant['plan'] | null; validUntil: number | null; renews: number };
 
-/**
- * A phone has two codes when it starts a payment and then restores with an older one. Neither purchase may be lost,
- * so both are kept, and the one in use is the one that is paid furthest ahead.
- */
+/** A phone that has restored with another code keeps its own too, and uses the one that is paid furthest ahead. */
 export async function readCodeInUse(session: Session): Promise<{ code: string | null; grant: Grant | null }> {
   const row = await firstRow<CodeRow>(
     session,
-    `SELECT code, plan, validUntil, renews FROM recovery_codes
+    `SELECT code, plan, validUntil, max(renews) OVER () AS renews FROM recovery_codes
      ORDER BY plan IS NULL, validUntil IS NOT NULL, validUntil DESC, key DESC`,
   );
   const grant = row?.plan ? { plan: row.plan, validUntil: row.validUntil, renews: row.renews === 1 } : null;

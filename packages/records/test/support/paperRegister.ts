@@ -2,7 +2,7 @@ import { DAY } from './testShop';
 
 const isClosed = ({ status }) => status === 'delivered' || status === 'cancelled';
 
-/** The spec's rules over a plain list, written without any of the app's code. */
+/** The shop's rules over a plain list, written without any of the app's code. */
 export class PaperRegister {
   jobs = [];
   numbersGiven = 0;

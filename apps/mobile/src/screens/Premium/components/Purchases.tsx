@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import type { Purchase } from '@parchi/records';
-import { formatDateTime } from '@parchi/rules';
+import { countOf, formatDateTime } from '@parchi/rules';
 import { Action, Notice, Panel, Row, Words } from '@parchi/widgets';
 
 import { useAction } from '../../../hooks/useAction';
@@ -12,6 +12,8 @@ import { useAppDispatch } from '../../../store/store';
 import { PLAN_NAMES } from '../plans';
 
 const POLL_MS = 3000;
+/** Each QR that was never paid stays pending, and they must not bury the plans. */
+const MAX_SHOWN = 2;
 
 const LOOKS = {
   pending: { title: 'Payment pending', stripe: 'warning' },
@@ -62,7 +64,8 @@ function PayCode({ purchase: { link, txnId }, sandbox }: { purchase: Purchase; s
 
 export function Purchases({ purchases, sandbox }: { purchases: Purchase[]; sandbox: boolean }) {
   usePolling(purchases.some(({ status }) => status === 'pending'));
-  return purchases.map((purchase, index) => (
+  const older = purchases.length - MAX_SHOWN;
+  const panels = purchases.slice(0, MAX_SHOWN).map((purchase, index) => (
     <Panel key={purchase.txnId} {...LOOKS[purchase.status]}>
       {index === 0 && purchase.status === 'pending' && <PayCode purchase={purchase} sandbox={sandbox} />}
       <Words selectable kind="caption" tone="secondary">
@@ -70,6 +73,14 @@ export function Purchases({ purchases, sandbox }: { purchases: Purchase[]; sandb
       </Words>
     </Panel>
   ));
+  return (
+    <>
+      {panels}
+      {older > 0 && (
+        <Notice text={`Also pending: ${countOf(older, 'older payment')}, which will count if the bank confirms.`} />
+      )}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({ code: { alignSelf: 'center' } });
