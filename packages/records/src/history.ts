@@ -3,7 +3,6 @@ import {
   type Device,
   distinctDevices,
   isOpen,
-  type Job,
   type Paise,
   repairKey,
   TYPE_CODE_DIGITS,
@@ -47,21 +46,21 @@ export const getCustomerHistory = reading(async (session, phone: string) => {
 export const getImeiHistory = reading(async (session, { imei, exceptJobId }: { imei: string; exceptJobId: string }) => {
   // Many cheap or repaired phones show the same row of zeros, which identifies none of them.
   if (/^0+$/.test(imei)) return { jobs: [], sameType: null };
-  const ids = await session.all<{ id: string }>(
-    `SELECT id FROM jobs WHERE imei = ? AND id != ?
-     ORDER BY ${IS_OPEN} DESC, key DESC LIMIT ${MAX_DEVICE_JOBS}`,
-    [imei, exceptJobId],
-  );
-  const jobs: Job[] = [];
-  for (const { id } of ids) jobs.push(await readJob(session, id));
-
   const typeCode = new RegExp(`^\\d{${TYPE_CODE_DIGITS}}`).exec(imei)?.[0] ?? null;
-  const sameType = await firstRow<Device>(
-    session,
-    `SELECT brand, model FROM jobs WHERE imei IS NOT NULL AND substr(imei, 1, ${TYPE_CODE_DIGITS}) = ?
-     AND model != '' AND id != ? ORDER BY key DESC LIMIT 1`,
-    [typeCode, exceptJobId],
-  );
+  const [ids, sameType] = await Promise.all([
+    session.all<{ id: string }>(
+      `SELECT id FROM jobs WHERE imei = ? AND id != ?
+       ORDER BY ${IS_OPEN} DESC, key DESC LIMIT ${MAX_DEVICE_JOBS}`,
+      [imei, exceptJobId],
+    ),
+    firstRow<Device>(
+      session,
+      `SELECT brand, model FROM jobs WHERE imei IS NOT NULL AND substr(imei, 1, ${TYPE_CODE_DIGITS}) = ?
+       AND model != '' AND id != ? ORDER BY key DESC LIMIT 1`,
+      [typeCode, exceptJobId],
+    ),
+  ]);
+  const jobs = await Promise.all(ids.map(({ id }) => readJob(session, id)));
   return { jobs, sameType: sameType ?? null };
 });
 

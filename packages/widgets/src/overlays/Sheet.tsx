@@ -23,6 +23,9 @@ interface Props {
   children: ReactNode;
 }
 
+/** A browser would scroll to the focused field while it is still below the screen. */
+const NO_SLIDE = { animateOnMount: false, animationConfigs: { duration: 0 } };
+
 /** A bottom sheet as tall as its content. It does not drag, so that scrolling a long text never closes it. */
 export function Sheet({ title, footer, holdsInput, onClose, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
@@ -44,8 +47,7 @@ export function Sheet({ title, footer, holdsInput, onClose, children }: Props) {
         enableContentPanningGesture={false}
         keyboardBlurBehavior="restore"
         overDragResistanceFactor={0}
-        // A browser would scroll to the focused field while it is still below the screen.
-        animateOnMount={Platform.OS !== 'web'}
+        {...(Platform.OS === 'web' && NO_SLIDE)}
         topInset={top}
       >
         <BottomSheetView>
