@@ -1,11 +1,11 @@
-import type { startServer } from '@parchi/server';
+import type { startBackendServer } from '@parchi/server';
 
 import { backendPort } from './ports';
 import { type HostOptions, startHost } from './startHost';
 
 interface ServeOptions extends Omit<HostOptions, 'serverUrl'> {
-  startBackend: typeof startServer;
-  backendEnv: Parameters<typeof startServer>[0];
+  startBackend: typeof startBackendServer;
+  backendEnv: Parameters<typeof startBackendServer>[0];
 }
 
 /** Serves the app with a backend beside it, both on loopback, until the process is stopped. */

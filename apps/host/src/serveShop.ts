@@ -1,6 +1,6 @@
 import { config } from 'dotenv';
 
-import { startServer } from '@parchi/server';
+import { startBackendServer } from '@parchi/server';
 
 import { appPort } from './ports';
 import { serve } from './serve';
@@ -10,5 +10,10 @@ export async function serveShop(webDir: string, defaultDataDir: string) {
   // Read first, because a PORT in `.env` is meant for the server's own command.
   const port = await appPort(process.env.PORT, 8090);
   config({ quiet: true });
-  await serve({ port, webDir, startBackend: startServer, backendEnv: { DATA_DIR: defaultDataDir, ...process.env } });
+  await serve({
+    port,
+    webDir,
+    startBackend: startBackendServer,
+    backendEnv: { DATA_DIR: defaultDataDir, ...process.env },
+  });
 }

@@ -1,2 +1,2 @@
 export { startSandboxServer } from './sandbox/server';
-export { startServer } from './server';
+export { startBackendServer } from './server';

@@ -3,14 +3,14 @@ import { createInterface } from 'node:readline/promises';
 import { config } from 'dotenv';
 
 import { confirmPayment } from './confirm';
-import { startServer } from './server';
+import { startBackendServer } from './server';
 
 const USAGE = `Commands:
   serve                              run the server (the default)
   confirm <txnId> <bank reference>   confirm a payment that is on the bank statement`;
 
 async function serve() {
-  const server = await startServer(process.env);
+  const server = await startBackendServer(process.env);
   console.log(`Parchi server listening on ${server.url}`);
   let closing: Promise<void> | undefined;
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (closing ??= server.close()));

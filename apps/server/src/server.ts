@@ -3,7 +3,7 @@ import { listen, type RunningServer } from './listen';
 import { createServices } from './services';
 import { readSettings, type Env } from './settings';
 
-export async function startServer(env: Env): Promise<RunningServer> {
+export async function startBackendServer(env: Env): Promise<RunningServer> {
   const services = createServices(readSettings(env));
   return listen(createApp(services), services);
 }

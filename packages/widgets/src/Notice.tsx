@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Glyph, type GlyphName } from './Glyph';
-import { Row } from './layout';
+import { Across } from './layout';
 import { radius, space, tints } from './theme';
 import { Words } from './Words';
 
@@ -25,13 +25,13 @@ interface Props {
 
 export function Notice({ tone = 'info', icon = ICONS[tone], text, children }: Props) {
   return (
-    <Row role={tone === 'danger' ? 'alert' : 'status'} style={[styles.notice, { backgroundColor: tints[tone] }]}>
+    <Across role={tone === 'danger' ? 'alert' : 'status'} style={[styles.notice, { backgroundColor: tints[tone] }]}>
       <View style={styles.message}>
         <Glyph name={icon} tone={tone} />
         <Words kind="caption">{text}</Words>
       </View>
       {children}
-    </Row>
+    </Across>
   );
 }
 

@@ -2,7 +2,7 @@ export { Action, IconAction } from './Action';
 export { Blank, Waiting } from './Blank';
 export { Field, type FieldProps, type Focusable } from './Field';
 export { Glyph, glyphFont, type GlyphName } from './Glyph';
-export { Fact, Heading, Panel, Row } from './layout';
+export { Fact, Heading, Panel, Across } from './layout';
 export { ListRow } from './ListRow';
 export { Notice } from './Notice';
 export { Overlay } from './overlays/Overlay';

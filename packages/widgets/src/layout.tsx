@@ -5,7 +5,7 @@ import { colors, radius, space, type Tone } from './theme';
 import { Words } from './Words';
 
 /** Children side by side, wrapping when they no longer fit. */
-export function Row({ spread, style, ...view }: ViewProps & { ref?: Ref<View>; spread?: boolean }) {
+export function Across({ spread, style, ...view }: ViewProps & { ref?: Ref<View>; spread?: boolean }) {
   return <View {...view} style={[styles.row, spread && styles.spread, style]} />;
 }
 
@@ -31,12 +31,12 @@ export function Panel({ title, action, stripe, children }: PanelProps) {
       {stripe && <View style={[styles.stripe, { backgroundColor: colors[stripe] }]} />}
       <View style={styles.panelBody}>
         {title ? (
-          <Row spread style={action ? styles.tightTitle : null}>
+          <Across spread style={action ? styles.tightTitle : null}>
             <Words role="heading" aria-level={2} kind="strong">
               {title}
             </Words>
             {action}
-          </Row>
+          </Across>
         ) : null}
         {children}
       </View>
@@ -47,12 +47,12 @@ export function Panel({ title, action, stripe, children }: PanelProps) {
 /** A label with its value at the right. */
 export function Fact({ label, value, tone }: { label: string; value: string; tone?: Tone }) {
   return (
-    <Row spread>
+    <Across spread>
       <Words tone="secondary">{label}</Words>
       <Words selectable tone={tone}>
         {value}
       </Words>
-    </Row>
+    </Across>
   );
 }
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, Glyph, radius, Row, space, Touch, Words } from '@parchi/widgets';
+import { colors, Glyph, radius, Across, space, Touch, Words } from '@parchi/widgets';
 
 interface Props {
   title: string;
@@ -17,10 +17,10 @@ export function Choice({ title, figure, detail, chosen, ...touch }: Props) {
     <Touch role="radio" aria-checked={chosen} {...touch} style={[styles.card, chosen && styles.chosen]}>
       <Glyph name={chosen ? 'radiobox-marked' : 'radiobox-blank'} tone="primary" />
       <View style={styles.lines}>
-        <Row spread>
+        <Across spread>
           <Words kind="strong">{title}</Words>
           <Words kind="strong">{figure}</Words>
-        </Row>
+        </Across>
         {detail ? (
           <Words kind="caption" tone="secondary">
             {detail}

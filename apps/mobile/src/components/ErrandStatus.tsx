@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Action, colors, Notice, radius, Row, Waiting, Words } from '@parchi/widgets';
+import { Action, colors, Notice, radius, Across, Waiting, Words } from '@parchi/widgets';
 
 import { dropErrand, type ErrandName, retryErrand, type Step } from '../store/errands';
 import { useAppDispatch, useAppSelector } from '../store/store';
@@ -25,10 +25,10 @@ export function ErrandStatus({ name }: { name: ErrandName }) {
       <Notice tone="danger" text={errand.message} />
     ) : (
       <Notice tone="warning" icon="wifi-off" text={errand.message}>
-        <Row>
+        <Across>
           <Action label="Try again" look="plain" onPress={() => retryErrand(name)} />
           {cancel}
-        </Row>
+        </Across>
       </Notice>
     );
   }
@@ -36,10 +36,10 @@ export function ErrandStatus({ name }: { name: ErrandName }) {
   const label = STEPS[errand.step];
   return (
     <View>
-      <Row spread>
+      <Across spread>
         <Words kind="label">{`${label}, ${errand.percent}%`}</Words>
         {cancel}
-      </Row>
+      </Across>
       <View
         role="progressbar"
         aria-label={label}

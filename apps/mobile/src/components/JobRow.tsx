@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 
 import { awaitsTelling, balanceOf, deviceTitle, formatBalance, type JobSummary, STAGE_LABELS } from '@parchi/rules';
-import { ListRow, Row, Words } from '@parchi/widgets';
+import { ListRow, Across, Words } from '@parchi/widgets';
 
 import { loadJob } from '../store/recordsApi';
 import { useAppDispatch } from '../store/store';
@@ -16,18 +16,18 @@ export const JobRow = memo(function JobRow({ job }: { job: JobSummary }) {
   const look = STATUS_LOOK[job.status];
   return (
     <ListRow {...look} onPress={open}>
-      <Row spread>
+      <Across spread>
         <Words kind="strong" numberOfLines={2}>
           {job.customerName}
         </Words>
         <Words kind="label" tone={BALANCE_TONES[balanceOf(job).state]}>
           {formatBalance(job)}
         </Words>
-      </Row>
+      </Across>
       <Words kind="caption" tone="secondary" numberOfLines={2}>
         {job.jobNumber} · {deviceTitle(job)}
       </Words>
-      <Row spread>
+      <Across spread>
         <Words kind="caption" tone={look.tone}>
           {STAGE_LABELS[job.status]}
         </Words>
@@ -36,7 +36,7 @@ export const JobRow = memo(function JobRow({ job }: { job: JobSummary }) {
             Customer not told
           </Words>
         )}
-      </Row>
+      </Across>
     </ListRow>
   );
 });

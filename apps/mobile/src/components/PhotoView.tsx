@@ -3,7 +3,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { formatDateTime, type Photo, SLOT_LABELS } from '@parchi/rules';
-import { colors, IconAction, Overlay, radius, Row, space, Touch, usePresent, Words } from '@parchi/widgets';
+import { colors, IconAction, Overlay, radius, Across, space, Touch, usePresent, Words } from '@parchi/widgets';
 
 import { showFile } from '../device/files';
 
@@ -25,12 +25,12 @@ function FullScreenPhoto({ photo, onClose }: { photo: Photo; onClose: () => void
   return (
     <Overlay label={nameOf(photo)} onClose={onClose}>
       <SafeAreaView style={styles.viewer}>
-        <Row style={styles.caption}>
+        <Across style={styles.caption}>
           <Words tone="onPrimary" style={styles.fill}>
             {SLOT_LABELS[photo.slot]} · {formatDateTime(photo.takenAt)}
           </Words>
           <IconAction label="Close" icon="close" tone="onPrimary" onPress={onClose} />
-        </Row>
+        </Across>
         <Picture photo={photo} fit="contain" />
       </SafeAreaView>
     </Overlay>

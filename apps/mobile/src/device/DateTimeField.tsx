@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { Platform } from 'react-native';
 
 import { formatDateTime, type Instant } from '@parchi/rules';
-import { Action, Row, Words } from '@parchi/widgets';
+import { Action, Across, Words } from '@parchi/widgets';
 
 export interface DateTimeFieldProps {
   label: string;
@@ -27,13 +27,13 @@ export function DateTimeField({ label, value, onChange }: DateTimeFieldProps) {
     });
 
   return (
-    <Row spread>
+    <Across spread>
       <Words tone="secondary">{label}</Words>
       {Platform.OS === 'ios' ? (
         <DateTimePicker {...picker} mode="datetime" accessibilityLabel={label} onValueChange={report} />
       ) : (
         <Action look="plain" icon="calendar-outline" label={formatDateTime(value)} onPress={pickDateThenTime} />
       )}
-    </Row>
+    </Across>
   );
 }

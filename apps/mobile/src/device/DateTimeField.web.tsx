@@ -1,12 +1,12 @@
 import { format } from 'date-fns/format';
 
-import { colors, fonts, radius, Row, space, TOUCH_TARGET, Words } from '@parchi/widgets';
+import { colors, fonts, radius, Across, space, TOUCH_TARGET, Words } from '@parchi/widgets';
 
 import type { DateTimeFieldProps } from './DateTimeField';
 
 export function DateTimeField({ label, value, onChange }: DateTimeFieldProps) {
   return (
-    <Row spread>
+    <Across spread>
       <Words tone="secondary">{label}</Words>
       <input
         type="datetime-local"
@@ -15,7 +15,7 @@ export function DateTimeField({ label, value, onChange }: DateTimeFieldProps) {
         onChange={(event) => onChange(new Date(event.target.value).getTime())}
         style={inputStyle}
       />
-    </Row>
+    </Across>
   );
 }
 

@@ -20,7 +20,7 @@ function Crashed({ resetErrorBoundary }: FallbackProps) {
 }
 
 /** A browser's back button closes a sheet or question before it leaves the screen. */
-function BackButton() {
+function CloseOverlayOnBack() {
   const navigation = useNavigation();
   const dismissTop = useDismissTop();
   useEffect(
@@ -37,7 +37,7 @@ function BackButton() {
 export const screenShell = ({ children }: { children: ReactElement }) => (
   <ErrorBoundary FallbackComponent={Crashed}>
     <Presenter>
-      <BackButton />
+      <CloseOverlayOnBack />
       {children}
     </Presenter>
   </ErrorBoundary>

@@ -5,7 +5,7 @@ import type { GlyphName } from '@parchi/widgets';
 import { BackupScreen } from '../screens/Backup/BackupScreen';
 import { RestoreScreen } from '../screens/Backup/RestoreScreen';
 import { CustomersScreen } from '../screens/Customers/CustomersScreen';
-import { DashboardScreen } from '../screens/Dashboard/DashboardScreen';
+import { ShopDashboardScreen } from '../screens/Dashboard/ShopDashboardScreen';
 import { EditIntakeScreen } from '../screens/Intake/EditIntakeScreen';
 import { NewJobScreen } from '../screens/Intake/NewJobScreen';
 import { JobScreen } from '../screens/Job/JobScreen';
@@ -14,7 +14,7 @@ import { PremiumScreen } from '../screens/Premium/PremiumScreen';
 import { ScanScreen } from '../screens/Scan/ScanScreen';
 import { ChecklistLabelsScreen } from '../screens/Settings/ChecklistLabelsScreen';
 import { MessagesScreen } from '../screens/Settings/MessagesScreen';
-import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { SettingsMenuScreen } from '../screens/Settings/SettingsMenuScreen';
 import { ShopDetailsScreen } from '../screens/Settings/ShopDetailsScreen';
 import { TemplateScreen } from '../screens/Settings/TemplateScreen';
 import { SetupScreen } from '../screens/Setup/SetupScreen';
@@ -30,10 +30,10 @@ interface StackEntry<Name extends keyof StackParams> {
 }
 
 export const DRAWER_SCREENS: Record<keyof DrawerParams, { path: string; icon: GlyphName; component: ComponentType }> = {
-  Dashboard: { path: '', icon: 'view-dashboard-outline', component: DashboardScreen },
+  Dashboard: { path: '', icon: 'view-dashboard-outline', component: ShopDashboardScreen },
   Jobs: { path: 'jobs', icon: 'clipboard-list-outline', component: JobsScreen },
   Customers: { path: 'customers', icon: 'account-multiple-outline', component: CustomersScreen },
-  Settings: { path: 'settings', icon: 'tune', component: SettingsScreen },
+  Settings: { path: 'settings', icon: 'tune', component: SettingsMenuScreen },
 };
 
 export const STACK_SCREENS: { [Name in Exclude<keyof StackParams, 'Home'>]: StackEntry<Name> } = {

@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import supertest from 'supertest';
 
 import { createRecoveryCode } from '@parchi/backend';
-import { startServer } from '@parchi/server';
+import { startBackendServer } from '@parchi/server';
 
 export const SHOP_ENV = {
   MERCHANT_UPI_ID: 'owner@invalid',
@@ -34,7 +34,7 @@ export function scratchFolder() {
 }
 
 /** A real server on a free port, closed after the test, with the calls that most tests need. */
-export async function serve(settings = SHOP_ENV, start = startServer) {
+export async function serve(settings = SHOP_ENV, start = startBackendServer) {
   const env = { PORT: '0', LOG_LEVEL: 'silent', DATA_DIR: scratchFolder(), ...settings };
   const server = await start(env);
   afterTest(server.close);

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { type Job, type MessageKind, offeredMessage, STAGE_LABELS } from '@parchi/rules';
-import { Action, Notice, Row, usePresent } from '@parchi/widgets';
+import { Action, Notice, Across, usePresent } from '@parchi/widgets';
 
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
@@ -44,10 +44,10 @@ const JobDetail = memo(function JobDetail({ job }: { job: Job }) {
       footer={
         <>
           {pins && <Totals account={job} />}
-          <Row>
+          <Across>
             <Action label="Add payment" grow onPress={() => takePayment(job)} />
             <Action label="WhatsApp update" look="filled" grow onPress={() => openMessage(job.status)} />
-          </Row>
+          </Across>
         </>
       }
     >

@@ -16,7 +16,7 @@ import {
   STAGES,
   statusRoute,
 } from '@parchi/rules';
-import { Action, Field, Notice, PillChoice, Row, Sheet, Tick, Words } from '@parchi/widgets';
+import { Action, Field, Notice, PillChoice, Across, Sheet, Tick, Words } from '@parchi/widgets';
 
 import { openChat, openDialler } from '../../device/messaging';
 import { useAction } from '../../hooks/useAction';
@@ -110,10 +110,10 @@ function Composer({ job, opensOn, onClose }: Props & { job: Job }) {
           onChange={(ticked) => setChoice({ kind, setsStatus: ticked })}
         />
       )}
-      <Row>
+      <Across>
         <Action label={copied === text ? 'Copied' : 'Copy'} icon="content-copy" grow onPress={copy} />
         <Action label="Call" icon="phone-outline" grow onPress={call} />
-      </Row>
+      </Across>
     </Sheet>
   );
 }

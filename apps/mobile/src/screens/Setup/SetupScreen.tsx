@@ -1,5 +1,5 @@
 import { NEW_SHOP, readShopDetails } from '@parchi/rules';
-import { Action, Row, Words } from '@parchi/widgets';
+import { Action, Across, Words } from '@parchi/widgets';
 
 import { Screen } from '../../components/Screen';
 import { ShopFields } from '../../components/ShopFields';
@@ -20,10 +20,10 @@ export function SetupScreen({ navigation }: ScreenProps<'Setup'>) {
     <Screen
       title="Set up your shop"
       footer={
-        <Row>
+        <Across>
           <Action label="Restore a backup" look="plain" onPress={() => navigation.navigate('Restore')} />
           <Action label="Save" look="filled" grow onPress={save} />
-        </Row>
+        </Across>
       }
     >
       <Words tone="secondary">These details go on your job cards. Everything stays on this phone.</Words>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { CHECK_LABELS, CHECK_STATES, type ChecklistEntry, readFaultNote } from '@parchi/rules';
-import { Field, Row, Segments, space, Words } from '@parchi/widgets';
+import { Field, Across, Segments, space, Words } from '@parchi/widgets';
 
 import { CHECK_LOOK } from '../../../components/statusLook';
 import { draftActions } from '../../../store/drafts';
@@ -18,7 +18,7 @@ function ChecklistRow({ label, position }: { label: string; position: number }) 
 
   return (
     <>
-      <Row>
+      <Across>
         <Words kind="label" style={styles.label}>
           {label}
         </Words>
@@ -30,7 +30,7 @@ function ChecklistRow({ label, position }: { label: string; position: number }) 
           value={entry.state}
           onChange={(state) => change({ state })}
         />
-      </Row>
+      </Across>
       {entry.state === 'faulty' && (
         <Field
           label={`Note on ${label}`}

@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import { StyleSheet, type View } from 'react-native';
 
 import { type CheckState, signOfDeath, summariseChecklist, withLabels } from '@parchi/rules';
-import { Action, Row, useAsk, Words } from '@parchi/widgets';
+import { Action, Across, useAsk, Words } from '@parchi/widgets';
 
 import { draftActions } from '../../../store/drafts';
 import { useAppDispatch } from '../../../store/store';
@@ -50,13 +50,13 @@ export function RestOk({ labels, marked, setMarked }: Props) {
   useEffect(() => summary.current?.focus(), []);
 
   return (
-    <Row ref={summary} tabIndex={-1} style={styles.row}>
+    <Across ref={summary} tabIndex={-1} style={styles.row}>
       <Words role="status" kind="label" style={styles.summary}>
         {summariseChecklist(checklist)}
       </Words>
       {undoable.length > 0 && <Action label="Undo" look="plain" onPress={undo} />}
       <Action label="Rest OK" icon="check-all" tone="good" onPress={markRest} />
-    </Row>
+    </Across>
   );
 }
 

@@ -11,7 +11,7 @@ import {
   SLOT_LABELS,
   summariseChecklist,
 } from '@parchi/rules';
-import { Glyph, Notice, Panel, Row, space, Words } from '@parchi/widgets';
+import { Glyph, Notice, Panel, Across, space, Words } from '@parchi/widgets';
 
 import { Thumbnail } from '../../../components/PhotoView';
 import { CHECK_LOOK } from '../../../components/statusLook';
@@ -53,7 +53,7 @@ export function ConditionPanel({ job }: { job: Job }) {
         );
       })}
       <LaterChange job={job} of="checklist" />
-      <Row>
+      <Across>
         {photos.map((photo) => (
           <View key={photo.id}>
             <Thumbnail photo={photo} />
@@ -62,7 +62,7 @@ export function ConditionPanel({ job }: { job: Job }) {
             </Words>
           </View>
         ))}
-      </Row>
+      </Across>
       <LaterChange job={job} of="photos" />
     </Panel>
   );

@@ -8,7 +8,7 @@ import {
   STAGES,
   type Status,
 } from '@parchi/rules';
-import { Action, Glyph, ListRow, Panel, Row, Sheet, usePresent, Words } from '@parchi/widgets';
+import { Action, Glyph, ListRow, Panel, Across, Sheet, usePresent, Words } from '@parchi/widgets';
 
 import { STATUS_LOOK } from '../../../components/statusLook';
 import { useAction } from '../../../hooks/useAction';
@@ -36,12 +36,12 @@ export function StatusPanel({ job }: { job: Job }) {
 
   return (
     <Panel stripe={tone}>
-      <Row role="group" aria-label="Status">
+      <Across role="group" aria-label="Status">
         <Glyph name={icon} tone={tone} />
         <Words kind="strong" tone={tone}>
           {STAGE_LABELS[job.status]}
         </Words>
-      </Row>
+      </Across>
       <Words selectable kind="title">
         {job.customerName}
       </Words>
@@ -52,10 +52,10 @@ export function StatusPanel({ job }: { job: Job }) {
       <Words kind="caption" tone="secondary">
         Taken in {formatDateTime(job.createdAt)}
       </Words>
-      <Row>
+      <Across>
         {choices.length > 0 && <Action label="Change status" grow onPress={move} />}
         {isOpen(job.status) && <Action label="Mark delivered" grow onPress={() => move('delivered')} />}
-      </Row>
+      </Across>
     </Panel>
   );
 }

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { type Account, balanceOf, formatBalance, formatEstimate, formatMoney } from '@parchi/rules';
-import { Row, type Tone, Words } from '@parchi/widgets';
+import { Across, type Tone, Words } from '@parchi/widgets';
 
 import { BALANCE_TONES } from '../../../components/statusLook';
 
@@ -20,10 +20,10 @@ function Total({ label, value, tone }: { label: string; value: string; tone?: To
 
 export function Totals({ account }: { account: Account }) {
   return (
-    <Row spread>
+    <Across spread>
       <Total label="Estimate" value={formatEstimate(account.estimatedCost)} />
       <Total label="Paid" value={formatMoney(account.paid)} />
       <Total label="Balance" value={formatBalance(account)} tone={BALANCE_TONES[balanceOf(account).state]} />
-    </Row>
+    </Across>
   );
 }

@@ -4,7 +4,7 @@ import QRCode from 'react-native-qrcode-svg';
 
 import type { Purchase } from '@parchi/records';
 import { countOf, formatDateTime } from '@parchi/rules';
-import { Action, Notice, Panel, Row, Words } from '@parchi/widgets';
+import { Action, Notice, Panel, Across, Words } from '@parchi/widgets';
 
 import { useAction } from '../../../hooks/useAction';
 import { answerAsSandboxBank, syncPremium } from '../../../store/premium';
@@ -52,10 +52,10 @@ function PayCode({ purchase: { link, txnId }, sandbox }: { purchase: Purchase; s
       </Words>
       {sandbox && (
         <Notice tone="warning" icon="flask-outline" text="Sandbox bank: no money moves.">
-          <Row>
+          <Across>
             <Action label="Approve" look="plain" onPress={() => answer('paid')} />
             <Action label="Decline" look="plain" onPress={() => answer('failed')} />
-          </Row>
+          </Across>
         </Notice>
       )}
     </>

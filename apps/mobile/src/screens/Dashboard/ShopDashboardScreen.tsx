@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { Action, IconAction, Row } from '@parchi/widgets';
+import { Action, IconAction, Across } from '@parchi/widgets';
 
 import { JobList } from '../../components/JobList';
 import { Screen } from '../../components/Screen';
@@ -11,7 +11,7 @@ import { useShop } from '../../hooks/useShop';
 
 import { Overview } from './Overview';
 
-export function DashboardScreen() {
+export function ShopDashboardScreen() {
   const navigation = useNavigation();
   const shop = useShop();
   const startJob = useNewJob();
@@ -30,10 +30,10 @@ export function DashboardScreen() {
       }
       pinned={<SearchField value={search} onChangeText={setSearch} />}
       footer={
-        <Row>
+        <Across>
           <Action label="Scan" icon="qrcode-scan" onPress={() => navigation.navigate('Scan')} />
           <Action label="New job" icon="plus" look="filled" grow onPress={startJob} />
-        </Row>
+        </Across>
       }
     >
       <JobList key={search ? 'found' : 'all'} filter="all" search={search} header={search ? undefined : <Overview />} />

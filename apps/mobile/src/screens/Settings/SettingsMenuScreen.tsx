@@ -7,7 +7,7 @@ import { ListRow } from '@parchi/widgets';
 import { Screen } from '../../components/Screen';
 import { useShop } from '../../hooks/useShop';
 
-export function SettingsScreen() {
+export function SettingsMenuScreen() {
   const navigation = useNavigation();
   const shop = useShop();
   const sections = [
