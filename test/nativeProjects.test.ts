@@ -68,6 +68,10 @@ describe('the Android project', () => {
       expect(rules).toContain(`<exclude domain="${domain}" path="." />`);
   });
 
+  test('takes out the service that would upload ML Kit’s usage reports', () => {
+    expect(manifest()).toMatch(/<service android:name="[\w.]+TransportBackendDiscovery" tools:node="remove"/);
+  });
+
   test('is named Parchi, stands upright and looks for no updates', () => {
     expect(generated('android/app/src/main/res/values/strings.xml')).toContain('name="app_name">Parchi<');
     expect(manifest()).toContain('android:screenOrientation="portrait"');
