@@ -112,7 +112,14 @@ export function Field({ ref, label, error, warning, confirmation, hint, beside, 
         {beside}
       </View>
       {remark ? (
-        <Words id={remarkId} role={error ? 'alert' : undefined} kind="caption" tone={tone} style={styles.remark}>
+        <Words
+          id={remarkId}
+          role={error ? 'alert' : undefined}
+          aria-live={error ? 'polite' : undefined}
+          kind="caption"
+          tone={tone}
+          style={styles.remark}
+        >
           {remark}
         </Words>
       ) : null}

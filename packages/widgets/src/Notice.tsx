@@ -25,7 +25,11 @@ interface Props {
 
 export function Notice({ tone = 'info', icon = ICONS[tone], text, children }: Props) {
   return (
-    <Across role={tone === 'danger' ? 'alert' : 'status'} style={[styles.notice, { backgroundColor: tints[tone] }]}>
+    <Across
+      aria-live="polite"
+      role={tone === 'danger' ? 'alert' : 'status'}
+      style={[styles.notice, { backgroundColor: tints[tone] }]}
+    >
       <View style={styles.message}>
         <Glyph name={icon} tone={tone} />
         <Words kind="caption">{text}</Words>

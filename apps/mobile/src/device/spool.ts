@@ -52,7 +52,12 @@ export async function createSpool(): Promise<Spool> {
         onProgress: ({ bytesSent }) => onBytes(bytesSent),
       }),
     async download(url, { signal, onBytes }) {
-      await File.downloadFileAsync(url, file, { signal, onProgress: ({ bytesWritten }) => onBytes(bytesWritten) });
+      // A task waits out a minute's stall on Android, where downloadFileAsync gives up after ten seconds.
+      await File.createDownloadTask(url, file, {
+        sessionType: 'foreground',
+        signal,
+        onProgress: ({ bytesWritten }) => onBytes(bytesWritten),
+      }).downloadAsync();
     },
     discard: discardSpool,
   };

@@ -1,3 +1,4 @@
+import { requireNativeModule } from 'expo';
 import { File, Paths } from 'expo-file-system';
 
 import { readFile, writeFile } from '../../src/device/files';
@@ -28,6 +29,12 @@ test('the file is sent with PUT, and the answer’s status is passed on', async 
 });
 
 test('a download lands in the spool', async () => {
+  // The library's own stand-in for this task writes no file.
+  const { FileSystemDownloadTask } = requireNativeModule('FileSystem');
+  jest.spyOn(FileSystemDownloadTask.prototype, 'start').mockImplementation(async (url, target) => {
+    target.write(url);
+    return target.uri;
+  });
   const [spool, watcher] = [await createSpool(), watch()];
   await spool.download(URL, watcher);
   expect(Buffer.from(await spool.read(0, await spool.size())).toString()).toContain(URL);

@@ -2,7 +2,6 @@ import { useEffect, useState } from 'react';
 
 import { Action } from '@parchi/widgets';
 
-import { ErrandStatus } from '../../components/ErrandStatus';
 import { RecoveryCode } from '../../components/RecoveryCode';
 import { Screen } from '../../components/Screen';
 import { useErrand } from '../../hooks/useErrand';
@@ -14,6 +13,7 @@ import { useAppDispatch } from '../../store/store';
 import { Checkout } from './components/Checkout';
 import { PlanStatus } from './components/PlanStatus';
 import { Purchases } from './components/Purchases';
+import { UnpricedPlans } from './components/UnpricedPlans';
 
 export function PremiumScreen({ navigation }: ScreenProps<'Premium'>) {
   const dispatch = useAppDispatch();
@@ -34,7 +34,7 @@ export function PremiumScreen({ navigation }: ScreenProps<'Premium'>) {
           <PlanStatus premium={premium} />
           <Purchases purchases={premium.purchases} sandbox={shelf?.sandbox ?? false} />
           {premium.code && (premium.grant || newest) && <RecoveryCode code={premium.code} />}
-          {canBuy && (shelf ? <Checkout shelf={shelf} premium={premium} /> : <ErrandStatus name="prices" />)}
+          {canBuy && (shelf ? <Checkout shelf={shelf} premium={premium} /> : <UnpricedPlans />)}
           {!premium.active && (
             <Action
               label="Already paid? Use your recovery code"
