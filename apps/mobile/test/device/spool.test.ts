@@ -1,4 +1,3 @@
-import { requireNativeModule } from 'expo';
 import { File, Paths } from 'expo-file-system';
 
 import { readFile, writeFile } from '../../src/device/files';
@@ -30,7 +29,7 @@ test('the file is sent with PUT, and the answer’s status is passed on', async 
 
 test('a download lands in the spool', async () => {
   // The library's own stand-in for this task writes no file.
-  const { FileSystemDownloadTask } = requireNativeModule('FileSystem');
+  const { FileSystemDownloadTask } = require('../../../../node_modules/expo-file-system/src/ExpoFileSystem').default;
   jest.spyOn(FileSystemDownloadTask.prototype, 'start').mockImplementation(async (url, target) => {
     target.write(url);
     return target.uri;
