@@ -14,6 +14,7 @@ const phone = (platform) => ({
 const node = {
   displayName: 'node',
   testEnvironment: 'node',
+  setupFiles: ['<rootDir>/configs/jestSqlite.js'],
   testMatch: ['<rootDir>/{packages/*,apps/server,apps/host}/test/**/*.test.ts', '<rootDir>/test/*.test.ts'],
   transform: {
     '\\.ts$': [
