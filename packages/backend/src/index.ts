@@ -3,6 +3,7 @@ export * from './client/paymentGateway';
 export type { Reply, ServerAddress } from './client/request';
 export * from './contract';
 export { BackendError } from './errors';
+export type { Entry } from './format/archive';
 export { OPENING_BYTES, type BackupCrypto, type Secrets } from './format/envelope';
 export { readNewPassphrase } from './passphrase';
 export * from './recoveryCode';

@@ -29,5 +29,6 @@ export {
   settlePurchases,
 } from './premium/purchases';
 export { adoptRecoveryCode, ensureRecoveryCode, getRecoveryCodes } from './premium/recoveryCodes';
+export { createQueue } from './queue';
 export type { Notifier } from './reminders';
 export { getShop, setTemplate, setUpShop, updateShop } from './shop';

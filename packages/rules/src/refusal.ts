@@ -4,7 +4,7 @@ export class Refusal extends Error {
 
   constructor(
     message: string,
-    readonly code?: 'free_limit' | 'newer_database' | 'other_tab',
+    readonly code?: 'free_limit' | 'newer_database',
   ) {
     super(message);
   }

@@ -1,4 +1,4 @@
-import { reservePhoto, sweepLooseFiles } from '@parchi/records';
+import { createQueue, reservePhoto, sweepLooseFiles } from '@parchi/records';
 import type { CameraErrand } from '@parchi/rules';
 
 import { keepShot, recoverShot, type Shot, takeShot } from '../device/camera';
@@ -8,14 +8,8 @@ import { draftActions, type DraftKind } from './drafts';
 import { flushDrafts } from './draftStorage';
 import type { Thunk } from './store';
 
-let lastFileWork: Promise<unknown> = Promise.resolve();
-
 /** Runs work on photo files one piece at a time, so that a sweep never takes a file that is about to be claimed. */
-export function withFiles<Result>(work: () => Promise<Result>) {
-  const turn = lastFileWork.then(work);
-  lastFileWork = turn.catch(() => undefined);
-  return turn;
-}
+export const withFiles = createQueue();
 
 /** Deletes the files that no job or draft uses. What it cannot delete now stays listed for the next time. */
 export const tidyFiles =

@@ -2,11 +2,6 @@ import { Refusal } from '@parchi/rules';
 
 import type { SqlDriver } from '../database/driver';
 
-export interface Entry {
-  name: string;
-  bytes: Uint8Array<ArrayBuffer>;
-}
-
 export interface Manifest {
   schemaVersion: number;
   shopName: string;

@@ -1,8 +1,10 @@
+import type { Entry } from '@parchi/backend';
+
 import type { Session } from '../database/session';
 import { inTransaction } from '../database/transaction';
 
 import { type BackupRecord, storeGoodBackup } from './backupRecords';
-import { damaged, type Entry, listShopTables, listTables, type Manifest, PHONE_TABLES, ROWS } from './contents';
+import { damaged, listShopTables, listTables, type Manifest, PHONE_TABLES, ROWS } from './contents';
 import { pageLoader } from './pages';
 
 export interface Replacement {

@@ -1,3 +1,4 @@
+import type { Entry } from '@parchi/backend';
 import { Refusal } from '@parchi/rules';
 
 import type { Database } from '../database/database';
@@ -5,7 +6,7 @@ import { MIGRATIONS } from '../database/migrations';
 import { holdLooseFiles } from '../photoFiles';
 
 import type { BackupRecord } from './backupRecords';
-import { damaged, type Entry, type Manifest, MANIFEST, ROWS } from './contents';
+import { damaged, type Manifest, MANIFEST, ROWS } from './contents';
 import { replaceShop } from './replaceShop';
 
 type Next = () => Promise<Entry | null>;

@@ -1,5 +1,6 @@
 import type { Instant } from '@parchi/rules';
 
+import { createQueue } from '../queue';
 import { type Notifier, storedNotifier } from '../reminders';
 
 import type { SqlDriver } from './driver';
@@ -27,12 +28,8 @@ export async function openDatabase(
   await migrate(driver, migrations);
   await driver.exec('PRAGMA foreign_keys = ON; PRAGMA cache_size = -16000');
   const { now, newId, notifier = storedNotifier(driver) } = surroundings;
-  let lastTurn: Promise<unknown> = Promise.resolve();
+  const inTurn = createQueue();
 
-  const read: Database['read'] = (work) => {
-    const turn = lastTurn.then(() => work({ ...driver, now: now(), newId, notifier }));
-    lastTurn = turn.catch(() => undefined);
-    return turn;
-  };
+  const read: Database['read'] = (work) => inTurn(() => work({ ...driver, now: now(), newId, notifier }));
   return { read, write: (work) => read((session) => inTransaction(driver, () => work(session))) };
 }
