@@ -10,14 +10,14 @@ import { ThemeProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
-import { Action, Blank, colors, fonts, glyphFont, paperTheme } from '@parchi/widgets';
+import { Button, EmptyState, colors, fonts, iconFont, paperTheme } from '@parchi/widgets';
 
 import { RootNavigator } from './navigation/RootNavigator';
 import { failureOf } from './store/failure';
 import { openStore, runBackgroundWork } from './store/openStore';
 import type { AppStore } from './store/store';
 
-const FONT_FILES = { [fonts.regular]: NotoSans_400Regular, [fonts.bold]: NotoSans_600SemiBold, ...glyphFont };
+const FONT_FILES = { [fonts.regular]: NotoSans_400Regular, [fonts.bold]: NotoSans_600SemiBold, ...iconFont };
 
 function Startup() {
   const [{ store, failure }, setOutcome] = useState<{ store?: AppStore; failure?: string }>({});
@@ -35,9 +35,9 @@ function Startup() {
       start();
     };
     return (
-      <Blank icon="alert-circle-outline" text={failure}>
-        <Action label="Try again" look="filled" onPress={retry} />
-      </Blank>
+      <EmptyState icon="alert-circle-outline" text={failure}>
+        <Button label="Try again" look="filled" onPress={retry} />
+      </EmptyState>
     );
   }
   return (

@@ -1,7 +1,7 @@
 import { boolean, number, object, string } from 'yup';
 
 import type { PaidPlan } from '@parchi/backend';
-import { readPaymentAmount } from '@parchi/rules';
+import { parsePaymentAmount } from '@parchi/rules';
 
 export type Env = Record<string, string | undefined>;
 
@@ -14,7 +14,7 @@ export interface Merchant {
 }
 
 const UPI_LIMIT_PAISE = 100_000_00;
-const paise = (rupees = '') => readPaymentAmount(rupees).value ?? NaN;
+const paise = (rupees = '') => parsePaymentAmount(rupees).value ?? NaN;
 const price = string().test(
   'price',
   '${path} must be in rupees, such as 499 or 499.50, and at most 100000',

@@ -46,7 +46,7 @@ test.each([
   const faulty = createServer(answer).listen(0, '127.0.0.1');
   afterTest(() => faulty.close().closeAllConnections());
   await once(faulty, 'listening');
-  const address = { url: `http://127.0.0.1:${faulty.address().port}`, patienceMs: 100 };
+  const address = { url: `http://127.0.0.1:${faulty.address().port}`, stallTimeoutMs: 100 };
   await expect(createPaymentGateway(address, {}).status('PCH1')).rejects.toThrow('Needs internet');
   const spool = await createFileSpool(join(scratchFolder(), 'spool'));
   await spool.append(randomBytes(10));

@@ -1,4 +1,4 @@
-import type { FormReading } from '@parchi/rules';
+import type { ParsedForm } from '@parchi/rules';
 
 const MIN_PASSPHRASE = 8;
 
@@ -10,7 +10,7 @@ interface Typed {
   repeated: string;
 }
 
-export function readNewPassphrase(typed: Typed): FormReading<Typed> {
+export function parseNewPassphrase(typed: Typed): ParsedForm<Typed> {
   const [passphrase, repeated] = [normalisePassphrase(typed.passphrase), normalisePassphrase(typed.repeated)];
   if ([...passphrase].length < MIN_PASSPHRASE)
     return { errors: { passphrase: `Use at least ${MIN_PASSPHRASE} characters.` } };

@@ -1,4 +1,4 @@
-import { plainText, type Reader } from '@parchi/rules';
+import { plainText, type Parser } from '@parchi/rules';
 
 // Crockford's alphabet: no I, L, O or U, so nothing is misheard or misread.
 const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
@@ -21,14 +21,14 @@ export function createRecoveryCode(fillRandom: (bytes: Uint8Array<ArrayBuffer>) 
 export const formatRecoveryCode = (code: string) => code.replace(/.{4}(?!$)/g, '$&-');
 
 /** Reads a code as people retype it: any case, any spacing, O for 0, I or L for 1. */
-export const readRecoveryCode: Reader<string> = (typed) => {
+export const parseRecoveryCode: Parser<string> = (typed) => {
   const code = plainText(typed)
     .toUpperCase()
     .replace(/[\s.,_-]/gu, '')
     .replace(/O/g, '0')
     .replace(/[IL]/g, '1');
-  const stranger = [...code].find((letter) => !ALPHABET.includes(letter));
-  if (stranger) return { error: `A recovery code has no “${stranger}” in it.` };
+  const foreignLetter = [...code].find((letter) => !ALPHABET.includes(letter));
+  if (foreignLetter) return { error: `A recovery code has no “${foreignLetter}” in it.` };
   if (code.length !== CODE_LENGTH) {
     return { error: `A recovery code has ${CODE_LENGTH} letters and digits. This has ${code.length}.` };
   }

@@ -3,7 +3,7 @@ import type { JobFilter } from '@parchi/rules';
 import { reading } from './database/operation';
 import { firstRow } from './database/session';
 import { selectionOf } from './jobs/filters';
-import { PAID } from './jobs/readJob';
+import { PAID } from './jobs/selectJob';
 
 export const getDashboard = reading(async (session) => {
   const figure = async (filter: JobFilter, measure = 'count(*)') => {

@@ -3,7 +3,7 @@ import type { IntakeDraft } from '@parchi/rules';
 import { reading, writing } from './database/operation';
 import type { Session } from './database/session';
 
-export async function readDrafts(session: Session) {
+export async function selectDrafts(session: Session) {
   const rows = await session.all<{ draft: string }>('SELECT draft FROM drafts');
   return rows.map(({ draft }): IntakeDraft => JSON.parse(draft));
 }
@@ -12,7 +12,7 @@ export async function dropDraft(session: Session, jobId: string) {
   await session.all('DELETE FROM drafts WHERE jobId = ?', [jobId]);
 }
 
-export const getDrafts = reading(readDrafts);
+export const getDrafts = reading(selectDrafts);
 
 /** Makes these the only drafts. One whose job was saved a moment ago is not brought back. */
 export const storeDrafts = writing(async (session, drafts: IntakeDraft[]) => {

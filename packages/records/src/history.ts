@@ -10,7 +10,7 @@ import {
 
 import { reading } from './database/operation';
 import { firstRow } from './database/session';
-import { readJob, readSummaries } from './jobs/readJob';
+import { selectJob, selectSummaries } from './jobs/selectJob';
 
 const MAX_RECENT_JOBS = 20;
 const MAX_DEVICES = 5;
@@ -26,7 +26,7 @@ export const getCustomerHistory = reading(async (session, phone: string) => {
     [phone],
   );
   if (!customer) return null;
-  const jobs = await readSummaries(
+  const jobs = await selectSummaries(
     session,
     `jobs WHERE key IN (
        SELECT key FROM (SELECT key FROM jobs WHERE customer = ? ORDER BY key DESC LIMIT ${MAX_RECENT_JOBS})
@@ -60,7 +60,7 @@ export const getImeiHistory = reading(async (session, { imei, exceptJobId }: { i
       [typeCode, exceptJobId],
     ),
   ]);
-  const jobs = await Promise.all(ids.map(({ id }) => readJob(session, id)));
+  const jobs = await Promise.all(ids.map(({ id }) => selectJob(session, id)));
   return { jobs, sameType: sameType ?? null };
 });
 

@@ -13,7 +13,7 @@ export { getCustomerHistory, getImeiHistory, getLastCharge } from './history';
 export { correctIntake, deleteJob } from './jobs/correctJob';
 export { type JobQuery, listJobs } from './jobs/listJobs';
 export { addPayment, removePayment, setEstimate } from './jobs/money';
-export { findJobByNumber, getJob } from './jobs/readJob';
+export { findJobByNumber, getJob } from './jobs/selectJob';
 export { saveJob } from './jobs/saveJob';
 export { changeStatus, type Contact, logContact } from './jobs/status';
 export { getMessageEdits, storeMessageEdits } from './messageEdits';

@@ -3,7 +3,7 @@ import type { Photo, PhotoSlot } from '@parchi/rules';
 import type { Database } from './database/database';
 import { reading, writing } from './database/operation';
 import { insertRows, type Session } from './database/session';
-import { readDrafts } from './drafts';
+import { selectDrafts } from './drafts';
 
 /** Names a new photo's file, and lists it as loose before anything is written there. */
 export const reservePhoto = writing(async (session, slot: PhotoSlot): Promise<Photo> => {
@@ -27,7 +27,9 @@ export async function setJobPhotos(session: Session, job: number, photos: Photo[
 }
 
 const getUnclaimedFiles = reading(async (session) => {
-  const inDrafts = new Set((await readDrafts(session)).flatMap(({ photos }) => photos.map(({ filePath }) => filePath)));
+  const inDrafts = new Set(
+    (await selectDrafts(session)).flatMap(({ photos }) => photos.map(({ filePath }) => filePath)),
+  );
   const loose = await session.all<{ filePath: string }>(
     'SELECT filePath FROM loose_files WHERE filePath NOT IN (SELECT filePath FROM photos)',
   );

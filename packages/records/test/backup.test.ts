@@ -32,8 +32,8 @@ function withFiles(shop) {
 
 async function openPhone(file = ':memory:', migrations = undefined) {
   const driver = openSqlite(file);
-  const surroundings = { now: () => NOON, newId: seededRandom(99).id };
-  return withFiles({ driver, database: await records.openDatabase(driver, surroundings, migrations) });
+  const options = { now: () => NOON, newId: seededRandom(99).id };
+  return withFiles({ driver, database: await records.openDatabase(driver, options, migrations) });
 }
 
 async function shopRows({ driver }) {

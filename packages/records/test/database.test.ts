@@ -10,7 +10,7 @@ import { migrate, MIGRATIONS } from '../src/database/migrations';
 import { dump, listIds, NOON, openTestShop } from './support/testShop';
 import { WITH_TRIAL_MIGRATION } from './support/trialMigration';
 
-const surroundings = { now: () => NOON, newId: () => crypto.randomUUID() };
+const options = { now: () => NOON, newId: () => crypto.randomUUID() };
 const versionOf = async (driver) => (await driver.all('PRAGMA user_version'))[0].user_version;
 let folder, file;
 
@@ -23,7 +23,7 @@ afterEach(() => rmSync(folder, { recursive: true }));
 
 test('an empty database gets the latest schema, foreign keys and no shop', async () => {
   const driver = openSqlite(':memory:');
-  const database = await openDatabase(driver, surroundings);
+  const database = await openDatabase(driver, options);
   expect(await versionOf(driver)).toBe(MIGRATIONS.length);
   expect(await driver.all('PRAGMA foreign_keys')).toEqual([{ foreign_keys: 1 }]);
   expect(await getShop(database)).toBeNull();
@@ -32,7 +32,7 @@ test('an empty database gets the latest schema, foreign keys and no shop', async
 test('opening an up-to-date database writes nothing', async () => {
   const bytes = readFileSync(file);
   const driver = openSqlite(file);
-  await openDatabase(driver, surroundings).finally(driver.close);
+  await openDatabase(driver, options).finally(driver.close);
   expect(readFileSync(file).equals(bytes)).toBe(true);
 });
 
@@ -42,7 +42,7 @@ test('a database from a newer release is refused and left byte for byte as it wa
   const bytes = readFileSync(file);
 
   const driver = openSqlite(file);
-  await expect(openDatabase(driver, surroundings).finally(driver.close)).rejects.toMatchObject({
+  await expect(openDatabase(driver, options).finally(driver.close)).rejects.toMatchObject({
     code: 'newer_database',
   });
   expect(readFileSync(file).equals(bytes)).toBe(true);
@@ -52,7 +52,7 @@ test('a database from a newer release is refused and left byte for byte as it wa
 test('a later migration runs once and keeps every job, even when it rebuilds a table', async () => {
   async function jobsAfter(migrations) {
     const driver = openSqlite(file);
-    const database = await openDatabase(driver, surroundings, migrations);
+    const database = await openDatabase(driver, options, migrations);
     expect(await versionOf(driver)).toBe(migrations.length);
     return Promise.all((await listIds(database)).map((id) => getJob(database, id))).finally(driver.close);
   }

@@ -2,7 +2,7 @@ import { copyFileSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { listFaults, readIntake, summariseChecklist } from '@parchi/rules';
+import { listFaults, parseIntake, summariseChecklist } from '@parchi/rules';
 import { openSqlite } from '@parchi/sample';
 
 import * as records from '../src';
@@ -112,7 +112,7 @@ describe('a database from release 1.0', () => {
     await records.sweepLooseFiles(database, async (filePath) => void swept.push(filePath));
     expect(swept).toEqual(['photos/id3.jpg']);
     const [draft] = await records.getDrafts(database);
-    await records.saveJob(database, readIntake(draft).intake);
+    await records.saveJob(database, parseIntake(draft).intake);
     expect(await records.getJob(database, 'draft')).toMatchObject({
       jobNumber: 'AM-00006',
       phone: '917000012345',

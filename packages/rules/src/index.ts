@@ -8,7 +8,7 @@ export * from './input/text';
 export * from './intake/corrections';
 export * from './intake/draft';
 export * from './intake/problems';
-export * from './intake/readIntake';
+export * from './intake/parseIntake';
 export * from './intake/suggestions';
 export * from './job/balance';
 export * from './job/checklist';

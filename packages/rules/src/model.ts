@@ -80,13 +80,13 @@ export interface Payment extends NewPayment {
 }
 
 /** All that a balance is computed from. A null estimate is pending, which is not zero. */
-export interface Account {
+export interface JobAmounts {
   status: Status;
   estimatedCost: Paise | null;
   paid: Paise;
 }
 
-export interface JobSummary extends Account, Device {
+export interface JobSummary extends JobAmounts, Device {
   id: string;
   jobNumber: string;
   customerName: string;

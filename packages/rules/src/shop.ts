@@ -1,7 +1,7 @@
 import { defineForm } from './input/form';
-import { readPhone } from './input/phone';
+import { parsePhone } from './input/phone';
 import { optionalText, requiredText } from './input/text';
-import { readJobPrefix } from './job/jobNumber';
+import { parseJobPrefix } from './job/jobNumber';
 import type { ShopDetails } from './model';
 
 export const NEW_SHOP: ShopDetails = {
@@ -18,10 +18,10 @@ export const NEW_SHOP: ShopDetails = {
   ].join('\n'),
 };
 
-export const readShopDetails = defineForm<ShopDetails>({
+export const parseShopDetails = defineForm<ShopDetails>({
   name: requiredText('shopName', 'Enter the shop’s name.'),
-  phone: readPhone,
+  phone: parsePhone,
   address: optionalText('address'),
   terms: optionalText('terms'),
-  jobPrefix: readJobPrefix,
+  jobPrefix: parseJobPrefix,
 });

@@ -1,4 +1,4 @@
-import { imeiInCode, readImei } from '../src';
+import { imeiInCode, parseImei } from '../src';
 
 import { anyScript, digits, expectRow, fc, inScript } from './support/checks';
 import typedInput from './typedInput.json';
@@ -8,7 +8,7 @@ test.each([
   { typed: 'IMEI 2: 49015420323751', stored: '49015420323751', warns: '14 digits of 15' },
   { typed: 'IMEI1: 490154203237518\nIMEI2: 012345678901237', refused: 'two IMEIs' },
   { typed: 'X'.repeat(41), refused: 'limit is 40' },
-])('IMEI $typed', (row) => expectRow(readImei, row));
+])('IMEI $typed', (row) => expectRow(parseImei, row));
 
 /** The check digit by table, as in 3GPP TS 23.003, which shares no arithmetic with the rule. */
 function withCheckDigit(body) {
@@ -31,7 +31,7 @@ test('a true IMEI is read under any label, grouping, script and software version
       anyScript,
       (value, label, gap, version, script) => {
         const grouped = /(..)(.{6})(.{6})(.)/.exec(value).slice(1).join(gap);
-        expect(readImei(inScript(label + grouped + version, script))).toEqual({ value });
+        expect(parseImei(inScript(label + grouped + version, script))).toEqual({ value });
       },
     ),
     { numRuns: 3000 },
@@ -41,16 +41,16 @@ test('any one mistyped digit warns, and is still kept', () =>
   fc.assert(
     fc.property(imei, fc.nat(14), fc.integer({ min: 1, max: 9 }), (right, at, slip) => {
       const value = right.slice(0, at) + ((Number(right[at]) + slip) % 10) + right.slice(at + 1);
-      expect(readImei(value)).toEqual({ value, warning: expect.stringMatching(/check digit|zeros/) });
+      expect(parseImei(value)).toEqual({ value, warning: expect.stringMatching(/check digit|zeros/) });
     }),
   ));
 
 test('editing a job does not change its stored IMEI or serial number', () =>
   fc.assert(
     fc.property(fc.stringMatching(/^(IMEI:? ?)?[\dA-C /-]{1,20}$/), (typed) => {
-      const { value } = readImei(typed);
+      const { value } = parseImei(typed);
       fc.pre(Boolean(value));
-      expect(readImei(value).value).toBe(value);
+      expect(parseImei(value).value).toBe(value);
     }),
   ));
 

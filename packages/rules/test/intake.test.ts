@@ -1,4 +1,4 @@
-import { accountOfDraft, blankDraft, correctionsTo, draftFields, draftOfJob, isBlankDraft, readIntake } from '../src';
+import { amountsOfDraft, blankDraft, correctionsTo, draftFields, draftOfJob, isBlankDraft, parseIntake } from '../src';
 
 import { checklistWith, sampleJob } from './support/samples';
 
@@ -25,7 +25,7 @@ test('a draft is blank until anything is typed, photographed or checked', () => 
 
 describe('reading an intake', () => {
   test('needs only a phone, a name and a problem', () => {
-    expect(readIntake(filled()).intake).toMatchObject({
+    expect(parseIntake(filled()).intake).toMatchObject({
       phone: '919876543210',
       messagePhone: null,
       imei: null,
@@ -36,7 +36,7 @@ describe('reading an intake', () => {
 
   test('saves a doubtful IMEI, and only the notes of faults', () => {
     const checklist = checklistWith({ 0: { note: 'left over' }, 1: { state: 'faulty', note: ' cracked ' } });
-    const { intake } = readIntake(filled({ imei: '490154203237519', checklist }));
+    const { intake } = parseIntake(filled({ imei: '490154203237519', checklist }));
     expect(intake.imei).toBe('490154203237519');
     expect(intake.checklist.slice(0, 2).map(({ note }) => note)).toEqual(['', 'cracked']);
   });
@@ -48,18 +48,18 @@ describe('reading an intake', () => {
     [{ advance: '-5' }, 'Device', 'advance'],
     [{ checklist: checklistWith({ 4: { state: 'faulty', note: 'x'.repeat(501) } }) }, 'Checklist', undefined],
   ])('points to the first flaw (%#)', (changes, step, field) => {
-    expect(readIntake(filled(changes))).toEqual({ flaw: { step, field } });
+    expect(parseIntake(filled(changes))).toEqual({ flaw: { step, field } });
   });
 
   test('gives a live account, unless an amount cannot be read', () => {
-    expect(accountOfDraft({ estimatedCost: '', advance: '500' })).toMatchObject({ estimatedCost: null, paid: 50000 });
-    expect(accountOfDraft({ estimatedCost: '2,000', advance: '' })).toMatchObject({ estimatedCost: 200000, paid: 0 });
-    expect(accountOfDraft({ estimatedCost: '2,0', advance: '' })).toBeNull();
+    expect(amountsOfDraft({ estimatedCost: '', advance: '500' })).toMatchObject({ estimatedCost: null, paid: 50000 });
+    expect(amountsOfDraft({ estimatedCost: '2,000', advance: '' })).toMatchObject({ estimatedCost: 200000, paid: 0 });
+    expect(amountsOfDraft({ estimatedCost: '2,0', advance: '' })).toBeNull();
   });
 });
 
 describe('corrections', () => {
-  const correct = (job, changes) => correctionsTo(job, readIntake({ ...draftOfJob(job), ...changes }).intake);
+  const correct = (job, changes) => correctionsTo(job, parseIntake({ ...draftOfJob(job), ...changes }).intake);
 
   test.each(['919876543210', '6581234567', '98765432101', '91987654321', '98012345678'])(
     'an untouched job with the phone %s has none',

@@ -5,13 +5,13 @@ import {
   deviceName,
   formatDateTime,
   formatJobNumber,
-  signOfDeath,
+  untestableReason,
   jobsLeft,
   lastMidnight,
   listFaults,
   parseJobNumber,
-  readJobPrefix,
-  readSearch,
+  parseJobPrefix,
+  parseSearch,
   summariseChecklist,
 } from '../src';
 
@@ -32,14 +32,14 @@ describe('the checklist', () => {
   });
 
   test('knows a dead device, also when Power was renamed or moved', () => {
-    expect(signOfDeath(checklistWith({ 1: faulty }), '')).toBeNull();
-    expect(signOfDeath(checklistWith({ 0: { ...faulty, label: 'पावर' } }), '')).toBe('Power is faulty');
-    expect(signOfDeath(checklistWith({ 0: { ...faulty, label: 'Hinge' }, 5: { label: 'power' } }), '')).toBeNull();
+    expect(untestableReason(checklistWith({ 1: faulty }), '')).toBeNull();
+    expect(untestableReason(checklistWith({ 0: { ...faulty, label: 'पावर' } }), '')).toBe('Power is faulty');
+    expect(untestableReason(checklistWith({ 0: { ...faulty, label: 'Hinge' }, 5: { label: 'power' } }), '')).toBeNull();
   });
 
   test('takes the problem "Dead" as a sign until Power is marked', () => {
-    expect(signOfDeath(checklistWith({ 0: { state: 'unchecked' } }), 'Wet, dead')).toBe('The device came in dead');
-    expect(signOfDeath(checklistWith({ 0: { state: 'ok' } }), 'Wet, dead')).toBeNull();
+    expect(untestableReason(checklistWith({ 0: { state: 'unchecked' } }), 'Wet, dead')).toBe('The device came in dead');
+    expect(untestableReason(checklistWith({ 0: { state: 'ok' } }), 'Wet, dead')).toBeNull();
   });
 });
 
@@ -60,7 +60,7 @@ describe('job numbers', () => {
   test('read back under every allowed prefix', () =>
     fc.assert(
       fc.property(fc.stringMatching(/^[a-zA-Z\d]{1,8}$/), fc.integer({ min: 1, max: 9999999 }), (typed, sequence) => {
-        const jobNumber = formatJobNumber(readJobPrefix(typed).value, sequence);
+        const jobNumber = formatJobNumber(parseJobPrefix(typed).value, sequence);
         expect(parseJobNumber(jobNumber)).toEqual({ sequence, jobNumber });
       }),
     ));
@@ -70,7 +70,7 @@ describe('job numbers', () => {
     ['A B', /Latin letters and digits/],
     ['É', /Latin letters and digits/],
     ['ABCDEFGHI', /limit is 8/],
-  ])('refuse the prefix “%s”', (typed, cause) => expect(readJobPrefix(typed).error).toMatch(cause));
+  ])('refuse the prefix “%s”', (typed, cause) => expect(parseJobPrefix(typed).error).toMatch(cause));
 });
 
 test.each([
@@ -80,7 +80,7 @@ test.each([
   ['49-015420', '49015420'],
   ['IMEI: 4901542', '4901542'],
 ])('a search for “%s” looks for %s', (typed, piece) => {
-  expect(readSearch(typed).needles).toContainEqual(expect.stringMatching(`^(91)?${piece}$`));
+  expect(parseSearch(typed).needles).toContainEqual(expect.stringMatching(`^(91)?${piece}$`));
 });
 
 test('a device’s name says its brand once, and its key ignores spelling', () => {

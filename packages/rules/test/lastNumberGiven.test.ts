@@ -1,4 +1,4 @@
-import { lastNumberReader } from '../src';
+import { lastNumberParser } from '../src';
 
 test.each([
   ['', { value: 42 }],
@@ -9,5 +9,5 @@ test.each([
   ['987654321', { error: expect.stringMatching(/too far/) }],
   ['last week', { error: expect.stringMatching(/Not a job number/) }],
 ])('the last number given out since a backup that ends at 42, typed as "%s"', (typed, reading) => {
-  expect(lastNumberReader(42)(typed)).toEqual(reading);
+  expect(lastNumberParser(42)(typed)).toEqual(reading);
 });

@@ -8,8 +8,8 @@ import {
   messageKindsFor,
   offeredMessage,
   PLACEHOLDERS,
-  readMessage,
-  readTemplate,
+  parseMessage,
+  parseTemplate,
   recipientOf,
   renderMessage,
   STAGES,
@@ -40,7 +40,7 @@ describe.each(LANGUAGES)('the %s defaults', (language) => {
   const compose = (kind, job) => composeMessage(kind, sampleJob(job), sampleShop({ language }));
 
   test.each(MESSAGE_KINDS)('%s is a valid template with the job number, device and balance', (kind) => {
-    expect(readTemplate(defaultTemplate({ language }, kind)).error).toBeUndefined();
+    expect(parseTemplate(defaultTemplate({ language }, kind)).error).toBeUndefined();
     expect(compose(kind)).toMatch(/^(?=.*JOB-00042)(?=.*Samsung Galaxy M31).*₹1,500\.00/s);
   });
 
@@ -69,7 +69,7 @@ describe.each(LANGUAGES)('the %s defaults', (language) => {
       note: full('note'),
     }));
     const text = compose('received', { checklist, problem: full('problem'), customerName: full('name') });
-    expect(readMessage(text)).toEqual({ value: text });
+    expect(parseMessage(text)).toEqual({ value: text });
   });
 });
 
@@ -96,7 +96,7 @@ describe('a template', () => {
   test.each([...PLACEHOLDERS.map((name) => `{${name}}`), '{{balance}}', '{Job number}', '{shop_name}'])(
     'may hold %s',
     (template) => {
-      expect(readTemplate(template)).toEqual({ value: template });
+      expect(parseTemplate(template)).toEqual({ value: template });
       expect(render(template)).toMatch(/^[^{}]+$/);
     },
   );
@@ -107,7 +107,7 @@ describe('a template', () => {
     ['Pay {balance now', '{balance'],
     ['Pay balance} now', 'balance}'],
     [' ', 'Write the message'],
-  ])('“%s” is refused, naming %s', (template, cause) => expect(readTemplate(template).error).toContain(cause));
+  ])('“%s” is refused, naming %s', (template, cause) => expect(parseTemplate(template).error).toContain(cause));
 });
 
 describe('what a job offers', () => {

@@ -1,4 +1,4 @@
-import { amountAsTyped, formatMoney, MAX_AMOUNT, readAmount, readOptionalAmount, readPaymentAmount } from '../src';
+import { amountAsTyped, formatMoney, MAX_AMOUNT, parseAmount, parseOptionalAmount, parsePaymentAmount } from '../src';
 
 import { anyScript, anyText, expectRow, fc, inScript } from './support/checks';
 import typedInput from './typedInput.json';
@@ -19,7 +19,7 @@ test.each([
   { typed: '₹1500 to ₹2000', refused: 'a range' },
   { typed: '1500 \u2013 2000', refused: 'a range' },
   ...['.', '1.2.3', '0x10', 'Infinity', '2k', '500+200'].map((typed) => ({ typed, refused: 'not an amount' })),
-])('amount $typed', (row) => expectRow(readAmount, row));
+])('amount $typed', (row) => expectRow(parseAmount, row));
 
 const paise = fc.integer({ min: 0, max: MAX_AMOUNT });
 const inRupees = (locale, amount) => (amount / 100).toLocaleString(locale, { minimumFractionDigits: 2 });
@@ -31,23 +31,23 @@ test('an amount reads back to the paisa from every way of writing it', () =>
   fc.assert(
     fc.property(paise, anyScript, (amount, script) => {
       const forms = [formatMoney(amount), amountAsTyped(amount), `Rs. ${inRupees('en-US', amount)}/-`];
-      for (const typed of forms) expect(readAmount(inScript(typed, script))).toEqual({ value: amount });
+      for (const typed of forms) expect(parseAmount(inScript(typed, script))).toEqual({ value: amount });
     }),
   ));
 
 test('any text gives whole paise within the limit, or a message', () =>
   fc.assert(
     fc.property(fc.oneof(anyText, fc.stringMatching(/^[\d,. ₹/-]{1,12}$/)), (typed) => {
-      const { value, error } = readAmount(typed);
+      const { value, error } = parseAmount(typed);
       return error ? value === undefined : Number.isInteger(value) && value >= 0 && value <= MAX_AMOUNT;
     }),
   ));
 
 test('empty is not zero, and zero is no payment', () => {
-  expect([' ', '0'].map(readOptionalAmount)).toEqual([{ value: null }, { value: 0 }]);
+  expect([' ', '0'].map(parseOptionalAmount)).toEqual([{ value: null }, { value: 0 }]);
   expect([null, 0, 150000, 150050].map(amountAsTyped)).toEqual(['', '0', '1500', '1500.50']);
-  expect(readPaymentAmount('0.00').error).toMatch(/more than zero/);
-  expect(readPaymentAmount('').error).toMatch(/Enter the amount/);
+  expect(parsePaymentAmount('0.00').error).toMatch(/more than zero/);
+  expect(parsePaymentAmount('').error).toMatch(/Enter the amount/);
 });
 
 test.each([0.5, NaN, Infinity])('%d paise throws', (amount) => {

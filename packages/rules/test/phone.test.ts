@@ -1,7 +1,7 @@
 import { getCountries, getExampleNumber, parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import examples from 'libphonenumber-js/mobile/examples';
 
-import { formatPhone, phoneFragment, readPhone } from '../src';
+import { formatPhone, phoneFragment, parsePhone } from '../src';
 
 import { anyScript, digits, expectRow, fc, inScript } from './support/checks';
 import typedInput from './typedInput.json';
@@ -26,7 +26,7 @@ test.each([
   { typed: '9876543210 9123456780', refused: 'two numbers' },
   { typed: '+91 98765 43210, +91 91234 56780', refused: 'two numbers' },
   { typed: '98765 43210 or 23456789', refused: 'two numbers' },
-])('phone $typed', (row) => expectRow(readPhone, row));
+])('phone $typed', (row) => expectRow(parsePhone, row));
 
 const indian = digits(10)
   .map((national) => parsePhoneNumberFromString(`+91${national}`))
@@ -48,7 +48,7 @@ test('an Indian number reads as libphonenumber reads it, however it is written',
       anyScript,
       ({ nationalNumber: national, number }, prefix, gap, at, script) => {
         const typed = prefix + national.slice(0, at) + gap + national.slice(at);
-        expect(readPhone(inScript(typed, script))).toEqual({ value: number.slice(1) });
+        expect(parsePhone(inScript(typed, script))).toEqual({ value: number.slice(1) });
       },
     ),
   ));
@@ -57,7 +57,7 @@ test('a number of any country keeps its own code, in each form that libphonenumb
   fc.assert(
     fc.property(foreign, (phone) => {
       const forms = [phone.number, phone.formatInternational(), phone.getURI(), phone.number.replace('+', '00')];
-      for (const typed of forms) expect(readPhone(typed)).toEqual({ value: phone.number.slice(1) });
+      for (const typed of forms) expect(parsePhone(typed)).toEqual({ value: phone.number.slice(1) });
     }),
     { numRuns: 2000 },
   ));
@@ -67,17 +67,17 @@ test('a trunk zero after any country code is dropped where libphonenumber drops 
     fc.property(foreign, fc.constantFrom('0', ' 0', ' (0) '), (phone, zero) => {
       const typed = `+${phone.countryCallingCode}${zero}${phone.nationalNumber}`;
       fc.pre(parsePhoneNumberFromString(typed)?.number === phone.number);
-      expect(readPhone(typed).value).toBe(phone.number.slice(1));
+      expect(parsePhone(typed).value).toBe(phone.number.slice(1));
     }),
   ));
 
 test('whatever is accepted has 10 to 15 digits, and is shown in a form that reads back the same', () =>
   fc.assert(
     fc.property(fc.stringMatching(/^\+?0{0,2}(91|44|39)?0{0,2}\d{8,14}$/), (typed) => {
-      const { value } = readPhone(typed);
+      const { value } = parsePhone(typed);
       fc.pre(value !== undefined);
       expect(value).toMatch(/^[1-9]\d{9,14}$/);
-      expect(readPhone(formatPhone(value)).value).toBe(value);
+      expect(parsePhone(formatPhone(value)).value).toBe(value);
     }),
     { numRuns: 5000 },
   ));

@@ -1,20 +1,20 @@
 import { runInNewContext } from 'node:vm';
 
 import * as rules from '../src';
-import { foldText, NEW_SHOP, optionalText, readShopDetails, requiredText, TEXT_LIMITS, wellFormed } from '../src';
+import { foldText, NEW_SHOP, optionalText, parseShopDetails, requiredText, TEXT_LIMITS, wellFormed } from '../src';
 
 import { anyText, fc } from './support/checks';
 import { sampleJob, sampleShop } from './support/samples';
 
-const readName = requiredText('name', 'Enter a name.');
+const parseName = requiredText('name', 'Enter a name.');
 
 test.each(['Émile D’Souza', 'राम', 'ಶ್ರೀ‌ಧರ', '👨‍👩‍👧', '<b>"A" & B</b>', "'; --", '${name} {balance}'])(
   'the name %s is kept as typed',
-  (name) => expect(readName(` ${name}\n`)).toEqual({ value: name }),
+  (name) => expect(parseName(` ${name}\n`)).toEqual({ value: name }),
 );
 
 test('a name of only invisible marks is empty', () => {
-  expect(readName(' \u200b\u202a\0\n')).toEqual({ error: 'Enter a name.' });
+  expect(parseName(' \u200b\u202a\0\n')).toEqual({ error: 'Enter a name.' });
 });
 
 test.each(Object.entries(TEXT_LIMITS))(
@@ -46,10 +46,10 @@ test('folding ignores case, accents and apostrophes, but not Hindi vowels', () =
 
 test('a form gives every value, or every error together', () => {
   const typed = { ...NEW_SHOP, name: ' A & B ', phone: '98765 43210', jobPrefix: 'ab-' };
-  expect(readShopDetails(typed)).toEqual({
+  expect(parseShopDetails(typed)).toEqual({
     values: { ...typed, name: 'A & B', phone: '919876543210', jobPrefix: 'AB' },
   });
-  expect(readShopDetails({ ...typed, name: '', phone: '12', jobPrefix: 'जॉब' })).toEqual({
+  expect(parseShopDetails({ ...typed, name: '', phone: '12', jobPrefix: 'जॉब' })).toEqual({
     errors: {
       name: expect.stringMatching(/name/),
       phone: expect.stringMatching(/few digits/),
@@ -61,8 +61,8 @@ test('a form gives every value, or every error together', () => {
 const TAKE_TYPED_TEXT = {
   ...Object.fromEntries(
     [
-      ...['readPhone', 'phoneFragment', 'readOptionalAmount', 'readImei', 'imeiInCode', 'readJobPrefix'],
-      ...['parseJobNumber', 'readSearch', 'readTemplate', 'readMessage', 'encodeMessage'],
+      ...['parsePhone', 'phoneFragment', 'parseOptionalAmount', 'parseImei', 'imeiInCode', 'parseJobPrefix'],
+      ...['parseJobNumber', 'parseSearch', 'parseTemplate', 'parseMessage', 'encodeMessage'],
     ].map((name) => [name, rules[name]]),
   ),
   renderMessage: (text) => rules.renderMessage(text, sampleJob(), sampleShop()),

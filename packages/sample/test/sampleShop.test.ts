@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { getDashboard, getJobsLeft, openDatabase } from '@parchi/records';
-import { readImei, readPhone, STATUSES } from '@parchi/rules';
+import { parseImei, parsePhone, STATUSES } from '@parchi/rules';
 
 import { cachedSampleShop, openSqlite, writeSampleShop } from '../src';
 
@@ -37,9 +37,9 @@ test('a sample shop is sound, varied and wholly in the past', async () => {
   expect((await column('SELECT key FROM customers WHERE jobCount > 1')).length).toBeGreaterThan(200);
   expect((await column('SELECT DISTINCT model FROM jobs')).length).toBeGreaterThan(300);
   expect(await column('SELECT name FROM customers')).toContainEqual(expect.stringMatching(/\p{Script=Devanagari}/u));
-  for (const value of await column('SELECT phone FROM customers')) expect(readPhone(value)).toEqual({ value });
+  for (const value of await column('SELECT phone FROM customers')) expect(parsePhone(value)).toEqual({ value });
   for (const value of await column('SELECT imei FROM jobs WHERE length(imei) = 15'))
-    expect(readImei(value)).toEqual({ value });
+    expect(parseImei(value)).toEqual({ value });
   driver.close();
 });
 

@@ -12,9 +12,9 @@ import {
 import { StyleSheet, TextInput as NativeInput, type TextInputProps as NativeInputProps, View } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 
-import { IconAction } from './Action';
+import { IconButton } from './Button';
+import { Text } from './Text';
 import { colors, radius, space, TOUCH_TARGET } from './theme';
-import { Words } from './Words';
 
 export interface Focusable {
   focus(): void;
@@ -58,14 +58,14 @@ export function Field({ ref, label, error, warning, confirmation, hint, beside, 
   return (
     <View>
       {/* Paper's own floating label is clipped at large text sizes. */}
-      <Words
+      <Text
         aria-hidden
         kind="note"
         tone={error ? 'danger' : 'secondary'}
         style={[styles.label, !floats && styles.unseen]}
       >
         {label}
-      </Words>
+      </Text>
       <View style={styles.row}>
         <View style={styles.box}>
           <TextInput
@@ -99,7 +99,7 @@ export function Field({ ref, label, error, warning, confirmation, hint, beside, 
             contentStyle={[input.multiline && styles.lines, showsClear && styles.besideClear, input.contentStyle]}
           />
           {showsClear && (
-            <IconAction
+            <IconButton
               label="Clear"
               icon="close"
               tone="secondary"
@@ -112,7 +112,7 @@ export function Field({ ref, label, error, warning, confirmation, hint, beside, 
         {beside}
       </View>
       {remark ? (
-        <Words
+        <Text
           id={remarkId}
           role={error ? 'alert' : undefined}
           aria-live={error ? 'polite' : undefined}
@@ -121,7 +121,7 @@ export function Field({ ref, label, error, warning, confirmation, hint, beside, 
           style={styles.remark}
         >
           {remark}
-        </Words>
+        </Text>
       ) : null}
     </View>
   );

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Glyph, type GlyphName } from './Glyph';
+import { Text } from './Text';
 import { colors, space, type Tone } from './theme';
-import { Touch } from './Touch';
-import { Words } from './Words';
+import { ThemedIcon, type IconName } from './ThemedIcon';
+import { Touchable } from './Touchable';
 
 interface Props {
-  icon: GlyphName;
+  icon: IconName;
   tone?: Tone;
   title?: string;
   detail?: string;
@@ -18,18 +18,18 @@ interface Props {
 
 export function ListRow({ icon, tone, title, detail, children, onPress }: Props) {
   return (
-    <Touch onPress={onPress} style={styles.row}>
-      <Glyph name={icon} tone={tone} size={26} />
+    <Touchable onPress={onPress} style={styles.row}>
+      <ThemedIcon name={icon} tone={tone} size={26} />
       <View style={styles.lines}>
-        {title ? <Words kind="strong">{title}</Words> : null}
+        {title ? <Text kind="strong">{title}</Text> : null}
         {detail ? (
-          <Words kind="caption" tone="secondary">
+          <Text kind="caption" tone="secondary">
             {detail}
-          </Words>
+          </Text>
         ) : null}
         {children}
       </View>
-    </Touch>
+    </Touchable>
   );
 }
 

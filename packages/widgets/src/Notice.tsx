@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Glyph, type GlyphName } from './Glyph';
-import { Across } from './layout';
+import { HStack } from './layout';
+import { Text } from './Text';
 import { radius, space, tints } from './theme';
-import { Words } from './Words';
+import { ThemedIcon, type IconName } from './ThemedIcon';
 
 type NoticeTone = keyof typeof tints;
 
-const ICONS: Record<NoticeTone, GlyphName> = {
+const ICONS: Record<NoticeTone, IconName> = {
   info: 'information-outline',
   good: 'check-circle-outline',
   warning: 'alert-outline',
@@ -17,7 +17,7 @@ const ICONS: Record<NoticeTone, GlyphName> = {
 
 interface Props {
   tone?: NoticeTone;
-  icon?: GlyphName;
+  icon?: IconName;
   text: string;
   /** Buttons, which stand at the right or, with no room there, below. */
   children?: ReactNode;
@@ -25,17 +25,17 @@ interface Props {
 
 export function Notice({ tone = 'info', icon = ICONS[tone], text, children }: Props) {
   return (
-    <Across
+    <HStack
       aria-live="polite"
       role={tone === 'danger' ? 'alert' : 'status'}
       style={[styles.notice, { backgroundColor: tints[tone] }]}
     >
       <View style={styles.message}>
-        <Glyph name={icon} tone={tone} />
-        <Words kind="caption">{text}</Words>
+        <ThemedIcon name={icon} tone={tone} />
+        <Text kind="caption">{text}</Text>
       </View>
       {children}
-    </Across>
+    </HStack>
   );
 }
 

@@ -7,8 +7,8 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Text } from './Text';
 import { colors, readableColumn, space, TOUCH_TARGET } from './theme';
-import { Words } from './Words';
 
 export interface PageProps {
   title: string;
@@ -40,9 +40,9 @@ export function Page({ title, leading, actions, pinned, footer, list, contentKey
       <View style={[styles.top, { paddingTop: top }]}>
         <View style={[styles.column, styles.bar, !leading && styles.indented]}>
           {leading}
-          <Words role="heading" aria-level={1} kind="title" numberOfLines={2} style={styles.fill}>
+          <Text role="heading" aria-level={1} kind="title" numberOfLines={2} style={styles.fill}>
             {title}
-          </Words>
+          </Text>
           {actions}
         </View>
         {pinned && <View style={styles.column}>{pinned}</View>}

@@ -1,23 +1,23 @@
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
+import { Text } from './Text';
 import { colors, radius, space, type Tone } from './theme';
-import { Words } from './Words';
 
 /** Children side by side, wrapping when they no longer fit. */
-export function Across({ spread, style, ...view }: ViewProps & { ref?: Ref<View>; spread?: boolean }) {
+export function HStack({ spread, style, ...view }: ViewProps & { ref?: Ref<View>; spread?: boolean }) {
   return <View {...view} style={[styles.row, spread && styles.spread, style]} />;
 }
 
 export function Heading({ children }: { children: string }) {
   return (
-    <Words role="heading" aria-level={2} kind="label" tone="secondary">
+    <Text role="heading" aria-level={2} kind="label" tone="secondary">
       {children}
-    </Words>
+    </Text>
   );
 }
 
-interface PanelProps {
+interface CardProps {
   title?: string;
   /** A button at the title's right. */
   action?: ReactNode;
@@ -25,18 +25,18 @@ interface PanelProps {
   children: ReactNode;
 }
 
-export function Panel({ title, action, stripe, children }: PanelProps) {
+export function Card({ title, action, stripe, children }: CardProps) {
   return (
     <View style={styles.panel}>
       {stripe && <View style={[styles.stripe, { backgroundColor: colors[stripe] }]} />}
       <View style={styles.panelBody}>
         {title ? (
-          <Across spread style={action ? styles.tightTitle : null}>
-            <Words role="heading" aria-level={2} kind="strong">
+          <HStack spread style={action ? styles.tightTitle : null}>
+            <Text role="heading" aria-level={2} kind="strong">
               {title}
-            </Words>
+            </Text>
             {action}
-          </Across>
+          </HStack>
         ) : null}
         {children}
       </View>
@@ -45,14 +45,14 @@ export function Panel({ title, action, stripe, children }: PanelProps) {
 }
 
 /** A label with its value at the right. */
-export function Fact({ label, value, tone }: { label: string; value: string; tone?: Tone }) {
+export function LabelledValue({ label, value, tone }: { label: string; value: string; tone?: Tone }) {
   return (
-    <Across spread>
-      <Words tone="secondary">{label}</Words>
-      <Words selectable tone={tone}>
+    <HStack spread>
+      <Text tone="secondary">{label}</Text>
+      <Text selectable tone={tone}>
         {value}
-      </Words>
-    </Across>
+      </Text>
+    </HStack>
   );
 }
 

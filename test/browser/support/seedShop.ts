@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { copyFile } from 'node:fs/promises';
 
 import { changeStatus, type Database, openDatabase, saveJob, setUpShop } from '@parchi/records';
-import { blankDraft, type IntakeDraft, NEW_SHOP, readIntake, type Status } from '@parchi/rules';
+import { blankDraft, type IntakeDraft, NEW_SHOP, parseIntake, type Status } from '@parchi/rules';
 import { cachedSampleShop, openSqlite } from '@parchi/sample';
 
 export interface Seed {
@@ -26,7 +26,7 @@ export async function seedShop(file: string, { sampleJobs, jobs = [], more }: Se
 
   for (const [index, { status, at, ...typed }] of jobs.entries()) {
     clock = at;
-    const { intake, flaw } = readIntake({ ...blankDraft(`job${index + 1}`), ...RAVI, ...REPAIR, ...typed });
+    const { intake, flaw } = parseIntake({ ...blankDraft(`job${index + 1}`), ...RAVI, ...REPAIR, ...typed });
     if (!intake) throw new Error(`The seed's ${flaw.field} cannot be read`);
     await saveJob(database, intake);
     if (status) await changeStatus(database, { jobId: intake.jobId, to: status });

@@ -1,4 +1,4 @@
-import { Action, Notice } from '@parchi/widgets';
+import { Button, Notice } from '@parchi/widgets';
 
 import { cameraSettings } from '../device/appSettings';
 
@@ -9,7 +9,7 @@ export function CameraRefused({ meanwhile }: { meanwhile: string }) {
       icon="camera-off-outline"
       text={`The camera is not available. ${cameraSettings.where} ${meanwhile}`}
     >
-      {cameraSettings.open && <Action look="plain" label="Open settings" onPress={cameraSettings.open} />}
+      {cameraSettings.open && <Button look="plain" label="Open settings" onPress={cameraSettings.open} />}
     </Notice>
   );
 }

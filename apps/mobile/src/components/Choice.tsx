@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, Glyph, radius, Across, space, Touch, Words } from '@parchi/widgets';
+import { colors, ThemedIcon, radius, HStack, space, Touchable, Text } from '@parchi/widgets';
 
 interface Props {
   title: string;
@@ -14,20 +14,20 @@ interface Props {
 /** One card of a radio group. */
 export function Choice({ title, figure, detail, chosen, ...touch }: Props) {
   return (
-    <Touch role="radio" aria-checked={chosen} {...touch} style={[styles.card, chosen && styles.chosen]}>
-      <Glyph name={chosen ? 'radiobox-marked' : 'radiobox-blank'} tone="primary" />
+    <Touchable role="radio" aria-checked={chosen} {...touch} style={[styles.card, chosen && styles.chosen]}>
+      <ThemedIcon name={chosen ? 'radiobox-marked' : 'radiobox-blank'} tone="primary" />
       <View style={styles.lines}>
-        <Across spread>
-          <Words kind="strong">{title}</Words>
-          <Words kind="strong">{figure}</Words>
-        </Across>
+        <HStack spread>
+          <Text kind="strong">{title}</Text>
+          <Text kind="strong">{figure}</Text>
+        </HStack>
         {detail ? (
-          <Words kind="caption" tone="secondary">
+          <Text kind="caption" tone="secondary">
             {detail}
-          </Words>
+          </Text>
         ) : null}
       </View>
-    </Touch>
+    </Touchable>
   );
 }
 

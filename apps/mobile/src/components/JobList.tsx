@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { JobQuery } from '@parchi/records';
 import { formatDate, type JobSummary, lastMidnight } from '@parchi/rules';
-import { Blank, colors, space, Words } from '@parchi/widgets';
+import { EmptyState, colors, space, Text } from '@parchi/widgets';
 
 import { recordsApi } from '../store/recordsApi';
 
@@ -22,9 +22,9 @@ const withDays = (jobs: JobSummary[]) =>
 
 const renderLine = ({ item }: { item: Line }) =>
   'day' in item ? (
-    <Words kind="label" style={styles.day}>
+    <Text kind="label" style={styles.day}>
       {item.day}
-    </Words>
+    </Text>
   ) : (
     <JobRow job={item} />
   );
@@ -50,7 +50,7 @@ export function JobList({ header, ...query }: JobQuery & { header?: ReactElement
       ListHeaderComponent={header}
       ListEmptyComponent={
         <Loaded query={list}>
-          {() => <Blank icon="clipboard-text-outline" text={emptyText(list.originalArgs ?? query)} />}
+          {() => <EmptyState icon="clipboard-text-outline" text={emptyText(list.originalArgs ?? query)} />}
         </Loaded>
       }
     />

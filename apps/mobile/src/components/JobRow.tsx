@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 
 import { awaitsTelling, balanceOf, deviceTitle, formatBalance, type JobSummary, STAGE_LABELS } from '@parchi/rules';
-import { ListRow, Across, Words } from '@parchi/widgets';
+import { ListRow, HStack, Text } from '@parchi/widgets';
 
 import { loadJob } from '../store/recordsApi';
 import { useAppDispatch } from '../store/store';
@@ -16,27 +16,27 @@ export const JobRow = memo(function JobRow({ job }: { job: JobSummary }) {
   const look = STATUS_LOOK[job.status];
   return (
     <ListRow {...look} onPress={open}>
-      <Across spread>
-        <Words kind="strong" numberOfLines={2}>
+      <HStack spread>
+        <Text kind="strong" numberOfLines={2}>
           {job.customerName}
-        </Words>
-        <Words kind="label" tone={BALANCE_TONES[balanceOf(job).state]}>
+        </Text>
+        <Text kind="label" tone={BALANCE_TONES[balanceOf(job).state]}>
           {formatBalance(job)}
-        </Words>
-      </Across>
-      <Words kind="caption" tone="secondary" numberOfLines={2}>
+        </Text>
+      </HStack>
+      <Text kind="caption" tone="secondary" numberOfLines={2}>
         {job.jobNumber} · {deviceTitle(job)}
-      </Words>
-      <Across spread>
-        <Words kind="caption" tone={look.tone}>
+      </Text>
+      <HStack spread>
+        <Text kind="caption" tone={look.tone}>
           {STAGE_LABELS[job.status]}
-        </Words>
+        </Text>
         {awaitsTelling(job) && (
-          <Words kind="label" tone="danger">
+          <Text kind="label" tone="danger">
             Customer not told
-          </Words>
+          </Text>
         )}
-      </Across>
+      </HStack>
     </ListRow>
   );
 });

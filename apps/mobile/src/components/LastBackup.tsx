@@ -1,5 +1,5 @@
 import { formatDateTime } from '@parchi/rules';
-import { Words } from '@parchi/widgets';
+import { Text } from '@parchi/widgets';
 
 import { recordsApi } from '../store/recordsApi';
 
@@ -7,8 +7,8 @@ export function LastBackup() {
   const { data: backup } = recordsApi.useLastBackupQuery();
   if (backup === undefined) return null;
   return (
-    <Words tone="secondary" kind="caption">
+    <Text tone="secondary" kind="caption">
       {backup ? `Last backup: ${formatDateTime(backup.createdAt)}` : 'No backup yet'}
-    </Words>
+    </Text>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Action, Blank, Waiting } from '@parchi/widgets';
+import { Button, EmptyState, Spinner } from '@parchi/widgets';
 
 import { failureOf } from '../store/failure';
 
@@ -11,10 +11,10 @@ interface Props<Data> {
 
 /** Shows a query's data, or why there is none. */
 export function Loaded<Data>({ query: { data, error, refetch }, children }: Props<Data>) {
-  if (!error) return data === undefined ? <Waiting /> : children?.(data);
+  if (!error) return data === undefined ? <Spinner /> : children?.(data);
   return (
-    <Blank icon="alert-circle-outline" text={failureOf(error).message}>
-      <Action label="Try again" onPress={refetch} />
-    </Blank>
+    <EmptyState icon="alert-circle-outline" text={failureOf(error).message}>
+      <Button label="Try again" onPress={refetch} />
+    </EmptyState>
   );
 }

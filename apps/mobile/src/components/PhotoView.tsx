@@ -3,7 +3,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { formatDateTime, type Photo, SLOT_LABELS } from '@parchi/rules';
-import { colors, IconAction, Overlay, radius, Across, space, Touch, usePresent, Words } from '@parchi/widgets';
+import { colors, IconButton, Overlay, radius, HStack, space, Touchable, usePresent, Text } from '@parchi/widgets';
 
 import { showFile } from '../device/files';
 
@@ -25,12 +25,12 @@ function FullScreenPhoto({ photo, onClose }: { photo: Photo; onClose: () => void
   return (
     <Overlay label={nameOf(photo)} onClose={onClose}>
       <SafeAreaView style={styles.viewer}>
-        <Across style={styles.caption}>
-          <Words tone="onPrimary" style={styles.fill}>
+        <HStack style={styles.caption}>
+          <Text tone="onPrimary" style={styles.fill}>
             {SLOT_LABELS[photo.slot]} · {formatDateTime(photo.takenAt)}
-          </Words>
-          <IconAction label="Close" icon="close" tone="onPrimary" onPress={onClose} />
-        </Across>
+          </Text>
+          <IconButton label="Close" icon="close" tone="onPrimary" onPress={onClose} />
+        </HStack>
         <Picture photo={photo} fit="contain" />
       </SafeAreaView>
     </Overlay>
@@ -41,14 +41,14 @@ function FullScreenPhoto({ photo, onClose }: { photo: Photo; onClose: () => void
 export function Thumbnail({ photo }: { photo: Photo }) {
   const present = usePresent();
   return (
-    <Touch
+    <Touchable
       aria-label={`View ${nameOf(photo).toLowerCase()}`}
       onPress={() => present((close) => <FullScreenPhoto photo={photo} onClose={close} />)}
     >
       <View style={styles.thumbnail}>
         <Picture photo={photo} fit="cover" />
       </View>
-    </Touch>
+    </Touchable>
   );
 }
 

@@ -2,7 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 
 import { formatRecoveryCode } from '@parchi/backend';
-import { Action, Panel, Words } from '@parchi/widgets';
+import { Button, Card, Text } from '@parchi/widgets';
 
 import { useAction } from '../hooks/useAction';
 
@@ -11,14 +11,14 @@ export function RecoveryCode({ code }: { code: string }) {
   const shown = formatRecoveryCode(code);
   const copy = useAction('Not copied', async () => setCopied(await setStringAsync(shown)));
   return (
-    <Panel title="Recovery code" action={<Action label={copied ? 'Copied' : 'Copy'} look="plain" onPress={copy} />}>
-      <Words selectable kind="title">
+    <Card title="Recovery code" action={<Button label={copied ? 'Copied' : 'Copy'} look="plain" onPress={copy} />}>
+      <Text selectable kind="title">
         {shown}
-      </Words>
-      <Words kind="caption" tone="secondary">
+      </Text>
+      <Text kind="caption" tone="secondary">
         Write it down, away from this phone, and keep it private. It is the only way to bring Premium and your backups
         to a new phone.
-      </Words>
-    </Panel>
+      </Text>
+    </Card>
   );
 }

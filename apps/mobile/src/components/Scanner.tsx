@@ -2,7 +2,7 @@ import { type BarcodeType, CameraView, useCameraPermissions } from 'expo-camera'
 import { type ReactNode, useEffect, useState } from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
 
-import { colors, IconAction, Page, radius, space, Words } from '@parchi/widgets';
+import { colors, IconButton, Page, radius, space, Text } from '@parchi/widgets';
 
 import { prepareBarcodeDecoder } from '../device/barcodeDecoder';
 
@@ -48,10 +48,10 @@ export function Scanner({ title, hint, barcodeTypes, onCode, onClose, footer }: 
     <Page
       list
       title={title}
-      leading={<IconAction label="Close" icon="close" onPress={onClose} />}
+      leading={<IconButton label="Close" icon="close" onPress={onClose} />}
       actions={
         live && (
-          <IconAction
+          <IconButton
             label={torch ? 'Torch off' : 'Torch'}
             icon={torch ? 'flash-off' : 'flash'}
             onPress={() => setTorch(!torch)}
@@ -71,9 +71,9 @@ export function Scanner({ title, hint, barcodeTypes, onCode, onClose, footer }: 
               onMountError={onMountError}
             />
             <View style={styles.frame} />
-            <Words tone="onPrimary" style={styles.hint}>
+            <Text tone="onPrimary" style={styles.hint}>
               {hint}
-            </Words>
+            </Text>
           </>
         )}
         {refused && <CameraRefused meanwhile="You can also type the number." />}

@@ -1,7 +1,7 @@
 import { DrawerActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { IconAction, Notice, Page, type PageProps } from '@parchi/widgets';
+import { IconButton, Notice, Page, type PageProps } from '@parchi/widgets';
 
 import { hostSettings } from '../device/hostSettings';
 
@@ -10,9 +10,9 @@ export function Screen({ pinned, ...page }: PageProps) {
   const navigation = useNavigation();
   const [leading] = useState(() =>
     navigation.getState()?.type === 'drawer' ? (
-      <IconAction label="Menu" icon="menu" onPress={() => navigation.dispatch(DrawerActions.openDrawer())} />
+      <IconButton label="Menu" icon="menu" onPress={() => navigation.dispatch(DrawerActions.openDrawer())} />
     ) : (
-      navigation.canGoBack() && <IconAction label="Go back" icon="chevron-left" onPress={() => navigation.goBack()} />
+      navigation.canGoBack() && <IconButton label="Go back" icon="chevron-left" onPress={() => navigation.goBack()} />
     ),
   );
   const demoMark = hostSettings.demo && (

@@ -1,4 +1,4 @@
-import { readPhone, type ShopDetails } from '@parchi/rules';
+import { parsePhone, type ShopDetails } from '@parchi/rules';
 import { Field } from '@parchi/widgets';
 
 import type { useTypedForm } from '../hooks/useTypedForm';
@@ -17,7 +17,7 @@ export function ShopFields({ form }: { form: ReturnType<typeof useTypedForm<Shop
         {...form.field('phone')}
         label="Shop phone"
         inputMode="tel"
-        warning={readPhone(form.typed.phone).warning}
+        warning={parsePhone(form.typed.phone).warning}
         onSubmitEditing={() => form.focus('address')}
       />
       <Field {...form.field('address')} label="Address" multiline />

@@ -1,7 +1,7 @@
 import type { Balance, CheckState, Status } from '@parchi/rules';
-import type { GlyphName, Tone } from '@parchi/widgets';
+import type { IconName, Tone } from '@parchi/widgets';
 
-export const STATUS_LOOK: Record<Status, { icon: GlyphName; tone: Tone }> = {
+export const STATUS_LOOK: Record<Status, { icon: IconName; tone: Tone }> = {
   received: { icon: 'inbox-arrow-down-outline', tone: 'info' },
   in_repair: { icon: 'wrench-outline', tone: 'info' },
   waiting_parts: { icon: 'clock-outline', tone: 'warning' },
@@ -17,7 +17,7 @@ export const BALANCE_TONES: Record<Balance['state'], Tone> = {
   refund: 'danger',
 };
 
-export const CHECK_LOOK: Record<CheckState, { icon: GlyphName; tone: Tone }> = {
+export const CHECK_LOOK: Record<CheckState, { icon: IconName; tone: Tone }> = {
   ok: { icon: 'check', tone: 'good' },
   faulty: { icon: 'alert-circle-outline', tone: 'danger' },
   unchecked: { icon: 'minus', tone: 'muted' },

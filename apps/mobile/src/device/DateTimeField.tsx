@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { Platform } from 'react-native';
 
 import { formatDateTime, type Instant } from '@parchi/rules';
-import { Action, Across, Words } from '@parchi/widgets';
+import { Button, HStack, Text } from '@parchi/widgets';
 
 export interface DateTimeFieldProps {
   label: string;
@@ -27,13 +27,13 @@ export function DateTimeField({ label, value, onChange }: DateTimeFieldProps) {
     });
 
   return (
-    <Across spread>
-      <Words tone="secondary">{label}</Words>
+    <HStack spread>
+      <Text tone="secondary">{label}</Text>
       {Platform.OS === 'ios' ? (
         <DateTimePicker {...picker} mode="datetime" accessibilityLabel={label} onValueChange={report} />
       ) : (
-        <Action look="plain" icon="calendar-outline" label={formatDateTime(value)} onPress={pickDateThenTime} />
+        <Button look="plain" icon="calendar-outline" label={formatDateTime(value)} onPress={pickDateThenTime} />
       )}
-    </Across>
+    </HStack>
   );
 }

@@ -1,13 +1,13 @@
 import { format } from 'date-fns/format';
 
-import { colors, fonts, radius, Across, space, TOUCH_TARGET, Words } from '@parchi/widgets';
+import { colors, fonts, radius, HStack, space, TOUCH_TARGET, Text } from '@parchi/widgets';
 
 import type { DateTimeFieldProps } from './DateTimeField';
 
 export function DateTimeField({ label, value, onChange }: DateTimeFieldProps) {
   return (
-    <Across spread>
-      <Words tone="secondary">{label}</Words>
+    <HStack spread>
+      <Text tone="secondary">{label}</Text>
       <input
         type="datetime-local"
         aria-label={label}
@@ -15,7 +15,7 @@ export function DateTimeField({ label, value, onChange }: DateTimeFieldProps) {
         onChange={(event) => onChange(new Date(event.target.value).getTime())}
         style={inputStyle}
       />
-    </Across>
+    </HStack>
   );
 }
 

@@ -1,11 +1,11 @@
 import { useRef, useState } from 'react';
 
-import type { FormReading } from '@parchi/rules';
+import type { ParsedForm } from '@parchi/rules';
 import type { Focusable } from '@parchi/widgets';
 
 /** Holds a small form's text. Errors show from the first try to submit, and then follow the typing. */
 export function useTypedForm<Values>(
-  read: (typed: Record<keyof Values, string>) => FormReading<Values>,
+  read: (typed: Record<keyof Values, string>) => ParsedForm<Values>,
   initial: Record<keyof Values, string>,
 ) {
   const [typed, setTyped] = useState(initial);

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { formatPhone } from '@parchi/rules';
-import { colors, Glyph, radius, space, Touch, Words } from '@parchi/widgets';
+import { colors, ThemedIcon, radius, space, Touchable, Text } from '@parchi/widgets';
 
 import { LastBackup } from '../components/LastBackup';
 import { useShop } from '../hooks/useShop';
@@ -17,13 +17,13 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
     <SafeAreaView aria-hidden={closed} style={styles.menu}>
       <View style={styles.header}>
         <View style={styles.badge}>
-          <Glyph name="storefront-outline" tone="onPrimary" size={26} />
+          <ThemedIcon name="storefront-outline" tone="onPrimary" size={26} />
         </View>
         <View style={styles.menu}>
-          <Words kind="title">{shop.name}</Words>
-          <Words kind="caption" tone="secondary">
+          <Text kind="title">{shop.name}</Text>
+          <Text kind="caption" tone="secondary">
             {formatPhone(shop.phone)}
-          </Words>
+          </Text>
         </View>
       </View>
       <ScrollView contentContainerStyle={styles.items}>
@@ -31,18 +31,18 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
           const active = name === state.routes[state.index]?.name;
           const ink = active ? 'onPrimary' : 'secondary';
           return (
-            <Touch
+            <Touchable
               key={name}
               aria-label={name}
               tabIndex={closed ? -1 : 0}
               onPress={() => navigation.navigate(name)}
               style={[styles.item, active && styles.active]}
             >
-              <Glyph name={icon} tone={ink} />
-              <Words kind="strong" tone={ink}>
+              <ThemedIcon name={icon} tone={ink} />
+              <Text kind="strong" tone={ink}>
                 {name}
-              </Words>
-            </Touch>
+              </Text>
+            </Touchable>
           );
         })}
       </ScrollView>

@@ -2,19 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 
-import { Action, Blank, Presenter, useDismissTop } from '@parchi/widgets';
+import { Button, EmptyState, Presenter, useDismissTop } from '@parchi/widgets';
 
 import { Screen } from '../components/Screen';
 
 function Crashed({ resetErrorBoundary }: FallbackProps) {
   return (
     <Screen title="Something went wrong">
-      <Blank
+      <EmptyState
         icon="alert-circle-outline"
         text="This screen stopped working. Your jobs and any unfinished intake are safe."
       >
-        <Action label="Try again" look="filled" onPress={resetErrorBoundary} />
-      </Blank>
+        <Button label="Try again" look="filled" onPress={resetErrorBoundary} />
+      </EmptyState>
     </Screen>
   );
 }

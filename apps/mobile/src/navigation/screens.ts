@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-import type { GlyphName } from '@parchi/widgets';
+import type { IconName } from '@parchi/widgets';
 
 import { BackupScreen } from '../screens/Backup/BackupScreen';
 import { RestoreScreen } from '../screens/Backup/RestoreScreen';
@@ -29,7 +29,7 @@ interface StackEntry<Name extends keyof StackParams> {
   shown?: 'before setup' | 'always';
 }
 
-export const DRAWER_SCREENS: Record<keyof DrawerParams, { path: string; icon: GlyphName; component: ComponentType }> = {
+export const DRAWER_SCREENS: Record<keyof DrawerParams, { path: string; icon: IconName; component: ComponentType }> = {
   Dashboard: { path: '', icon: 'view-dashboard-outline', component: ShopDashboardScreen },
   Jobs: { path: 'jobs', icon: 'clipboard-list-outline', component: JobsScreen },
   Customers: { path: 'customers', icon: 'account-multiple-outline', component: CustomersScreen },

@@ -6,38 +6,38 @@ import { loadBackupCrypto } from '../device/backupCrypto';
 import { readFile } from '../device/files';
 import { createSpool, freeBytes } from '../device/spool';
 
-import { type Errand, isUnderWay, runErrand } from './errands';
 import { recordsApi } from './recordsApi';
 import { backupStore } from './server';
+import { type ServerTask, isUnderWay, runServerTask } from './serverTasks';
 import type { Thunk } from './store';
 
 /** A backup and a restore would share one spool, and each would change what the other reads. */
 export const toolsFor =
-  (errand: Errand): Thunk<BackupTools> =>
+  (task: ServerTask): Thunk<BackupTools> =>
   (_dispatch, getState) => {
-    const { backup, restore } = getState().errands;
+    const { backup, restore } = getState().serverTasks;
     if (isUnderWay(backup) && isUnderWay(restore)) throw new Refusal('Finish or cancel the backup in progress first.');
-    return { ...errand, store: backupStore, crypto: loadBackupCrypto(), createSpool, freeBytes };
+    return { ...task, store: backupStore, crypto: loadBackupCrypto(), createSpool, freeBytes };
   };
 
 interface BackupOutcome {
   /** Set once the backup is on the server. */
   missingPhotos?: number;
   /** The server's newest backup, if this phone neither made nor restored it. */
-  stranger?: StoredBackup;
+  otherPhoneBackup?: StoredBackup;
 }
 
-/** Goes on while the operator works elsewhere. To replace a stranger's backup, give its id as `replacing`. */
+/** Goes on while the operator works elsewhere. To replace another phone’s backup, give its id as `replacing`. */
 export const backUp =
   (passphrase: string, replacing?: string): Thunk<Promise<BackupOutcome>> =>
   async (dispatch, _getState, { database }) => {
-    let stranger: StoredBackup | undefined;
+    let otherPhoneBackup: StoredBackup | undefined;
 
     async function mayReplace(newest: StoredBackup) {
-      if (newest.id !== replacing && !(await records.knowsBackup(database, newest.id))) stranger = newest;
-      return !stranger;
+      if (newest.id !== replacing && !(await records.knowsBackup(database, newest.id))) otherPhoneBackup = newest;
+      return !otherPhoneBackup;
     }
-    async function attempt(errand: Errand) {
+    async function attempt(task: ServerTask) {
       const { code } = await records.getPremium(database);
       if (!code) throw new BackendError('premium_needed');
       const id = await records.beginBackup(database);
@@ -45,10 +45,10 @@ export const backUp =
       const fill: Outgoing['fill'] = async (add, onProgress) => {
         missing = await records.exportShop(database, readFile, add, onProgress);
       };
-      const stored = await sendBackup(dispatch(toolsFor(errand)), { code, passphrase }, { id, mayReplace, fill });
+      const stored = await sendBackup(dispatch(toolsFor(task)), { code, passphrase }, { id, mayReplace, fill });
       await records.completeBackup(database, stored);
       dispatch(recordsApi.util.invalidateTags(['Backups']));
       return missing;
     }
-    return { missingPhotos: await dispatch(runErrand('backup', attempt)), stranger };
+    return { missingPhotos: await dispatch(runServerTask('backup', attempt)), otherPhoneBackup };
   };

@@ -1,4 +1,4 @@
-import { type IntakeFlaw, readIntake, readPhone } from '@parchi/rules';
+import { type IntakeFlaw, parseIntake, parsePhone } from '@parchi/rules';
 
 import { draftActions, type DraftKind } from './drafts';
 import { tidyFiles, withFiles } from './photos';
@@ -9,8 +9,8 @@ import type { Thunk } from './store';
 export const enterPhone =
   (kind: DraftKind, typed: string): Thunk =>
   async (dispatch, getState) => {
-    const currentNumber = () => readPhone(getState().drafts[kind]?.phone ?? '').value;
-    const phone = readPhone(typed).value;
+    const currentNumber = () => parsePhone(getState().drafts[kind]?.phone ?? '').value;
+    const phone = parsePhone(typed).value;
     const changes = { phone: typed, ...(phone !== currentNumber() && { prefill: null }) };
     dispatch(draftActions.changed({ kind, changes }));
     if (phone === undefined) return;
@@ -36,7 +36,7 @@ export const saveDraft =
     withFiles(async () => {
       const draft = getState().drafts[kind];
       if (!draft) return undefined;
-      const { intake, flaw } = readIntake(draft);
+      const { intake, flaw } = parseIntake(draft);
       if (flaw) return flaw;
       const { saveJob, correctIntake } = recordsApi.endpoints;
       await dispatch((draft.editing ? correctIntake : saveJob).initiate(intake, { track: false })).unwrap();

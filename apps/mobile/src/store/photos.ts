@@ -1,5 +1,5 @@
 import { createQueue, reservePhoto, sweepLooseFiles } from '@parchi/records';
-import type { CameraErrand } from '@parchi/rules';
+import type { PhotoTarget } from '@parchi/rules';
 
 import { keepShot, recoverShot, type Shot, takeShot } from '../device/camera';
 import { deleteFile } from '../device/files';
@@ -20,18 +20,18 @@ export const tidyFiles =
       await sweepLooseFiles(database, deleteFile);
     }).catch(() => undefined);
 
-const finishErrand =
-  (kind: DraftKind, errand: CameraErrand, getShot: () => Promise<Shot | undefined>): Thunk =>
+const keepPhotoFor =
+  (kind: DraftKind, target: PhotoTarget, getShot: () => Promise<Shot | undefined>): Thunk =>
   async (dispatch, getState, { database }) => {
     const jobId = getState().drafts[kind]?.jobId;
     try {
       const shot = await getShot();
       if (!shot) return;
       await withFiles(async () => {
-        const photo = await reservePhoto(database, errand.slot);
+        const photo = await reservePhoto(database, target.slot);
         await keepShot(shot, photo.filePath);
         if (getState().drafts[kind]?.jobId !== jobId) return;
-        dispatch(draftActions.photoAdded({ kind, photo, replacing: errand.replacing }));
+        dispatch(draftActions.photoAdded({ kind, photo, replacing: target.replacing }));
       });
     } finally {
       dispatch(draftActions.changed({ kind, changes: { atCamera: undefined } }));
@@ -41,13 +41,13 @@ const finishErrand =
 
 /** The draft is stored first, with the slot, since Android may kill the app behind the camera. */
 export const takePhoto =
-  (kind: DraftKind, errand: CameraErrand): Thunk =>
+  (kind: DraftKind, target: PhotoTarget): Thunk =>
   (dispatch) => {
-    dispatch(draftActions.changed({ kind, changes: { atCamera: errand } }));
-    return dispatch(finishErrand(kind, errand, () => dispatch(flushDrafts()).then(takeShot)));
+    dispatch(draftActions.changed({ kind, changes: { atCamera: target } }));
+    return dispatch(keepPhotoFor(kind, target, () => dispatch(flushDrafts()).then(takeShot)));
   };
 
-export const recoverPhoto = (kind: DraftKind, errand: CameraErrand) => finishErrand(kind, errand, recoverShot);
+export const recoverPhoto = (kind: DraftKind, target: PhotoTarget) => keepPhotoFor(kind, target, recoverShot);
 
 export const removePhoto =
   (kind: DraftKind, photoId: string): Thunk =>

@@ -7,9 +7,9 @@ import * as records from '@parchi/records';
 import { onChanceToRetry } from '../device/connection';
 import { listUpiApps, openUpiApp } from '../device/upi';
 
-import { runErrand } from './errands';
 import { recordsApi } from './recordsApi';
 import { backupStore, server } from './server';
+import { runServerTask } from './serverTasks';
 import type { AppStore, Thunk } from './store';
 
 export const premiumChanged = () => recordsApi.util.invalidateTags(['Entitlement']);
@@ -30,19 +30,19 @@ const gateway =
     });
   };
 
-export type Shelf = Awaited<ReturnType<typeof readShelf>>;
+export type PlanOffers = Awaited<ReturnType<typeof fetchPlanOffers>>;
 
-async function readShelf(payments: PaymentGateway) {
+async function fetchPlanOffers(payments: PaymentGateway) {
   return { ...(await payments.prices()), apps: await payments.listUpiApps().catch(() => []) };
 }
 
-export const loadShelf = (): Thunk<Promise<Shelf | undefined>> => (dispatch) =>
-  dispatch(runErrand('prices', () => readShelf(dispatch(gateway()))));
+export const loadPlanOffers = (): Thunk<Promise<PlanOffers | undefined>> => (dispatch) =>
+  dispatch(runServerTask('prices', () => fetchPlanOffers(dispatch(gateway()))));
 
 export const startPayment =
   (plan: PaidPlan, method: PayMethod): Thunk<Promise<string | undefined>> =>
   (dispatch) =>
-    dispatch(runErrand('payment', () => dispatch(gateway()).start(plan, method)));
+    dispatch(runServerTask('payment', () => dispatch(gateway()).start(plan, method)));
 
 /**
  * Asks after every unsettled payment, and then for what each code has paid for. Whatever goes unanswered stays as it

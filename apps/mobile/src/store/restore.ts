@@ -7,12 +7,12 @@ import { writeFile } from '../device/files';
 import { toolsFor } from './backup';
 import { draftActions } from './drafts';
 import { TAGS } from './endpoints';
-import { type Errand, runErrand } from './errands';
 import { messageEditsLoaded } from './messageEdits';
 import { tidyFiles } from './photos';
 import { movePaymentsTo, premiumChanged } from './premium';
 import { FRESH, recordsApi } from './recordsApi';
 import { backupStore } from './server';
+import { type ServerTask, runServerTask } from './serverTasks';
 import type { Thunk } from './store';
 
 export type { Manifest } from '@parchi/records';
@@ -25,7 +25,7 @@ export const lookUpCode =
   (code: string): Thunk<Promise<Account | undefined>> =>
   (dispatch, _getState, { database }) =>
     dispatch(
-      runErrand('lookup', async () => {
+      runServerTask('lookup', async () => {
         const account = await backupStore.account(code);
         if (!account.grant) throw new Refusal('No purchase or backup is stored under this recovery code.');
         await records.adoptRecoveryCode(database, { code, grant: account.grant });
@@ -39,15 +39,13 @@ export const lookUpCode =
 export const restore =
   (secrets: Secrets, backup: StoredBackup, confirm: Confirm): Thunk<Promise<records.Manifest | undefined>> =>
   (dispatch, _getState, { database }) => {
-    async function attempt(errand: Errand) {
-      const { entries, discard } = await fetchBackup(dispatch(toolsFor(errand)), secrets, backup);
+    async function attempt(task: ServerTask) {
+      const { entries, discard } = await fetchBackup(dispatch(toolsFor(task)), secrets, backup);
       let staged: records.StagedRestore | undefined;
       try {
-        const source = { backup, entries, onProgress: errand.onProgress };
+        const source = { backup, entries, onProgress: task.onProgress };
         staged = await records.stageRestore(database, writeFile, source);
-        const cancelled = new Promise<undefined>((end) =>
-          errand.signal.addEventListener('abort', () => end(undefined)),
-        );
+        const cancelled = new Promise<undefined>((end) => task.signal.addEventListener('abort', () => end(undefined)));
         const lastSeqGiven = await Promise.race([confirm(staged.manifest), cancelled]);
         if (lastSeqGiven === undefined) return;
         await staged.commit(lastSeqGiven);
@@ -63,5 +61,5 @@ export const restore =
         void dispatch(tidyFiles());
       }
     }
-    return dispatch(runErrand('restore', attempt));
+    return dispatch(runServerTask('restore', attempt));
   };

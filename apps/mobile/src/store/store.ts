@@ -3,11 +3,11 @@ import { useDispatch, useSelector, useStore } from 'react-redux';
 
 import { draftsSlice } from './drafts';
 import type { Services } from './endpoints';
-import { errandsSlice } from './errands';
 import { messageEditsSlice } from './messageEdits';
 import { recordsApi } from './recordsApi';
+import { serverTasksSlice } from './serverTasks';
 
-const reducer = combineSlices(recordsApi, draftsSlice, errandsSlice, messageEditsSlice);
+const reducer = combineSlices(recordsApi, draftsSlice, serverTasksSlice, messageEditsSlice);
 
 export const createStore = (services: Services) =>
   configureStore({

@@ -9,9 +9,9 @@ import { freshServer, openPhone, reconnect } from './standIns';
 import { intakeOf, listIds } from '../../../../packages/records/test/support/testShop';
 import { readFile, writeFile } from '../../src/device/files';
 import { backUp } from '../../src/store/backup';
-import { dropErrand } from '../../src/store/errands';
 import { lookUpCode, restore } from '../../src/store/restore';
 import { backupStore } from '../../src/store/server';
+import { dropServerTask } from '../../src/store/serverTasks';
 
 const secrets = { code: 'CODE', passphrase: 'open sesame' };
 const PHOTO = Uint8Array.from({ length: 5000 }, (_, index) => index % 251);
@@ -29,7 +29,7 @@ afterEach(() => expect(Paths.cache.list()).toEqual([]));
 
 const attempts = async () => (await phone.driver.all('SELECT status FROM backup_records')).map(({ status }) => status);
 const untilOffline = (name) =>
-  waitFor(() => expect(phone.errand(name)?.message).toBe('Needs internet'), { timeout: 20_000 });
+  waitFor(() => expect(phone.task(name)?.message).toBe('Needs internet'), { timeout: 20_000 });
 
 async function restoreOn(other, confirm = async () => 0) {
   const { backups } = await other.dispatch(lookUpCode(secrets.code));
@@ -72,7 +72,7 @@ test('an upload whose answer was lost is not taken for a stranger’s', async ()
 test('a cause that no retry mends is named, and not waited on', async () => {
   blobs.grant = null;
   await phone.dispatch(backUp(secrets.passphrase));
-  expect([phone.errand('backup'), await attempts()]).toEqual([
+  expect([phone.task('backup'), await attempts()]).toEqual([
     { phase: 'failed', message: 'New backups need Premium.' },
     ['failed'],
   ]);
@@ -82,9 +82,9 @@ test('a restore that is declined, or cancelled at its question, brings only the 
   await phone.dispatch(backUp(secrets.passphrase));
   const other = await openPhone();
   await restoreOn(other, async () => undefined);
-  await restoreOn(other, () => new Promise(() => setTimeout(() => other.dispatch(dropErrand('restore')))));
+  await restoreOn(other, () => new Promise(() => setTimeout(() => other.dispatch(dropServerTask('restore')))));
   expect([await listIds(other.database), (await getPremium(other.database)).active]).toEqual([[], true]);
-  expect(other.errand('restore')).toBeUndefined();
+  expect(other.task('restore')).toBeUndefined();
 });
 
 test('no restore starts while a backup is waiting to run', async () => {
@@ -94,7 +94,7 @@ test('no restore starts while a backup is waiting to run', async () => {
   await untilOffline('backup');
   blobs.fault = null;
   await restoreOn(phone);
-  expect(phone.errand('restore').message).toMatch(/cancel the backup/);
-  phone.dispatch(dropErrand('backup'));
+  expect(phone.task('restore').message).toMatch(/cancel the backup/);
+  phone.dispatch(dropServerTask('backup'));
   await waiting;
 });

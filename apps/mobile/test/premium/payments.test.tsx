@@ -8,8 +8,8 @@ import { Presenter } from '@parchi/widgets';
 // eslint-disable-next-line import/order -- its mocks must be in place before the store is loaded
 import { foreground, freshServer, openPhone, reconnect } from './standIns';
 import { Checkout } from '../../src/screens/Premium/components/Checkout';
-import { dropErrand } from '../../src/store/errands';
-import { followPremium, loadShelf, startPayment, syncPremium } from '../../src/store/premium';
+import { followPremium, loadPlanOffers, startPayment, syncPremium } from '../../src/store/premium';
+import { dropServerTask } from '../../src/store/serverTasks';
 
 let blobs, gateway, phone;
 beforeEach(async () => {
@@ -72,12 +72,12 @@ test('a payment begun offline starts once on reconnection, unless it was cancell
   for (const cancelled of [true, false]) {
     gateway.online = false;
     const started = phone.dispatch(startPayment('monthly', 'qr'));
-    await until(() => expect(phone.errand('payment')).toEqual({ phase: 'offline', message: 'Needs internet' }));
+    await until(() => expect(phone.task('payment')).toEqual({ phase: 'offline', message: 'Needs internet' }));
     await phone.dispatch(startPayment('monthly', 'qr'));
-    if (cancelled) phone.dispatch(dropErrand('payment'));
+    if (cancelled) phone.dispatch(dropServerTask('payment'));
     gateway.online = true;
     reconnect();
-    expect([await started, phone.errand('payment')]).toEqual([cancelled ? undefined : 'TXN1', undefined]);
+    expect([await started, phone.task('payment')]).toEqual([cancelled ? undefined : 'TXN1', undefined]);
   }
   expect(gateway.started).toHaveLength(1);
 });
@@ -88,11 +88,11 @@ test('the paywall lists only the apps that can complete the chosen plan, and alw
     { id: 'b', name: 'Some Bank' },
   ];
   Object.assign(gateway, { autoPay: true, apps: [phonePe, bank] });
-  const [shelf, premium] = [await phone.dispatch(loadShelf()), await getPremium(phone.database)];
+  const [planOffers, premium] = [await phone.dispatch(loadPlanOffers()), await getPremium(phone.database)];
   render(
     <Provider store={phone.store}>
       <Presenter>
-        <Checkout shelf={shelf} premium={premium} />
+        <Checkout planOffers={planOffers} premium={premium} />
       </Presenter>
     </Provider>,
   );
@@ -101,6 +101,6 @@ test('the paywall lists only the apps that can complete the chosen plan, and alw
   fireEvent.press(screen.getByText('Lifetime'));
   expect(buttons()).toEqual(['Pay with PhonePe', 'Pay with Some Bank', 'Pay by QR']);
   fireEvent.press(screen.getByText('Pay with Some Bank'));
-  await until(() => expect([gateway.started.length, phone.errand('payment')]).toEqual([1, undefined]));
+  await until(() => expect([gateway.started.length, phone.task('payment')]).toEqual([1, undefined]));
   expect(gateway.started).toMatchObject([{ plan: 'lifetime', method: bank }]);
 });

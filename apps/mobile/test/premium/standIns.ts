@@ -41,5 +41,5 @@ export async function openPhone(name = newId()) {
   const database = await openDatabase(driver, { now: Date.now, newId });
   await setUpShop(database, SHOP);
   const store = createStore({ database });
-  return { ...store, name, store, driver, database, errand: (errand) => store.getState().errands[errand] };
+  return { ...store, name, store, driver, database, task: (task) => store.getState().serverTasks[task] };
 }

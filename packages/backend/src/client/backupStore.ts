@@ -2,7 +2,7 @@ import { accountSchema, BACKUP_ID_HEADER, NO_BACKUP, REPLACES_HEADER, storedBack
 import type { Account, StoredBackup } from '../contract';
 import type { Spool, TransferWatch } from '../transfer/spool';
 
-import { patiently, readReply, request, urlOf, type ServerAddress } from './request';
+import { withStallTimeout, parseReply, request, urlOf, type ServerAddress } from './request';
 
 export interface BackupStore {
   account(code: string): Promise<Account>;
@@ -21,7 +21,7 @@ export function createBackupStore(server: ServerAddress): BackupStore {
           watch.onBytes(soFar);
         },
       });
-    return patiently(server.patienceMs ?? 60_000, call, watch.signal);
+    return withStallTimeout(server.stallTimeoutMs ?? 60_000, call, watch.signal);
   }
 
   return {
@@ -33,7 +33,7 @@ export function createBackupStore(server: ServerAddress): BackupStore {
         [BACKUP_ID_HEADER]: id,
         [REPLACES_HEADER]: replaces,
       };
-      return readReply(await watched(watch, (timed) => spool.upload(url, headers, timed)), storedBackupSchema);
+      return parseReply(await watched(watch, (timed) => spool.upload(url, headers, timed)), storedBackupSchema);
     },
     async get(code, id, spool, watch) {
       const url = urlOf(server, `/backup/${code}?id=${encodeURIComponent(id)}`);

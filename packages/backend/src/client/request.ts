@@ -7,7 +7,7 @@ export interface ServerAddress {
   /** For development builds, which reach a laptop over Wi-Fi. */
   allowPlainHttp?: boolean;
   /** How long a call may go without an answer, or a transfer without progress. */
-  patienceMs?: number;
+  stallTimeoutMs?: number;
 }
 
 export interface Reply {
@@ -26,8 +26,8 @@ export function urlOf({ url, allowPlainHttp }: ServerAddress, path: string) {
 }
 
 /** Runs a network call, and gives up once it has been silent for too long. `alive` restarts the wait. */
-export async function patiently<T>(
-  patienceMs: number,
+export async function withStallTimeout<T>(
+  stallTimeoutMs: number,
   call: (signal: AbortSignal, alive: () => void) => Promise<T>,
   cancel?: AbortSignal,
 ) {
@@ -36,7 +36,7 @@ export async function patiently<T>(
   let timer: ReturnType<typeof setTimeout> | undefined;
   const alive = () => {
     clearTimeout(timer);
-    timer = setTimeout(abort, patienceMs);
+    timer = setTimeout(abort, stallTimeoutMs);
   };
   alive();
   cancel?.addEventListener('abort', abort);
@@ -52,7 +52,7 @@ export async function patiently<T>(
 }
 
 /** Anything but our server's own answer (a proxy's error, a Wi-Fi sign-in page) counts as no connection. */
-export function readReply<T>({ status, body }: Reply, schema: Schema<T>): T {
+export function parseReply<T>({ status, body }: Reply, schema: Schema<T>): T {
   let reason: unknown = status === 413 && 'too_large';
   try {
     const json = JSON.parse(body) as { error?: unknown };
@@ -68,9 +68,9 @@ export function readReply<T>({ status, body }: Reply, schema: Schema<T>): T {
 export async function request<T>(server: ServerAddress, path: string, schema: Schema<T>, json?: object): Promise<T> {
   const url = urlOf(server, path);
   const post = json && { method: 'POST', headers: { 'Content-Type': 'application/json' }, body: JSON.stringify(json) };
-  const reply = await patiently(server.patienceMs ?? 15_000, async (signal) => {
+  const reply = await withStallTimeout(server.stallTimeoutMs ?? 15_000, async (signal) => {
     const response = await fetch(url, { ...post, signal, redirect: 'error' });
     return { status: response.status, body: await response.text() };
   });
-  return readReply(reply, schema);
+  return parseReply(reply, schema);
 }

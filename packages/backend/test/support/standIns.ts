@@ -1,6 +1,6 @@
 import { BackendError, OPENING_BYTES } from '@parchi/backend';
 
-import { patiently, readReply } from '../../src/client/request';
+import { withStallTimeout, parseReply } from '../../src/client/request';
 import { storedBackupSchema } from '../../src/contract';
 
 export function createMemorySpool() {
@@ -27,8 +27,8 @@ export function createBlobMap() {
   const held = (code) => store.blobs.get(code) ?? [];
   const hang = (signal) => new Promise((_, reject) => signal.addEventListener('abort', reject));
   async function reach() {
-    if (store.fault === 'timeout') await patiently(1, hang);
-    if (store.fault === 500) readReply({ status: 500, body: '{"error":"server_error"}' }, storedBackupSchema);
+    if (store.fault === 'timeout') await withStallTimeout(1, hang);
+    if (store.fault === 500) parseReply({ status: 500, body: '{"error":"server_error"}' }, storedBackupSchema);
   }
   const store = {
     blobs: new Map(),

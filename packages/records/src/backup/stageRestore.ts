@@ -28,7 +28,7 @@ export interface StagedRestore {
   release(): void;
 }
 
-async function readManifest(next: Next, knownVersion: number) {
+async function parseManifest(next: Next, knownVersion: number) {
   const entry = await next();
   if (entry?.name !== MANIFEST) throw damaged();
   const manifest: Manifest = JSON.parse(new TextDecoder().decode(entry.bytes));
@@ -67,7 +67,7 @@ export async function stageRestore(
   const release = holdLooseFiles(database);
   try {
     const firstPass = entries((fraction) => onProgress('checking', fraction));
-    const manifest = await readManifest(firstPass, migrations.length);
+    const manifest = await parseManifest(firstPass, migrations.length);
     const photoPrefix = await database.read(async ({ newId }) => `photos/${newId()}-`);
     const pages = await stagePhotos(database, writeFile, firstPass, photoPrefix, manifest.photoCount);
 

@@ -8,7 +8,7 @@ import { migrate } from './migrations';
 import type { Session } from './session';
 import { inTransaction } from './transaction';
 
-export interface Surroundings {
+export interface DatabaseOptions {
   now(): Instant;
   newId(): string;
   notifier?: Notifier;
@@ -22,12 +22,12 @@ export interface Database {
 /** Reads share the writes' queue, since on one connection they would otherwise see half a transaction. */
 export async function openDatabase(
   driver: SqlDriver,
-  surroundings: Surroundings,
+  options: DatabaseOptions,
   migrations?: string[],
 ): Promise<Database> {
   await migrate(driver, migrations);
   await driver.exec('PRAGMA foreign_keys = ON; PRAGMA cache_size = -16000');
-  const { now, newId, notifier = storedNotifier(driver) } = surroundings;
+  const { now, newId, notifier = storedNotifier(driver) } = options;
   const inTurn = createQueue();
 
   const read: Database['read'] = (work) => inTurn(() => work({ ...driver, now: now(), newId, notifier }));

@@ -1,9 +1,9 @@
-import { type Account, amountDue, type JobEvent, type Status } from '@parchi/rules';
+import { type JobAmounts, amountDue, type JobEvent, type Status } from '@parchi/rules';
 
 import { writing } from '../database/operation';
 import { firstRow, insertRows, type Session, updateRow } from '../database/session';
 
-import { type KeyedSummary, missingJob, PAID, readSummaries } from './readJob';
+import { type KeyedSummary, missingJob, PAID, selectSummaries } from './selectJob';
 
 type Event = JobEvent | { kind: 'status'; from: Status | null; to: Status };
 
@@ -20,21 +20,21 @@ export const logEvents = (session: Session, job: number, events: Event[]) =>
     })),
   );
 
-export const owingMark = (account: Account) => Number(amountDue(account) > 0);
+export const owingMark = (amounts: JobAmounts) => Number(amountDue(amounts) > 0);
 
 /** Every change to a saved job passes here, so that its time and its place among the dues always follow. */
 export const changingJob = <Input extends { jobId: string }>(
   change: (session: Session, job: KeyedSummary, input: Input) => Promise<'unchanged' | void>,
 ) =>
   writing(async (session, input: Input) => {
-    const [job] = await readSummaries(session, 'jobs WHERE id = ?', [input.jobId]);
+    const [job] = await selectSummaries(session, 'jobs WHERE id = ?', [input.jobId]);
     if (!job) throw missingJob();
     if ((await change(session, job, input)) === 'unchanged') return;
-    const account = await firstRow<Account & { owing: number }>(
+    const amounts = await firstRow<JobAmounts & { owing: number }>(
       session,
       `UPDATE jobs SET updatedAt = ? WHERE key = ? RETURNING status, estimatedCost, owing, ${PAID} AS paid`,
       [session.now, job.key],
     );
-    if (account && account.owing !== owingMark(account))
-      await updateRow(session, 'jobs', job.key, { owing: owingMark(account) });
+    if (amounts && amounts.owing !== owingMark(amounts))
+      await updateRow(session, 'jobs', job.key, { owing: owingMark(amounts) });
   });

@@ -9,11 +9,11 @@ import { rebuildSearchBlock } from '../search/searchIndex';
 
 import { changingJob, logEvents } from './changeJob';
 import { intakeColumns, storeIntakeParts } from './intakeParts';
-import { readJob } from './readJob';
+import { selectJob } from './selectJob';
 
 /** Corrects an intake, apart from its amounts. A changed phone moves only this job. */
 export const correctIntake = changingJob(async (session, { key, jobNumber }, intake: Intake) => {
-  const was = await readJob(session, intake.jobId);
+  const was = await selectJob(session, intake.jobId);
   const customer = await customerKeyFor(session, intake.phone, intake.name);
   // A message that went to another number told this customer nothing.
   const told = Number(was.told && recipientOf(was) === recipientOf(intake));

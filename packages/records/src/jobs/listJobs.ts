@@ -1,10 +1,10 @@
-import { type JobFilter, readSearch } from '@parchi/rules';
+import { type JobFilter, parseSearch } from '@parchi/rules';
 
 import { reading } from '../database/operation';
 import { inMatchingBlocks, matchingJobs } from '../search/searchIndex';
 
 import { selectionOf } from './filters';
-import { readSummaries } from './readJob';
+import { selectSummaries } from './selectJob';
 
 export interface JobQuery {
   filter: JobFilter;
@@ -35,9 +35,9 @@ function pageSource(filter: JobFilter, table: string, needles: string[] | undefi
 /** A page of jobs, newest first after an exact job number. Pass `next` as `before` for the following page. */
 export const listJobs = reading(async (session, query: JobQuery & { before: number | null }) => {
   const { table, condition, params } = selectionOf(query.filter, session.now);
-  const search = readSearch(query.search);
+  const search = parseSearch(query.search);
   const exact = search?.exact
-    ? await readSummaries(session, `jobs WHERE key = ? AND jobNumber = coalesce(?, jobNumber) AND ${condition}`, [
+    ? await selectSummaries(session, `jobs WHERE key = ? AND jobNumber = coalesce(?, jobNumber) AND ${condition}`, [
         search.exact.sequence,
         search.exact.jobNumber,
         ...params,
@@ -46,7 +46,7 @@ export const listJobs = reading(async (session, query: JobQuery & { before: numb
 
   const before = query.before ?? Number.MAX_SAFE_INTEGER;
   const source = pageSource(query.filter, table, search?.needles, before);
-  const page = await readSummaries(
+  const page = await selectSummaries(
     session,
     `${source.sql} WHERE ${condition} AND ${source.ending} LIMIT ${PAGE_SIZE}`,
     [...source.params, ...params, before],

@@ -3,7 +3,7 @@ import { assertPaise, kindOfPayment, type NewPayment, type Paise, type Payment }
 import { firstRow, insertRows, type Session, updateRow } from '../database/session';
 
 import { changingJob, logEvents } from './changeJob';
-import type { KeyedSummary } from './readJob';
+import type { KeyedSummary } from './selectJob';
 
 /** Adding the same payment again changes nothing. */
 export const addPayment = changingJob(async (session, job, input: NewPayment & { jobId: string }) => {

@@ -3,7 +3,7 @@ import { assertPaise, formatJobNumber, FREE_JOB_LIMIT, type Intake, jobsLeft, Re
 import { customerKeyFor, followJobs } from '../customers';
 import { writing } from '../database/operation';
 import { firstRow, insertRows, type Session, updateRow } from '../database/session';
-import { readEntitlement } from '../premium/entitlement';
+import { selectEntitlement } from '../premium/entitlement';
 import { requireShop, SHOP_KEY } from '../shop';
 
 import { logEvents, owingMark } from './changeJob';
@@ -25,7 +25,7 @@ export const saveJob = writing(async (session, intake: Intake) => {
   const { now } = session;
   const shop = await requireShop(session);
   const key = shop.nextJobSeq;
-  if (jobsLeft(await readEntitlement(session), key, now) === 0) {
+  if (jobsLeft(await selectEntitlement(session), key, now) === 0) {
     throw new Refusal(`All ${FREE_JOB_LIMIT} free job cards are used.`, 'free_limit');
   }
   await updateRow(session, 'shop', SHOP_KEY, { nextJobSeq: key + 1 });

@@ -4,7 +4,7 @@ import { reading } from '../database/operation';
 import { firstRow, type Session } from '../database/session';
 import { requireShop } from '../shop';
 
-export async function readEntitlement(session: Session) {
+export async function selectEntitlement(session: Session) {
   const entitlement = await firstRow<Entitlement>(
     session,
     'SELECT plan, state, validUntil, lastTxnId FROM entitlement',
@@ -14,5 +14,5 @@ export async function readEntitlement(session: Session) {
 }
 
 export const getJobsLeft = reading(async (session) =>
-  jobsLeft(await readEntitlement(session), (await requireShop(session)).nextJobSeq, session.now),
+  jobsLeft(await selectEntitlement(session), (await requireShop(session)).nextJobSeq, session.now),
 );

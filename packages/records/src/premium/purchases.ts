@@ -4,8 +4,8 @@ import { hasPremium, type Instant } from '@parchi/rules';
 import { reading, writing } from '../database/operation';
 import { insertRows } from '../database/session';
 
-import { readEntitlement } from './entitlement';
-import { readCodeInUse, storeGrant, updateEntitlement } from './recoveryCodes';
+import { selectEntitlement } from './entitlement';
+import { selectCodeInUse, storeGrant, updateEntitlement } from './recoveryCodes';
 
 export interface Purchase {
   txnId: string;
@@ -31,12 +31,17 @@ interface ServerNews {
 }
 
 export const getPremium = reading(async (session): Promise<Premium> => {
-  const { code, grant } = await readCodeInUse(session);
+  const { code, grant } = await selectCodeInUse(session);
   const purchases = await session.all<Purchase>(
     `SELECT txnId, code, plan, link, status, startedAt FROM purchases
      WHERE status = 'pending' OR key = (SELECT max(key) FROM purchases) ORDER BY key DESC`,
   );
-  return { code, grant, active: grant !== null && hasPremium(await readEntitlement(session), session.now), purchases };
+  return {
+    code,
+    grant,
+    active: grant !== null && hasPremium(await selectEntitlement(session), session.now),
+    purchases,
+  };
 });
 
 export const addPurchase = writing(async (session, purchase: Omit<Purchase, 'status' | 'startedAt'>) => {

@@ -6,7 +6,7 @@ import { firstRow, type Session } from '../database/session';
 type CodeRow = { code: string; plan: Grant['plan'] | null; validUntil: number | null; renews: number };
 
 /** A phone that has restored with another code keeps its own too, and uses the one that is paid furthest ahead. */
-export async function readCodeInUse(session: Session): Promise<{ code: string | null; grant: Grant | null }> {
+export async function selectCodeInUse(session: Session): Promise<{ code: string | null; grant: Grant | null }> {
   const row = await firstRow<CodeRow>(
     session,
     `SELECT code, plan, validUntil, max(renews) OVER () AS renews FROM recovery_codes
@@ -18,7 +18,7 @@ export async function readCodeInUse(session: Session): Promise<{ code: string | 
 
 /** Brings the entitlement, which the free limit reads, into line with the codes and purchases. */
 export async function updateEntitlement(session: Session) {
-  const { grant } = await readCodeInUse(session);
+  const { grant } = await selectCodeInUse(session);
   if (grant) await session.all('UPDATE entitlement SET plan = ?, validUntil = ?', [grant.plan, grant.validUntil]);
   await session.all(
     `UPDATE entitlement SET
@@ -41,7 +41,7 @@ export async function storeGrant(session: Session, code: string, { plan, validUn
 
 /** Gives the code in use. The spare becomes that code if the phone has none. */
 export const ensureRecoveryCode = writing(async (session, spare: string) => {
-  const { code } = await readCodeInUse(session);
+  const { code } = await selectCodeInUse(session);
   if (!code) await session.all('INSERT INTO recovery_codes (code) VALUES (?)', [spare]);
   return code ?? spare;
 });

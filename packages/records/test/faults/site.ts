@@ -42,8 +42,8 @@ export function openSite(folder: string, idSeed: number, onStep: (step: string) 
     },
     remove: async (path) => (onStep('remove'), rmSync(join(folder, path), { force: true })),
   };
-  const surroundings = { now: () => NOON, newId: seededRandom(idSeed).id };
-  const open = (migrations?: string[]) => openDatabase(driver, surroundings, migrations);
+  const options = { now: () => NOON, newId: seededRandom(idSeed).id };
+  const open = (migrations?: string[]) => openDatabase(driver, options, migrations);
   return { folder, driver, files, open, close: file.close };
 }
 

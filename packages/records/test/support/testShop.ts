@@ -2,7 +2,7 @@ import { blankChecklist, type Intake, NEW_SHOP } from '@parchi/rules';
 import { openSqlite, seededRandom } from '@parchi/sample';
 
 import { type Database, getJob, listJobs, openDatabase, saveJob, setUpShop, type SqlDriver } from '../../src';
-import type { Surroundings } from '../../src/database/database';
+import type { DatabaseOptions } from '../../src/database/database';
 
 export const HOUR = 3_600_000;
 export const DAY = 24 * HOUR;
@@ -27,7 +27,7 @@ export const intakeOf = (jobId: string, changes: Partial<Intake> = {}): Intake =
 });
 
 /** A shop in memory, on a clock that moves only when a test sets `clock.now`. */
-export async function openTestShop({ premium = true, notifier = undefined as Surroundings['notifier'] } = {}) {
+export async function openTestShop({ premium = true, notifier = undefined as DatabaseOptions['notifier'] } = {}) {
   const driver = openSqlite(':memory:');
   const clock = { now: NOON };
   const database = await openDatabase(driver, { now: () => clock.now, newId: seededRandom(1).id, notifier });

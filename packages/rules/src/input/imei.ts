@@ -1,4 +1,4 @@
-import type { Reader } from './form';
+import type { Parser } from './form';
 import { plainText, unlessEmpty, wellFormed } from './text';
 
 const IMEI_DIGITS = 15;
@@ -25,7 +25,7 @@ function doubtAbout(digits: string) {
 }
 
 /** A doubtful IMEI warns and still saves, since the device on the counter may really show it. */
-export const readImei: Reader<string | null> = unlessEmpty((typed) => {
+export const parseImei: Parser<string | null> = unlessEmpty((typed) => {
   const tooLong = { error: `Too long: the limit is ${MAX_SERIAL} characters.` };
   if (typed.length > MAX_TYPED) return tooLong;
   const text = plainText(wellFormed(typed)).toUpperCase();

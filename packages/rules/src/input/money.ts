@@ -1,6 +1,6 @@
 import type { Paise } from '../model';
 
-import type { Reader } from './form';
+import type { Parser } from './form';
 import { plainText, unlessEmpty } from './text';
 
 export const MAX_AMOUNT: Paise = 999_999_999;
@@ -27,7 +27,7 @@ export function formatMoney(amount: Paise) {
 export const amountAsTyped = (amount: Paise | null) =>
   amount === null ? '' : formatMoney(amount).replace(/[₹,]|\.00$/g, '');
 
-export const readAmount: Reader<Paise> = (typed) => {
+export const parseAmount: Parser<Paise> = (typed) => {
   const notAnAmount = { error: 'Not an amount. Type rupees, such as 1500 or 1499.50.' };
   if (typed.length > MAX_TYPED) return notAnAmount;
   const text = plainText(typed).replace(ORNAMENTS, '');
@@ -45,9 +45,9 @@ export const readAmount: Reader<Paise> = (typed) => {
   return value > MAX_AMOUNT ? { error: `Above the limit of ${formatMoney(MAX_AMOUNT)}.` } : { value };
 };
 
-export const readOptionalAmount = unlessEmpty(readAmount);
+export const parseOptionalAmount = unlessEmpty(parseAmount);
 
-export const readPaymentAmount: Reader<Paise> = (typed) => {
-  const reading = readAmount(typed);
+export const parsePaymentAmount: Parser<Paise> = (typed) => {
+  const reading = parseAmount(typed);
   return reading.value === 0 ? { error: 'A payment must be more than zero.' } : reading;
 };

@@ -1,4 +1,4 @@
-import type { Reader, Reading } from './form';
+import type { Parser, Parsed } from './form';
 import { digitsOf, plainText } from './text';
 
 export const INDIA = '91';
@@ -12,35 +12,35 @@ const COUNTRY_CODE = /^([17]|2[07]|3[0-469]|4[013-9]|5[1-8]|6[0-6]|8[1246]|9[0-5
 
 const tooFew = (count: number) => ({ error: `Too few digits: ${count} of ${NATIONAL_DIGITS}.` });
 
-function readIndian(national: string): Reading<string> {
+function parseIndian(national: string): Parsed<string> {
   const digits = national.replace(/^0/, '');
   if (digits.length < NATIONAL_DIGITS) return tooFew(digits.length);
   if (digits.startsWith('0')) return { error: 'An Indian number does not begin with 0.' };
   return digits.length > NATIONAL_DIGITS ? doubtful(INDIA + digits, digits.length) : { value: INDIA + digits };
 }
 
-const doubtful = (value: string, count: number): Reading<string> => ({
+const doubtful = (value: string, count: number): Parsed<string> => ({
   value,
   warning: `${count} digits is not an Indian number, so a message could reach a stranger. Start a foreign number with +.`,
 });
 
-function readInternational(number: string): Reading<string> {
-  if (number.startsWith(INDIA)) return readIndian(number.slice(INDIA.length));
+function parseInternational(number: string): Parsed<string> {
+  if (number.startsWith(INDIA)) return parseIndian(number.slice(INDIA.length));
   if (number.startsWith('0')) return { error: 'A country code does not begin with 0.' };
   if (number.replace(COUNTRY_CODE, '').startsWith('0')) return { error: 'Too many zeros after the country code.' };
   const digits = KEEPS_ZERO.test(number) ? number : number.replace(COUNTRY_CODE, '$1');
   return digits.length < NATIONAL_DIGITS ? tooFew(digits.length) : { value: digits };
 }
 
-function readNational(digits: string): Reading<string> {
+function parseNational(digits: string): Parsed<string> {
   const withCountry = /^0?91(0?\d{10})$/.exec(digits)?.[1];
-  if (withCountry) return readIndian(withCountry);
+  if (withCountry) return parseIndian(withCountry);
   const bare = digits.replace(/^0/, '');
-  return bare.length <= NATIONAL_DIGITS ? readIndian(digits) : doubtful(bare, bare.length);
+  return bare.length <= NATIONAL_DIGITS ? parseIndian(digits) : doubtful(bare, bare.length);
 }
 
 /** Reads a phone number into international digits. Words before or after it, as in "Mob: …", are dropped. */
-export const readPhone: Reader<string> = (typed) => {
+export const parsePhone: Parser<string> = (typed) => {
   if (typed.length > MAX_TYPED) return { error: 'Too long for a phone number.' };
   const text = plainText(typed);
   const number = /\d(.*\d)?/.exec(text);
@@ -56,7 +56,7 @@ export const readPhone: Reader<string> = (typed) => {
     return { error: 'A phone number has only digits, with no letters or signs between.' };
 
   const international = /\+[\s(]*$/.test(text.slice(0, number.index)) || digits.startsWith('00');
-  const reading = international ? readInternational(digits.replace(/^00/, '')) : readNational(digits);
+  const reading = international ? parseInternational(digits.replace(/^00/, '')) : parseNational(digits);
   return (reading.value?.length ?? 0) > MAX_DIGITS ? { error: `Too many digits: at most ${MAX_DIGITS}.` } : reading;
 };
 
@@ -65,7 +65,7 @@ export function formatPhone(stored: string) {
   const indian = /^91([1-9]\d{4})(\d{5})$/.exec(stored);
   if (indian) return `${indian[1]} ${indian[2]}`;
   // A number that was saved despite its warning may mean another one, or none, once it has a plus.
-  return readInternational(stored).value === stored ? `+${stored}` : stored;
+  return parseInternational(stored).value === stored ? `+${stored}` : stored;
 }
 
 const MIN_PHONE_FRAGMENT = 4;

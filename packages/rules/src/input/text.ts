@@ -1,4 +1,4 @@
-import type { Reader } from './form';
+import type { Parser } from './form';
 
 export const TEXT_LIMITS = {
   name: 120,
@@ -55,7 +55,7 @@ export const foldText = (typed: string) =>
     .replace(/[‘’ʼ`]/g, "'");
 
 export const optionalText =
-  (kind: keyof typeof TEXT_LIMITS): Reader<string> =>
+  (kind: keyof typeof TEXT_LIMITS): Parser<string> =>
   (typed) => {
     const limit = TEXT_LIMITS[kind];
     const value = wellFormed(typed).replace(CONTROLS, '').trim();
@@ -64,7 +64,7 @@ export const optionalText =
   };
 
 export const requiredText =
-  (kind: keyof typeof TEXT_LIMITS, whenEmpty: string): Reader<string> =>
+  (kind: keyof typeof TEXT_LIMITS, whenEmpty: string): Parser<string> =>
   (typed) => {
     const reading = optionalText(kind)(typed);
     return reading.value !== undefined && plainText(reading.value) === '' ? { error: whenEmpty } : reading;
@@ -72,6 +72,6 @@ export const requiredText =
 
 /** Lets an empty field through as null. */
 export const unlessEmpty =
-  <Value>(read: Reader<Value>): Reader<Value | null> =>
+  <Value>(read: Parser<Value>): Parser<Value | null> =>
   (typed) =>
     plainText(typed) === '' ? { value: null } : read(typed);

@@ -3,7 +3,7 @@ import { deviceName } from '../job/device';
 import { CHECK_LABELS, SLOT_LABELS } from '../labels';
 import type { ChecklistEntry, Job, JobEvent, Photo } from '../model';
 
-import type { Intake } from './readIntake';
+import type { Intake } from './parseIntake';
 
 const change = (what: string, from: string | null, to: string | null) =>
   from === to ? [] : [`${what}: ${from || 'none'} to ${to || 'none'}`];

@@ -10,7 +10,7 @@ export interface Prefill extends Device {
 }
 
 /** Where the picture that the camera is taking will go. */
-export interface CameraErrand {
+export interface PhotoTarget {
   slot: Photo['slot'];
   /** The id of a photo that is being retaken. */
   replacing?: string;
@@ -35,7 +35,7 @@ export interface IntakeDraft {
   advanceMethod: PaymentMethod;
   checklist: ChecklistEntry[];
   photos: Photo[];
-  atCamera?: CameraErrand;
+  atCamera?: PhotoTarget;
 }
 
 export const blankDraft = (jobId: string): IntakeDraft => ({

@@ -1,7 +1,7 @@
-import { defineForm, type Reader } from '../input/form';
-import { formatMoney, readAmount, readPaymentAmount } from '../input/money';
+import { defineForm, type Parser } from '../input/form';
+import { formatMoney, parseAmount, parsePaymentAmount } from '../input/money';
 import { optionalText } from '../input/text';
-import type { Account, Paise, Payment, PaymentKind } from '../model';
+import type { JobAmounts, Paise, Payment, PaymentKind } from '../model';
 
 export interface Balance {
   state: 'pending' | 'due' | 'settled' | 'refund';
@@ -9,7 +9,7 @@ export interface Balance {
   amount: Paise;
 }
 
-export function balanceOf({ status, estimatedCost, paid }: Account): Balance {
+export function balanceOf({ status, estimatedCost, paid }: JobAmounts): Balance {
   if (estimatedCost === null && status !== 'cancelled') return { state: 'pending', amount: 0 };
   // A job that was cancelled unpriced has earned nothing.
   const price = estimatedCost ?? 0;
@@ -18,15 +18,15 @@ export function balanceOf({ status, estimatedCost, paid }: Account): Balance {
   return { state: 'due', amount: price - paid };
 }
 
-export const amountDue = (account: Account): Paise => {
-  const { state, amount } = balanceOf(account);
+export const amountDue = (amounts: JobAmounts): Paise => {
+  const { state, amount } = balanceOf(amounts);
   return state === 'due' ? amount : 0;
 };
 
 export const BALANCE_WORDS = { pending: 'Estimate pending', refund: 'Refund due' };
 
-export function formatBalance(account: Account, words = BALANCE_WORDS) {
-  const { state, amount } = balanceOf(account);
+export function formatBalance(amounts: JobAmounts, words = BALANCE_WORDS) {
+  const { state, amount } = balanceOf(amounts);
   if (state === 'pending') return words.pending;
   return state === 'refund' ? `${words.refund} ${formatMoney(amount)}` : formatMoney(amount);
 }
@@ -37,19 +37,22 @@ export const formatEstimate = (estimatedCost: Paise | null) =>
 export const totalOf = (payments: Pick<Payment, 'amount'>[]): Paise =>
   payments.reduce((sum, { amount }) => sum + amount, 0);
 
-export const afterPayment = (account: Account, amount: Paise): Account => ({ ...account, paid: account.paid + amount });
+export const afterPayment = (amounts: JobAmounts, amount: Paise): JobAmounts => ({
+  ...amounts,
+  paid: amounts.paid + amount,
+});
 
-export function kindOfPayment(account: Account, amount: Paise): PaymentKind {
-  const due = amountDue(account);
+export function kindOfPayment(amounts: JobAmounts, amount: Paise): PaymentKind {
+  const due = amountDue(amounts);
   return due > 0 && amount >= due ? 'final' : 'part';
 }
 
 /** Reads what the shop keeps of a cancelled job's payments. */
-export const readKeptAmount =
-  ({ paid }: Account): Reader<Paise> =>
+export const parseKeptAmount =
+  ({ paid }: JobAmounts): Parser<Paise> =>
   (typed) => {
-    const reading = readAmount(typed);
+    const reading = parseAmount(typed);
     return (reading.value ?? 0) > paid ? { error: `More than the ${formatMoney(paid)} that was paid.` } : reading;
   };
 
-export const readPayment = defineForm({ amount: readPaymentAmount, note: optionalText('note') });
+export const parsePayment = defineForm({ amount: parsePaymentAmount, note: optionalText('note') });

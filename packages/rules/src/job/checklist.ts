@@ -17,7 +17,7 @@ export const DEFAULT_CHECKLIST_LABELS = [
   'Liquid check',
 ];
 
-export const readChecklistLabel = requiredText('checklistLabel', 'Enter a label.');
+export const parseChecklistLabel = requiredText('checklistLabel', 'Enter a label.');
 
 export const blankChecklist = (): ChecklistEntry[] =>
   DEFAULT_CHECKLIST_LABELS.map(() => ({ state: 'unchecked', note: '' }));
@@ -29,7 +29,7 @@ export const inState = <Entry extends ChecklistEntry>(checklist: Entry[], state:
   checklist.filter((entry) => entry.state === state);
 
 /** Why the device seems dead, and so cannot be tested; null if it does not. */
-export function signOfDeath(checklist: LabelledCheck[], problem: string) {
+export function untestableReason(checklist: LabelledCheck[], problem: string) {
   // Power is the first item, unless the shop has moved its label elsewhere.
   const power = (checklist.find(({ label }) => /^power$/i.test(label)) ?? checklist[0])?.state;
   if (power === 'faulty') return 'Power is faulty';

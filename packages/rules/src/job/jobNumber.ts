@@ -1,4 +1,4 @@
-import type { Reader } from '../input/form';
+import type { Parser } from '../input/form';
 import { plainText } from '../input/text';
 
 /** Any longer and the barcode's bars would be too thin to scan on an A5 card. */
@@ -6,7 +6,7 @@ export const MAX_PREFIX_LENGTH = 8;
 
 export const formatJobNumber = (prefix: string, sequence: number) => `${prefix}-${String(sequence).padStart(5, '0')}`;
 
-export const readJobPrefix: Reader<string> = (typed) => {
+export const parseJobPrefix: Parser<string> = (typed) => {
   const prefix = plainText(typed).replace(/-$/, '');
   if (prefix === '') return { error: 'Enter a prefix, such as JOB.' };
   if (/[^a-z0-9]/i.test(prefix)) return { error: 'Use only Latin letters and digits, as the barcode needs.' };

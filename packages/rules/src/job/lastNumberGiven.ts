@@ -1,4 +1,4 @@
-import type { Reader } from '../input/form';
+import type { Parser } from '../input/form';
 import { plainText } from '../input/text';
 
 import { parseJobNumber } from './jobNumber';
@@ -7,8 +7,8 @@ import { parseJobNumber } from './jobNumber';
 const MOST_SKIPPED = 20_000;
 
 /** Reads the highest job number given out since a backup that ends at `lastInBackup`. Empty means none. */
-export const lastNumberReader =
-  (lastInBackup: number): Reader<number> =>
+export const lastNumberParser =
+  (lastInBackup: number): Parser<number> =>
   (typed) => {
     if (plainText(typed) === '') return { value: lastInBackup };
     const sequence = parseJobNumber(typed)?.sequence;

@@ -1,4 +1,4 @@
-import type { Reader } from '../input/form';
+import type { Parser } from '../input/form';
 import { requiredText } from '../input/text';
 
 export const PLACEHOLDERS = [
@@ -30,7 +30,7 @@ export const fillTemplate = (template: string, values: Record<Placeholder, strin
     return name ? values[name] : written;
   });
 
-export const readTemplate: Reader<string> = (typed) => {
+export const parseTemplate: Parser<string> = (typed) => {
   const reading = requiredText('template', 'Write the message, or reset it.')(typed);
   if (reading.error !== undefined) return reading;
   const unknown = [...reading.value.matchAll(BRACED)].filter(([, inside = '']) => !placeholderNamed(inside));

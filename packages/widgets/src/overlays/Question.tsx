@@ -1,9 +1,9 @@
 import { useCallback } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Action } from '../Action';
+import { Button } from '../Button';
+import { Text } from '../Text';
 import { colors, radius, space } from '../theme';
-import { Words } from '../Words';
 
 import { Overlay } from './Overlay';
 import { usePresent } from './Presenter';
@@ -26,14 +26,14 @@ function QuestionBox<Choice extends string>(props: Question<Choice> & { close: (
       <View style={styles.centre}>
         <Scrim onPress={() => close()} />
         <ScrollView style={styles.box} contentContainerStyle={styles.content}>
-          <Words role="heading" aria-level={2} kind="title">
+          <Text role="heading" aria-level={2} kind="title">
             {title}
-          </Words>
-          {text ? <Words style={styles.text}>{text}</Words> : null}
+          </Text>
+          {text ? <Text style={styles.text}>{text}</Text> : null}
           <View style={styles.bottomUp}>
-            <Action label={dismiss} onPress={() => close()} />
+            <Button label={dismiss} onPress={() => close()} />
             {[...choices].reverse().map((choice) => (
-              <Action
+              <Button
                 key={choice}
                 label={choice}
                 look={choice === choices[0] ? 'filled' : 'outlined'}

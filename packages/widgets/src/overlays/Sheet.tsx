@@ -4,10 +4,10 @@ import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'rea
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconAction } from '../Action';
+import { IconButton } from '../Button';
 import { InputContext } from '../Field';
+import { Text } from '../Text';
 import { colors, radius, readableColumn, space } from '../theme';
-import { Words } from '../Words';
 
 import { Overlay } from './Overlay';
 import { Scrim } from './Scrim';
@@ -53,10 +53,10 @@ export function Sheet({ title, footer, holdsInput, onClose, children }: Props) {
         <BottomSheetView>
           <View style={[styles.sheet, room]}>
             <View style={styles.header}>
-              <Words role="heading" aria-level={2} kind="title">
+              <Text role="heading" aria-level={2} kind="title">
                 {title}
-              </Words>
-              <IconAction label="Close" icon="close" onPress={onClose} />
+              </Text>
+              <IconButton label="Close" icon="close" onPress={onClose} />
             </View>
             <ScrollView keyboardShouldPersistTaps="handled" style={styles.body} contentContainerStyle={styles.content}>
               <InputContext value={SheetInput}>{children}</InputContext>

@@ -1,4 +1,4 @@
-import { Action, Notice, Panel, Words } from '@parchi/widgets';
+import { Button, Notice, Card, Text } from '@parchi/widgets';
 
 import { LastBackup } from '../../components/LastBackup';
 import { RecoveryCode } from '../../components/RecoveryCode';
@@ -12,20 +12,20 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
   const { data: premium } = recordsApi.usePremiumQuery();
   return (
     <Screen title="Backup">
-      <Panel>
-        <Words>
+      <Card>
+        <Text>
           A backup holds all your jobs, photos and settings, locked with your passphrase before it leaves this phone.
-        </Words>
+        </Text>
         <LastBackup />
-      </Panel>
+      </Card>
       {premium?.active && <BackupForm />}
       {premium?.active === false && (
         <Notice text="New backups need Premium.">
-          <Action label="See plans" look="plain" onPress={() => navigation.navigate('Premium')} />
+          <Button label="See plans" look="plain" onPress={() => navigation.navigate('Premium')} />
         </Notice>
       )}
       {premium?.grant && premium.code && <RecoveryCode code={premium.code} />}
-      <Action label="Restore a backup" icon="backup-restore" onPress={() => navigation.navigate('Restore')} />
+      <Button label="Restore a backup" icon="backup-restore" onPress={() => navigation.navigate('Restore')} />
     </Screen>
   );
 }

@@ -1,24 +1,24 @@
 import { useState } from 'react';
 
-import { type Account, readRecoveryCode } from '@parchi/backend';
+import { type Account, parseRecoveryCode } from '@parchi/backend';
 import { defineForm } from '@parchi/rules';
-import { Action, Field, Notice, Panel } from '@parchi/widgets';
+import { Button, Field, Notice, Card } from '@parchi/widgets';
 
-import { ErrandStatus } from '../../components/ErrandStatus';
 import { Screen } from '../../components/Screen';
-import { useErrand } from '../../hooks/useErrand';
+import { ServerTaskStatus } from '../../components/ServerTaskStatus';
+import { useServerTask } from '../../hooks/useServerTask';
 import { useTypedForm } from '../../hooks/useTypedForm';
 import { lookUpCode } from '../../store/restore';
 import { useAppDispatch } from '../../store/store';
 
 import { RestoreForm } from './components/RestoreForm';
 
-const readCodeForm = defineForm({ code: readRecoveryCode });
+const parseCodeForm = defineForm({ code: parseRecoveryCode });
 
 export function RestoreScreen() {
   const dispatch = useAppDispatch();
-  const form = useTypedForm(readCodeForm, { code: '' });
-  const looking = useErrand('lookup');
+  const form = useTypedForm(parseCodeForm, { code: '' });
+  const looking = useServerTask('lookup');
   const [found, setFound] = useState<Account & { code: string }>();
 
   async function lookUp() {
@@ -39,7 +39,7 @@ export function RestoreScreen() {
           )}
         </>
       ) : (
-        <Panel>
+        <Card>
           <Field
             label="Recovery code"
             hint="The 28 letters and digits that were shown when you bought Premium."
@@ -50,9 +50,9 @@ export function RestoreScreen() {
             onSubmitEditing={lookUp}
             {...form.field('code')}
           />
-          <Action label="Find backups" look="filled" disabled={looking} onPress={lookUp} />
-          <ErrandStatus name="lookup" />
-        </Panel>
+          <Button label="Find backups" look="filled" disabled={looking} onPress={lookUp} />
+          <ServerTaskStatus name="lookup" />
+        </Card>
       )}
     </Screen>
   );

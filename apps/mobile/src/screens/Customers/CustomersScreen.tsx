@@ -4,7 +4,7 @@ import { useState } from 'react';
 
 import type { CustomerListing } from '@parchi/records';
 import { countOf, formatPhone } from '@parchi/rules';
-import { Blank, ListRow, useAsk } from '@parchi/widgets';
+import { EmptyState, ListRow, useAsk } from '@parchi/widgets';
 
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
@@ -58,7 +58,7 @@ export function CustomersScreen() {
         ListEmptyComponent={
           <Loaded query={list}>
             {() => (
-              <Blank
+              <EmptyState
                 icon="account-outline"
                 text={
                   searching

@@ -9,7 +9,7 @@ import {
   type JobFilter,
   UNCOLLECTED_AFTER_DAYS,
 } from '@parchi/rules';
-import { Action, Notice, space, tileColors } from '@parchi/widgets';
+import { Button, Notice, space, tileColors } from '@parchi/widgets';
 
 import { Loaded } from '../../components/Loaded';
 import { begunDraft } from '../../store/drafts';
@@ -36,7 +36,7 @@ function UnfinishedIntake() {
   if (whose === null) return null;
   return (
     <Notice icon="file-edit-outline" text={whose ? `Unfinished intake for ${whose}` : 'Unfinished intake'}>
-      <Action look="plain" label="Continue" onPress={() => navigation.navigate('NewJob')} />
+      <Button look="plain" label="Continue" onPress={() => navigation.navigate('NewJob')} />
     </Notice>
   );
 }
@@ -47,7 +47,7 @@ function FreeJobsLeft() {
   if (left === null || left > FEW_JOBS_LEFT) return null;
   return (
     <Notice tone="warning" text={`${countOf(left, 'free job card')} left.`}>
-      <Action look="plain" label="See Premium" onPress={() => navigation.navigate('Premium')} />
+      <Button look="plain" label="See Premium" onPress={() => navigation.navigate('Premium')} />
     </Notice>
   );
 }
@@ -81,7 +81,7 @@ export function Overview() {
           icon="bell-outline"
           text={`${countOf(uncollected, 'device')} ready for ${UNCOLLECTED_AFTER_DAYS} days or more and not collected.`}
         >
-          <Action look="plain" label="Show" onPress={() => openList('uncollected')} />
+          <Button look="plain" label="Show" onPress={() => openList('uncollected')} />
         </Notice>
       )}
       <FreeJobsLeft />

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { Action, IconAction, Across } from '@parchi/widgets';
+import { Button, IconButton, HStack } from '@parchi/widgets';
 
 import { JobList } from '../../components/JobList';
 import { Screen } from '../../components/Screen';
@@ -22,7 +22,7 @@ export function ShopDashboardScreen() {
       list
       title={shop.name}
       actions={
-        <IconAction
+        <IconButton
           label="Settings"
           icon="cog-outline"
           onPress={() => navigation.navigate('Home', { screen: 'Settings' })}
@@ -30,10 +30,10 @@ export function ShopDashboardScreen() {
       }
       pinned={<SearchField value={search} onChangeText={setSearch} />}
       footer={
-        <Across>
-          <Action label="Scan" icon="qrcode-scan" onPress={() => navigation.navigate('Scan')} />
-          <Action label="New job" icon="plus" look="filled" grow onPress={startJob} />
-        </Across>
+        <HStack>
+          <Button label="Scan" icon="qrcode-scan" onPress={() => navigation.navigate('Scan')} />
+          <Button label="New job" icon="plus" look="filled" grow onPress={startJob} />
+        </HStack>
       }
     >
       <JobList key={search ? 'found' : 'all'} filter="all" search={search} header={search ? undefined : <Overview />} />

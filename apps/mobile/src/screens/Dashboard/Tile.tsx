@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Glyph, type GlyphName, radius, space, Touch, Words } from '@parchi/widgets';
+import { ThemedIcon, type IconName, radius, space, Touchable, Text } from '@parchi/widgets';
 
 interface Props {
   label: string;
   figure: string;
-  icon: GlyphName;
+  icon: IconName;
   color: string;
   onPress: () => void;
 }
@@ -16,15 +16,15 @@ const LONG_FIGURE = 10;
 export function Tile({ label, figure, icon, color, onPress }: Props) {
   return (
     <View style={styles.cell}>
-      <Touch aria-label={`${label}: ${figure}`} onPress={onPress} style={[styles.tile, { backgroundColor: color }]}>
-        <Words kind="label" tone="onPrimary">
+      <Touchable aria-label={`${label}: ${figure}`} onPress={onPress} style={[styles.tile, { backgroundColor: color }]}>
+        <Text kind="label" tone="onPrimary">
           {label}{' '}
-        </Words>
-        <Words kind={figure.length > LONG_FIGURE ? 'strong' : 'figure'} tone="onPrimary">
+        </Text>
+        <Text kind={figure.length > LONG_FIGURE ? 'strong' : 'figure'} tone="onPrimary">
           {figure}
-        </Words>
-        <Glyph name={icon} tone="onPrimary" size={28} />
-      </Touch>
+        </Text>
+        <ThemedIcon name={icon} tone="onPrimary" size={28} />
+      </Touchable>
     </View>
   );
 }

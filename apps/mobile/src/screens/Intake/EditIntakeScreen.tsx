@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { correctionsTo, draftOfJob, type Job, readIntake } from '@parchi/rules';
+import { correctionsTo, draftOfJob, type Job, parseIntake } from '@parchi/rules';
 
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
@@ -19,7 +19,7 @@ function Correction({ job }: { job: Job }) {
     return edit?.jobId === job.id ? edit : draftOfJob(job);
   });
   const changed = useAppSelector(({ drafts }) => {
-    const { intake } = readIntake(drafts.edit ?? opening);
+    const { intake } = parseIntake(drafts.edit ?? opening);
     return !intake || correctionsTo(job, intake).length > 0;
   });
   const leave = useLeaveGuard(changed, () => store.dispatch(closeDraft('edit')));

@@ -17,7 +17,7 @@ import { DeviceStep } from './components/DeviceStep';
 import { IntakeFooter } from './components/IntakeFooter';
 import { PhotosStep } from './components/PhotosStep';
 import { StepBar } from './components/StepBar';
-import { InsistContext, IntakeContext } from './draftContext';
+import { ShowErrorsContext, IntakeContext } from './draftContext';
 import { useIntakeFlow } from './useIntakeFlow';
 
 interface Props {
@@ -32,7 +32,7 @@ interface Props {
 export function IntakeForm({ title, opening, checklistLabels, actions, onSaved }: Props) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const { controls, step, insisting, showFlaw } = useIntakeFlow(opening);
+  const { controls, step, showsErrors, showFlaw } = useIntakeFlow(opening);
   const storageFailure = useAppSelector(({ drafts }) => drafts.storageFailure);
 
   const save = useAction('The job was not saved. What you typed is still here.', async () => {
@@ -55,7 +55,7 @@ export function IntakeForm({ title, opening, checklistLabels, actions, onSaved }
 
   return (
     <IntakeContext value={controls}>
-      <InsistContext value={insisting}>
+      <ShowErrorsContext value={showsErrors}>
         <Screen
           title={title}
           actions={actions}
@@ -73,7 +73,7 @@ export function IntakeForm({ title, opening, checklistLabels, actions, onSaved }
           )}
           {steps[step]}
         </Screen>
-      </InsistContext>
+      </ShowErrorsContext>
     </IntakeContext>
   );
 }

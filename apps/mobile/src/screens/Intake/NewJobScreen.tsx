@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { blankDraft } from '@parchi/rules';
-import { IconAction, useAsk } from '@parchi/widgets';
+import { IconButton, useAsk } from '@parchi/widgets';
 
 import { newId } from '../../device/ids';
 import { useShop } from '../../hooks/useShop';
@@ -40,7 +40,7 @@ export function NewJobScreen({ navigation }: ScreenProps<'NewJob'>) {
       title="New job"
       opening={opening}
       checklistLabels={checklistLabels}
-      actions={<IconAction label="Discard draft" icon="trash-can-outline" onPress={discard} />}
+      actions={<IconButton label="Discard draft" icon="trash-can-outline" onPress={discard} />}
       onSaved={openJob}
     />
   );

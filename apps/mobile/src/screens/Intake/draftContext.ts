@@ -22,7 +22,7 @@ export interface IntakeControls {
 export const IntakeContext = createContext<IntakeControls | null>(null);
 
 /** Whether the operator has tried to go on, after which empty required fields show their errors too. */
-export const InsistContext = createContext(false);
+export const ShowErrorsContext = createContext(false);
 
 export function useIntake() {
   const controls = useContext(IntakeContext);

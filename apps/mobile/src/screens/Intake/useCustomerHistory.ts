@@ -1,12 +1,12 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 
-import { readPhone } from '@parchi/rules';
+import { parsePhone } from '@parchi/rules';
 
 import { recordsApi } from '../../store/recordsApi';
 
 import { useDraft } from './draftContext';
 
 export function useCustomerHistory() {
-  const phone = useDraft((draft) => readPhone(draft.phone).value);
+  const phone = useDraft((draft) => parsePhone(draft.phone).value);
   return recordsApi.useCustomerHistoryQuery(phone ?? skipToken).currentData;
 }

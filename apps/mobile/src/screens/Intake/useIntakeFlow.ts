@@ -6,7 +6,7 @@ import {
   type IntakeDraft,
   type IntakeField,
   type IntakeFlaw,
-  readIntake,
+  parseIntake,
 } from '@parchi/rules';
 
 import { draftActions, kindOfDraft } from '../../store/drafts';
@@ -24,7 +24,7 @@ function firstField(draft: IntakeDraft): IntakeField | undefined {
 /** Opens a draft, and moves the step and the focus through it. */
 export function useIntakeFlow(opening: IntakeDraft) {
   const store = useAppStore();
-  const [insisting, setInsisting] = useState(false);
+  const [showsErrors, setShowsErrors] = useState(false);
   const flawedField = useRef<IntakeField>(undefined);
 
   const { controls, showFlaw } = useMemo(() => {
@@ -44,15 +44,15 @@ export function useIntakeFlow(opening: IntakeDraft) {
         const typed = controls.select(store.getState());
         if (typed.step === 'Customer' && !draftFields(typed).name) await store.dispatch(enterPhone(kind, typed.phone));
         const draft = controls.select(store.getState());
-        const { flaw } = readIntake(draft);
+        const { flaw } = parseIntake(draft);
         if (flaw?.step === draft.step) return showFlaw(flaw);
-        setInsisting(false);
+        setShowsErrors(false);
         controls.change({ step: INTAKE_STEPS[INTAKE_STEPS.indexOf(draft.step) + 1] ?? draft.step });
       },
     };
 
     function showFlaw({ step, field }: IntakeFlaw) {
-      setInsisting(true);
+      setShowsErrors(true);
       if (step !== controls.select(store.getState()).step) flawedField.current = field;
       else if (field) controls.focus(field);
       controls.change({ step });
@@ -69,5 +69,5 @@ export function useIntakeFlow(opening: IntakeDraft) {
     if (field) controls.focus(field);
   }, [step, controls]);
 
-  return { controls, step, insisting, showFlaw };
+  return { controls, step, showsErrors, showFlaw };
 }

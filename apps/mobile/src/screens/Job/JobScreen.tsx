@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { type Job, type MessageKind, offeredMessage, STAGE_LABELS } from '@parchi/rules';
-import { Action, Notice, Across, usePresent } from '@parchi/widgets';
+import { Button, Notice, HStack, usePresent } from '@parchi/widgets';
 
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
@@ -30,7 +30,7 @@ const JobDetail = memo(function JobDetail({ job }: { job: Job }) {
     present((close) => <MessageSheet jobId={job.id} opensOn={kind} onClose={close} />);
   const offer = offered && (
     <Notice tone="good" icon="whatsapp" text={`Tell the customer: ${STAGE_LABELS[offered]}`}>
-      <Action look="plain" label="Preview message" onPress={() => openMessage(offered)} />
+      <Button look="plain" label="Preview message" onPress={() => openMessage(offered)} />
     </Notice>
   );
   // With large text, pinned parts would leave no room for the job itself.
@@ -43,16 +43,16 @@ const JobDetail = memo(function JobDetail({ job }: { job: Job }) {
       pinned={pins && offer}
       footer={
         <>
-          {pins && <Totals account={job} />}
-          <Across>
-            <Action label="Add payment" grow onPress={() => takePayment(job)} />
-            <Action label="WhatsApp update" look="filled" grow onPress={() => openMessage(job.status)} />
-          </Across>
+          {pins && <Totals amounts={job} />}
+          <HStack>
+            <Button label="Add payment" grow onPress={() => takePayment(job)} />
+            <Button label="WhatsApp update" look="filled" grow onPress={() => openMessage(job.status)} />
+          </HStack>
         </>
       }
     >
       {!pins && offer}
-      {!pins && <Totals account={job} />}
+      {!pins && <Totals amounts={job} />}
       <StatusPanel job={job} />
       <DevicePanel job={job} />
       <ConditionPanel job={job} />

@@ -3,8 +3,8 @@ import {
   formatMoney,
   type Job,
   type Paise,
-  readAmount,
-  readKeptAmount,
+  parseAmount,
+  parseKeptAmount,
   STAGE_LABELS,
   type Status,
 } from '@parchi/rules';
@@ -36,7 +36,7 @@ export function useStatusChange() {
     const job = await dispatch(currentJob(jobId));
     if (job.estimatedCost === null) {
       const wording = { title: 'No estimate yet', label: 'Final amount', button: 'Save amount' };
-      return (await askEstimate(job, { ...wording, read: readAmount })) ? deliver(jobId) : false;
+      return (await askEstimate(job, { ...wording, read: parseAmount })) ? deliver(jobId) : false;
     }
     const { state, amount } = balanceOf(job);
     if (state === 'refund') {
@@ -70,8 +70,8 @@ export function useStatusChange() {
         label="Amount the shop keeps"
         button="Cancel job"
         initial={0}
-        account={{ ...job, status: 'cancelled' }}
-        read={readKeptAmount(job)}
+        amounts={{ ...job, status: 'cancelled' }}
+        read={parseKeptAmount(job)}
         save={(kept) => store(job, 'cancelled', kept)}
         close={close}
       />

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type JobFilter, STAGE_LABELS, STATUSES } from '@parchi/rules';
-import { IconAction, PillChoice, space } from '@parchi/widgets';
+import { IconButton, ChipChoice, space } from '@parchi/widgets';
 
 import { JobList } from '../../components/JobList';
 import { Screen } from '../../components/Screen';
@@ -36,12 +36,12 @@ export function JobsScreen() {
     <Screen
       list
       title={filter === 'all' ? 'Jobs' : `Jobs: ${LABELS[filter]}`}
-      actions={<IconAction label="New job" icon="plus" onPress={startJob} />}
+      actions={<IconButton label="New job" icon="plus" onPress={startJob} />}
       pinned={
         <>
           <SearchField value={search} onChangeText={(text) => setChosen({ ...visit, search: text })} />
           <View style={styles.filters}>
-            <PillChoice
+            <ChipChoice
               oneLine
               label="Status"
               options={FILTERS}

@@ -9,14 +9,14 @@ import {
   type MessageChannel,
   type MessageKind,
   messageKindsFor,
-  readMessage,
-  readPhone,
+  parseMessage,
+  parsePhone,
   recipientOf,
   STAGE_LABELS,
   STAGES,
   statusRoute,
 } from '@parchi/rules';
-import { Action, Field, Notice, PillChoice, Across, Sheet, Tick, Words } from '@parchi/widgets';
+import { Button, Field, Notice, ChipChoice, HStack, Sheet, CheckboxRow, Text } from '@parchi/widgets';
 
 import { openChat, openDialler } from '../../device/messaging';
 import { useAction } from '../../hooks/useAction';
@@ -41,7 +41,7 @@ function Composer({ job, opensOn, onClose }: Props & { job: Job }) {
   const message = useMessageText(job, kind);
 
   const text = message.textFor(job);
-  const { error } = readMessage(text);
+  const { error } = parseMessage(text);
   const staleness = message.changeUnder(job);
   const phone = recipientOf(job);
   const stage = STAGES.find((known) => known === kind);
@@ -61,7 +61,7 @@ function Composer({ job, opensOn, onClose }: Props & { job: Job }) {
     const current = await dispatch(currentJob(job.id));
     // The balance changed just now under an edited text: stay, so that the operator sees the notice.
     if (message.changeUnder(current) !== staleness) return null;
-    const finalText = readMessage(message.textFor(current)).value ?? text;
+    const finalText = parseMessage(message.textFor(current)).value ?? text;
     const channel = await open(finalText);
     if (channel) await log({ kind: 'message', about: kind, channel, text: finalText });
     return channel;
@@ -85,35 +85,35 @@ function Composer({ job, opensOn, onClose }: Props & { job: Job }) {
     await log({ kind: 'call' });
   });
 
-  const { warning } = readPhone(`+${phone}`);
+  const { warning } = parsePhone(`+${phone}`);
   return (
     <Sheet
       title="WhatsApp update"
       onClose={onClose}
-      footer={<Action label="Send on WhatsApp" icon="whatsapp" look="filled" onPress={send} />}
+      footer={<Button label="Send on WhatsApp" icon="whatsapp" look="filled" onPress={send} />}
     >
-      <PillChoice label="Stage" options={messageKindsFor(job)} labels={STAGE_LABELS} value={kind} onChange={choose} />
-      <Words kind="label">
+      <ChipChoice label="Stage" options={messageKindsFor(job)} labels={STAGE_LABELS} value={kind} onChange={choose} />
+      <Text kind="label">
         To {job.customerName}, {formatPhone(phone)}
-      </Words>
+      </Text>
       {warning && <Notice tone="warning" text={warning} />}
       <Field label="Message" multiline value={text} onChangeText={message.write} error={error} />
       {message.isEdited && (
         <Notice tone={staleness ? 'warning' : 'info'} text={staleness ?? 'You have edited this text.'}>
-          <Action look="plain" label="Write it anew" onPress={message.writeAnew} />
+          <Button look="plain" label="Write it anew" onPress={message.writeAnew} />
         </Notice>
       )}
       {route.length > 0 && (
-        <Tick
+        <CheckboxRow
           label={`Also set the status to ${route.map((step) => STAGE_LABELS[step]).join(' and then ')}`}
           ticked={setsStatus}
           onChange={(ticked) => setChoice({ kind, setsStatus: ticked })}
         />
       )}
-      <Across>
-        <Action label={copied === text ? 'Copied' : 'Copy'} icon="content-copy" grow onPress={copy} />
-        <Action label="Call" icon="phone-outline" grow onPress={call} />
-      </Across>
+      <HStack>
+        <Button label={copied === text ? 'Copied' : 'Copy'} icon="content-copy" grow onPress={copy} />
+        <Button label="Call" icon="phone-outline" grow onPress={call} />
+      </HStack>
     </Sheet>
   );
 }

@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 
-import { Action } from '@parchi/widgets';
+import { Button } from '@parchi/widgets';
 
 import { RecoveryCode } from '../../components/RecoveryCode';
 import { Screen } from '../../components/Screen';
-import { useErrand } from '../../hooks/useErrand';
+import { useServerTask } from '../../hooks/useServerTask';
 import type { ScreenProps } from '../../navigation/routes';
-import { loadShelf, type Shelf } from '../../store/premium';
+import { loadPlanOffers, type PlanOffers } from '../../store/premium';
 import { recordsApi } from '../../store/recordsApi';
 import { useAppDispatch } from '../../store/store';
 
@@ -18,13 +18,13 @@ import { UnpricedPlans } from './components/UnpricedPlans';
 export function PremiumScreen({ navigation }: ScreenProps<'Premium'>) {
   const dispatch = useAppDispatch();
   const { data: premium } = recordsApi.usePremiumQuery();
-  const [shelf, setShelf] = useState<Shelf>();
+  const [planOffers, setPlanOffers] = useState<PlanOffers>();
   const canBuy = premium !== undefined && premium.grant?.plan !== 'lifetime';
   const [newest] = premium?.purchases ?? [];
 
-  useErrand('prices');
+  useServerTask('prices');
   useEffect(() => {
-    if (canBuy) void dispatch(loadShelf()).then(setShelf);
+    if (canBuy) void dispatch(loadPlanOffers()).then(setPlanOffers);
   }, [canBuy, dispatch]);
 
   return (
@@ -32,11 +32,11 @@ export function PremiumScreen({ navigation }: ScreenProps<'Premium'>) {
       {premium && (
         <>
           <PlanStatus premium={premium} />
-          <Purchases purchases={premium.purchases} sandbox={shelf?.sandbox ?? false} />
+          <Purchases purchases={premium.purchases} sandbox={planOffers?.sandbox ?? false} />
           {premium.code && (premium.grant || newest) && <RecoveryCode code={premium.code} />}
-          {canBuy && (shelf ? <Checkout shelf={shelf} premium={premium} /> : <UnpricedPlans />)}
+          {canBuy && (planOffers ? <Checkout planOffers={planOffers} premium={premium} /> : <UnpricedPlans />)}
           {!premium.active && (
-            <Action
+            <Button
               label="Already paid? Use your recovery code"
               look="plain"
               onPress={() => navigation.navigate('Restore')}

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
 import { parseJobNumber } from '@parchi/rules';
-import { Field, IconAction, Notice } from '@parchi/widgets';
+import { Field, IconButton, Notice } from '@parchi/widgets';
 
 import { Scanner } from '../../components/Scanner';
 import { useAction } from '../../hooks/useAction';
@@ -53,7 +53,7 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
             autoCorrect={false}
             returnKeyType="go"
             onSubmitEditing={openTyped}
-            beside={<IconAction label="Open job" icon="arrow-right" onPress={openTyped} />}
+            beside={<IconButton label="Open job" icon="arrow-right" onPress={openTyped} />}
           />
         </>
       }

@@ -1,5 +1,5 @@
-import { DEFAULT_CHECKLIST_LABELS, defineForm, readChecklistLabel } from '@parchi/rules';
-import { Field, Words } from '@parchi/widgets';
+import { DEFAULT_CHECKLIST_LABELS, defineForm, parseChecklistLabel } from '@parchi/rules';
+import { Field, Text } from '@parchi/widgets';
 
 import { useShop } from '../../hooks/useShop';
 import { useTypedForm } from '../../hooks/useTypedForm';
@@ -10,12 +10,12 @@ import { SettingsForm } from './SettingsForm';
 const NAMES = DEFAULT_CHECKLIST_LABELS.map((_label, index) => `item${index + 1}`);
 const byName = <Value,>(valueAt: (index: number) => Value) =>
   Object.fromEntries(NAMES.map((name, index) => [name, valueAt(index)]));
-const readLabels = defineForm<Record<string, string>>(byName(() => readChecklistLabel));
+const parseLabels = defineForm<Record<string, string>>(byName(() => parseChecklistLabel));
 
 export function ChecklistLabelsScreen() {
   const { checklistLabels } = useShop();
   const form = useTypedForm(
-    readLabels,
+    parseLabels,
     byName((index) => checklistLabels[index] ?? ''),
   );
   const [updateShop] = recordsApi.useUpdateShopMutation();
@@ -25,7 +25,7 @@ export function ChecklistLabelsScreen() {
       form={form}
       store={(labels) => updateShop({ checklistLabels: Object.values(labels) })}
     >
-      <Words tone="secondary">New jobs use these labels. Earlier jobs keep theirs.</Words>
+      <Text tone="secondary">New jobs use these labels. Earlier jobs keep theirs.</Text>
       {NAMES.map((name, index) => (
         <Field
           key={name}

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { type Language, LANGUAGE_LABELS, LANGUAGES, MESSAGE_KINDS, STAGE_LABELS, templateOf } from '@parchi/rules';
-import { Heading, ListRow, PillChoice, Words } from '@parchi/widgets';
+import { Heading, ListRow, ChipChoice, Text } from '@parchi/widgets';
 
 import { Screen } from '../../components/Screen';
 import { useAction } from '../../hooks/useAction';
@@ -17,16 +17,16 @@ export function MessagesScreen({ navigation }: ScreenProps<'Messages'>) {
   return (
     <Screen title="Messages">
       <Heading>Language</Heading>
-      <PillChoice
+      <ChipChoice
         label="Language"
         options={LANGUAGES}
         labels={LANGUAGE_LABELS}
         value={shop.language}
         onChange={choose}
       />
-      <Words kind="caption" tone="secondary">
+      <Text kind="caption" tone="secondary">
         A template that you have edited stays as you wrote it.
-      </Words>
+      </Text>
       <Heading>Templates</Heading>
       <View>
         {MESSAGE_KINDS.map((kind) => (
@@ -36,9 +36,9 @@ export function MessagesScreen({ navigation }: ScreenProps<'Messages'>) {
             title={STAGE_LABELS[kind] + (shop.templates[kind] ? ' (edited)' : '')}
             onPress={() => navigation.navigate('Template', { kind })}
           >
-            <Words kind="caption" tone="secondary" numberOfLines={2}>
+            <Text kind="caption" tone="secondary" numberOfLines={2}>
               {templateOf(shop, kind)}
-            </Words>
+            </Text>
           </ListRow>
         ))}
       </View>

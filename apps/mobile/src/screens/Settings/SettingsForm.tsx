@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Action } from '@parchi/widgets';
+import { Button } from '@parchi/widgets';
 
 import { Screen } from '../../components/Screen';
 import { useAction } from '../../hooks/useAction';
@@ -22,7 +22,7 @@ export function SettingsForm<Values>({ title, form, store, children }: Props<Val
     leave();
   });
   return (
-    <Screen title={title} footer={<Action label="Save" look="filled" onPress={save} />}>
+    <Screen title={title} footer={<Button label="Save" look="filled" onPress={save} />}>
       {children}
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { formatPhone, readShopDetails } from '@parchi/rules';
+import { formatPhone, parseShopDetails } from '@parchi/rules';
 
 import { ShopFields } from '../../components/ShopFields';
 import { useShop } from '../../hooks/useShop';
@@ -9,7 +9,7 @@ import { SettingsForm } from './SettingsForm';
 
 export function ShopDetailsScreen() {
   const { name, phone, address, terms, jobPrefix } = useShop();
-  const form = useTypedForm(readShopDetails, { name, phone: formatPhone(phone), address, terms, jobPrefix });
+  const form = useTypedForm(parseShopDetails, { name, phone: formatPhone(phone), address, terms, jobPrefix });
   const [updateShop] = recordsApi.useUpdateShopMutation();
   return (
     <SettingsForm title="Shop details" form={form} store={updateShop}>

@@ -9,14 +9,14 @@ import {
   type MessageKind,
   type MessageSubject,
   PLACEHOLDERS,
-  readTemplate,
+  parseTemplate,
   renderMessage,
   type Shop,
   STAGE_LABELS,
   templateOf,
   withLabels,
 } from '@parchi/rules';
-import { Action, Field, Panel, Pill, Pills, Words } from '@parchi/widgets';
+import { Button, Field, Card, Chip, ChipGroup, Text } from '@parchi/widgets';
 
 import { useShop } from '../../hooks/useShop';
 import { useTypedForm } from '../../hooks/useTypedForm';
@@ -25,7 +25,7 @@ import { recordsApi } from '../../store/recordsApi';
 
 import { SettingsForm } from './SettingsForm';
 
-const readForm = defineForm({ template: readTemplate });
+const parseForm = defineForm({ template: parseTemplate });
 
 const exampleJob = (shop: Shop, kind: MessageKind): MessageSubject => ({
   jobNumber: formatJobNumber(shop.jobPrefix, 42),
@@ -45,7 +45,7 @@ const exampleJob = (shop: Shop, kind: MessageKind): MessageSubject => ({
 export function TemplateScreen({ route }: ScreenProps<'Template'>) {
   const kind = MESSAGE_KINDS.find((known) => known === route.params.kind) ?? 'received';
   const shop = useShop();
-  const form = useTypedForm(readForm, { template: templateOf(shop, kind) });
+  const form = useTypedForm(parseForm, { template: templateOf(shop, kind) });
   const [setTemplate] = recordsApi.useSetTemplateMutation();
   const field = form.field('template');
   const standard = defaultTemplate(shop, kind);
@@ -69,15 +69,15 @@ export function TemplateScreen({ route }: ScreenProps<'Template'>) {
         multiline
         onSelectionChange={({ nativeEvent }) => (cursor.current = nativeEvent.selection.end)}
       />
-      <Pills label="Placeholders">
+      <ChipGroup label="Placeholders">
         {PLACEHOLDERS.map((name) => (
-          <Pill key={name} label={`{${name}}`} onPress={() => insert(`{${name}}`)} />
+          <Chip key={name} label={`{${name}}`} onPress={() => insert(`{${name}}`)} />
         ))}
-      </Pills>
-      <Panel title="Preview, with an example job">
-        <Words>{renderMessage(field.value, exampleJob(shop, kind), shop)}</Words>
-      </Panel>
-      <Action label="Reset to default" icon="restore" onPress={() => field.onChangeText(standard)} />
+      </ChipGroup>
+      <Card title="Preview, with an example job">
+        <Text>{renderMessage(field.value, exampleJob(shop, kind), shop)}</Text>
+      </Card>
+      <Button label="Reset to default" icon="restore" onPress={() => field.onChangeText(standard)} />
     </SettingsForm>
   );
 }

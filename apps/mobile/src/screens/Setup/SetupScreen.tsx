@@ -1,5 +1,5 @@
-import { NEW_SHOP, readShopDetails } from '@parchi/rules';
-import { Action, Across, Words } from '@parchi/widgets';
+import { NEW_SHOP, parseShopDetails } from '@parchi/rules';
+import { Button, HStack, Text } from '@parchi/widgets';
 
 import { Screen } from '../../components/Screen';
 import { ShopFields } from '../../components/ShopFields';
@@ -9,7 +9,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { recordsApi } from '../../store/recordsApi';
 
 export function SetupScreen({ navigation }: ScreenProps<'Setup'>) {
-  const form = useTypedForm(readShopDetails, NEW_SHOP);
+  const form = useTypedForm(parseShopDetails, NEW_SHOP);
   const [setUpShop] = recordsApi.useSetUpShopMutation();
   const save = useAction('The shop was not saved', async () => {
     const details = form.submit();
@@ -20,13 +20,13 @@ export function SetupScreen({ navigation }: ScreenProps<'Setup'>) {
     <Screen
       title="Set up your shop"
       footer={
-        <Across>
-          <Action label="Restore a backup" look="plain" onPress={() => navigation.navigate('Restore')} />
-          <Action label="Save" look="filled" grow onPress={save} />
-        </Across>
+        <HStack>
+          <Button label="Restore a backup" look="plain" onPress={() => navigation.navigate('Restore')} />
+          <Button label="Save" look="filled" grow onPress={save} />
+        </HStack>
       }
     >
-      <Words tone="secondary">These details go on your job cards. Everything stays on this phone.</Words>
+      <Text tone="secondary">These details go on your job cards. Everything stays on this phone.</Text>
       <ShopFields form={form} />
     </Screen>
   );

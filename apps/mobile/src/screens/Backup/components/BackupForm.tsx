@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
-import { readNewPassphrase } from '@parchi/backend';
+import { parseNewPassphrase } from '@parchi/backend';
 import { formatDateTime } from '@parchi/rules';
-import { Action, Notice, Panel, useAsk } from '@parchi/widgets';
+import { Button, Notice, Card, useAsk } from '@parchi/widgets';
 
-import { ErrandStatus } from '../../../components/ErrandStatus';
+import { ServerTaskStatus } from '../../../components/ServerTaskStatus';
 import { useTypedForm } from '../../../hooks/useTypedForm';
 import { backUp } from '../../../store/backup';
-import { dropErrand, isUnderWay } from '../../../store/errands';
+import { dropServerTask, isUnderWay } from '../../../store/serverTasks';
 import { useAppDispatch, useAppSelector } from '../../../store/store';
 
 import { PassphraseField } from './PassphraseField';
@@ -15,8 +15,8 @@ import { PassphraseField } from './PassphraseField';
 export function BackupForm() {
   const dispatch = useAppDispatch();
   const ask = useAsk();
-  const busy = useAppSelector(({ errands }) => isUnderWay(errands.backup));
-  const form = useTypedForm(readNewPassphrase, { passphrase: '', repeated: '' });
+  const busy = useAppSelector(({ serverTasks }) => isUnderWay(serverTasks.backup));
+  const form = useTypedForm(parseNewPassphrase, { passphrase: '', repeated: '' });
   const [missingPhotos, setMissingPhotos] = useState<number>();
 
   async function start(replacing?: string) {
@@ -24,20 +24,20 @@ export function BackupForm() {
     if (!values) return;
     setMissingPhotos(undefined);
     const outcome = await dispatch(backUp(values.passphrase, replacing));
-    if (!outcome.stranger) return setMissingPhotos(outcome.missingPhotos);
+    if (!outcome.otherPhoneBackup) return setMissingPhotos(outcome.missingPhotos);
     const agreed = await ask({
       title: 'Replace the backup on the server?',
-      text: `This phone neither made nor restored the backup of ${formatDateTime(outcome.stranger.createdAt)}. It may hold jobs that are not here. It is deleted after three more backups.`,
+      text: `This phone neither made nor restored the backup of ${formatDateTime(outcome.otherPhoneBackup.createdAt)}. It may hold jobs that are not here. It is deleted after three more backups.`,
       choices: ['Replace backup'],
       destructive: true,
       dismiss: 'Keep it',
     });
-    dispatch(dropErrand('backup'));
-    if (agreed) await start(outcome.stranger.id);
+    dispatch(dropServerTask('backup'));
+    if (agreed) await start(outcome.otherPhoneBackup.id);
   }
 
   return (
-    <Panel>
+    <Card>
       {!busy && (
         <>
           <PassphraseField
@@ -52,10 +52,10 @@ export function BackupForm() {
             returnKeyType="done"
             {...form.field('repeated')}
           />
-          <Action label="Back up now" icon="cloud-upload-outline" look="filled" onPress={() => start()} />
+          <Button label="Back up now" icon="cloud-upload-outline" look="filled" onPress={() => start()} />
         </>
       )}
-      <ErrandStatus name="backup" />
+      <ServerTaskStatus name="backup" />
       {busy && (
         <Notice text="Keep Parchi open until the backup ends. Other screens may wait while it reads your jobs." />
       )}
@@ -66,6 +66,6 @@ export function BackupForm() {
           text={`Backup complete. Photos missing from this phone, and so left out: ${missingPhotos}.`}
         />
       )}
-    </Panel>
+    </Card>
   );
 }

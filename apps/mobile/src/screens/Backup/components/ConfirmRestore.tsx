@@ -1,5 +1,5 @@
-import { defineForm, formatJobNumber, lastNumberReader } from '@parchi/rules';
-import { Action, Fact, Field, Notice, Sheet } from '@parchi/widgets';
+import { defineForm, formatJobNumber, lastNumberParser } from '@parchi/rules';
+import { Button, LabelledValue, Field, Notice, Sheet } from '@parchi/widgets';
 
 import { useShopIfSetUp } from '../../../hooks/useShop';
 import { useTypedForm } from '../../../hooks/useTypedForm';
@@ -8,7 +8,7 @@ import type { Manifest } from '../../../store/restore';
 export function ConfirmRestore({ manifest, close }: { manifest: Manifest; close: (lastSeqGiven?: number) => void }) {
   const { shopName, jobCount, photoCount, jobPrefix, nextJobSeq } = manifest;
   const present = useShopIfSetUp();
-  const form = useTypedForm(defineForm({ last: lastNumberReader(nextJobSeq - 1) }), { last: '' });
+  const form = useTypedForm(defineForm({ last: lastNumberParser(nextJobSeq - 1) }), { last: '' });
 
   function confirm() {
     const values = form.submit();
@@ -21,13 +21,16 @@ export function ConfirmRestore({ manifest, close }: { manifest: Manifest; close:
       holdsInput
       onClose={() => close()}
       footer={
-        <Action label="Replace and restore" look="filled" tone={present ? 'danger' : 'primary'} onPress={confirm} />
+        <Button label="Replace and restore" look="filled" tone={present ? 'danger' : 'primary'} onPress={confirm} />
       }
     >
-      <Fact label="Shop" value={shopName} />
-      <Fact label="Jobs" value={String(jobCount)} />
-      <Fact label="Photos" value={String(photoCount)} />
-      <Fact label="Last job number" value={nextJobSeq > 1 ? formatJobNumber(jobPrefix, nextJobSeq - 1) : 'None'} />
+      <LabelledValue label="Shop" value={shopName} />
+      <LabelledValue label="Jobs" value={String(jobCount)} />
+      <LabelledValue label="Photos" value={String(photoCount)} />
+      <LabelledValue
+        label="Last job number"
+        value={nextJobSeq > 1 ? formatJobNumber(jobPrefix, nextJobSeq - 1) : 'None'}
+      />
       <Field
         label="Last number given out since"
         hint="If you made job cards after this backup, type the highest number, so that none is used twice. If unsure, go higher."

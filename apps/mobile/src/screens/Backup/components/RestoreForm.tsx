@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatSize, type StoredBackup } from '@parchi/backend';
 import { defineForm, formatDateTime } from '@parchi/rules';
-import { Action, Heading, Panel, space, useAsk, usePresent } from '@parchi/widgets';
+import { Button, Heading, Card, space, useAsk, usePresent } from '@parchi/widgets';
 
 import { Choice } from '../../../components/Choice';
-import { ErrandStatus } from '../../../components/ErrandStatus';
-import { useErrand } from '../../../hooks/useErrand';
+import { ServerTaskStatus } from '../../../components/ServerTaskStatus';
+import { useServerTask } from '../../../hooks/useServerTask';
 import { useTypedForm } from '../../../hooks/useTypedForm';
 import { type Manifest, restore } from '../../../store/restore';
 import { useAppDispatch } from '../../../store/store';
@@ -17,7 +17,7 @@ import { ConfirmRestore } from './ConfirmRestore';
 import { PassphraseField } from './PassphraseField';
 
 // Any wrong passphrase gets the same answer, a short one too.
-const readForm = defineForm<{ passphrase: string }>({
+const parseForm = defineForm<{ passphrase: string }>({
   passphrase: (value) => (value ? { value } : { error: 'Enter the passphrase of this backup.' }),
 });
 
@@ -25,8 +25,8 @@ export function RestoreForm({ code, backups }: { code: string; backups: StoredBa
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const [ask, present] = [useAsk(), usePresent()];
-  const busy = useErrand('restore');
-  const form = useTypedForm(readForm, { passphrase: '' });
+  const busy = useServerTask('restore');
+  const form = useTypedForm(parseForm, { passphrase: '' });
   const [chosen, setChosen] = useState(backups[0]);
 
   const confirm = (manifest: Manifest) =>
@@ -56,7 +56,7 @@ export function RestoreForm({ code, backups }: { code: string; backups: StoredBa
           />
         ))}
       </View>
-      <Panel>
+      <Card>
         <PassphraseField
           label="Passphrase"
           hint="Nothing is replaced until the backup is checked and you agree."
@@ -64,9 +64,9 @@ export function RestoreForm({ code, backups }: { code: string; backups: StoredBa
           onSubmitEditing={start}
           {...form.field('passphrase')}
         />
-        <ErrandStatus name="restore" />
-        <Action label="Restore" look="filled" disabled={busy} onPress={start} />
-      </Panel>
+        <ServerTaskStatus name="restore" />
+        <Button label="Restore" look="filled" disabled={busy} onPress={start} />
+      </Card>
     </>
   );
 }

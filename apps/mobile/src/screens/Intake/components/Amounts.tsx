@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 
 import {
-  accountOfDraft,
+  amountsOfDraft,
   amountAsTyped,
   balanceOf,
   draftFields,
@@ -11,7 +11,7 @@ import {
   type PaymentMethod,
   repairKey,
 } from '@parchi/rules';
-import { Fact, Notice, Pill, PillChoice, Pills } from '@parchi/widgets';
+import { LabelledValue, Notice, Chip, ChipChoice, ChipGroup } from '@parchi/widgets';
 
 import { BALANCE_TONES } from '../../../components/statusLook';
 import { recordsApi } from '../../../store/recordsApi';
@@ -35,19 +35,19 @@ function LastCharge() {
     focus('advance');
   };
   return (
-    <Pills label="From an earlier job">
-      <Pill icon="history" label={`Last charged ${formatMoney(amount)}`} onPress={use} />
-    </Pills>
+    <ChipGroup label="From an earlier job">
+      <Chip icon="history" label={`Last charged ${formatMoney(amount)}`} onPress={use} />
+    </ChipGroup>
   );
 }
 
 function LiveBalance() {
-  const account = useDraft(accountOfDraft);
-  if (!account) return null;
-  const { state, amount } = balanceOf(account);
+  const amounts = useDraft(amountsOfDraft);
+  if (!amounts) return null;
+  const { state, amount } = balanceOf(amounts);
   return (
     <>
-      <Fact label="Balance" value={formatBalance(account)} tone={BALANCE_TONES[state]} />
+      <LabelledValue label="Balance" value={formatBalance(amounts)} tone={BALANCE_TONES[state]} />
       {state === 'refund' && (
         <Notice tone="warning" text={`The advance is ${formatMoney(amount)} above the estimate.`} />
       )}
@@ -69,7 +69,7 @@ export function Amounts() {
         placeholder="Empty until diagnosis"
       />
       <DraftField name="advance" label="Advance" inputMode="decimal" />
-      <PillChoice
+      <ChipChoice
         label="Paid by"
         options={ADVANCE_METHODS}
         labels={METHOD_LABELS}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { draftFields, isListedModel, QUICK_BRANDS, suggestBrands } from '@parchi/rules';
-import { Pill, Pills } from '@parchi/widgets';
+import { Chip, ChipGroup } from '@parchi/widgets';
 
 import { recordsApi } from '../../../store/recordsApi';
 import { useAppStore } from '../../../store/store';
@@ -16,11 +16,11 @@ function OtherBrand({ asked, onChoose }: { asked: boolean; onChoose: (brand: str
     <>
       <DraftField name="brand" then="model" label="Brand" autoFocus={asked} autoCapitalize="words" />
       {!brands.includes(typed) && (
-        <Pills oneLine label="Suggested makers">
+        <ChipGroup oneLine label="Suggested makers">
           {brands.map((brand) => (
-            <Pill key={brand} label={brand} onPress={() => onChoose(brand)} />
+            <Chip key={brand} label={brand} onPress={() => onChoose(brand)} />
           ))}
-        </Pills>
+        </ChipGroup>
       )}
     </>
   );
@@ -57,12 +57,12 @@ export function BrandChoice() {
 
   return (
     <>
-      <Pills label="Maker">
+      <ChipGroup label="Maker">
         {QUICK_BRANDS.map((quick) => (
-          <Pill key={quick} label={quick} chosen={quick === brand} onPress={() => choose(quick)} />
+          <Chip key={quick} label={quick} chosen={quick === brand} onPress={() => choose(quick)} />
         ))}
-        <Pill label="Other" chosen={isOther} onPress={chooseOther} />
-      </Pills>
+        <Chip label="Other" chosen={isOther} onPress={chooseOther} />
+      </ChipGroup>
       {(isOther || asked) && <OtherBrand asked={asked} onChoose={choose} />}
     </>
   );

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { CHECK_LABELS, CHECK_STATES, type ChecklistEntry, readFaultNote } from '@parchi/rules';
-import { Field, Across, Segments, space, Words } from '@parchi/widgets';
+import { CHECK_LABELS, CHECK_STATES, type ChecklistEntry, parseFaultNote } from '@parchi/rules';
+import { Field, HStack, SegmentedRadio, space, Text } from '@parchi/widgets';
 
 import { CHECK_LOOK } from '../../../components/statusLook';
 import { draftActions } from '../../../store/drafts';
@@ -18,11 +18,11 @@ function ChecklistRow({ label, position }: { label: string; position: number }) 
 
   return (
     <>
-      <Across>
-        <Words kind="label" style={styles.label}>
+      <HStack>
+        <Text kind="label" style={styles.label}>
           {label}
-        </Words>
-        <Segments
+        </Text>
+        <SegmentedRadio
           label={label}
           options={CHECK_STATES}
           labels={CHECK_LABELS}
@@ -30,13 +30,13 @@ function ChecklistRow({ label, position }: { label: string; position: number }) 
           value={entry.state}
           onChange={(state) => change({ state })}
         />
-      </Across>
+      </HStack>
       {entry.state === 'faulty' && (
         <Field
           label={`Note on ${label}`}
           value={entry.note}
           onChangeText={(note) => change({ note })}
-          error={readFaultNote(entry.note).error}
+          error={parseFaultNote(entry.note).error}
         />
       )}
     </>

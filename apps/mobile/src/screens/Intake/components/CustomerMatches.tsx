@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { View } from 'react-native';
 
-import { formatPhone, phoneFragment, readPhone } from '@parchi/rules';
+import { formatPhone, phoneFragment, parsePhone } from '@parchi/rules';
 import { ListRow } from '@parchi/widgets';
 
 import { enterPhone } from '../../../store/intake';
@@ -14,7 +14,7 @@ export function CustomerMatches() {
   const { kind, change } = useIntake();
   const dispatch = useAppDispatch();
   const typed = useDraftText('phone');
-  const isPart = phoneFragment(typed) !== null && readPhone(typed).value === undefined;
+  const isPart = phoneFragment(typed) !== null && parsePhone(typed).value === undefined;
   const { data: matches } = recordsApi.useCustomerMatchesQuery(isPart ? typed : skipToken);
   if (!isPart || !matches?.length) return null;
 

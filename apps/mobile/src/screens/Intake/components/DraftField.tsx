@@ -1,10 +1,10 @@
 import { useContext, useState } from 'react';
 import { Platform } from 'react-native';
 
-import { INTAKE_READERS, type IntakeField } from '@parchi/rules';
+import { INTAKE_PARSERS, type IntakeField } from '@parchi/rules';
 import { Field, type FieldProps } from '@parchi/widgets';
 
-import { InsistContext, useDraftText, useIntake } from '../draftContext';
+import { ShowErrorsContext, useDraftText, useIntake } from '../draftContext';
 
 interface Props extends Omit<FieldProps, 'value' | 'onChangeText'>, Partial<Pick<FieldProps, 'onChangeText'>> {
   name: IntakeField;
@@ -16,11 +16,11 @@ interface Props extends Omit<FieldProps, 'value' | 'onChangeText'>, Partial<Pick
 export function DraftField({ name, then, ...field }: Props) {
   const { change, inputs, focus, openingField, next } = useIntake();
   const value = useDraftText(name);
-  const insisting = useContext(InsistContext);
+  const showsErrors = useContext(ShowErrorsContext);
   const [focused, setFocused] = useState(false);
   // On a phone, focus() can arrive before the view is on screen, and then brings up no keyboard.
   const [autoFocus] = useState(() => Platform.OS !== 'web' && openingField() === name);
-  const { error, warning } = INTAKE_READERS[name](value);
+  const { error, warning } = INTAKE_PARSERS[name](value);
 
   return (
     <Field
@@ -30,7 +30,7 @@ export function DraftField({ name, then, ...field }: Props) {
       onFocus={() => setFocused(true)}
       onBlur={() => setFocused(false)}
       onSubmitEditing={() => (then ? focus(then) : next())}
-      error={insisting || (!focused && value !== '') ? error : undefined}
+      error={showsErrors || (!focused && value !== '') ? error : undefined}
       warning={warning}
       autoFocus={autoFocus}
       autoCorrect={false}

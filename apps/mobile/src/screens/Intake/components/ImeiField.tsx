@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { imeiInCode, readImei } from '@parchi/rules';
-import { Action, IconAction, Overlay, usePresent } from '@parchi/widgets';
+import { imeiInCode, parseImei } from '@parchi/rules';
+import { Button, IconButton, Overlay, usePresent } from '@parchi/widgets';
 
 import { Scanner } from '../../../components/Scanner';
 import { useDraftText, useIntake } from '../draftContext';
@@ -27,7 +27,7 @@ function ImeiScanner({ close }: { close: (imei?: string) => void }) {
           else setSawOther(true);
         }}
         onClose={() => close()}
-        footer={<Action label="Type it instead" icon="keyboard-outline" onPress={() => close('')} />}
+        footer={<Button label="Type it instead" icon="keyboard-outline" onPress={() => close('')} />}
       />
     </Overlay>
   );
@@ -36,7 +36,7 @@ function ImeiScanner({ close }: { close: (imei?: string) => void }) {
 export function ImeiField() {
   const { change, focus } = useIntake();
   const present = usePresent();
-  const { value } = readImei(useDraftText('imei'));
+  const { value } = parseImei(useDraftText('imei'));
   const [letters, setLetters] = useState(false);
 
   async function scan() {
@@ -61,12 +61,12 @@ export function ImeiField() {
       confirmation={value ? 'Valid IMEI' : undefined}
       beside={
         <>
-          <IconAction
+          <IconButton
             label={letters ? 'Type digits' : 'Type a serial number'}
             icon={letters ? 'numeric' : 'alphabetical'}
             onPress={switchKeyboard}
           />
-          <IconAction label="Scan IMEI" icon="barcode-scan" onPress={scan} />
+          <IconButton label="Scan IMEI" icon="barcode-scan" onPress={scan} />
         </>
       }
     />

@@ -8,10 +8,10 @@ import {
   isOpen,
   type Job,
   listFaults,
-  readImei,
+  parseImei,
   STAGE_LABELS,
 } from '@parchi/rules';
-import { Notice, Pill, Pills } from '@parchi/widgets';
+import { Notice, Chip, ChipGroup } from '@parchi/widgets';
 
 import { recordsApi } from '../../../store/recordsApi';
 import { useDraft, useIntake } from '../draftContext';
@@ -31,7 +31,7 @@ function describe(job: Job) {
 export function ImeiHistory() {
   const { change } = useIntake();
   const { imei, exceptJobId } = useDraft((draft) => ({
-    imei: readImei(draft.imei).value ?? '',
+    imei: parseImei(draft.imei).value ?? '',
     exceptJobId: draft.jobId,
   }));
   const { currentData: history } = recordsApi.useImeiHistoryQuery(
@@ -43,9 +43,9 @@ export function ImeiHistory() {
   return (
     <>
       {sameType && !isChosen && (
-        <Pills label="From an earlier job">
-          <Pill icon="history" label={`Use ${deviceName(sameType)}`} onPress={() => change(sameType)} />
-        </Pills>
+        <ChipGroup label="From an earlier job">
+          <Chip icon="history" label={`Use ${deviceName(sameType)}`} onPress={() => change(sameType)} />
+        </ChipGroup>
       )}
       {history?.jobs.map((job) => (
         <Notice key={job.id} tone={isOpen(job.status) ? 'warning' : 'info'} text={describe(job)} />

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import type { View } from 'react-native';
 
 import { INTAKE_STEPS, type IntakeStep } from '@parchi/rules';
-import { Action, Across } from '@parchi/widgets';
+import { Button, HStack } from '@parchi/widgets';
 
 import { useIntake } from '../draftContext';
 
@@ -30,11 +30,11 @@ export function IntakeFooter({ step, checklistLabels, onSave }: Props) {
   return (
     <>
       {isLast && <RestOk labels={checklistLabels} marked={marked} setMarked={setMarked} />}
-      <Across>
-        {previous && <Action label="Back" onPress={() => change({ step: previous })} />}
-        {!isLast && <Action ref={nextButton} label="Next" look={canSave ? 'outlined' : 'filled'} grow onPress={next} />}
-        {canSave && <Action label="Save job" look="filled" grow onPress={onSave} />}
-      </Across>
+      <HStack>
+        {previous && <Button label="Back" onPress={() => change({ step: previous })} />}
+        {!isLast && <Button ref={nextButton} label="Next" look={canSave ? 'outlined' : 'filled'} grow onPress={next} />}
+        {canSave && <Button label="Save job" look="filled" grow onPress={onSave} />}
+      </HStack>
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { deviceKey, deviceName, draftFields } from '@parchi/rules';
-import { Heading, Pill, Pills } from '@parchi/widgets';
+import { Heading, Chip, ChipGroup } from '@parchi/widgets';
 
 import { useDraft, useIntake } from '../draftContext';
 import { useCustomerHistory } from '../useCustomerHistory';
@@ -13,9 +13,9 @@ export function KnownDevices() {
   return (
     <>
       <Heading>{label}</Heading>
-      <Pills oneLine label={label}>
+      <ChipGroup oneLine label={label}>
         {history.devices.map((device) => (
-          <Pill
+          <Chip
             key={deviceKey(device)}
             icon="history"
             label={deviceName(device)}
@@ -24,7 +24,7 @@ export function KnownDevices() {
             onPress={() => change({ brand: null, model: null, prefill: { name: history.name, ...device } })}
           />
         ))}
-      </Pills>
+      </ChipGroup>
     </>
   );
 }

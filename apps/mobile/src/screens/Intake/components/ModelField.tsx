@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { type Device, deviceKey, deviceName, modelSuggester } from '@parchi/rules';
-import { Pill, Pills } from '@parchi/widgets';
+import { Chip, ChipGroup } from '@parchi/widgets';
 
 import { recordsApi } from '../../../store/recordsApi';
 import { useDraftText, useIntake } from '../draftContext';
@@ -33,15 +33,15 @@ export function ModelField() {
         onChangeText={(typed) => change(brand ? { brand, model: typed } : { model: typed })}
       />
       {!isSettled && (brand || model) && suggestions.length > 0 ? (
-        <Pills oneLine label="Suggestions">
+        <ChipGroup oneLine label="Suggestions">
           {suggestions.map((device) => (
-            <Pill
+            <Chip
               key={deviceKey(device)}
               label={brand ? device.model : deviceName(device)}
               onPress={() => choose(device)}
             />
           ))}
-        </Pills>
+        </ChipGroup>
       ) : null}
     </>
   );

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type CameraErrand, type Photo, PHOTO_SLOTS, type PhotoSlot, SLOT_LABELS } from '@parchi/rules';
-import { colors, Glyph, IconAction, radius, space, Touch, Waiting, Words } from '@parchi/widgets';
+import { type PhotoTarget, type Photo, PHOTO_SLOTS, type PhotoSlot, SLOT_LABELS } from '@parchi/rules';
+import { colors, ThemedIcon, IconButton, radius, space, Touchable, Spinner, Text } from '@parchi/widgets';
 
 import { CameraRefused } from '../../../components/CameraRefused';
 import { Thumbnail, THUMBNAIL_SIZE } from '../../../components/PhotoView';
@@ -17,12 +17,17 @@ const MAX_DAMAGE_PHOTOS = 20;
 function EmptySlot({ slot, another, onPress }: { slot: PhotoSlot; another: boolean; onPress: () => void }) {
   const busySlot = useDraft((draft) => draft.atCamera?.slot);
   return (
-    <Touch aria-label={`Take ${slot} photo`} disabled={busySlot !== undefined} onPress={onPress} style={styles.slot}>
+    <Touchable
+      aria-label={`Take ${slot} photo`}
+      disabled={busySlot !== undefined}
+      onPress={onPress}
+      style={styles.slot}
+    >
       <View style={styles.placeholder}>
-        {busySlot === slot ? <Waiting /> : <Glyph name="camera-plus-outline" size={28} />}
+        {busySlot === slot ? <Spinner /> : <ThemedIcon name="camera-plus-outline" size={28} />}
       </View>
-      <Words kind="strong">{another ? 'More damage' : SLOT_LABELS[slot]}</Words>
-    </Touch>
+      <Text kind="strong">{another ? 'More damage' : SLOT_LABELS[slot]}</Text>
+    </Touchable>
   );
 }
 
@@ -30,11 +35,11 @@ function FilledSlot({ photo, onRetake, onRemove }: { photo: Photo; onRetake: () 
   return (
     <View style={styles.slot}>
       <Thumbnail photo={photo} />
-      <Words kind="strong" style={styles.name}>
+      <Text kind="strong" style={styles.name}>
         {SLOT_LABELS[photo.slot]}
-      </Words>
-      <IconAction label={`Retake ${photo.slot} photo`} icon="camera-retake-outline" onPress={onRetake} />
-      <IconAction label={`Remove ${photo.slot} photo`} icon="trash-can-outline" tone="danger" onPress={onRemove} />
+      </Text>
+      <IconButton label={`Retake ${photo.slot} photo`} icon="camera-retake-outline" onPress={onRetake} />
+      <IconButton label={`Remove ${photo.slot} photo`} icon="trash-can-outline" tone="danger" onPress={onRemove} />
     </View>
   );
 }
@@ -45,10 +50,10 @@ export function PhotosStep() {
   const photos = useDraft((draft) => draft.photos);
   const [refused, setRefused] = useState(false);
 
-  const take = useAction('This photo was not kept. The job can be saved without it.', async (errand: CameraErrand) => {
+  const take = useAction('This photo was not kept. The job can be saved without it.', async (target: PhotoTarget) => {
     const allowed = await mayUseCamera();
     setRefused(!allowed);
-    if (allowed) await dispatch(takePhoto(kind, errand));
+    if (allowed) await dispatch(takePhoto(kind, target));
   });
 
   return (
@@ -56,9 +61,9 @@ export function PhotosStep() {
       {refused ? (
         <CameraRefused meanwhile="Photos are optional, so you can go on without them." />
       ) : (
-        <Words kind="caption" tone="secondary">
+        <Text kind="caption" tone="secondary">
           Optional. Photos prove the condition that the device came in.
-        </Words>
+        </Text>
       )}
       {PHOTO_SLOTS.flatMap((slot) => {
         const taken = photos.filter((photo) => photo.slot === slot);

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { hasProblem, problemChips, toggleProblem } from '@parchi/rules';
-import { Pill, Pills } from '@parchi/widgets';
+import { Chip, ChipGroup } from '@parchi/widgets';
 
 import { recordsApi } from '../../../store/recordsApi';
 import { useAppStore } from '../../../store/store';
@@ -16,10 +16,10 @@ export function ProblemChips() {
   const toggle = (chip: string) => change({ problem: toggleProblem(select(store.getState()).problem, chip) });
 
   return (
-    <Pills label="Common faults">
+    <ChipGroup label="Common faults">
       {chips.map((chip) => (
-        <Pill key={chip} label={chip} chosen={chosen.includes(chip)} onPress={() => toggle(chip)} />
+        <Chip key={chip} label={chip} chosen={chosen.includes(chip)} onPress={() => toggle(chip)} />
       ))}
-    </Pills>
+    </ChipGroup>
   );
 }

@@ -1,8 +1,8 @@
 import { useEffect, useRef } from 'react';
 import { StyleSheet, type View } from 'react-native';
 
-import { type CheckState, signOfDeath, summariseChecklist, withLabels } from '@parchi/rules';
-import { Action, Across, useAsk, Words } from '@parchi/widgets';
+import { type CheckState, untestableReason, summariseChecklist, withLabels } from '@parchi/rules';
+import { Button, HStack, useAsk, Text } from '@parchi/widgets';
 
 import { draftActions } from '../../../store/drafts';
 import { useAppDispatch } from '../../../store/store';
@@ -30,7 +30,7 @@ export function RestOk({ labels, marked, setMarked }: Props) {
   const undoable = positionsIn('ok').filter((position) => marked.includes(position));
 
   async function markRest() {
-    const title = signOfDeath(withLabels(checklist, labels), problem);
+    const title = untestableReason(withLabels(checklist, labels), problem);
     if (title) {
       const text = 'A dead device cannot be tested. Marking the rest OK says that they worked when it came in.';
       const question = { title, text, dismiss: 'Leave them not checked' };
@@ -50,13 +50,13 @@ export function RestOk({ labels, marked, setMarked }: Props) {
   useEffect(() => summary.current?.focus(), []);
 
   return (
-    <Across ref={summary} tabIndex={-1} style={styles.row}>
-      <Words role="status" kind="label" style={styles.summary}>
+    <HStack ref={summary} tabIndex={-1} style={styles.row}>
+      <Text role="status" kind="label" style={styles.summary}>
         {summariseChecklist(checklist)}
-      </Words>
-      {undoable.length > 0 && <Action label="Undo" look="plain" onPress={undo} />}
-      <Action label="Rest OK" icon="check-all" tone="good" onPress={markRest} />
-    </Across>
+      </Text>
+      {undoable.length > 0 && <Button label="Undo" look="plain" onPress={undo} />}
+      <Button label="Rest OK" icon="check-all" tone="good" onPress={markRest} />
+    </HStack>
   );
 }
 

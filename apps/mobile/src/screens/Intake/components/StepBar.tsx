@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { INTAKE_STEPS, type IntakeStep } from '@parchi/rules';
-import { colors, space, Touch, Words } from '@parchi/widgets';
+import { colors, space, Touchable, Text } from '@parchi/widgets';
 
 import { useIntake } from '../draftContext';
 
@@ -10,17 +10,17 @@ export function StepBar({ step: current }: { step: IntakeStep }) {
   return (
     <View role="tablist" aria-label="Steps" style={styles.bar}>
       {INTAKE_STEPS.map((step) => (
-        <Touch
+        <Touchable
           key={step}
           role="tab"
           aria-selected={step === current}
           onPress={() => change({ step })}
           style={[styles.step, step === current && styles.current]}
         >
-          <Words kind={step === current ? 'label' : 'caption'} tone={step === current ? 'primary' : 'secondary'}>
+          <Text kind={step === current ? 'label' : 'caption'} tone={step === current ? 'primary' : 'secondary'}>
             {step}
-          </Words>
-        </Touch>
+          </Text>
+        </Touchable>
       ))}
     </View>
   );

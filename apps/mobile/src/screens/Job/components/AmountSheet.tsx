@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { type Account, amountAsTyped, formatBalance, type Job, type Paise, type Reader } from '@parchi/rules';
-import { Action, Fact, Field, Sheet, usePresent, Words } from '@parchi/widgets';
+import { type JobAmounts, amountAsTyped, formatBalance, type Job, type Paise, type Parser } from '@parchi/rules';
+import { Button, LabelledValue, Field, Sheet, usePresent, Text } from '@parchi/widgets';
 
 import { useAction } from '../../../hooks/useAction';
 import { recordsApi } from '../../../store/recordsApi';
@@ -12,19 +12,19 @@ interface Wording<Amount> {
   text?: string;
   label: string;
   button: string;
-  read: Reader<Amount>;
+  read: Parser<Amount>;
 }
 
 interface Props<Amount> extends Wording<Amount> {
   initial: Paise | null;
-  account: Account;
+  amounts: JobAmounts;
   save: (amount: Amount) => Promise<unknown>;
   close: (saved?: true) => void;
 }
 
 /** Asks for an amount that becomes the job's estimate, and shows the balance that would follow. */
 export function AmountSheet<Amount extends Paise | null>(props: Props<Amount>) {
-  const { title, text, label, button, read, initial, account, save, close } = props;
+  const { title, text, label, button, read, initial, amounts, save, close } = props;
   const [typed, setTyped] = useState(amountAsTyped(initial));
   const [tried, setTried] = useState(false);
   const { value, error } = read(typed);
@@ -41,9 +41,9 @@ export function AmountSheet<Amount extends Paise | null>(props: Props<Amount>) {
       title={title}
       holdsInput={typed !== amountAsTyped(initial)}
       onClose={() => close()}
-      footer={<Action label={button} look="filled" onPress={submit} />}
+      footer={<Button label={button} look="filled" onPress={submit} />}
     >
-      {text ? <Words>{text}</Words> : null}
+      {text ? <Text>{text}</Text> : null}
       <Field
         label={label}
         value={typed}
@@ -55,7 +55,9 @@ export function AmountSheet<Amount extends Paise | null>(props: Props<Amount>) {
         returnKeyType="done"
         onSubmitEditing={submit}
       />
-      {value !== undefined && <Fact label="Balance" value={formatBalance({ ...account, estimatedCost: value })} />}
+      {value !== undefined && (
+        <LabelledValue label="Balance" value={formatBalance({ ...amounts, estimatedCost: value })} />
+      )}
     </Sheet>
   );
 }
@@ -68,7 +70,7 @@ export function useEstimateSheet() {
     const save = (estimatedCost: Paise | null) =>
       dispatch(recordsApi.endpoints.setEstimate.initiate({ jobId: job.id, estimatedCost }, { track: false })).unwrap();
     return present<true>((close) => (
-      <AmountSheet {...wording} initial={job.estimatedCost} account={job} save={save} close={close} />
+      <AmountSheet {...wording} initial={job.estimatedCost} amounts={job} save={save} close={close} />
     ));
   };
 }

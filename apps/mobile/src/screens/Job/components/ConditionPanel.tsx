@@ -11,7 +11,7 @@ import {
   SLOT_LABELS,
   summariseChecklist,
 } from '@parchi/rules';
-import { Glyph, Notice, Panel, Across, space, Words } from '@parchi/widgets';
+import { ThemedIcon, Notice, Card, HStack, space, Text } from '@parchi/widgets';
 
 import { Thumbnail } from '../../../components/PhotoView';
 import { CHECK_LOOK } from '../../../components/statusLook';
@@ -20,10 +20,10 @@ function CheckLine({ state, items }: { state: CheckState; items: string }) {
   const look = CHECK_LOOK[state];
   return (
     <View style={styles.line}>
-      <Glyph name={look.icon} tone={look.tone} size={20} />
-      <Words kind={state === 'faulty' ? 'label' : 'caption'} tone={state === 'faulty' ? 'danger' : 'text'}>
+      <ThemedIcon name={look.icon} tone={look.tone} size={20} />
+      <Text kind={state === 'faulty' ? 'label' : 'caption'} tone={state === 'faulty' ? 'danger' : 'text'}>
         {items}
-      </Words>
+      </Text>
     </View>
   );
 }
@@ -39,8 +39,8 @@ function LaterChange({ job, of }: { job: Job; of: 'checklist' | 'photos' }) {
 export function ConditionPanel({ job }: { job: Job }) {
   const photos = PHOTO_SLOTS.flatMap((slot) => job.photos.filter((photo) => photo.slot === slot));
   return (
-    <Panel title="Condition at intake">
-      <Words>{summariseChecklist(job.checklist)}</Words>
+    <Card title="Condition at intake">
+      <Text>{summariseChecklist(job.checklist)}</Text>
       {inState(job.checklist, 'faulty').map(({ label, note }, index) => (
         <CheckLine key={index} state="faulty" items={`${label}: ${CHECK_LABELS.faulty}${note ? ` (${note})` : ''}`} />
       ))}
@@ -53,18 +53,18 @@ export function ConditionPanel({ job }: { job: Job }) {
         );
       })}
       <LaterChange job={job} of="checklist" />
-      <Across>
+      <HStack>
         {photos.map((photo) => (
           <View key={photo.id}>
             <Thumbnail photo={photo} />
-            <Words kind="caption" tone="secondary">
+            <Text kind="caption" tone="secondary">
               {SLOT_LABELS[photo.slot]}
-            </Words>
+            </Text>
           </View>
         ))}
-      </Across>
+      </HStack>
       <LaterChange job={job} of="photos" />
-    </Panel>
+    </Card>
   );
 }
 

@@ -1,25 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { deviceTitle, type Job, readImei } from '@parchi/rules';
-import { Action, Fact, Panel, Words } from '@parchi/widgets';
+import { deviceTitle, type Job, parseImei } from '@parchi/rules';
+import { Button, LabelledValue, Card, Text } from '@parchi/widgets';
 
 export function DevicePanel({ job }: { job: Job }) {
   const navigation = useNavigation();
-  const doubt = readImei(job.imei ?? '').warning;
+  const doubt = parseImei(job.imei ?? '').warning;
   return (
-    <Panel
+    <Card
       title={deviceTitle(job)}
       action={
-        <Action look="plain" label="Edit intake" onPress={() => navigation.navigate('EditIntake', { jobId: job.id })} />
+        <Button look="plain" label="Edit intake" onPress={() => navigation.navigate('EditIntake', { jobId: job.id })} />
       }
     >
-      <Words selectable>{job.problem}</Words>
-      {job.imei ? <Fact label="IMEI" value={job.imei} /> : null}
+      <Text selectable>{job.problem}</Text>
+      {job.imei ? <LabelledValue label="IMEI" value={job.imei} /> : null}
       {doubt ? (
-        <Words kind="caption" tone="warning">
+        <Text kind="caption" tone="warning">
           {doubt}
-        </Words>
+        </Text>
       ) : null}
-    </Panel>
+    </Card>
   );
 }

@@ -1,30 +1,30 @@
 import { StyleSheet, View } from 'react-native';
 
 import { describeLogEntry, formatDateTime, type LogEntry } from '@parchi/rules';
-import { colors, Panel, space, Words } from '@parchi/widgets';
+import { colors, Card, space, Text } from '@parchi/widgets';
 
 export function HistoryPanel({ log }: { log: LogEntry[] }) {
   return (
-    <Panel title="Log">
+    <Card title="Log">
       <View role="list" aria-label="Log">
         {[...log].reverse().map((entry) => {
           const { title, detail } = describeLogEntry(entry);
           return (
             <View key={entry.id} role="listitem" style={styles.entry}>
-              <Words kind="label">{title}</Words>
-              <Words kind="caption" tone="muted">
+              <Text kind="label">{title}</Text>
+              <Text kind="caption" tone="muted">
                 {formatDateTime(entry.at)}
-              </Words>
+              </Text>
               {detail ? (
-                <Words selectable kind="caption">
+                <Text selectable kind="caption">
                   {detail}
-                </Words>
+                </Text>
               ) : null}
             </View>
           );
         })}
       </View>
-    </Panel>
+    </Card>
   );
 }
 

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { canMove, type Job } from '@parchi/rules';
-import { colors, fonts, IconAction, useAsk } from '@parchi/widgets';
+import { colors, fonts, IconButton, useAsk } from '@parchi/widgets';
 
 import { printJobCard, shareJobCard } from '../../../device/jobCard';
 import { useAction } from '../../../hooks/useAction';
@@ -56,9 +56,9 @@ export function JobMenu({ job }: { job: Job }) {
 
   return (
     <>
-      <IconAction label="Print" icon="printer-outline" onPress={print} />
-      <IconAction label="Share PDF" icon="share-variant-outline" onPress={share} />
-      <IconAction label="More actions" icon="dots-vertical" onPress={showMore} />
+      <IconButton label="Print" icon="printer-outline" onPress={print} />
+      <IconButton label="Share PDF" icon="share-variant-outline" onPress={share} />
+      <IconButton label="More actions" icon="dots-vertical" onPress={showMore} />
     </>
   );
 }

@@ -9,10 +9,10 @@ import {
   METHOD_LABELS,
   type Payment,
   PAYMENT_KIND_LABELS,
-  readAmount,
-  readOptionalAmount,
+  parseAmount,
+  parseOptionalAmount,
 } from '@parchi/rules';
-import { Action, colors, Fact, IconAction, Panel, space, useAsk, Words } from '@parchi/widgets';
+import { Button, colors, LabelledValue, IconButton, Card, space, useAsk, Text } from '@parchi/widgets';
 
 import { useAction } from '../../../hooks/useAction';
 import { recordsApi } from '../../../store/recordsApi';
@@ -29,7 +29,7 @@ export function MoneyPanel({ job }: { job: Job }) {
   const ask = useAsk();
   const askEstimate = useEstimateSheet();
   // Only an open job can wait for its price.
-  const read = isOpen(job.status) ? readOptionalAmount : readAmount;
+  const read = isOpen(job.status) ? parseOptionalAmount : parseAmount;
   const [removePayment] = recordsApi.useRemovePaymentMutation();
 
   const remove = useAction('The payment was not removed', async ({ id, amount }: Payment) => {
@@ -40,28 +40,28 @@ export function MoneyPanel({ job }: { job: Job }) {
   });
 
   return (
-    <Panel
+    <Card
       title="Payments"
       action={
-        <Action look="plain" label="Edit estimate" onPress={() => askEstimate(job, { ...ESTIMATE_SHEET, read })} />
+        <Button look="plain" label="Edit estimate" onPress={() => askEstimate(job, { ...ESTIMATE_SHEET, read })} />
       }
     >
-      <Fact label="Estimated cost" value={formatEstimate(job.estimatedCost)} />
-      {job.payments.length === 0 && <Words tone="secondary">Nothing paid yet.</Words>}
+      <LabelledValue label="Estimated cost" value={formatEstimate(job.estimatedCost)} />
+      {job.payments.length === 0 && <Text tone="secondary">Nothing paid yet.</Text>}
       <View role="list" aria-label="Payments">
         {job.payments.map((payment) => (
           <View key={payment.id} role="listitem" style={styles.payment}>
             <View style={styles.lines}>
-              <Fact
+              <LabelledValue
                 label={`${PAYMENT_KIND_LABELS[payment.kind]}, ${METHOD_LABELS[payment.method]}`}
                 value={formatMoney(payment.amount)}
               />
-              <Words kind="caption" tone="muted">
+              <Text kind="caption" tone="muted">
                 {formatDateTime(payment.paidAt)}
                 {payment.note ? ` · ${payment.note}` : ''}
-              </Words>
+              </Text>
             </View>
-            <IconAction
+            <IconButton
               label={`Remove ${formatMoney(payment.amount)}`}
               icon="trash-can-outline"
               tone="danger"
@@ -70,7 +70,7 @@ export function MoneyPanel({ job }: { job: Job }) {
           </View>
         ))}
       </View>
-    </Panel>
+    </Card>
   );
 }
 

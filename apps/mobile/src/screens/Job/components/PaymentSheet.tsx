@@ -11,10 +11,10 @@ import {
   PAYMENT_METHODS,
   paymentDateError,
   type PaymentMethod,
-  readPayment,
-  readPaymentAmount,
+  parsePayment,
+  parsePaymentAmount,
 } from '@parchi/rules';
-import { Action, Fact, Field, Notice, Pill, PillChoice, Pills, Sheet, usePresent } from '@parchi/widgets';
+import { Button, LabelledValue, Field, Notice, Chip, ChipChoice, ChipGroup, Sheet, usePresent } from '@parchi/widgets';
 
 import { DateTimeField } from '../../../device/DateTimeField';
 import { newId } from '../../../device/ids';
@@ -23,7 +23,7 @@ import { useTypedForm } from '../../../hooks/useTypedForm';
 import { recordsApi } from '../../../store/recordsApi';
 
 function PaymentSheet({ job, close }: { job: Job; close: (saved?: true) => void }) {
-  const form = useTypedForm(readPayment, { amount: '', note: '' });
+  const form = useTypedForm(parsePayment, { amount: '', note: '' });
   const [id] = useState(() => newId());
   const [method, setMethod] = useState<PaymentMethod>('cash');
   const [paidAt, setPaidAt] = useState(Date.now);
@@ -44,15 +44,15 @@ function PaymentSheet({ job, close }: { job: Job; close: (saved?: true) => void 
       title="Add payment"
       holdsInput={form.changed}
       onClose={() => close()}
-      footer={<Action label="Save payment" look="filled" onPress={save} />}
+      footer={<Button label="Save payment" look="filled" onPress={save} />}
     >
       <Field {...amount} label="Amount" inputMode="decimal" autoFocus returnKeyType="done" onSubmitEditing={save} />
       {due > 0 && (
-        <Pills label="Suggestions">
-          <Pill label={`Full balance ${formatMoney(due)}`} onPress={() => amount.onChangeText(amountAsTyped(due))} />
-        </Pills>
+        <ChipGroup label="Suggestions">
+          <Chip label={`Full balance ${formatMoney(due)}`} onPress={() => amount.onChangeText(amountAsTyped(due))} />
+        </ChipGroup>
       )}
-      <PillChoice
+      <ChipChoice
         label="Paid by"
         options={PAYMENT_METHODS}
         labels={METHOD_LABELS}
@@ -62,9 +62,9 @@ function PaymentSheet({ job, close }: { job: Job; close: (saved?: true) => void 
       <Field {...form.field('note')} label="Note" returnKeyType="done" onSubmitEditing={save} />
       <DateTimeField label="Date" value={paidAt} onChange={setPaidAt} />
       {dateError && <Notice tone="danger" text={dateError} />}
-      <Fact
+      <LabelledValue
         label="Balance after this"
-        value={formatBalance(afterPayment(job, readPaymentAmount(amount.value).value ?? 0))}
+        value={formatBalance(afterPayment(job, parsePaymentAmount(amount.value).value ?? 0))}
       />
     </Sheet>
   );

@@ -8,7 +8,7 @@ import {
   STAGES,
   type Status,
 } from '@parchi/rules';
-import { Action, Glyph, ListRow, Panel, Across, Sheet, usePresent, Words } from '@parchi/widgets';
+import { Button, ThemedIcon, ListRow, Card, HStack, Sheet, usePresent, Text } from '@parchi/widgets';
 
 import { STATUS_LOOK } from '../../../components/statusLook';
 import { useAction } from '../../../hooks/useAction';
@@ -35,27 +35,27 @@ export function StatusPanel({ job }: { job: Job }) {
   });
 
   return (
-    <Panel stripe={tone}>
-      <Across role="group" aria-label="Status">
-        <Glyph name={icon} tone={tone} />
-        <Words kind="strong" tone={tone}>
+    <Card stripe={tone}>
+      <HStack role="group" aria-label="Status">
+        <ThemedIcon name={icon} tone={tone} />
+        <Text kind="strong" tone={tone}>
           {STAGE_LABELS[job.status]}
-        </Words>
-      </Across>
-      <Words selectable kind="title">
+        </Text>
+      </HStack>
+      <Text selectable kind="title">
         {job.customerName}
-      </Words>
-      <Words selectable>
+      </Text>
+      <Text selectable>
         {formatPhone(job.phone)}
         {job.messagePhone ? ` · messages to ${formatPhone(job.messagePhone)}` : ''}
-      </Words>
-      <Words kind="caption" tone="secondary">
+      </Text>
+      <Text kind="caption" tone="secondary">
         Taken in {formatDateTime(job.createdAt)}
-      </Words>
-      <Across>
-        {choices.length > 0 && <Action label="Change status" grow onPress={move} />}
-        {isOpen(job.status) && <Action label="Mark delivered" grow onPress={() => move('delivered')} />}
-      </Across>
-    </Panel>
+      </Text>
+      <HStack>
+        {choices.length > 0 && <Button label="Change status" grow onPress={move} />}
+        {isOpen(job.status) && <Button label="Mark delivered" grow onPress={() => move('delivered')} />}
+      </HStack>
+    </Card>
   );
 }

@@ -1,29 +1,29 @@
 import { View } from 'react-native';
 
-import { type Account, balanceOf, formatBalance, formatEstimate, formatMoney } from '@parchi/rules';
-import { Across, type Tone, Words } from '@parchi/widgets';
+import { type JobAmounts, balanceOf, formatBalance, formatEstimate, formatMoney } from '@parchi/rules';
+import { HStack, type Tone, Text } from '@parchi/widgets';
 
 import { BALANCE_TONES } from '../../../components/statusLook';
 
 function Total({ label, value, tone }: { label: string; value: string; tone?: Tone }) {
   return (
     <View accessible role="group" aria-label={`${label} ${value}`}>
-      <Words kind="caption" tone="secondary">
+      <Text kind="caption" tone="secondary">
         {label}
-      </Words>
-      <Words kind={tone ? 'strong' : 'body'} tone={tone}>
+      </Text>
+      <Text kind={tone ? 'strong' : 'body'} tone={tone}>
         {value}
-      </Words>
+      </Text>
     </View>
   );
 }
 
-export function Totals({ account }: { account: Account }) {
+export function Totals({ amounts }: { amounts: JobAmounts }) {
   return (
-    <Across spread>
-      <Total label="Estimate" value={formatEstimate(account.estimatedCost)} />
-      <Total label="Paid" value={formatMoney(account.paid)} />
-      <Total label="Balance" value={formatBalance(account)} tone={BALANCE_TONES[balanceOf(account).state]} />
-    </Across>
+    <HStack spread>
+      <Total label="Estimate" value={formatEstimate(amounts.estimatedCost)} />
+      <Total label="Paid" value={formatMoney(amounts.paid)} />
+      <Total label="Balance" value={formatBalance(amounts)} tone={BALANCE_TONES[balanceOf(amounts).state]} />
+    </HStack>
   );
 }

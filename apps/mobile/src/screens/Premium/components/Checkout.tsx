@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import type { PaidPlan, PayMethod } from '@parchi/backend';
 import type { Premium } from '@parchi/records';
 import { formatMoney } from '@parchi/rules';
-import { Action, Heading, space, useAsk } from '@parchi/widgets';
+import { Button, Heading, space, useAsk } from '@parchi/widgets';
 
 import { Choice } from '../../../components/Choice';
-import { ErrandStatus } from '../../../components/ErrandStatus';
-import { useErrand } from '../../../hooks/useErrand';
-import { type Shelf, startPayment } from '../../../store/premium';
+import { ServerTaskStatus } from '../../../components/ServerTaskStatus';
+import { useServerTask } from '../../../hooks/useServerTask';
+import { type PlanOffers, startPayment } from '../../../store/premium';
 import { useAppDispatch } from '../../../store/store';
 import { PLAN_NAMES, termsOf } from '../plans';
 
@@ -20,10 +20,10 @@ function doubtAbout({ purchases: [newest], grant, active }: Premium) {
   if (active && grant?.renews) return 'Your AutoPay goes on as well, until you cancel it in your UPI app.';
 }
 
-export function Checkout({ shelf: { offers, apps }, premium }: { shelf: Shelf; premium: Premium }) {
+export function Checkout({ planOffers: { offers, apps }, premium }: { planOffers: PlanOffers; premium: Premium }) {
   const dispatch = useAppDispatch();
   const ask = useAsk();
-  const busy = useErrand('payment');
+  const busy = useServerTask('payment');
   const [plan, setPlan] = useState<PaidPlan>('monthly');
   const needsMandate = offers.some((offer) => offer.plan === plan && offer.autoPay);
 
@@ -49,13 +49,13 @@ export function Checkout({ shelf: { offers, apps }, premium }: { shelf: Shelf; p
           />
         ))}
       </View>
-      <ErrandStatus name="payment" />
+      <ServerTaskStatus name="payment" />
       {apps
         .filter((app) => app.takesMandates || !needsMandate)
         .map((app) => (
-          <Action key={app.id} label={`Pay with ${app.name}`} disabled={busy} onPress={() => pay(app)} />
+          <Button key={app.id} label={`Pay with ${app.name}`} disabled={busy} onPress={() => pay(app)} />
         ))}
-      <Action label="Pay by QR" icon="qrcode" look="filled" disabled={busy} onPress={() => pay('qr')} />
+      <Button label="Pay by QR" icon="qrcode" look="filled" disabled={busy} onPress={() => pay('qr')} />
     </>
   );
 }

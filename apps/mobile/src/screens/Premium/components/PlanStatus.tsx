@@ -1,6 +1,6 @@
 import type { Premium } from '@parchi/records';
 import { formatDate, FREE_JOB_LIMIT } from '@parchi/rules';
-import { Panel, Words } from '@parchi/widgets';
+import { Card, Text } from '@parchi/widgets';
 
 import { recordsApi } from '../../../store/recordsApi';
 import { PLAN_NAMES } from '../plans';
@@ -11,30 +11,30 @@ export function PlanStatus({ premium: { grant, active } }: { premium: Premium })
 
   if (grant && active) {
     return (
-      <Panel title="Premium active" stripe="good">
-        <Words>{`${PLAN_NAMES[grant.plan]} plan${end ? `, until ${end}` : ''}. Unlimited job cards and encrypted backup.`}</Words>
+      <Card title="Premium active" stripe="good">
+        <Text>{`${PLAN_NAMES[grant.plan]} plan${end ? `, until ${end}` : ''}. Unlimited job cards and encrypted backup.`}</Text>
         {grant.renews && (
-          <Words kind="caption" tone="secondary">
+          <Text kind="caption" tone="secondary">
             {end
               ? 'AutoPay is on. To stop it, cancel the mandate in your UPI app.'
               : 'An earlier AutoPay is still on. Cancel it in your UPI app, as you no longer need it.'}
-          </Words>
+          </Text>
         )}
-      </Panel>
+      </Card>
     );
   }
   return (
-    <Panel title={end ? `Premium ended on ${end}` : 'Free plan'} stripe={jobsLeft === 0 ? 'warning' : 'info'}>
+    <Card title={end ? `Premium ended on ${end}` : 'Free plan'} stripe={jobsLeft === 0 ? 'warning' : 'info'}>
       {typeof jobsLeft === 'number' && (
-        <Words>
+        <Text>
           {jobsLeft === 0
             ? `All ${FREE_JOB_LIMIT} free job cards are used. Your existing jobs keep working.`
             : `${jobsLeft} of ${FREE_JOB_LIMIT} free job cards left.`}
-        </Words>
+        </Text>
       )}
-      <Words kind="caption" tone="secondary">
+      <Text kind="caption" tone="secondary">
         Premium gives unlimited job cards, and an encrypted backup that you can restore on a new phone.
-      </Words>
-    </Panel>
+      </Text>
+    </Card>
   );
 }

@@ -4,7 +4,7 @@ import QRCode from 'react-native-qrcode-svg';
 
 import type { Purchase } from '@parchi/records';
 import { countOf, formatDateTime } from '@parchi/rules';
-import { Action, Notice, Panel, Across, Words } from '@parchi/widgets';
+import { Button, Notice, Card, HStack, Text } from '@parchi/widgets';
 
 import { useAction } from '../../../hooks/useAction';
 import { answerAsSandboxBank, syncPremium } from '../../../store/premium';
@@ -47,15 +47,15 @@ function PayCode({ purchase: { link, txnId }, sandbox }: { purchase: Purchase; s
       <View accessible role="img" aria-label="UPI QR code" style={styles.code}>
         <QRCode value={link} size={240} quietZone={12} />
       </View>
-      <Words kind="caption">
+      <Text kind="caption">
         Scan this with a UPI app, unless you have paid. You can close Parchi: Premium starts when the bank confirms.
-      </Words>
+      </Text>
       {sandbox && (
         <Notice tone="warning" icon="flask-outline" text="Sandbox bank: no money moves.">
-          <Across>
-            <Action label="Approve" look="plain" onPress={() => answer('paid')} />
-            <Action label="Decline" look="plain" onPress={() => answer('failed')} />
-          </Across>
+          <HStack>
+            <Button label="Approve" look="plain" onPress={() => answer('paid')} />
+            <Button label="Decline" look="plain" onPress={() => answer('failed')} />
+          </HStack>
         </Notice>
       )}
     </>
@@ -66,12 +66,12 @@ export function Purchases({ purchases, sandbox }: { purchases: Purchase[]; sandb
   usePolling(purchases.some(({ status }) => status === 'pending'));
   const older = purchases.length - MAX_SHOWN;
   const panels = purchases.slice(0, MAX_SHOWN).map((purchase, index) => (
-    <Panel key={purchase.txnId} {...LOOKS[purchase.status]}>
+    <Card key={purchase.txnId} {...LOOKS[purchase.status]}>
       {index === 0 && purchase.status === 'pending' && <PayCode purchase={purchase} sandbox={sandbox} />}
-      <Words selectable kind="caption" tone="secondary">
+      <Text selectable kind="caption" tone="secondary">
         {`${PLAN_NAMES[purchase.plan]}, ${formatDateTime(purchase.startedAt)}\n${purchase.txnId}`}
-      </Words>
-    </Panel>
+      </Text>
+    </Card>
   ));
   return (
     <>

@@ -8,40 +8,40 @@ import { failureOf } from './failure';
 import type { Thunk } from './store';
 
 /** The pieces of work that need the server. Each runs once at a time. */
-export type ErrandName = 'prices' | 'payment' | 'backup' | 'lookup' | 'restore';
+export type ServerTaskName = 'prices' | 'payment' | 'backup' | 'lookup' | 'restore';
 export type Step = 'connecting' | 'encrypting' | 'uploading' | 'downloading' | 'checking' | 'restoring';
 
-export type ErrandState =
+export type ServerTaskState =
   { phase: 'working'; step: Step; percent: number } | { phase: 'offline' | 'failed'; message: string };
 
-export interface Errand {
+export interface ServerTask {
   signal: AbortSignal;
-  /** Throws once the errand is cancelled, which stops the work that reports. */
+  /** Throws once the task is cancelled, which stops the work that reports. */
   onProgress(step: Step, fraction: number): void;
 }
 
-export const errandsSlice = createSlice({
-  name: 'errands',
-  initialState: {} as Partial<Record<ErrandName, ErrandState>>,
+export const serverTasksSlice = createSlice({
+  name: 'serverTasks',
+  initialState: {} as Partial<Record<ServerTaskName, ServerTaskState>>,
   reducers: {
-    changed(state, { payload }: PayloadAction<{ name: ErrandName; to?: ErrandState }>) {
+    changed(state, { payload }: PayloadAction<{ name: ServerTaskName; to?: ServerTaskState }>) {
       state[payload.name] = payload.to;
     },
   },
 });
 
-export const isUnderWay = (errand?: ErrandState) => errand !== undefined && errand.phase !== 'failed';
+export const isUnderWay = (task?: ServerTaskState) => task !== undefined && task.phase !== 'failed';
 
-const running = new Map<ErrandName, { cancel: AbortController; retry?(): void }>();
+const running = new Map<ServerTaskName, { cancel: AbortController; retry?(): void }>();
 
-export const retryErrand = (name: ErrandName) => running.get(name)?.retry?.();
+export const retryServerTask = (name: ServerTaskName) => running.get(name)?.retry?.();
 
-/** Stops the errand, or clears its failure. */
-export const dropErrand =
-  (name: ErrandName): Thunk<void> =>
+/** Stops the task, or clears its failure. */
+export const dropServerTask =
+  (name: ServerTaskName): Thunk<void> =>
   (dispatch) => {
     const control = running.get(name);
-    if (!control) dispatch(errandsSlice.actions.changed({ name }));
+    if (!control) dispatch(serverTasksSlice.actions.changed({ name }));
     control?.cancel.abort();
     control?.retry?.();
   };
@@ -50,11 +50,11 @@ export const dropErrand =
  * Runs work until it reaches the server, trying again on each reconnection. Gives undefined if it is cancelled or
  * fails, and the failure is then in the state.
  */
-export const runErrand =
-  <Result>(name: ErrandName, work: (errand: Errand) => Promise<Result>): Thunk<Promise<Result | undefined>> =>
+export const runServerTask =
+  <Result>(name: ServerTaskName, work: (task: ServerTask) => Promise<Result>): Thunk<Promise<Result | undefined>> =>
   async (dispatch, getState) => {
-    if (isUnderWay(getState().errands[name])) return;
-    const show = (to?: ErrandState) => void dispatch(errandsSlice.actions.changed({ name, to }));
+    if (isUnderWay(getState().serverTasks[name])) return;
+    const show = (to?: ServerTaskState) => void dispatch(serverTasksSlice.actions.changed({ name, to }));
     const cancel = new AbortController();
     const { signal } = cancel;
     // Listening from the start catches a reconnection that comes while an attempt is still failing.
@@ -65,14 +65,14 @@ export const runErrand =
 
     function onProgress(step: Step, fraction: number) {
       if (signal.aborted) throw new Error('Cancelled');
-      const now = getState().errands[name];
+      const now = getState().serverTasks[name];
       const percent = Math.min(100, Math.floor(fraction * 100));
       if (now?.phase !== 'working' || now.step !== step || now.percent !== percent) {
         show({ phase: 'working', step, percent });
       }
     }
 
-    let ending: ErrandState | undefined;
+    let ending: ServerTaskState | undefined;
     try {
       for (;;) {
         const chance = new Promise<void>((resolve) => (onChance = resolve));

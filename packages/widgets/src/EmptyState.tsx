@@ -1,24 +1,24 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { Glyph, type GlyphName } from './Glyph';
+import { Text } from './Text';
 import { colors, space } from './theme';
-import { Words } from './Words';
+import { ThemedIcon, type IconName } from './ThemedIcon';
 
 /** Stands where there is nothing to show, and says what to do next. */
-export function Blank({ icon, text, children }: { icon: GlyphName; text: string; children?: ReactNode }) {
+export function EmptyState({ icon, text, children }: { icon: IconName; text: string; children?: ReactNode }) {
   return (
     <View style={styles.blank}>
-      <Glyph name={icon} tone="accent" size={48} />
-      <Words tone="secondary" style={styles.text}>
+      <ThemedIcon name={icon} tone="accent" size={48} />
+      <Text tone="secondary" style={styles.text}>
         {text}
-      </Words>
+      </Text>
       {children}
     </View>
   );
 }
 
-export function Waiting() {
+export function Spinner() {
   return <ActivityIndicator aria-label="Loading" color={colors.primary} style={styles.blank} />;
 }
 

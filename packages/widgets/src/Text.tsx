@@ -1,4 +1,4 @@
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 
 import { colors, fonts, type Tone } from './theme';
 
@@ -7,8 +7,8 @@ interface Props extends TextProps {
   tone?: Tone;
 }
 
-export function Words({ kind = 'body', tone = 'text', style, ...text }: Props) {
-  return <Text {...text} style={[styles[kind], inks[tone], style]} />;
+export function Text({ kind = 'body', tone = 'text', style, ...text }: Props) {
+  return <NativeText {...text} style={[styles[kind], inks[tone], style]} />;
 }
 
 // Declared styles become classes in a browser, where an inline one is compiled at every draw.

@@ -1,13 +1,13 @@
 import { StyleSheet } from 'react-native';
 
-import { Glyph, type GlyphName } from './Glyph';
+import { Text } from './Text';
 import { colors, radius, space, type Tone } from './theme';
-import { Touch, type TouchProps } from './Touch';
-import { Words } from './Words';
+import { ThemedIcon, type IconName } from './ThemedIcon';
+import { Touchable, type TouchableProps } from './Touchable';
 
-export interface ActionProps extends TouchProps {
+export interface ButtonProps extends TouchableProps {
   label: string;
-  icon?: GlyphName;
+  icon?: IconName;
   look?: 'filled' | 'outlined' | 'plain';
   tone?: Tone;
   /** Takes the spare width of its row. */
@@ -15,29 +15,29 @@ export interface ActionProps extends TouchProps {
 }
 
 /** A button whose label wraps, where Paper's would cut it off at large text sizes. */
-export function Action({ label, icon, look = 'outlined', tone = 'primary', grow, style, ...touch }: ActionProps) {
+export function Button({ label, icon, look = 'outlined', tone = 'primary', grow, style, ...touch }: ButtonProps) {
   const ink = look === 'filled' ? 'onPrimary' : tone;
   const paint = { filled: { backgroundColor: colors[tone] }, outlined: { borderColor: colors[tone] }, plain: null };
   return (
-    <Touch aria-label={label} {...touch} style={[styles.action, paint[look], grow && styles.grow, style]}>
-      {icon && <Glyph name={icon} tone={ink} size={20} />}
-      <Words kind={look === 'plain' ? 'label' : 'strong'} tone={ink} style={styles.label}>
+    <Touchable aria-label={label} {...touch} style={[styles.action, paint[look], grow && styles.grow, style]}>
+      {icon && <ThemedIcon name={icon} tone={ink} size={20} />}
+      <Text kind={look === 'plain' ? 'label' : 'strong'} tone={ink} style={styles.label}>
         {label}
-      </Words>
-    </Touch>
+      </Text>
+    </Touchable>
   );
 }
 
-export function IconAction({
+export function IconButton({
   label,
   icon,
   tone,
   ...touch
-}: TouchProps & { label: string; icon: GlyphName; tone?: Tone }) {
+}: TouchableProps & { label: string; icon: IconName; tone?: Tone }) {
   return (
-    <Touch aria-label={label} {...touch} style={[styles.icon, touch.style]}>
-      <Glyph name={icon} tone={tone} size={24} />
-    </Touch>
+    <Touchable aria-label={label} {...touch} style={[styles.icon, touch.style]}>
+      <ThemedIcon name={icon} tone={tone} size={24} />
+    </Touchable>
   );
 }
 

@@ -12,7 +12,7 @@ import {
 import { repeatsLastTap } from './doubleTap';
 import { TOUCH_TARGET } from './theme';
 
-export interface TouchProps extends Omit<PressableProps, 'style' | 'onPress'> {
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   ref?: Ref<View>;
   style?: StyleProp<ViewStyle>;
   onPress: () => void;
@@ -21,7 +21,7 @@ export interface TouchProps extends Omit<PressableProps, 'style' | 'onPress'> {
 let lastPressed: string | undefined;
 
 /** Anything that can be tapped: large enough for a thumb, and dimmed while pressed. */
-export function Touch({ style, onPress, role = 'button', ...pressable }: TouchProps) {
+export function Touchable({ style, onPress, role = 'button', ...pressable }: TouchableProps) {
   const id = useId();
   // The second half of a double tap must not press whatever the first brought under the finger.
   function press(event: GestureResponderEvent) {

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
+import { Text } from './Text';
 import { colors, radius, type Tone } from './theme';
-import { Touch } from './Touch';
-import { Words } from './Words';
+import { Touchable } from './Touchable';
 
 interface Props<Option extends string> {
   label: string;
@@ -14,24 +14,31 @@ interface Props<Option extends string> {
 }
 
 /** A radio group drawn as joined buttons. */
-export function Segments<Option extends string>({ label, options, labels, looks, value, onChange }: Props<Option>) {
+export function SegmentedRadio<Option extends string>({
+  label,
+  options,
+  labels,
+  looks,
+  value,
+  onChange,
+}: Props<Option>) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option, index) => {
         const chosen = option === value;
         const fill = { backgroundColor: colors[looks[option].tone] };
         return (
-          <Touch
+          <Touchable
             key={option}
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option)}
             style={[styles.segment, index > 0 && styles.divided, chosen && fill]}
           >
-            <Words kind="caption" tone={chosen ? 'onPrimary' : 'text'} style={styles.label}>
+            <Text kind="caption" tone={chosen ? 'onPrimary' : 'text'} style={styles.label}>
               {labels[option]}
-            </Words>
-          </Touch>
+            </Text>
+          </Touchable>
         );
       })}
     </View>

@@ -1,23 +1,23 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Glyph, type GlyphName } from './Glyph';
+import { Text } from './Text';
 import { colors, radius, space } from './theme';
-import { Touch } from './Touch';
-import { Words } from './Words';
+import { ThemedIcon, type IconName } from './ThemedIcon';
+import { Touchable } from './Touchable';
 
-interface PillProps {
+interface ChipProps {
   label: string;
   /** Left out for a pill that acts rather than holds a choice. */
   chosen?: boolean;
-  icon?: GlyphName;
+  icon?: IconName;
   onPress: () => void;
 }
 
-export function Pill({ label, chosen, icon, onPress }: PillProps) {
+export function Chip({ label, chosen, icon, onPress }: ChipProps) {
   const ink = chosen ? 'onPrimary' : 'primary';
   return (
-    <Touch
+    <Touchable
       aria-label={label}
       aria-pressed={chosen}
       accessibilityState={{ selected: chosen }}
@@ -25,17 +25,17 @@ export function Pill({ label, chosen, icon, onPress }: PillProps) {
       style={styles.target}
     >
       <View style={[styles.pill, chosen && styles.chosen]}>
-        {icon && <Glyph name={icon} tone={ink} size={18} />}
-        <Words kind="caption" tone={ink}>
+        {icon && <ThemedIcon name={icon} tone={ink} size={18} />}
+        <Text kind="caption" tone={ink}>
           {label}
-        </Words>
+        </Text>
       </View>
-    </Touch>
+    </Touchable>
   );
 }
 
 /** A named set of pills, wrapped over lines or on one line that scrolls. */
-export function Pills({ label, oneLine, children }: { label: string; oneLine?: boolean; children: ReactNode }) {
+export function ChipGroup({ label, oneLine, children }: { label: string; oneLine?: boolean; children: ReactNode }) {
   const group = (
     <View role="group" aria-label={label} style={[styles.row, !oneLine && styles.wrapped]}>
       {children}
@@ -63,13 +63,13 @@ interface ChoiceProps<Option> {
   onChange: (option: Option) => void;
 }
 
-export function PillChoice<Option extends string>({ options, labels, value, onChange, ...group }: ChoiceProps<Option>) {
+export function ChipChoice<Option extends string>({ options, labels, value, onChange, ...group }: ChoiceProps<Option>) {
   return (
-    <Pills {...group}>
+    <ChipGroup {...group}>
       {options.map((option) => (
-        <Pill key={option} label={labels[option]} chosen={option === value} onPress={() => onChange(option)} />
+        <Chip key={option} label={labels[option]} chosen={option === value} onPress={() => onChange(option)} />
       ))}
-    </Pills>
+    </ChipGroup>
   );
 }
 

@@ -1,9 +1,9 @@
 import { defineForm, type FormErrors } from '../input/form';
-import { readImei } from '../input/imei';
-import { readOptionalAmount } from '../input/money';
-import { readPhone } from '../input/phone';
+import { parseImei } from '../input/imei';
+import { parseOptionalAmount } from '../input/money';
+import { parsePhone } from '../input/phone';
 import { optionalText, requiredText, unlessEmpty } from '../input/text';
-import type { Account, ChecklistEntry, Device, Paise, PaymentMethod, Photo } from '../model';
+import type { JobAmounts, ChecklistEntry, Device, Paise, PaymentMethod, Photo } from '../model';
 
 import { draftFields, type IntakeDraft, type IntakeField, type IntakeStep } from './draft';
 
@@ -25,21 +25,21 @@ export interface Intake extends IntakeValues {
   photos: Photo[];
 }
 
-export const INTAKE_READERS = {
-  phone: readPhone,
+export const INTAKE_PARSERS = {
+  phone: parsePhone,
   name: requiredText('name', 'Enter the customer’s name.'),
-  messagePhone: unlessEmpty(readPhone),
+  messagePhone: unlessEmpty(parsePhone),
   brand: optionalText('brand'),
   model: optionalText('model'),
-  imei: readImei,
+  imei: parseImei,
   problem: requiredText('problem', 'Tap a problem or describe it.'),
-  estimatedCost: readOptionalAmount,
-  advance: readOptionalAmount,
+  estimatedCost: parseOptionalAmount,
+  advance: parseOptionalAmount,
 };
 
-export const readFaultNote = optionalText('note');
+export const parseFaultNote = optionalText('note');
 
-const readFields = defineForm<IntakeValues>(INTAKE_READERS);
+const parseFields = defineForm<IntakeValues>(INTAKE_PARSERS);
 const CUSTOMER_FIELDS: IntakeField[] = ['phone', 'name', 'messagePhone'];
 
 export interface IntakeFlaw {
@@ -48,20 +48,20 @@ export interface IntakeFlaw {
 }
 
 function firstFlaw(errors: FormErrors<IntakeValues>): IntakeFlaw {
-  const field = (Object.keys(INTAKE_READERS) as IntakeField[]).find((name) => errors[name]);
+  const field = (Object.keys(INTAKE_PARSERS) as IntakeField[]).find((name) => errors[name]);
   return { step: field && CUSTOMER_FIELDS.includes(field) ? 'Customer' : 'Device', field };
 }
 
 /** The finished intake, or the first place that needs the operator's attention. */
-export function readIntake(
+export function parseIntake(
   draft: IntakeDraft,
 ): { intake: Intake; flaw?: never } | { intake?: never; flaw: IntakeFlaw } {
-  const { values, errors } = readFields(draftFields(draft));
+  const { values, errors } = parseFields(draftFields(draft));
   if (errors) return { flaw: firstFlaw(errors) };
 
   const checklist: ChecklistEntry[] = [];
   for (const { state, note } of draft.checklist) {
-    const { value } = readFaultNote(state === 'faulty' ? note : '');
+    const { value } = parseFaultNote(state === 'faulty' ? note : '');
     if (value === undefined) return { flaw: { step: 'Checklist' } };
     checklist.push({ state, note: value });
   }
@@ -69,10 +69,10 @@ export function readIntake(
   return { intake: { ...values, jobId, advanceMethod, checklist, photos } };
 }
 
-/** The account as typed so far, or null while an amount cannot be read. */
-export function accountOfDraft(typed: Pick<IntakeDraft, 'estimatedCost' | 'advance'>): Account | null {
-  const estimatedCost = readOptionalAmount(typed.estimatedCost).value;
-  const advance = readOptionalAmount(typed.advance).value;
+/** The amounts as typed so far, or null while an amount cannot be read. */
+export function amountsOfDraft(typed: Pick<IntakeDraft, 'estimatedCost' | 'advance'>): JobAmounts | null {
+  const estimatedCost = parseOptionalAmount(typed.estimatedCost).value;
+  const advance = parseOptionalAmount(typed.advance).value;
   if (estimatedCost === undefined || advance === undefined) return null;
   return { status: 'received', estimatedCost, paid: advance ?? 0 };
 }

@@ -16,7 +16,7 @@ const SUMMARY = `jobs.key, jobs.id, jobNumber, customerName, brand, model, probl
 export const missingJob = () => new Refusal('This job is no longer on this phone.');
 
 /** `source` is the query from after FROM to its end. */
-export async function readSummaries(session: Session, source: string, params: SqlValue[]): Promise<KeyedSummary[]> {
+export async function selectSummaries(session: Session, source: string, params: SqlValue[]): Promise<KeyedSummary[]> {
   const rows = await session.all<Stored<KeyedSummary>>(`SELECT ${SUMMARY} FROM ${source}`, params);
   return rows.map((row) => ({ ...row, told: row.told === 1 }));
 }
@@ -36,7 +36,7 @@ const WHOLE_JOB = `SELECT ${SUMMARY}, phone, messagePhone, imei, updatedAt, deli
   FROM jobs JOIN customers ON customers.key = customer JOIN intake_forms ON intake_forms.key = form
   WHERE jobs.id = ?`;
 
-export async function readJob(session: Session, id: string): Promise<Job> {
+export async function selectJob(session: Session, id: string): Promise<Job> {
   const row = await firstRow<Stored<JobRow>>(session, WHOLE_JOB, [id]);
   if (!row) throw missingJob();
   const { key, checklistLabels, ...job } = row;
@@ -51,7 +51,7 @@ export async function readJob(session: Session, id: string): Promise<Job> {
   };
 }
 
-export const getJob = reading(readJob);
+export const getJob = reading(selectJob);
 
 /** The id of the job with this number. With no prefix given, the sequence alone decides. */
 export const findJobByNumber = reading(async (session, typed: string) => {
