@@ -1,5 +1,8 @@
+import { join } from 'node:path';
+
 import js from '@eslint/js';
 import importPlugin from 'eslint-plugin-import';
+import lingui from 'eslint-plugin-lingui';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
@@ -10,6 +13,8 @@ const forbid = (files, group, message) => ({
     '@typescript-eslint/no-restricted-imports': ['error', { patterns: [{ group, message, allowTypeImports: true }] }],
   },
 });
+const source = ['{apps,packages}/*/src/**/*.{ts,tsx}'];
+const interfaceParts = ['apps/mobile/src/{screens,navigation,components,hooks}/**'];
 const platform = ['react', 'react-*', 'expo', 'expo-*', 'node:*'];
 
 export default tseslint.config(
@@ -21,7 +26,8 @@ export default tseslint.config(
     languageOptions: { globals: { ...globals.node, ...globals.browser } },
     rules: {
       eqeqeq: 'error',
-      'import/no-duplicates': 'error',
+      'sort-imports': ['error', { ignoreCase: true, ignoreDeclarationSort: true }],
+      'import/no-duplicates': ['error', { 'prefer-inline': true }],
       'import/order': [
         'error',
         {
@@ -38,6 +44,28 @@ export default tseslint.config(
     },
   },
   {
+    files: source,
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: join(import.meta.dirname, '..') } },
+    rules: { '@typescript-eslint/no-floating-promises': 'error' },
+  },
+  {
+    files: [...interfaceParts, 'apps/mobile/src/*.tsx', 'packages/widgets/src/**/*.tsx'],
+    plugins: { lingui },
+    rules: {
+      'lingui/no-unlocalized-strings': [
+        'error',
+        {
+          // Ids, styles and addresses have no capital and no space between words.
+          ignore: ['^(?![A-Z])\\S+$', '^[A-Z0-9_]+$'],
+          ignoreFunctions: ['t', 'msg', 'Error', 'StyleSheet.create', '*.navigate', '*.replace', '*.reset'],
+          // These hold a route's id, or the make of an example device.
+          ignoreNames: ['to', 'initialRouteName', 'brand', 'model'],
+          useTsTypes: true,
+        },
+      ],
+    },
+  },
+  {
     files: ['{apps/mobile,packages/widgets}/src/**'],
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
@@ -51,12 +79,12 @@ export default tseslint.config(
   forbid(['packages/records/src/**'], ['@parchi/widgets', '@parchi/backend', ...platform], 'Records use only rules.'),
   forbid(['packages/widgets/src/**'], ['@parchi/records', '@parchi/backend'], 'Widgets know nothing of storage.'),
   forbid(
-    ['apps/mobile/src/{screens,navigation}/**'],
+    interfaceParts,
     ['@parchi/records', 'expo-sqlite'],
     'Data runs screen → store → records: go through the store.',
   ),
   {
-    files: ['apps/mobile/src/screens/**'],
+    files: interfaceParts,
     rules: {
       'no-restricted-syntax': [
         'error',

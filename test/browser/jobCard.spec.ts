@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 
 import { test as base, expect } from '@playwright/test';
 
-import { CARD_PAGE, MAX_AMOUNT, MAX_PREFIX_LENGTH, NEW_SHOP, TEXT_LIMITS } from '../../packages/rules/src';
+import { CARD_PAGE, MAX_AMOUNT, MAX_PREFIX_LENGTH, newShop, TEXT_LIMITS } from '../../packages/rules/src';
 import {
   checklistWith,
   RECEIVED_AT,
@@ -39,7 +39,7 @@ test('an ordinary job is one A5 page with all that a job card must show', async 
     ...['Broken screen', '11 OK, 1 faulty', '3. Touch Faulty', 'Touch: dead strip at the top', '12. Liquid check OK'],
     ...checklistWith().map(({ label }, index) => `${index + 1}. ${label}`),
     ...['ESTIMATE ₹2,000.00', 'ADVANCE ₹500.00', 'BALANCE ₹1,500.00', 'Customer’s signature'],
-    ...NEW_SHOP.terms.split('\n'),
+    ...newShop().terms.split('\n'),
   ]);
 });
 

@@ -1,3 +1,5 @@
+import './device/pluralRules';
+
 import { NotoSans_400Regular } from '@expo-google-fonts/noto-sans/400Regular';
 import { NotoSans_600SemiBold } from '@expo-google-fonts/noto-sans/600SemiBold';
 import { loadAsync } from 'expo-font';
@@ -10,7 +12,8 @@ import { ThemeProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
-import { Button, EmptyState, colors, fonts, iconFont, paperTheme } from '@parchi/widgets';
+import { t } from '@parchi/rules';
+import { Button, colors, EmptyState, fonts, iconFont, paperTheme, Progress } from '@parchi/widgets';
 
 import { RootNavigator } from './navigation/RootNavigator';
 import { failureOf } from './store/failure';
@@ -20,9 +23,13 @@ import type { AppStore } from './store/store';
 const FONT_FILES = { [fonts.regular]: NotoSans_400Regular, [fonts.bold]: NotoSans_600SemiBold, ...iconFont };
 
 function Startup() {
-  const [{ store, failure }, setOutcome] = useState<{ store?: AppStore; failure?: string }>({});
+  const [{ store, failure, upgraded }, setOutcome] = useState<{
+    store?: AppStore;
+    failure?: string;
+    upgraded?: number;
+  }>({});
   const start = () =>
-    void Promise.all([openStore(), loadAsync(FONT_FILES)]).then(
+    void Promise.all([openStore((fraction) => setOutcome({ upgraded: fraction })), loadAsync(FONT_FILES)]).then(
       ([opened]) => setOutcome({ store: opened }),
       (error: unknown) => setOutcome({ failure: failureOf(error).message }),
     );
@@ -36,7 +43,14 @@ function Startup() {
     };
     return (
       <EmptyState icon="alert-circle-outline" text={failure}>
-        <Button label="Try again" look="filled" onPress={retry} />
+        <Button label={t('Try again')} look="filled" onPress={retry} />
+      </EmptyState>
+    );
+  }
+  if (upgraded !== undefined) {
+    return (
+      <EmptyState icon="database-sync-outline" text={t('Bringing your records up to date. This happens once.')}>
+        <Progress label={t('Upgrading')} fraction={upgraded} />
       </EmptyState>
     );
   }

@@ -4,7 +4,7 @@ import { resolve } from 'node:path';
 import { databasePath, openDatabase } from './services/database';
 import { createLedger } from './services/ledger';
 import { rupees } from './services/upiLink';
-import { readSettings, type Env } from './settings';
+import { type Env, readSettings } from './settings';
 import { bankReferenceSchema, txnIdSchema, valid } from './validation/requests';
 
 /** The owner's way to confirm money seen on the bank statement. Safe beside a running server. */

@@ -1,7 +1,7 @@
 import { createApp } from './app';
 import { listen, type RunningServer } from './listen';
 import { createServices } from './services';
-import { readSettings, type Env } from './settings';
+import { type Env, readSettings } from './settings';
 
 export async function startBackendServer(env: Env): Promise<RunningServer> {
   const services = createServices(readSettings(env));

@@ -1,4 +1,4 @@
-import { array, boolean, number, object, string, type InferType } from 'yup';
+import { array, boolean, type InferType, number, object, string } from 'yup';
 
 export const PAID_PLANS = ['monthly', 'yearly', 'lifetime'] as const;
 export type PaidPlan = (typeof PAID_PLANS)[number];

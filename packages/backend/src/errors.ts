@@ -1,21 +1,21 @@
-import { Refusal } from '@parchi/rules';
+import { msg, Refusal, translated } from '@parchi/rules';
 
-const MESSAGES = {
-  unreachable: 'Needs internet',
-  no_server: 'This copy of the app has no server, so payments and backups are not set up.',
-  insecure_server: 'This copy of the app has a server address without HTTPS, so nothing is sent to it.',
-  payments_not_set_up: 'Payments are not set up on this server yet.',
-  bad_request: 'The server did not understand this request. Update the app and try again.',
-  not_found: 'The server has no record of this.',
-  premium_needed: 'New backups need Premium.',
-  other_backup: 'The server holds a newer backup that this phone neither made nor restored.',
-  too_large: 'This backup is larger than the server allows.',
-  server_full: 'The backup server has no room left. Your earlier backups are safe.',
-  phone_full: 'This phone is out of storage. Free some space and try again. Your data has not changed.',
-  cannot_decrypt: 'Cannot decrypt',
-  damaged: 'This backup is cut short or altered. Try an earlier one. Your data has not changed.',
-  newer_backup: 'A newer version of the app made this backup. Update the app to restore it.',
-};
+const MESSAGES = translated({
+  unreachable: msg('Needs internet'),
+  no_server: msg('This copy of the app has no server, so payments and backups are not set up.'),
+  insecure_server: msg('This copy of the app has a server address without HTTPS, so nothing is sent to it.'),
+  payments_not_set_up: msg('Payments are not set up on this server yet.'),
+  bad_request: msg('The server did not understand this request. Update the app and try again.'),
+  not_found: msg('The server has no record of this.'),
+  premium_needed: msg('New backups need Premium.'),
+  other_backup: msg('The server holds a newer backup that this phone neither made nor restored.'),
+  too_large: msg('This backup is larger than the server allows.'),
+  server_full: msg('The backup server has no room left. Your earlier backups are safe.'),
+  phone_full: msg('This phone is out of storage. Free some space and try again. Your data has not changed.'),
+  cannot_decrypt: msg('Cannot decrypt'),
+  damaged: msg('This backup is cut short or altered. Try an earlier one. Your data has not changed.'),
+  newer_backup: msg('A newer version of the app made this backup. Update the app to restore it.'),
+});
 
 export type Reason = keyof typeof MESSAGES;
 

@@ -5,7 +5,7 @@ export * from './contract';
 export { BackendError } from './errors';
 export type { Entry } from './format/archive';
 export { OPENING_BYTES, type BackupCrypto, type Secrets } from './format/envelope';
-export { parseNewPassphrase } from './passphrase';
+export { parseNewPassphrase, parsePassphrase } from './passphrase';
 export * from './recoveryCode';
 export * from './transfer/fetchBackup';
 export * from './transfer/sendBackup';

@@ -1,19 +1,32 @@
-import type { ParsedForm } from '@parchi/rules';
+import { defineForm, parserOf, refusing, t, typedAs } from '@parchi/rules';
 
 const MIN_PASSPHRASE = 8;
 
 /** The same passphrase from another keyboard may differ in Unicode form, or carry a space that autocomplete added. */
 export const normalisePassphrase = (typed: string) => typed.normalize('NFKC').trim();
 
-interface Typed {
-  passphrase: string;
-  repeated: string;
-}
+const passphraseSchema = typedAs(normalisePassphrase);
 
-export function parseNewPassphrase(typed: Typed): ParsedForm<Typed> {
-  const [passphrase, repeated] = [normalisePassphrase(typed.passphrase), normalisePassphrase(typed.repeated)];
-  if ([...passphrase].length < MIN_PASSPHRASE)
-    return { errors: { passphrase: `Use at least ${MIN_PASSPHRASE} characters.` } };
-  if (repeated !== passphrase) return { errors: { repeated: 'The two passphrases differ.' } };
-  return { values: { passphrase, repeated } };
-}
+export const parseNewPassphrase = defineForm({
+  passphrase: parserOf(
+    passphraseSchema.test(
+      refusing(
+        (typed) =>
+          [...normalisePassphrase(typed)].length < MIN_PASSPHRASE &&
+          t('Use at least {least} characters.', { least: MIN_PASSPHRASE }),
+      ),
+    ),
+  ),
+  repeated: parserOf(
+    passphraseSchema.test(
+      refusing(
+        (typed, { parent }) => normalisePassphrase(typed) !== parent.passphrase && t('The two passphrases differ.'),
+      ),
+    ),
+  ),
+});
+
+/** Any wrong passphrase gets the same answer, a short one too. */
+export const parsePassphrase = parserOf(
+  passphraseSchema.test(refusing((typed) => typed === '' && t('Enter the passphrase of this backup.'))),
+);

@@ -1,4 +1,4 @@
-import { plainText, type Parser } from '@parchi/rules';
+import { parserOf, plainText, refusing, t, typedAs } from '@parchi/rules';
 
 // Crockford's alphabet: no I, L, O or U, so nothing is misheard or misread.
 const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
@@ -20,20 +20,30 @@ export function createRecoveryCode(fillRandom: (bytes: Uint8Array<ArrayBuffer>) 
 
 export const formatRecoveryCode = (code: string) => code.replace(/.{4}(?!$)/g, '$&-');
 
-/** Reads a code as people retype it: any case, any spacing, O for 0, I or L for 1. */
-export const parseRecoveryCode: Parser<string> = (typed) => {
-  const code = plainText(typed)
+/** As people retype it: any case, any spacing, O for 0, I or L for 1. */
+const toCode = (typed: string) =>
+  plainText(typed)
     .toUpperCase()
     .replace(/[\s.,_-]/gu, '')
     .replace(/O/g, '0')
     .replace(/[IL]/g, '1');
-  const foreignLetter = [...code].find((letter) => !ALPHABET.includes(letter));
-  if (foreignLetter) return { error: `A recovery code has no “${foreignLetter}” in it.` };
-  if (code.length !== CODE_LENGTH) {
-    return { error: `A recovery code has ${CODE_LENGTH} letters and digits. This has ${code.length}.` };
-  }
-  if (code.slice(RANDOM_LENGTH) !== checkOf(code.slice(0, RANDOM_LENGTH))) {
-    return { error: 'A letter or digit in this code is wrong. Check it against your copy.' };
-  }
-  return { value: code };
-};
+
+function foreignLetter(code: string) {
+  const letter = [...code].find((character) => !ALPHABET.includes(character));
+  return letter && t('A recovery code has no “{letter}” in it.', { letter });
+}
+
+const wrongLength = ({ length }: string) =>
+  length !== CODE_LENGTH &&
+  t('A recovery code has {needed} letters and digits. This has {length}.', { needed: CODE_LENGTH, length });
+
+const failedCheck = (code: string) =>
+  code.slice(RANDOM_LENGTH) !== checkOf(code.slice(0, RANDOM_LENGTH)) &&
+  t('A letter or digit in this code is wrong. Check it against your copy.');
+
+export const parseRecoveryCode = parserOf(
+  typedAs(toCode)
+    .test(refusing((typed) => foreignLetter(toCode(typed))))
+    .test(refusing((typed) => wrongLength(toCode(typed))))
+    .test(refusing((typed) => failedCheck(toCode(typed)))),
+);

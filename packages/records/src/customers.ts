@@ -1,4 +1,4 @@
-import { countOf, type Customer, phoneFragment, Refusal } from '@parchi/rules';
+import { type Customer, phoneFragment, Refusal, t } from '@parchi/rules';
 
 import type { SqlValue } from './database/driver';
 import { reading, writing } from './database/operation';
@@ -63,7 +63,12 @@ export const listCustomers = reading(async (session, before: number | null) => {
 export const deleteCustomer = writing(async (session, id: string) => {
   const customer = await firstRow<CustomerListing>(session, `SELECT ${LISTING} FROM customers WHERE id = ?`, [id]);
   if (customer?.jobCount) {
-    throw new Refusal(`${customer.name} has ${countOf(customer.jobCount, 'job')}, and so cannot be deleted.`);
+    throw new Refusal(
+      t('{name} has {count, plural, one {# job} other {# jobs}}, and so cannot be deleted.', {
+        name: customer.name,
+        count: customer.jobCount,
+      }),
+    );
   }
   await session.all('DELETE FROM customers WHERE id = ?', [id]);
 });

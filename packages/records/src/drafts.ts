@@ -1,11 +1,11 @@
-import type { IntakeDraft } from '@parchi/rules';
+import { type IntakeDraft, parseStoredDraft } from '@parchi/rules';
 
 import { reading, writing } from './database/operation';
 import type { Session } from './database/session';
 
 export async function selectDrafts(session: Session) {
   const rows = await session.all<{ draft: string }>('SELECT draft FROM drafts');
-  return rows.map(({ draft }): IntakeDraft => JSON.parse(draft));
+  return rows.map(({ draft }) => parseStoredDraft(JSON.parse(draft)));
 }
 
 export async function dropDraft(session: Session, jobId: string) {

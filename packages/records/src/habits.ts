@@ -1,25 +1,34 @@
 import { chipWorthyProblems, compactKey, type Device, deviceKey } from '@parchi/rules';
 
+import type { SqlDriver } from './database/driver';
 import { reading } from './database/operation';
-import type { Session } from './database/session';
 
 const MAX_MODELS = 400;
 const MAX_LABELS = 40;
 
-/** Counts a job's brand, model and problems in, or out again when it is corrected or deleted. */
-export async function countHabits(session: Session, job: Device & { problem: string }, by: 1 | -1) {
-  const { brand, model, problem } = job;
-  const habits = [
+type Repair = Device & { problem: string };
+
+const habitsIn = ({ brand, model, problem }: Repair) =>
+  [
     ['brand', '', compactKey(brand), '', brand],
-    ['model', compactKey(brand), compactKey(model) && deviceKey(job), brand, model],
+    ['model', compactKey(brand), compactKey(model) && deviceKey({ brand, model }), brand, model],
     ...chipWorthyProblems(problem).map((label) => ['problem', '', compactKey(label), '', label]),
   ].filter(([, , folded]) => folded);
-  await session.all(
+
+/** Counts the jobs' brands, models and problems in, or out again when they are corrected or deleted. */
+export async function countHabits(sql: SqlDriver, jobs: Repair[], by: 1 | -1) {
+  const counts = new Map<string, { habit: string[]; uses: number }>();
+  for (const habit of jobs.flatMap(habitsIn)) {
+    const key = habit.slice(0, 3).join('\n');
+    const count = counts.get(key) ?? { habit, uses: 0 };
+    counts.set(key, { ...count, uses: count.uses + by });
+  }
+  await sql.all(
     `INSERT INTO habits (kind, scope, folded, brand, label, uses)
-     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, ? FROM json_each(?) WHERE true
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5 FROM json_each(?) WHERE true
      ON CONFLICT DO UPDATE SET uses = uses + excluded.uses,
        brand = iif(uses = 0, excluded.brand, brand), label = iif(uses = 0, excluded.label, label)`,
-    [by, JSON.stringify(habits)],
+    [JSON.stringify([...counts.values()].map(({ habit, uses }) => [...habit, uses]))],
   );
 }
 

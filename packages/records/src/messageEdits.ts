@@ -1,10 +1,10 @@
-import type { MessageEdit } from '@parchi/rules';
+import { type MessageEdit, parseStoredEdit } from '@parchi/rules';
 
 import { reading, writing } from './database/operation';
 
 export const getMessageEdits = reading(async (session) => {
   const rows = await session.all<{ edit: string }>('SELECT edit FROM message_edits');
-  return rows.map(({ edit }): MessageEdit => JSON.parse(edit));
+  return rows.map(({ edit }) => parseStoredEdit(JSON.parse(edit)));
 });
 
 /** Makes these the only edits. One whose job is gone is left out. */

@@ -1,4 +1,10 @@
-import { DEFAULT_CHECKLIST_LABELS, type MessageKind, type Shop, type ShopDetails } from '@parchi/rules';
+import {
+  DEFAULT_CHECKLIST_LABELS,
+  type MessageKind,
+  parseStoredTemplates,
+  type Shop,
+  type ShopDetails,
+} from '@parchi/rules';
 
 import { reading, writing } from './database/operation';
 import { type Columns, firstRow, insertRows, type Session, updateRow } from './database/session';
@@ -26,7 +32,11 @@ async function findShop(session: Session): Promise<Shop | null> {
     'SELECT id, name, phone, address, terms, jobPrefix, nextJobSeq, checklistLabels, language, templates FROM shop',
   );
   return row
-    ? { ...row, checklistLabels: JSON.parse(row.checklistLabels), templates: JSON.parse(row.templates) }
+    ? {
+        ...row,
+        checklistLabels: JSON.parse(row.checklistLabels),
+        templates: parseStoredTemplates(JSON.parse(row.templates)),
+      }
     : null;
 }
 

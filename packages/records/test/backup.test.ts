@@ -102,7 +102,7 @@ const rewritten = (wanted, from, to) =>
 test.each([
   ['cut short', async () => (await without('nothing')).subarray(0, -1), /cut short or altered/],
   ['altered near its end', async () => (await without('nothing')).fill(0, 1_300_000, 1_300_020), /altered/],
-  ['from a newer app', () => rewritten('manifest', '"schemaVersion":1', '"schemaVersion":999'), /newer version/],
+  ['from a newer app', () => rewritten('manifest', '"schemaVersion":2', '"schemaVersion":999'), /newer version/],
   ['without its photos', () => without('photos/'), /incomplete/],
   ['without its customers', () => without('rows/customers'), /incomplete/],
   ['naming a column that does not exist', () => rewritten('manifest', '"imei"', '"imei) --"'), /incomplete/],

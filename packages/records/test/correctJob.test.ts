@@ -1,4 +1,4 @@
-import { blankChecklist } from '@parchi/rules';
+import { blankChecklist, describeCorrection } from '@parchi/rules';
 
 import { correctIntake, deleteCustomer, deleteJob, getJob, listCustomers, logContact, reservePhoto } from '../src';
 
@@ -56,7 +56,7 @@ test('corrections are dated in the log, and leave the number, the intake time an
     photos,
     checklist,
   });
-  expect(job.log.slice(1).map(({ at, changes }) => [at, ...changes])).toEqual([
+  expect(job.log.slice(1).map(({ at, changes }) => [at, ...changes.map(describeCorrection)])).toEqual([
     [NOON + DAY, 'Name: Ravi Kumar to Ravi Nair', 'IMEI: none to 490154203237518'],
     [NOON + DAY, 'Touch: Not checked to Faulty'],
     [NOON + DAY, 'Front photo removed', 'Back photo added'],

@@ -12,7 +12,7 @@ async function sweep(database) {
 
 test('a draft comes back as it was typed, and storing replaces the earlier ones', async () => {
   const { database } = await openTestShop();
-  const draft = { ...blankDraft('b'), step: 'Photos', phone: '+91 987', name: 'राम \ud83d', advance: '1,5' };
+  const draft = { ...blankDraft('b'), step: 'photos', phone: '+91 987', name: 'राम \ud83d', advance: '1,5' };
   await storeDrafts(database, [blankDraft('a')]);
   await storeDrafts(database, [draft]);
   expect(await getDrafts(database)).toEqual([draft]);

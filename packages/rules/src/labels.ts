@@ -1,33 +1,53 @@
+import { msg, translated } from './i18n/translate';
+import type { IntakeStep } from './intake/field';
 import type { CheckState, Language, MessageKind, PaymentKind, PaymentMethod, PhotoSlot } from './model';
 
-export const STAGE_LABELS: Record<MessageKind, string> = {
-  received: 'Received',
-  in_repair: 'Being repaired',
-  waiting_parts: 'Waiting for parts',
-  ready: 'Ready for pickup',
-  delivered: 'Delivered',
-  cancelled: 'Cancelled',
-  estimate: 'New estimate',
-};
+export const STAGE_LABELS = translated<MessageKind>({
+  received: msg('Received'),
+  in_repair: msg('Being repaired'),
+  waiting_parts: msg('Waiting for parts'),
+  ready: msg('Ready for pickup'),
+  delivered: msg('Delivered'),
+  cancelled: msg('Cancelled'),
+  estimate: msg('New estimate'),
+});
 
-export const CHECK_LABELS: Record<CheckState, string> = { ok: 'OK', faulty: 'Faulty', unchecked: 'Not checked' };
+export const CHECK_LABELS = translated<CheckState>({
+  ok: msg('OK'),
+  faulty: msg('Faulty'),
+  unchecked: msg('Not checked'),
+});
 
-export const METHOD_LABELS: Record<PaymentMethod, string> = { cash: 'Cash', upi: 'UPI', card: 'Card', other: 'Other' };
+export const METHOD_LABELS = translated<PaymentMethod>({
+  cash: msg('Cash'),
+  upi: msg('UPI'),
+  card: msg('Card'),
+  other: msg('Other'),
+});
 
-export const PAYMENT_KIND_LABELS: Record<PaymentKind, string> = {
-  advance: 'Advance',
-  part: 'Part payment',
-  final: 'Final payment',
-};
+export const PAYMENT_KIND_LABELS = translated<PaymentKind>({
+  advance: msg('Advance'),
+  part: msg('Part payment'),
+  final: msg('Final payment'),
+});
 
-export const SLOT_LABELS: Record<PhotoSlot, string> = {
-  front: 'Front',
-  back: 'Back',
-  screen: 'Screen',
-  accessories: 'Accessories',
-  damage: 'Damage',
-};
+export const SLOT_LABELS = translated<PhotoSlot>({
+  front: msg('Front'),
+  back: msg('Back'),
+  screen: msg('Screen'),
+  accessories: msg('Accessories'),
+  damage: msg('Damage'),
+});
 
-export const LANGUAGE_LABELS: Record<Language, string> = { english: 'English', hindi: 'Hindi', hinglish: 'Hinglish' };
+export const LANGUAGE_LABELS = translated<Language>({
+  english: msg('English'),
+  hindi: msg('Hindi'),
+  hinglish: msg('Hinglish'),
+});
 
-export const countOf = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+export const STEP_LABELS = translated<IntakeStep>({
+  customer: msg('Customer'),
+  device: msg('Device'),
+  photos: msg('Photos'),
+  checklist: msg('Checklist'),
+});

@@ -1,3 +1,6 @@
+import type { JobFields, UnprintedColumn } from './intake/fieldValues';
+import type { LogEntry } from './job/events';
+
 /** Whole paise. A fraction is always a fault. */
 export type Paise = number;
 /** Milliseconds since 1970, UTC. */
@@ -6,6 +9,7 @@ export type Instant = number;
 export const STAGES = ['received', 'in_repair', 'waiting_parts', 'ready', 'delivered'] as const;
 export const STATUSES = [...STAGES, 'cancelled'] as const;
 export const MESSAGE_KINDS = [...STATUSES, 'estimate'] as const;
+export const MESSAGE_CHANNELS = ['whatsapp', 'shared', 'copied'] as const;
 export const PHOTO_SLOTS = ['front', 'back', 'screen', 'accessories', 'damage'] as const;
 export const CHECK_STATES = ['ok', 'faulty', 'unchecked'] as const;
 export const PAYMENT_METHODS = ['cash', 'upi', 'card', 'other'] as const;
@@ -19,7 +23,7 @@ export type CheckState = (typeof CHECK_STATES)[number];
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 export type PaymentKind = 'advance' | 'part' | 'final';
 export type Language = (typeof LANGUAGES)[number];
-export type MessageChannel = 'whatsapp' | 'shared' | 'copied';
+export type MessageChannel = (typeof MESSAGE_CHANNELS)[number];
 
 export interface ShopDetails {
   name: string;
@@ -96,20 +100,7 @@ export interface JobSummary extends JobAmounts, Device {
   told: boolean;
 }
 
-export type JobEvent =
-  | { kind: 'message'; about: MessageKind; channel: MessageChannel; text: string }
-  | { kind: 'call' }
-  | { kind: 'estimate'; from: Paise | null; to: Paise | null }
-  | { kind: 'payment_removed'; amount: Paise; method: PaymentMethod; paidAt: Instant }
-  | { kind: 'details' | 'checklist' | 'photos'; changes: string[] };
-
-export type LogEntry = { id: string; at: Instant } & (JobEvent | { kind: 'status'; from: Status | null; to: Status });
-
-export interface Job extends JobSummary {
-  phone: string;
-  /** Where messages go when the customer's own phone is the one on the bench. */
-  messagePhone: string | null;
-  imei: string | null;
+export interface Job extends JobSummary, JobFields {
   terms: string;
   updatedAt: Instant;
   deliveredAt: Instant | null;
@@ -119,6 +110,9 @@ export interface Job extends JobSummary {
   /** Oldest first. */
   log: LogEntry[];
 }
+
+/** All of a job that the card and the messages can see. */
+export type PrintedJob = Omit<Job, UnprintedColumn>;
 
 export interface Entitlement {
   plan: 'free' | 'monthly' | 'yearly' | 'lifetime';

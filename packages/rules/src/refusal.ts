@@ -1,11 +1,11 @@
-/** A request that the rules turn down. Its message is written for the operator. */
+/** A request that is turned down. Its message is written for the operator. */
 export class Refusal extends Error {
   override name = 'Refusal';
+  readonly code?: 'free_limit' | 'newer_database';
 
-  constructor(
-    message: string,
-    readonly code?: 'free_limit' | 'newer_database',
-  ) {
-    super(message);
+  /** A `cause` is the unexpected error behind it, which goes to the error log. */
+  constructor(message: string, options: { code?: Refusal['code']; cause?: unknown } = {}) {
+    super(message, 'cause' in options ? { cause: options.cause } : undefined);
+    this.code = options.code;
   }
 }

@@ -1,4 +1,13 @@
-import { amountsOfDraft, blankDraft, correctionsTo, draftFields, draftOfJob, isBlankDraft, parseIntake } from '../src';
+import {
+  amountsOfDraft,
+  blankDraft,
+  correctionsTo,
+  describeCorrection,
+  draftFields,
+  draftOfJob,
+  isBlankDraft,
+  parseIntake,
+} from '../src';
 
 import { checklistWith, sampleJob } from './support/samples';
 
@@ -18,7 +27,7 @@ describe('prefill', () => {
 });
 
 test('a draft is blank until anything is typed, photographed or checked', () => {
-  expect(isBlankDraft(draft({ step: 'Photos', name: '' }))).toBe(true);
+  expect(isBlankDraft(draft({ step: 'photos', name: '' }))).toBe(true);
   const started = [{ advance: '5' }, { photos: [photo('a', 'front')] }, { checklist: checklistWith() }];
   expect(started.map(draft).filter(isBlankDraft)).toEqual([]);
 });
@@ -42,11 +51,11 @@ describe('reading an intake', () => {
   });
 
   test.each([
-    [{ phone: '', problem: '' }, 'Customer', 'phone'],
-    [{ messagePhone: '123' }, 'Customer', 'messagePhone'],
-    [{ problem: ' ', advance: 'x' }, 'Device', 'problem'],
-    [{ advance: '-5' }, 'Device', 'advance'],
-    [{ checklist: checklistWith({ 4: { state: 'faulty', note: 'x'.repeat(501) } }) }, 'Checklist', undefined],
+    [{ phone: '', problem: '' }, 'customer', 'phone'],
+    [{ messagePhone: '123' }, 'customer', 'messagePhone'],
+    [{ problem: ' ', advance: 'x' }, 'device', 'problem'],
+    [{ advance: '-5' }, 'device', 'advance'],
+    [{ checklist: checklistWith({ 4: { state: 'faulty', note: 'x'.repeat(501) } }) }, 'checklist', undefined],
   ])('points to the first flaw (%#)', (changes, step, field) => {
     expect(parseIntake(filled(changes))).toEqual({ flaw: { step, field } });
   });
@@ -69,7 +78,9 @@ describe('corrections', () => {
   test('each is written out, with the checklist and the photos apart', () => {
     const job = sampleJob({ photos: [photo('a', 'front'), photo('b', 'back')] });
     const photos = [photo('b', 'back'), photo('c', 'damage')];
-    expect(correct(job, { phone: '9876543210', imei: '', checklist: checklistWith(), photos })).toEqual([
+    const events = correct(job, { phone: '9876543210', imei: '', checklist: checklistWith(), photos });
+    expect(events[0].changes[0]).toEqual({ field: 'phone', from: '919123456780', to: '919876543210' });
+    expect(events.map(({ kind, changes }) => ({ kind, changes: changes.map(describeCorrection) }))).toEqual([
       { kind: 'details', changes: ['Phone: 91234 56780 to 98765 43210', 'IMEI: 490154203237518 to none'] },
       { kind: 'checklist', changes: ['Touch: Faulty (dead strip at the top) to OK'] },
       { kind: 'photos', changes: ['Front photo removed', 'Damage photo added'] },

@@ -5,7 +5,6 @@ import {
   deviceName,
   formatDateTime,
   formatJobNumber,
-  untestableReason,
   jobsLeft,
   lastMidnight,
   listFaults,
@@ -13,6 +12,7 @@ import {
   parseJobPrefix,
   parseSearch,
   summariseChecklist,
+  untestableReason,
 } from '../src';
 
 import { fc } from './support/checks';

@@ -1,7 +1,7 @@
 import { getCountries, getExampleNumber, parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import examples from 'libphonenumber-js/mobile/examples';
 
-import { formatPhone, phoneFragment, parsePhone } from '../src';
+import { formatPhone, parsePhone, phoneFragment } from '../src';
 
 import { anyScript, digits, expectRow, fc, inScript } from './support/checks';
 import typedInput from './typedInput.json';

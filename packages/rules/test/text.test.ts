@@ -1,7 +1,7 @@
 import { runInNewContext } from 'node:vm';
 
 import * as rules from '../src';
-import { foldText, NEW_SHOP, optionalText, parseShopDetails, requiredText, TEXT_LIMITS, wellFormed } from '../src';
+import { foldText, newShop, optionalText, parseShopDetails, requiredText, TEXT_LIMITS, wellFormed } from '../src';
 
 import { anyText, fc } from './support/checks';
 import { sampleJob, sampleShop } from './support/samples';
@@ -45,7 +45,7 @@ test('folding ignores case, accents and apostrophes, but not Hindi vowels', () =
 });
 
 test('a form gives every value, or every error together', () => {
-  const typed = { ...NEW_SHOP, name: ' A & B ', phone: '98765 43210', jobPrefix: 'ab-' };
+  const typed = { ...newShop(), name: ' A & B ', phone: '98765 43210', jobPrefix: 'ab-' };
   expect(parseShopDetails(typed)).toEqual({
     values: { ...typed, name: 'A & B', phone: '919876543210', jobPrefix: 'AB' },
   });

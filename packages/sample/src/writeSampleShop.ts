@@ -2,7 +2,7 @@ import { mkdir, rename, rm } from 'node:fs/promises';
 import { dirname } from 'node:path';
 
 import { type Database, openDatabase, saveJob, setUpShop, type SqlDriver } from '@parchi/records';
-import { type Instant, NEW_SHOP } from '@parchi/rules';
+import { type Instant, newShop } from '@parchi/rules';
 
 import { drawLife } from './jobLife';
 import { seededRandom } from './random';
@@ -18,7 +18,7 @@ export interface SampleOptions {
 }
 
 const SHOP = {
-  ...NEW_SHOP,
+  ...newShop(),
   name: 'Shree Ganesh Mobile Care',
   phone: '918023456789',
   address: 'Shop 14, Station Road, Bengaluru 560002',
@@ -29,7 +29,7 @@ async function fillShop(driver: SqlDriver, { jobs, seed, premium, now = Date.now
   let clock = now;
   const { read } = await openDatabase(driver, { now: () => clock, newId: random.id });
   // The whole history is one unchecked transaction, for speed, since a half-written file is thrown away.
-  const database: Database = { read, write: read };
+  const database: Database = { read, write: read, withConnection: read };
   await driver.exec(`PRAGMA journal_mode = OFF; PRAGMA foreign_keys = OFF; PRAGMA ignore_check_constraints = ON;
     PRAGMA cache_size = -400000; BEGIN`);
   await setUpShop(database, SHOP);

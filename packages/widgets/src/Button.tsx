@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { Text } from './Text';
 import { colors, radius, space, type Tone } from './theme';
-import { ThemedIcon, type IconName } from './ThemedIcon';
+import { type IconName, ThemedIcon } from './ThemedIcon';
 import { Touchable, type TouchableProps } from './Touchable';
 
 export interface ButtonProps extends TouchableProps {

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Text } from './Text';
 import { colors, radius, space } from './theme';
-import { ThemedIcon, type IconName } from './ThemedIcon';
+import { type IconName, ThemedIcon } from './ThemedIcon';
 import { Touchable } from './Touchable';
 
 interface ChipProps {

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { t } from '@parchi/rules';
+
 import { Text } from './Text';
 import { colors, space } from './theme';
-import { ThemedIcon, type IconName } from './ThemedIcon';
+import { type IconName, ThemedIcon } from './ThemedIcon';
 
 /** Stands where there is nothing to show, and says what to do next. */
 export function EmptyState({ icon, text, children }: { icon: IconName; text: string; children?: ReactNode }) {
@@ -19,7 +21,7 @@ export function EmptyState({ icon, text, children }: { icon: IconName; text: str
 }
 
 export function Spinner() {
-  return <ActivityIndicator aria-label="Loading" color={colors.primary} style={styles.blank} />;
+  return <ActivityIndicator aria-label={t('Loading')} color={colors.primary} style={styles.blank} />;
 }
 
 const styles = StyleSheet.create({

@@ -9,8 +9,10 @@ import {
   useRef,
   useState,
 } from 'react';
-import { StyleSheet, TextInput as NativeInput, type TextInputProps as NativeInputProps, View } from 'react-native';
+import { TextInput as NativeInput, type TextInputProps as NativeInputProps, StyleSheet, View } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
+
+import { t } from '@parchi/rules';
 
 import { IconButton } from './Button';
 import { Text } from './Text';
@@ -100,7 +102,7 @@ export function Field({ ref, label, error, warning, confirmation, hint, beside, 
           />
           {showsClear && (
             <IconButton
-              label="Clear"
+              label={t('Clear')}
               icon="close"
               tone="secondary"
               tabIndex={-1}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { HStack } from './layout';
 import { Text } from './Text';
 import { radius, space, tints } from './theme';
-import { ThemedIcon, type IconName } from './ThemedIcon';
+import { type IconName, ThemedIcon } from './ThemedIcon';
 
 type NoticeTone = keyof typeof tints;
 

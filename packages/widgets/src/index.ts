@@ -11,6 +11,7 @@ export { useAsk } from './overlays/Question';
 export { Sheet } from './overlays/Sheet';
 export { Page, type PageProps } from './Page';
 export { Chip, ChipChoice, ChipGroup } from './Chip';
+export { Progress } from './Progress';
 export { SegmentedRadio } from './SegmentedRadio';
 export * from './theme';
 export { CheckboxRow } from './CheckboxRow';

@@ -1,4 +1,4 @@
-import { test, type Page } from '@playwright/test';
+import { type Page, test } from '@playwright/test';
 
 import { writeSampleShop } from '../../../packages/sample/src';
 

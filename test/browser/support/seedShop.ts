@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { copyFile } from 'node:fs/promises';
 
 import { changeStatus, type Database, openDatabase, saveJob, setUpShop } from '@parchi/records';
-import { blankDraft, type IntakeDraft, NEW_SHOP, parseIntake, type Status } from '@parchi/rules';
+import { blankDraft, type IntakeDraft, newShop, parseIntake, type Status } from '@parchi/rules';
 import { cachedSampleShop, openSqlite } from '@parchi/sample';
 
 export interface Seed {
@@ -22,7 +22,7 @@ export async function seedShop(file: string, { sampleJobs, jobs = [], more }: Se
   const driver = openSqlite(file);
   let clock: number | undefined;
   const database = await openDatabase(driver, { now: () => clock ?? Date.now(), newId: randomUUID });
-  await setUpShop(database, { ...NEW_SHOP, name: 'Sharma Mobile Care', phone: '919812345678' });
+  await setUpShop(database, { ...newShop(), name: 'Sharma Mobile Care', phone: '919812345678' });
 
   for (const [index, { status, at, ...typed }] of jobs.entries()) {
     clock = at;

@@ -1,3 +1,4 @@
+import { t } from '@parchi/rules';
 import { Button, Notice } from '@parchi/widgets';
 
 import { cameraSettings } from '../device/appSettings';
@@ -7,9 +8,9 @@ export function CameraRefused({ meanwhile }: { meanwhile: string }) {
     <Notice
       tone="warning"
       icon="camera-off-outline"
-      text={`The camera is not available. ${cameraSettings.where} ${meanwhile}`}
+      text={t('The camera is not available. {where} {meanwhile}', { where: t(cameraSettings.where), meanwhile })}
     >
-      {cameraSettings.open && <Button look="plain" label="Open settings" onPress={cameraSettings.open} />}
+      {cameraSettings.open && <Button look="plain" label={t('Open settings')} onPress={cameraSettings.open} />}
     </Notice>
   );
 }

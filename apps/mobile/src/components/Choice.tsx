@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, ThemedIcon, radius, HStack, space, Touchable, Text } from '@parchi/widgets';
+import { colors, HStack, radius, space, Text, ThemedIcon, Touchable } from '@parchi/widgets';
 
 interface Props {
   title: string;

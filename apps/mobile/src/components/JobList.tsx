@@ -3,8 +3,8 @@ import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { JobQuery } from '@parchi/records';
-import { formatDate, type JobSummary, lastMidnight } from '@parchi/rules';
-import { EmptyState, colors, space, Text } from '@parchi/widgets';
+import { formatDate, type JobSummary, lastMidnight, t } from '@parchi/rules';
+import { colors, EmptyState, space, Text } from '@parchi/widgets';
 
 import { recordsApi } from '../store/recordsApi';
 
@@ -17,7 +17,7 @@ const withDays = (jobs: JobSummary[]) =>
   jobs.flatMap((job, index): Line[] => {
     const above = jobs[index - 1];
     if (above && lastMidnight(above.createdAt) === lastMidnight(job.createdAt)) return [job];
-    return [{ id: `day of ${job.id}`, day: formatDate(job.createdAt) }, job];
+    return [{ id: `day-${job.id}`, day: formatDate(job.createdAt) }, job];
   });
 
 const renderLine = ({ item }: { item: Line }) =>
@@ -30,8 +30,10 @@ const renderLine = ({ item }: { item: Line }) =>
   );
 
 function emptyText({ filter, search }: JobQuery) {
-  if (search.trim()) return 'No job matches. Try part of the name, phone, IMEI or job number.';
-  return filter === 'all' ? 'No jobs yet — create your first job card.' : 'No jobs here. Choose All to see every job.';
+  if (search.trim()) return t('No job matches. Try part of the name, phone, IMEI or job number.');
+  return filter === 'all'
+    ? t('No jobs yet — create your first job card.')
+    : t('No jobs here. Choose All to see every job.');
 }
 
 export function JobList({ header, ...query }: JobQuery & { header?: ReactElement }) {

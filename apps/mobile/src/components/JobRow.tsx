@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 
-import { awaitsTelling, balanceOf, deviceTitle, formatBalance, type JobSummary, STAGE_LABELS } from '@parchi/rules';
-import { ListRow, HStack, Text } from '@parchi/widgets';
+import { awaitsTelling, balanceOf, deviceTitle, formatBalance, type JobSummary, STAGE_LABELS, t } from '@parchi/rules';
+import { HStack, ListRow, Text } from '@parchi/widgets';
 
 import { loadJob } from '../store/recordsApi';
 import { useAppDispatch } from '../store/store';
@@ -33,7 +33,7 @@ export const JobRow = memo(function JobRow({ job }: { job: JobSummary }) {
         </Text>
         {awaitsTelling(job) && (
           <Text kind="label" tone="danger">
-            Customer not told
+            {t('Customer not told')}
           </Text>
         )}
       </HStack>

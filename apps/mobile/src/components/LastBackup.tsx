@@ -1,4 +1,4 @@
-import { formatDateTime } from '@parchi/rules';
+import { formatDateTime, t } from '@parchi/rules';
 import { Text } from '@parchi/widgets';
 
 import { recordsApi } from '../store/recordsApi';
@@ -8,7 +8,7 @@ export function LastBackup() {
   if (backup === undefined) return null;
   return (
     <Text tone="secondary" kind="caption">
-      {backup ? `Last backup: ${formatDateTime(backup.createdAt)}` : 'No backup yet'}
+      {backup ? t('Last backup: {date}', { date: formatDateTime(backup.createdAt) }) : t('No backup yet')}
     </Text>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { t } from '@parchi/rules';
 import { Button, EmptyState, Spinner } from '@parchi/widgets';
 
 import { failureOf } from '../store/failure';
@@ -14,7 +15,7 @@ export function Loaded<Data>({ query: { data, error, refetch }, children }: Prop
   if (!error) return data === undefined ? <Spinner /> : children?.(data);
   return (
     <EmptyState icon="alert-circle-outline" text={failureOf(error).message}>
-      <Button label="Try again" onPress={refetch} />
+      <Button label={t('Try again')} onPress={refetch} />
     </EmptyState>
   );
 }

@@ -2,12 +2,12 @@ import { useEffect, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { formatDateTime, type Photo, SLOT_LABELS } from '@parchi/rules';
-import { colors, IconButton, Overlay, radius, HStack, space, Touchable, usePresent, Text } from '@parchi/widgets';
+import { formatDateTime, type Photo, SLOT_LABELS, t } from '@parchi/rules';
+import { colors, HStack, IconButton, Overlay, radius, space, Text, Touchable, usePresent } from '@parchi/widgets';
 
 import { showFile } from '../device/files';
 
-const nameOf = (photo: Photo) => `${SLOT_LABELS[photo.slot]} photo`;
+const nameOf = (photo: Photo) => t('{slot} photo', { slot: SLOT_LABELS[photo.slot] });
 
 function Picture({ photo, fit }: { photo: Photo; fit: 'cover' | 'contain' }) {
   const [uri, setUri] = useState<string>();
@@ -29,7 +29,7 @@ function FullScreenPhoto({ photo, onClose }: { photo: Photo; onClose: () => void
           <Text tone="onPrimary" style={styles.fill}>
             {SLOT_LABELS[photo.slot]} · {formatDateTime(photo.takenAt)}
           </Text>
-          <IconButton label="Close" icon="close" tone="onPrimary" onPress={onClose} />
+          <IconButton label={t('Close')} icon="close" tone="onPrimary" onPress={onClose} />
         </HStack>
         <Picture photo={photo} fit="contain" />
       </SafeAreaView>
@@ -42,7 +42,7 @@ export function Thumbnail({ photo }: { photo: Photo }) {
   const present = usePresent();
   return (
     <Touchable
-      aria-label={`View ${nameOf(photo).toLowerCase()}`}
+      aria-label={t('View {name}', { name: nameOf(photo).toLowerCase() })}
       onPress={() => present((close) => <FullScreenPhoto photo={photo} onClose={close} />)}
     >
       <View style={styles.thumbnail}>

@@ -2,6 +2,7 @@ import { type BarcodeType, CameraView, useCameraPermissions } from 'expo-camera'
 import { type ReactNode, useEffect, useState } from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
 
+import { t } from '@parchi/rules';
 import { colors, IconButton, Page, radius, space, Text } from '@parchi/widgets';
 
 import { prepareBarcodeDecoder } from '../device/barcodeDecoder';
@@ -48,11 +49,11 @@ export function Scanner({ title, hint, barcodeTypes, onCode, onClose, footer }: 
     <Page
       list
       title={title}
-      leading={<IconButton label="Close" icon="close" onPress={onClose} />}
+      leading={<IconButton label={t('Close')} icon="close" onPress={onClose} />}
       actions={
         live && (
           <IconButton
-            label={torch ? 'Torch off' : 'Torch'}
+            label={torch ? t('Torch off') : t('Torch')}
             icon={torch ? 'flash-off' : 'flash'}
             onPress={() => setTorch(!torch)}
           />
@@ -76,7 +77,7 @@ export function Scanner({ title, hint, barcodeTypes, onCode, onClose, footer }: 
             </Text>
           </>
         )}
-        {refused && <CameraRefused meanwhile="You can also type the number." />}
+        {refused && <CameraRefused meanwhile={t('You can also type the number.')} />}
       </View>
     </Page>
   );

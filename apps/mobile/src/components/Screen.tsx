@@ -1,6 +1,7 @@
 import { DrawerActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { t } from '@parchi/rules';
 import { IconButton, Notice, Page, type PageProps } from '@parchi/widgets';
 
 import { hostSettings } from '../device/hostSettings';
@@ -10,13 +11,15 @@ export function Screen({ pinned, ...page }: PageProps) {
   const navigation = useNavigation();
   const [leading] = useState(() =>
     navigation.getState()?.type === 'drawer' ? (
-      <IconButton label="Menu" icon="menu" onPress={() => navigation.dispatch(DrawerActions.openDrawer())} />
+      <IconButton label={t('Menu')} icon="menu" onPress={() => navigation.dispatch(DrawerActions.openDrawer())} />
     ) : (
-      navigation.canGoBack() && <IconButton label="Go back" icon="chevron-left" onPress={() => navigation.goBack()} />
+      navigation.canGoBack() && (
+        <IconButton label={t('Go back')} icon="chevron-left" onPress={() => navigation.goBack()} />
+      )
     ),
   );
   const demoMark = hostSettings.demo && (
-    <Notice tone="warning" icon="flask-outline" text="Demo shop with sample data" />
+    <Notice tone="warning" icon="flask-outline" text={t('Demo shop with sample data')} />
   );
   return (
     <Page

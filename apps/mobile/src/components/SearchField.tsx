@@ -1,13 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
+import { t } from '@parchi/rules';
 import { Field, type FieldProps, space } from '@parchi/widgets';
 
 export function SearchField(props: Omit<FieldProps, 'label'>) {
   return (
     <View style={styles.search}>
       <Field
-        label="Search"
-        placeholder="Name, phone, IMEI or job number"
+        label={t('Search')}
+        placeholder={t('Name, phone, IMEI or job number')}
         returnKeyType="search"
         autoCapitalize="none"
         autoCorrect={false}

@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 
-import { colors, fonts, radius, HStack, space, TOUCH_TARGET, Text } from '@parchi/widgets';
+import { colors, fonts, HStack, radius, space, Text, TOUCH_TARGET } from '@parchi/widgets';
 
 import type { DateTimeFieldProps } from './DateTimeField';
 

@@ -1,6 +1,8 @@
 import { openSettings } from 'expo-linking';
 
-export const cameraSettings: { where: string; open: (() => Promise<void>) | null } = {
-  where: 'Allow the camera for Parchi in the phone’s settings.',
+import { type Message, msg } from '@parchi/rules';
+
+export const cameraSettings: { where: Message; open: (() => Promise<void>) | null } = {
+  where: msg('Allow the camera for Parchi in the phone’s settings.'),
   open: openSettings,
 };

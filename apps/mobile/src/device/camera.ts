@@ -6,7 +6,7 @@ import {
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 
-import { Refusal } from '@parchi/rules';
+import { Refusal, t } from '@parchi/rules';
 
 import { discardCameraLeftovers, discardTemporary, keepFile } from './files';
 
@@ -38,7 +38,7 @@ export async function keepShot(shot: Shot, filePath: string) {
   }
   try {
     const image = await editor.renderAsync().catch(() => {
-      throw new Refusal('It could not be read as a picture.');
+      throw new Refusal(t('It could not be read as a picture.'));
     });
     const { uri } = await image
       .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })

@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
-import { CARD_PAGE, type Job, Refusal, type Shop } from '@parchi/rules';
+import { CARD_PAGE, type Job, Refusal, type Shop, t } from '@parchi/rules';
 
 import { jobCardPage } from './jobCardPage';
 
@@ -23,7 +23,7 @@ async function makePdf(job: Job, shop: Shop) {
     await new File(uri).move(pdf);
     return pdf.uri;
   } catch {
-    throw new Refusal('The job card could not be made. Check that the phone has free storage, and try again.');
+    throw new Refusal(t('The job card could not be made. Check that the phone has free storage, and try again.'));
   }
 }
 
@@ -35,7 +35,7 @@ export async function printJobCard(job: Job, shop: Shop): Promise<void> {
   } catch (error) {
     // This is how iOS reports that the dialog was closed.
     if ((error as { code?: string }).code === 'ERR_PRINT_INCOMPLETE') return;
-    throw new Refusal('The job card could not be printed. Try again, or use Share PDF.');
+    throw new Refusal(t('The job card could not be printed. Try again, or use Share PDF.'));
   }
 }
 
@@ -43,6 +43,6 @@ export async function shareJobCard(job: Job, shop: Shop): Promise<void> {
   await shareAsync(await makePdf(job, shop), {
     mimeType: 'application/pdf',
     UTI: 'com.adobe.pdf',
-    dialogTitle: `Job card ${job.jobNumber}`,
+    dialogTitle: t('Job card {jobNumber}', { jobNumber: job.jobNumber }),
   });
 }

@@ -1,4 +1,4 @@
-import type { Job, Shop } from '@parchi/rules';
+import { type Job, type Shop, t } from '@parchi/rules';
 
 import { jobCardPage } from './jobCardPage';
 
@@ -17,7 +17,7 @@ let lastFrame: HTMLIFrameElement | undefined;
 
 async function loadInFrame(srcdoc: string) {
   lastFrame?.remove();
-  const frame = Object.assign(document.createElement('iframe'), { srcdoc, title: 'Job card' });
+  const frame = Object.assign(document.createElement('iframe'), { srcdoc, title: t('Job card') });
   // A frame with `display: none` loads no fonts.
   frame.style.cssText = 'position: fixed; top: 0; width: 0; height: 0; border: 0; visibility: hidden';
   lastFrame = document.body.appendChild(frame);

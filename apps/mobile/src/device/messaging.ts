@@ -1,7 +1,7 @@
 import { openURL } from 'expo-linking';
 import { Share } from 'react-native';
 
-import { encodeMessage, Refusal } from '@parchi/rules';
+import { encodeMessage, Refusal, t } from '@parchi/rules';
 
 /** Opens the chat with the text filled in, or else the share sheet. Null is a dismissal, which only iOS reports. */
 export async function openChat(phone: string, text: string): Promise<'whatsapp' | 'shared' | null> {
@@ -18,6 +18,6 @@ export async function openChat(phone: string, text: string): Promise<'whatsapp' 
 export async function openDialler(phone: string): Promise<void> {
   await openURL(`tel:+${phone}`).catch(() => {
     // iOS asks before it calls, and reports Cancel as a failure.
-    throw new Refusal('It was cancelled, or this device cannot make calls.');
+    throw new Refusal(t('It was cancelled, or this device cannot make calls.'));
   });
 }

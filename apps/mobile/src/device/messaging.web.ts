@@ -1,8 +1,8 @@
-import { encodeMessage, Refusal } from '@parchi/rules';
+import { encodeMessage, Refusal, t } from '@parchi/rules';
 
 export async function openChat(phone: string, text: string): Promise<'whatsapp'> {
   const tab = window.open(`https://wa.me/${phone}?text=${encodeMessage(text)}`, '_blank');
-  if (!tab) throw new Refusal('The browser blocked the WhatsApp tab. Allow pop-ups for this site and send again.');
+  if (!tab) throw new Refusal(t('The browser blocked the WhatsApp tab. Allow pop-ups for this site and send again.'));
   // Not the "noopener" feature, which would hide whether the tab opened.
   tab.opener = null;
   return 'whatsapp';

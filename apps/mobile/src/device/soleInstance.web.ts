@@ -1,4 +1,4 @@
-import { Refusal } from '@parchi/rules';
+import { Refusal, t } from '@parchi/rules';
 
 /** Long enough for a page that is being reloaded to let go. */
 const WAIT_MS = 1500;
@@ -12,6 +12,6 @@ export const claimSoleInstance = (): Promise<void> =>
       .request('parchi-database', { signal: AbortSignal.timeout(WAIT_MS) }, () => new Promise(() => resolve()))
       .catch(() => {
         claim = undefined;
-        reject(new Refusal('Parchi is already open in another tab. Use that one, or close it and try again.'));
+        reject(new Refusal(t('Parchi is already open in another tab. Use that one, or close it and try again.')));
       });
   }));

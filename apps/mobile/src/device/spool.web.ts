@@ -1,4 +1,4 @@
-import { type Bytes, BackendError, type Spool } from '@parchi/backend';
+import { BackendError, type Bytes, type Spool } from '@parchi/backend';
 
 const NAME = 'backup.spool';
 

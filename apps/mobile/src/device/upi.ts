@@ -4,7 +4,7 @@ import { canOpenURL, openURL } from 'expo-linking';
 import { Platform } from 'react-native';
 
 import type { UpiApp } from '@parchi/backend';
-import { Refusal } from '@parchi/rules';
+import { Refusal, t } from '@parchi/rules';
 
 interface DeviceModule {
   activitiesFor(link: string): Promise<{ packageName: string; className: string; label: string }[]>;
@@ -58,6 +58,6 @@ async function launch(id: string, link: string) {
 
 export async function openUpiApp({ id, name }: UpiApp, link: string): Promise<void> {
   await launch(id, link).catch(() => {
-    throw new Refusal(`${name} could not be opened. Choose another app, or pay by QR.`);
+    throw new Refusal(t('{name} could not be opened. Choose another app, or pay by QR.', { name }));
   });
 }

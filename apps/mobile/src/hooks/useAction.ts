@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 
+import { t } from '@parchi/rules';
 import { useAsk } from '@parchi/widgets';
 
 import { failureOf } from '../store/failure';
@@ -14,7 +15,7 @@ export function useAction<Args extends unknown[]>(failureTitle: string, work: (.
     try {
       await work(...args);
     } catch (error) {
-      void ask({ title: failureTitle, text: failureOf(error).message, dismiss: 'OK' });
+      void ask({ title: failureTitle, text: failureOf(error).message, dismiss: t('OK') });
     } finally {
       running.current = false;
     }

@@ -1,34 +1,45 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
-import type { ParsedForm } from '@parchi/rules';
+import type { FormErrors, ParsedForm } from '@parchi/rules';
 import type { Focusable } from '@parchi/widgets';
 
-/** Holds a small form's text. Errors show from the first try to submit, and then follow the typing. */
-export function useTypedForm<Values>(
-  read: (typed: Record<keyof Values, string>) => ParsedForm<Values>,
-  initial: Record<keyof Values, string>,
+export type Form<Typed, Values = Typed> = ReturnType<typeof useForm<Typed & object, Values>>;
+
+/** Holds a form's state. Errors show from the first try to submit, and then follow the typing. */
+export function useForm<Typed extends object, Values>(
+  parse: (typed: Typed) => ParsedForm<Values>,
+  initial: NoInfer<Typed>,
 ) {
-  const [typed, setTyped] = useState(initial);
+  const [opening] = useState(initial);
+  const [typed, setTyped] = useState(opening);
   const [tried, setTried] = useState(false);
-  const inputs = useRef(new Map<keyof Values, Focusable | null>());
-  const names = Object.keys(initial) as (keyof Values)[];
-  const { values, errors } = read(typed);
-  const focus = (name?: keyof Values) => name && inputs.current.get(name)?.focus();
+  const [inputs] = useState(() => new Map<keyof Typed, Focusable | null>());
+  const names = Object.keys(opening) as (keyof Typed)[];
+  const { values, errors = {} } = parse(typed) as { values?: Values; errors?: FormErrors<Typed> };
+  const errorOf = (name: keyof Typed) => (errors as FormErrors<Typed>)[name];
+  const focus = (name?: keyof Typed) => name && inputs.get(name)?.focus();
+  const set = <Name extends keyof Typed>(name: Name, value: Typed[Name]) =>
+    setTyped((before) => ({ ...before, [name]: value }));
 
   return {
     typed,
-    changed: names.some((name) => typed[name] !== initial[name]),
+    /** Undefined while any field has an error. */
+    values,
+    changed: names.some((name) => typed[name] !== opening[name]),
+    errorOf,
     focus,
-    field: (name: keyof Values) => ({
-      ref: (input: Focusable | null) => void inputs.current.set(name, input),
+    set,
+    /** The props of a text field. */
+    field: (name: keyof Typed) => ({
+      ref: (input: Focusable | null) => void inputs.set(name, input),
       value: typed[name] as string,
-      onChangeText: (text: string) => setTyped((before) => ({ ...before, [name]: text })),
-      error: tried ? errors?.[name] : undefined,
+      onChangeText: (text: string) => set(name, text as Typed[typeof name]),
+      error: tried ? errorOf(name) : undefined,
     }),
     /** The values, or else undefined with the focus on the first error. */
     submit() {
       setTried(true);
-      focus(names.find((name) => errors?.[name]));
+      focus(names.find(errorOf));
       return values;
     },
   };

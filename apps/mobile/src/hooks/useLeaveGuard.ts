@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
+import { t } from '@parchi/rules';
 import { useAsk } from '@parchi/widgets';
 
 /** Asks before unsaved changes are left behind. Gives the way to leave without the question, once they are saved. */
@@ -12,10 +13,10 @@ export function useLeaveGuard(changed: boolean, onLeft?: () => unknown) {
 
   usePreventRemove(changed, async ({ data }) => {
     const question = {
-      title: 'Discard your changes?',
-      choices: ['Discard'],
+      title: t('Discard your changes?'),
+      choices: { discard: t('Discard') },
       destructive: true,
-      dismiss: 'Keep editing',
+      dismiss: t('Keep editing'),
     };
     if (asking.current) return;
     asking.current = true;

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { draftFields } from '@parchi/rules';
+import { draftFields, t } from '@parchi/rules';
 import { useAsk } from '@parchi/widgets';
 
 import { begunDraft } from '../store/drafts';
@@ -16,7 +16,7 @@ export function useNewJob() {
   const { dispatch, getState } = useAppStore();
   const ask = useAsk();
 
-  return useAction('A new job could not be started', async () => {
+  return useAction(t('A new job could not be started'), async () => {
     const left = await dispatch(recordsApi.endpoints.jobsLeft.initiate(undefined, FRESH)).unwrap();
     if (left === 0) return navigation.navigate('Premium');
 
@@ -25,13 +25,13 @@ export function useNewJob() {
     if (draft) {
       const { name, phone } = draftFields(draft);
       const answer = await ask({
-        title: 'An intake is unfinished',
+        title: t('An intake is unfinished'),
         text: [name, phone].filter(Boolean).join(', '),
-        choices: ['Continue it', 'Discard it and start anew'],
-        dismiss: 'Not now',
+        choices: { resume: t('Continue it'), discard: t('Discard it and start anew') },
+        dismiss: t('Not now'),
       });
       if (!answer) return;
-      if (answer !== 'Continue it') void dispatch(closeDraft('fresh'));
+      if (answer === 'discard') void dispatch(closeDraft('fresh'));
     }
     navigation.navigate('NewJob');
   });

@@ -2,8 +2,8 @@ import { type DrawerContentComponentProps, useDrawerStatus } from '@react-naviga
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { formatPhone } from '@parchi/rules';
-import { colors, ThemedIcon, radius, space, Touchable, Text } from '@parchi/widgets';
+import { formatPhone, t } from '@parchi/rules';
+import { colors, radius, space, Text, ThemedIcon, Touchable } from '@parchi/widgets';
 
 import { LastBackup } from '../components/LastBackup';
 import { useShop } from '../hooks/useShop';
@@ -27,20 +27,20 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
         </View>
       </View>
       <ScrollView contentContainerStyle={styles.items}>
-        {Object.entries(DRAWER_SCREENS).map(([name, { icon }]) => {
+        {Object.entries(DRAWER_SCREENS).map(([name, { title, icon }]) => {
           const active = name === state.routes[state.index]?.name;
           const ink = active ? 'onPrimary' : 'secondary';
           return (
             <Touchable
               key={name}
-              aria-label={name}
+              aria-label={t(title)}
               tabIndex={closed ? -1 : 0}
               onPress={() => navigation.navigate(name)}
               style={[styles.item, active && styles.active]}
             >
               <ThemedIcon name={icon} tone={ink} />
               <Text kind="strong" tone={ink}>
-                {name}
+                {t(title)}
               </Text>
             </Touchable>
           );

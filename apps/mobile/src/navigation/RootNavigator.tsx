@@ -45,7 +45,7 @@ export function RootNavigator() {
       <Stack.Navigator screenLayout={screenShell} screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
         {isSetUp && <Stack.Screen name="Home" component={HomeDrawer} />}
         {Object.entries(STACK_SCREENS)
-          .filter(([, { shown }]) => shown === 'always' || isSetUp !== (shown === 'before setup'))
+          .filter(([, { shown }]) => shown === 'always' || isSetUp !== (shown === 'beforeSetup'))
           .map(([name, { component }]) => (
             <Stack.Screen key={name} name={name as keyof StackParams} component={component as ComponentType} />
           ))}

@@ -2,18 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 
+import { t } from '@parchi/rules';
 import { Button, EmptyState, Presenter, useDismissTop } from '@parchi/widgets';
 
 import { Screen } from '../components/Screen';
+import { logError } from '../store/errorLog';
 
 function Crashed({ resetErrorBoundary }: FallbackProps) {
   return (
-    <Screen title="Something went wrong">
+    <Screen title={t('Something went wrong')}>
       <EmptyState
         icon="alert-circle-outline"
-        text="This screen stopped working. Your jobs and any unfinished intake are safe."
+        text={t('This screen stopped working. Your jobs and any unfinished intake are safe.')}
       >
-        <Button label="Try again" look="filled" onPress={resetErrorBoundary} />
+        <Button label={t('Try again')} look="filled" onPress={resetErrorBoundary} />
       </EmptyState>
     </Screen>
   );
@@ -35,7 +37,7 @@ function CloseOverlayOnBack() {
 
 /** Gives every screen a place for its sheets, and keeps its crash from taking the app down. */
 export const screenShell = ({ children }: { children: ReactElement }) => (
-  <ErrorBoundary FallbackComponent={Crashed}>
+  <ErrorBoundary FallbackComponent={Crashed} onError={logError}>
     <Presenter>
       <CloseOverlayOnBack />
       {children}

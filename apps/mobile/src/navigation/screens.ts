@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import { type Message, msg } from '@parchi/rules';
 import type { IconName } from '@parchi/widgets';
 
 import { BackupScreen } from '../screens/Backup/BackupScreen';
@@ -26,18 +27,26 @@ interface StackEntry<Name extends keyof StackParams> {
   path: string;
   component: ComponentType<ScreenProps<Name>>;
   /** Most screens need a shop that is set up. */
-  shown?: 'before setup' | 'always';
+  shown?: 'beforeSetup' | 'always';
 }
 
-export const DRAWER_SCREENS: Record<keyof DrawerParams, { path: string; icon: IconName; component: ComponentType }> = {
-  Dashboard: { path: '', icon: 'view-dashboard-outline', component: ShopDashboardScreen },
-  Jobs: { path: 'jobs', icon: 'clipboard-list-outline', component: JobsScreen },
-  Customers: { path: 'customers', icon: 'account-multiple-outline', component: CustomersScreen },
-  Settings: { path: 'settings', icon: 'tune', component: SettingsMenuScreen },
+export const DRAWER_SCREENS: Record<
+  keyof DrawerParams,
+  { title: Message; path: string; icon: IconName; component: ComponentType }
+> = {
+  Dashboard: { title: msg('Dashboard'), path: '', icon: 'view-dashboard-outline', component: ShopDashboardScreen },
+  Jobs: { title: msg('Jobs'), path: 'jobs', icon: 'clipboard-list-outline', component: JobsScreen },
+  Customers: {
+    title: msg('Customers'),
+    path: 'customers',
+    icon: 'account-multiple-outline',
+    component: CustomersScreen,
+  },
+  Settings: { title: msg('Settings'), path: 'settings', icon: 'tune', component: SettingsMenuScreen },
 };
 
 export const STACK_SCREENS: { [Name in Exclude<keyof StackParams, 'Home'>]: StackEntry<Name> } = {
-  Setup: { path: 'setup', component: SetupScreen, shown: 'before setup' },
+  Setup: { path: 'setup', component: SetupScreen, shown: 'beforeSetup' },
   NewJob: { path: 'new', component: NewJobScreen },
   Job: { path: 'jobs/:jobId', component: JobScreen },
   EditIntake: { path: 'jobs/:jobId/edit', component: EditIntakeScreen },

@@ -1,6 +1,6 @@
 import { BackendError, type BackupTools, type Outgoing, sendBackup, type StoredBackup } from '@parchi/backend';
 import * as records from '@parchi/records';
-import { Refusal } from '@parchi/rules';
+import { Refusal, t } from '@parchi/rules';
 
 import { loadBackupCrypto } from '../device/backupCrypto';
 import { readFile } from '../device/files';
@@ -8,7 +8,7 @@ import { createSpool, freeBytes } from '../device/spool';
 
 import { recordsApi } from './recordsApi';
 import { backupStore } from './server';
-import { type ServerTask, isUnderWay, runServerTask } from './serverTasks';
+import { isUnderWay, runServerTask, type ServerTask } from './serverTasks';
 import type { Thunk } from './store';
 
 /** A backup and a restore would share one spool, and each would change what the other reads. */
@@ -16,7 +16,8 @@ export const toolsFor =
   (task: ServerTask): Thunk<BackupTools> =>
   (_dispatch, getState) => {
     const { backup, restore } = getState().serverTasks;
-    if (isUnderWay(backup) && isUnderWay(restore)) throw new Refusal('Finish or cancel the backup in progress first.');
+    if (isUnderWay(backup) && isUnderWay(restore))
+      throw new Refusal(t('Finish or cancel the backup in progress first.'));
     return { ...task, store: backupStore, crypto: loadBackupCrypto(), createSpool, freeBytes };
   };
 

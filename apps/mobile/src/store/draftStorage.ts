@@ -1,54 +1,70 @@
+import { createListenerMiddleware } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
 import { storeDrafts, storeMessageEdits } from '@parchi/records';
 import { isBlankDraft } from '@parchi/rules';
 
 import { draftActions } from './drafts';
+import type { Services } from './endpoints';
 import { failureOf } from './failure';
-import type { AppState, AppStore, Thunk } from './store';
+import type { AppDispatch, AppState, Thunk } from './store';
 
-/** Stores the drafts as they stand now. */
-export const flushDrafts =
-  (): Thunk =>
-  async (_dispatch, getState, { database }) => {
-    const { fresh, edit } = getState().drafts;
-    const drafts = [fresh, edit].filter((draft) => draft !== undefined).filter((draft) => !isBlankDraft(draft));
-    await storeDrafts(database, drafts);
-  };
-
-const flushMessageEdits =
-  (): Thunk =>
-  (_dispatch, getState, { database }) =>
-    storeMessageEdits(database, getState().messageEdits);
-
-/** Flushes as the watched parts change. Keys typed during a write share the next one, so writes never pile up. */
-function keepStored(
-  { getState, dispatch, subscribe }: AppStore,
-  watch: (state: AppState) => unknown[],
-  flush: () => Thunk,
+/** Gives a thunk that stores a part of the state, unless the database holds it as it is already. */
+function storing<Item>(
+  select: (state: AppState) => Item[],
+  store: (database: Services['database'], items: Item[]) => Promise<void>,
 ) {
-  let written = watch(getState());
-  let writing = false;
-
-  async function catchUp() {
-    if (writing || shallowEqual(written, watch(getState()))) return;
-    writing = true;
-    // The suggestions that this key calls for get into the database's queue first.
-    await new Promise((resolve) => setTimeout(resolve));
-    written = watch(getState());
-    const failure = await dispatch(flush()).then(
-      () => undefined,
-      (error: unknown) => failureOf(error).message,
-    );
-    writing = false;
-    if (failure !== getState().drafts.storageFailure) dispatch(draftActions.stored(failure));
-    await catchUp();
-  }
-  return subscribe(catchUp);
+  const stored = new WeakMap<Services, Item[]>();
+  const flush: Thunk = async (_dispatch, getState, services) => {
+    const items = select(getState());
+    if (shallowEqual(items, stored.get(services))) return;
+    await store(services.database, items);
+    stored.set(services, items);
+  };
+  const markStored: Thunk<void> = (_dispatch, getState, services) => void stored.set(services, select(getState()));
+  return { flush, markStored };
 }
 
-export const keepDraftsStored = (store: AppStore) =>
-  keepStored(store, ({ drafts }) => [drafts.fresh, drafts.edit], flushDrafts);
+const drafts = storing(
+  ({ drafts: { fresh, edit } }) =>
+    [fresh, edit].filter((draft) => draft !== undefined).filter((draft) => !isBlankDraft(draft)),
+  storeDrafts,
+);
+const messageEdits = storing((state) => state.messageEdits, storeMessageEdits);
 
-export const keepMessageEditsStored = (store: AppStore) =>
-  keepStored(store, ({ messageEdits }) => messageEdits, flushMessageEdits);
+export const flushDrafts = () => drafts.flush;
+
+/** Says that the state was just loaded from the database, so that a start writes nothing. */
+export const markDraftsStored = (): Thunk<void> => (dispatch) => {
+  dispatch(drafts.markStored);
+  dispatch(messageEdits.markStored);
+};
+
+/** Stores drafts and edited messages as they change. Keys typed during a write share the next one. */
+export function createDraftListener() {
+  const listener = createListenerMiddleware();
+  const startListening = listener.startListening.withTypes<AppState, AppDispatch>();
+
+  function keepStored(watch: (state: AppState) => unknown[], flush: Thunk) {
+    startListening({
+      predicate: (_action, state, before) => !shallowEqual(watch(state), watch(before)),
+      async effect(_action, { getState, dispatch, delay, subscribe, unsubscribe }) {
+        unsubscribe();
+        for (let written; !shallowEqual(written, watch(getState()));) {
+          // The suggestions that this key calls for get into the database's queue first.
+          await delay(0);
+          written = watch(getState());
+          const failure = await dispatch(flush).then(
+            () => undefined,
+            (error: unknown) => failureOf(error).message,
+          );
+          if (failure !== getState().drafts.storageFailure) dispatch(draftActions.stored(failure));
+        }
+        subscribe();
+      },
+    });
+  }
+  keepStored((state) => [state.drafts.fresh, state.drafts.edit], drafts.flush);
+  keepStored((state) => state.messageEdits, messageEdits.flush);
+  return listener.middleware;
+}

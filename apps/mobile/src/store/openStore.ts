@@ -9,7 +9,8 @@ import { openSqlite } from '../device/sqlite';
 
 import { followClock } from './clock';
 import { draftActions, kindOfDraft } from './drafts';
-import { keepDraftsStored, keepMessageEditsStored } from './draftStorage';
+import { markDraftsStored } from './draftStorage';
+import { logError } from './errorLog';
 import { messageEditsLoaded } from './messageEdits';
 import { recoverPhoto, tidyFiles } from './photos';
 import { followPremium } from './premium';
@@ -19,26 +20,35 @@ import { type AppStore, createStore } from './store';
 const databaseName = hostSettings.demo ? `demo${hostSettings.seedUrl?.replace(/\W/g, '-')}.db` : 'parchi.db';
 
 /** Opens the database, and gives a store that holds the shop and any unfinished intake. */
-export async function openStore() {
+export async function openStore(onUpgradeProgress?: (fraction: number) => void) {
   await claimSoleInstance();
   await seedDatabase(databaseName);
-  const database = await openDatabase(await openSqlite(databaseName), { now: () => Date.now(), newId });
+  const database = await openDatabase(await openSqlite(databaseName), {
+    now: () => Date.now(),
+    newId,
+    onUpgradeProgress,
+  });
   const store = createStore({ database });
-  await store.dispatch(recordsApi.endpoints.shop.initiate()).unwrap();
+  const [drafts, messageEdits] = await Promise.all([
+    getDrafts(database),
+    getMessageEdits(database),
+    store.dispatch(recordsApi.endpoints.shop.initiate()).unwrap(),
+  ]);
+  for (const draft of drafts) store.dispatch(draftActions.opened(draft));
+  store.dispatch(messageEditsLoaded(messageEdits));
+  store.dispatch(markDraftsStored());
 
-  for (const draft of await getDrafts(database)) {
-    store.dispatch(draftActions.opened(draft));
+  for (const draft of drafts) {
     // A picture that cannot be recovered leaves its slot empty, for the operator to take again.
-    if (draft.atCamera) store.dispatch(recoverPhoto(kindOfDraft(draft), draft.atCamera)).catch(() => undefined);
+    if (draft.atCamera) store.dispatch(recoverPhoto(kindOfDraft(draft), draft.atCamera)).catch(logError);
   }
-  store.dispatch(messageEditsLoaded(await getMessageEdits(database)));
   void store.dispatch(tidyFiles());
-  discardSpool().catch(() => undefined);
+  discardSpool().catch(logError);
   return store;
 }
 
 /** Starts what runs beside the screens, and gives the way to stop it. */
 export function runBackgroundWork(store: AppStore) {
-  const stops = [keepDraftsStored, keepMessageEditsStored, followClock, followPremium].map((start) => start(store));
+  const stops = [followClock, followPremium].map((start) => start(store));
   return () => stops.forEach((stop) => stop());
 }

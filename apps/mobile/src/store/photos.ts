@@ -6,6 +6,7 @@ import { deleteFile } from '../device/files';
 
 import { draftActions, type DraftKind } from './drafts';
 import { flushDrafts } from './draftStorage';
+import { logError } from './errorLog';
 import type { Thunk } from './store';
 
 /** Runs work on photo files one piece at a time, so that a sweep never takes a file that is about to be claimed. */
@@ -18,7 +19,7 @@ export const tidyFiles =
     withFiles(async () => {
       await dispatch(flushDrafts());
       await sweepLooseFiles(database, deleteFile);
-    }).catch(() => undefined);
+    }).catch(logError);
 
 const keepPhotoFor =
   (kind: DraftKind, target: PhotoTarget, getShot: () => Promise<Shot | undefined>): Thunk =>

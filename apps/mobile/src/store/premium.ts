@@ -1,7 +1,13 @@
 import { getRandomValues } from 'expo-crypto';
 
-import { createPaymentGateway, createRecoveryCode, settleInSandbox } from '@parchi/backend';
-import type { PaidPlan, PaymentGateway, PayMethod } from '@parchi/backend';
+import {
+  createPaymentGateway,
+  createRecoveryCode,
+  type PaidPlan,
+  type PaymentGateway,
+  type PayMethod,
+  settleInSandbox,
+} from '@parchi/backend';
 import * as records from '@parchi/records';
 
 import { onChanceToRetry } from '../device/connection';

@@ -1,6 +1,6 @@
 import { type Account, fetchBackup, type Secrets, type StoredBackup } from '@parchi/backend';
 import * as records from '@parchi/records';
-import { Refusal } from '@parchi/rules';
+import { Refusal, t } from '@parchi/rules';
 
 import { writeFile } from '../device/files';
 
@@ -12,7 +12,7 @@ import { tidyFiles } from './photos';
 import { movePaymentsTo, premiumChanged } from './premium';
 import { FRESH, recordsApi } from './recordsApi';
 import { backupStore } from './server';
-import { type ServerTask, runServerTask } from './serverTasks';
+import { runServerTask, type ServerTask } from './serverTasks';
 import type { Thunk } from './store';
 
 export type { Manifest } from '@parchi/records';
@@ -27,7 +27,7 @@ export const lookUpCode =
     dispatch(
       runServerTask('lookup', async () => {
         const account = await backupStore.account(code);
-        if (!account.grant) throw new Refusal('No purchase or backup is stored under this recovery code.');
+        if (!account.grant) throw new Refusal(t('No purchase or backup is stored under this recovery code.'));
         await records.adoptRecoveryCode(database, { code, grant: account.grant });
         dispatch(premiumChanged());
         await dispatch(movePaymentsTo(code));

@@ -1,7 +1,14 @@
-import { combineSlices, configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
+import {
+  combineSlices,
+  configureStore,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 
 import { draftsSlice } from './drafts';
+import { createDraftListener } from './draftStorage';
 import type { Services } from './endpoints';
 import { messageEditsSlice } from './messageEdits';
 import { recordsApi } from './recordsApi';
@@ -13,11 +20,13 @@ export const createStore = (services: Services) =>
   configureStore({
     reducer,
     devTools: false,
-    middleware: (defaults) => defaults({ thunk: { extraArgument: services } }).concat(recordsApi.middleware),
+    middleware: (defaults) =>
+      defaults({ thunk: { extraArgument: services } }).concat(createDraftListener(), recordsApi.middleware),
   });
 
 export type AppStore = ReturnType<typeof createStore>;
 export type AppState = ReturnType<typeof reducer>;
+export type AppDispatch = ThunkDispatch<AppState, Services, UnknownAction>;
 export type Thunk<Result = Promise<void>> = ThunkAction<Result, AppState, Services, UnknownAction>;
 
 export const useAppStore = useStore.withTypes<AppStore>();

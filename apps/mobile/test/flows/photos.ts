@@ -19,7 +19,8 @@ import {
 } from '../support/phone';
 
 const shown = (label) => field(label).props.source.uri;
-const allFiles = () => [...filesIn(Paths.document), ...filesIn(Paths.cache)];
+const allFiles = () =>
+  [...filesIn(Paths.document), ...filesIn(Paths.cache)].filter((uri) => !uri.endsWith('errors.log'));
 
 beforeEach(async () => {
   await launchShop();
@@ -131,7 +132,7 @@ async function killBehindCamera(pending) {
 onAndroid('killed behind the camera, the app comes back with the picture in its slot', async () => {
   const stored = await killBehindCamera({ width: 4000, height: 3000 });
 
-  expect(stored).toMatchObject({ name: 'Asha Verma', step: 'Photos', atCamera: { slot: 'screen' } });
+  expect(stored).toMatchObject({ name: 'Asha Verma', step: 'photos', atCamera: { slot: 'screen' } });
   expect(readPicture(shown('Screen photo'))).toMatchObject({ width: 1600, height: 1200 });
   expect(allFiles()).toEqual([shown('Screen photo')]);
 });

@@ -1,6 +1,6 @@
 import type { Readable } from 'node:stream';
 
-import { NO_BACKUP, type Account, type StoredBackup } from '@parchi/backend';
+import { type Account, NO_BACKUP, type StoredBackup } from '@parchi/backend';
 
 import { ApiError } from '../apiError';
 

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
-import { PAID_PLANS, type Offer, type Order, type PaidPlan } from '@parchi/backend';
+import { type Offer, type Order, PAID_PLANS, type PaidPlan } from '@parchi/backend';
 
 import { ApiError } from '../apiError';
 import type { Merchant } from '../settings';

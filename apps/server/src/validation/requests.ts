@@ -1,4 +1,4 @@
-import { number, object, string, ValidationError, type Schema } from 'yup';
+import { number, object, type Schema, string, ValidationError } from 'yup';
 
 import { PAID_PLANS } from '@parchi/backend';
 

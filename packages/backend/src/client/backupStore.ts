@@ -1,3 +1,4 @@
+import { t } from '@parchi/rules';
 import { accountSchema, BACKUP_ID_HEADER, NO_BACKUP, REPLACES_HEADER, storedBackupSchema } from '../contract';
 import type { Account, StoredBackup } from '../contract';
 import type { Spool, TransferWatch } from '../transfer/spool';

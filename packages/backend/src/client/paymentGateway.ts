@@ -1,5 +1,12 @@
-import { orderSchema, priceListSchema, statusSchema } from '../contract';
-import type { Order, PaidPlan, PriceList, PurchaseStatus } from '../contract';
+import {
+  type Order,
+  orderSchema,
+  type PaidPlan,
+  type PriceList,
+  priceListSchema,
+  type PurchaseStatus,
+  statusSchema,
+} from '../contract';
 
 import { request, type ServerAddress } from './request';
 

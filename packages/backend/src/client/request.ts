@@ -1,3 +1,4 @@
+import { t } from '@parchi/rules';
 import type { Schema } from 'yup';
 
 import { BackendError, isReason } from '../errors';

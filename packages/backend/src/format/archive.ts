@@ -1,10 +1,12 @@
 import { utf8 } from '@scure/base';
 
+import { t } from '@parchi/rules';
+
 import { BackendError } from '../errors';
 import type { Bytes, Spool } from '../transfer/spool';
 
 import { openChunks, sealChunks } from './chunks';
-import { OPENING_BYTES, viewOf, type Cipher } from './envelope';
+import { type Cipher, OPENING_BYTES, viewOf } from './envelope';
 
 const LARGEST_ENTRY = 64 * 1024 * 1024;
 const LENGTHS_BYTES = 6;
@@ -27,7 +29,7 @@ export async function writeArchive(
   try {
     await fill(async (name, bytes) => {
       if (bytes.length > LARGEST_ENTRY)
-        throw new BackendError('too_large', 'A photo is over 64 MB, too large to back up.');
+        throw new BackendError('too_large', t('A photo is over 64 MB, too large to back up.'));
       const nameBytes = utf8.decode(name);
       const head = new Uint8Array(LENGTHS_BYTES + nameBytes.length);
       viewOf(head).setUint16(0, nameBytes.length);

@@ -1,7 +1,7 @@
 import { BackendError } from '../errors';
 import type { Bytes, Spool } from '../transfer/spool';
 
-import { CHUNK_BYTES, OPENING_BYTES, TAG_BYTES, type Cipher } from './envelope';
+import { CHUNK_BYTES, type Cipher, OPENING_BYTES, TAG_BYTES } from './envelope';
 
 /** Chunks in flight at once, so that the disk and the cipher work side by side. */
 const DEPTH = 4;

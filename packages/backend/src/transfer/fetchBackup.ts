@@ -1,11 +1,13 @@
 import { hex } from '@scure/base';
 
+import { t } from '@parchi/rules';
+
 import type { StoredBackup } from '../contract';
 import { BackendError } from '../errors';
-import { readArchive, type Entry } from '../format/archive';
+import { type Entry, readArchive } from '../format/archive';
 import { openEnvelope, type Secrets } from '../format/envelope';
 
-import { formatSize, type BackupTools } from './tools';
+import { type BackupTools, formatSize } from './tools';
 
 export interface FetchedBackup {
   /** Starts a pass over the entries. */
@@ -20,7 +22,7 @@ async function causeOfFailedDownload({ store, freeBytes }: BackupTools, code: st
   if ((await freeBytes()) < NEARLY_FULL_BYTES) return new BackendError('phone_full');
   const { backups } = await store.account(code);
   if (backups.some((backup) => backup.id === id)) return null;
-  return new BackendError('not_found', 'A newer backup has taken this one’s place. Find the backups again.');
+  return new BackendError('not_found', t('A newer backup has taken this one’s place. Find the backups again.'));
 }
 
 /** A wrong passphrase, or too little room, is found before anything is downloaded. */
@@ -33,7 +35,7 @@ export async function fetchBackup(tools: BackupTools, secrets: Secrets, backup: 
     if ((await tools.freeBytes()) < 2 * sizeBytes) {
       throw new BackendError(
         'phone_full',
-        `This restore needs ${formatSize(2 * sizeBytes)} of free storage on this phone.`,
+        t('This restore needs {name} of free storage on this phone.', { name: formatSize(2 * sizeBytes) }),
       );
     }
     const onBytes = (received: number) => tools.onProgress('downloading', received / sizeBytes);

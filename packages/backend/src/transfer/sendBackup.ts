@@ -1,9 +1,11 @@
+import { t } from '@parchi/rules';
+
 import type { StoredBackup } from '../contract';
 import { BackendError } from '../errors';
-import { writeArchive, type AddEntry } from '../format/archive';
+import { type AddEntry, writeArchive } from '../format/archive';
 import { createEnvelope, type Secrets } from '../format/envelope';
 
-import { formatSize, type BackupTools } from './tools';
+import { type BackupTools, formatSize } from './tools';
 
 export interface Outgoing {
   id: string;
@@ -28,7 +30,10 @@ export async function sendBackup(tools: BackupTools, secrets: Secrets, outgoing:
       async (bytes) => {
         size += bytes.length;
         if (size > backupLimitBytes) {
-          throw new BackendError('too_large', `This backup is over the limit of ${formatSize(backupLimitBytes)}.`);
+          throw new BackendError(
+            'too_large',
+            t('This backup is over the limit of {name}.', { name: formatSize(backupLimitBytes) }),
+          );
         }
         await spool.append(bytes);
       },

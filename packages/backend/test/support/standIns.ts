@@ -1,6 +1,6 @@
 import { BackendError, OPENING_BYTES } from '@parchi/backend';
 
-import { withStallTimeout, parseReply } from '../../src/client/request';
+import { parseReply, withStallTimeout } from '../../src/client/request';
 import { storedBackupSchema } from '../../src/contract';
 
 export function createMemorySpool() {

@@ -1,4 +1,4 @@
-import { Refusal } from '@parchi/rules';
+import { Refusal, t } from '@parchi/rules';
 
 import type { SqlDriver } from '../database/driver';
 
@@ -19,7 +19,8 @@ export const ROWS = 'rows/';
 /** These describe the phone, not the shop: no backup holds them, and a restore leaves them as they are. */
 export const PHONE_TABLES = ['entitlement', 'recovery_codes', 'purchases', 'backup_records', 'loose_files', 'drafts'];
 
-export const damaged = () => new Refusal('This backup is incomplete. Try an earlier one. Your data has not changed.');
+export const damaged = () =>
+  new Refusal(t('This backup is incomplete. Try an earlier one. Your data has not changed.'));
 
 export async function listTables(sql: SqlDriver) {
   const rows = await sql.all<{ name: string }>(

@@ -2,7 +2,7 @@ import type { Database } from '../database/database';
 import { firstRow, type Session } from '../database/session';
 import { holdLooseFiles } from '../photoFiles';
 
-import { listColumns, listShopTables, MANIFEST, ROWS, type Manifest } from './contents';
+import { listColumns, listShopTables, type Manifest, MANIFEST, ROWS } from './contents';
 import { forEachPage } from './pages';
 
 type Add = (name: string, bytes: Uint8Array) => Promise<void>;

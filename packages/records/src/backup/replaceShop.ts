@@ -1,5 +1,6 @@
 import type { Entry } from '@parchi/backend';
 
+import { type Migration, runMigration, upgradeRows } from '../database/migrations';
 import type { Session } from '../database/session';
 import { inTransaction } from '../database/transaction';
 
@@ -9,7 +10,7 @@ import { pageLoader } from './pages';
 
 export interface Replacement {
   manifest: Manifest;
-  migrations: string[];
+  migrations: Migration[];
   /** The entries that follow the manifest. */
   next(): Promise<Entry | null>;
   /** The nth photo's file is already on disk, at this prefix + n + ".jpg". */
@@ -44,7 +45,7 @@ async function checkWhole(session: Session, { jobCount, photoCount }: Manifest) 
 
 /** Builds the schema that the backup was made with, fills it, then migrates it as an app update would. */
 async function rebuild(session: Session, { manifest, migrations, next, photoPrefix }: Replacement) {
-  for (const migration of migrations.slice(0, manifest.schemaVersion)) await session.exec(migration);
+  await runMigration(session, migrations.slice(0, manifest.schemaVersion));
   await loadRows(session, manifest, next);
   await checkWhole(session, manifest);
   await session.all(
@@ -52,7 +53,7 @@ async function rebuild(session: Session, { manifest, migrations, next, photoPref
      FROM (SELECT key AS photo, row_number() OVER (ORDER BY key) AS nth FROM photos) WHERE key = photo`,
     [photoPrefix],
   );
-  for (const migration of migrations.slice(manifest.schemaVersion)) await session.exec(migration);
+  await upgradeRows(session, migrations.slice(manifest.schemaVersion));
 }
 
 async function swap(session: Session, replacement: Replacement) {

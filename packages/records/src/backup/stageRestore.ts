@@ -1,5 +1,5 @@
 import type { Entry } from '@parchi/backend';
-import { Refusal } from '@parchi/rules';
+import { Refusal, t } from '@parchi/rules';
 
 import type { Database } from '../database/database';
 import { MIGRATIONS } from '../database/migrations';
@@ -33,7 +33,9 @@ async function parseManifest(next: Next, knownVersion: number) {
   if (entry?.name !== MANIFEST) throw damaged();
   const manifest: Manifest = JSON.parse(new TextDecoder().decode(entry.bytes));
   if (manifest.schemaVersion > knownVersion) {
-    throw new Refusal('A newer version of the app made this backup. Update the app to restore it.', 'newer_database');
+    throw new Refusal(t('A newer version of the app made this backup. Update the app to restore it.'), {
+      code: 'newer_database',
+    });
   }
   return manifest;
 }
@@ -80,7 +82,7 @@ export async function stageRestore(
         return secondPass();
       };
       const replacement = { manifest, migrations, next, photoPrefix, lastSeqGiven, backup };
-      await database.read((session) => replaceShop(session, replacement));
+      await database.withConnection((session) => replaceShop(session, replacement));
     }
     return { manifest, commit, release };
   } catch (error) {

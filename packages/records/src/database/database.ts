@@ -4,7 +4,7 @@ import { createQueue } from '../queue';
 import { type Notifier, storedNotifier } from '../reminders';
 
 import type { SqlDriver } from './driver';
-import { migrate } from './migrations';
+import { migrate, type Migration, type OnProgress } from './migrations';
 import type { Session } from './session';
 import { inTransaction } from './transaction';
 
@@ -12,24 +12,32 @@ export interface DatabaseOptions {
   now(): Instant;
   newId(): string;
   notifier?: Notifier;
+  /** Called only while the records of an earlier release are brought up to date. */
+  onUpgradeProgress?: OnProgress;
 }
 
+type Turn = <Result>(work: (session: Session) => Promise<Result>) => Promise<Result>;
+
 export interface Database {
-  read<Result>(work: (session: Session) => Promise<Result>): Promise<Result>;
-  write<Result>(work: (session: Session) => Promise<Result>): Promise<Result>;
+  read: Turn;
+  /** Happens whole or not at all. */
+  write: Turn;
+  /** For work that must set the connection up before it begins a transaction of its own, as a restore does. */
+  withConnection: Turn;
 }
 
 /** Reads share the writes' queue, since on one connection they would otherwise see half a transaction. */
 export async function openDatabase(
   driver: SqlDriver,
   options: DatabaseOptions,
-  migrations?: string[],
+  migrations?: Migration[],
 ): Promise<Database> {
-  await migrate(driver, migrations);
+  await migrate(driver, migrations, options.onUpgradeProgress);
   await driver.exec('PRAGMA foreign_keys = ON; PRAGMA cache_size = -16000');
   const { now, newId, notifier = storedNotifier(driver) } = options;
   const inTurn = createQueue();
 
-  const read: Database['read'] = (work) => inTurn(() => work({ ...driver, now: now(), newId, notifier }));
-  return { read, write: (work) => read((session) => inTransaction(driver, () => work(session))) };
+  const withConnection: Turn = (work) => inTurn(() => work({ ...driver, now: now(), newId, notifier }));
+  const write: Turn = (work) => withConnection((session) => inTransaction(driver, () => work(session)));
+  return { read: withConnection, write, withConnection };
 }

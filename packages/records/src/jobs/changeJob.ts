@@ -1,13 +1,12 @@
-import { type JobAmounts, amountDue, type JobEvent, type Status } from '@parchi/rules';
+import type { JobEvent } from '@parchi/rules';
 
 import { writing } from '../database/operation';
-import { firstRow, insertRows, type Session, updateRow } from '../database/session';
+import { insertRows, type Session, updateRow } from '../database/session';
+import { selectJobFacts, storeDerivedColumns } from '../derived';
 
-import { type KeyedSummary, missingJob, PAID, selectSummaries } from './selectJob';
+import { type KeyedSummary, missingJob, selectSummaries } from './selectJob';
 
-type Event = JobEvent | { kind: 'status'; from: Status | null; to: Status };
-
-export const logEvents = (session: Session, job: number, events: Event[]) =>
+export const logEvents = (session: Session, job: number, events: JobEvent[]) =>
   insertRows(
     session,
     'job_events',
@@ -20,9 +19,7 @@ export const logEvents = (session: Session, job: number, events: Event[]) =>
     })),
   );
 
-export const owingMark = (amounts: JobAmounts) => Number(amountDue(amounts) > 0);
-
-/** Every change to a saved job passes here, so that its time and its place among the dues always follow. */
+/** Every change to a saved job passes here, so that its time and its derived columns always follow. */
 export const changingJob = <Input extends { jobId: string }>(
   change: (session: Session, job: KeyedSummary, input: Input) => Promise<'unchanged' | void>,
 ) =>
@@ -30,11 +27,6 @@ export const changingJob = <Input extends { jobId: string }>(
     const [job] = await selectSummaries(session, 'jobs WHERE id = ?', [input.jobId]);
     if (!job) throw missingJob();
     if ((await change(session, job, input)) === 'unchanged') return;
-    const amounts = await firstRow<JobAmounts & { owing: number }>(
-      session,
-      `UPDATE jobs SET updatedAt = ? WHERE key = ? RETURNING status, estimatedCost, owing, ${PAID} AS paid`,
-      [session.now, job.key],
-    );
-    if (amounts && amounts.owing !== owingMark(amounts))
-      await updateRow(session, 'jobs', job.key, { owing: owingMark(amounts) });
+    await updateRow(session, 'jobs', job.key, { updatedAt: session.now });
+    await storeDerivedColumns(session, await selectJobFacts(session, job.key, job.key));
   });

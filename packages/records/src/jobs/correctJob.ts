@@ -1,25 +1,30 @@
-import { correctionsTo, type Intake, recipientOf } from '@parchi/rules';
+import { correctionsTo, type Intake, jobFieldsOf, recipientOf } from '@parchi/rules';
 
 import { customerKeyFor, followJobs } from '../customers';
 import { updateRow } from '../database/session';
 import { dropDraft } from '../drafts';
 import { countHabits } from '../habits';
 import { setJobPhotos } from '../photoFiles';
-import { rebuildSearchBlock } from '../search/searchIndex';
+import { rebuildSearchBlocks } from '../search/searchIndex';
 
 import { changingJob, logEvents } from './changeJob';
 import { intakeColumns, storeIntakeParts } from './intakeParts';
 import { selectJob } from './selectJob';
 
 /** Corrects an intake, apart from its amounts. A changed phone moves only this job. */
-export const correctIntake = changingJob(async (session, { key, jobNumber }, intake: Intake) => {
+export const correctIntake = changingJob(async (session, job, intake: Intake) => {
+  const { key } = job;
   const was = await selectJob(session, intake.jobId);
   const customer = await customerKeyFor(session, intake.phone, intake.name);
   // A message that went to another number told this customer nothing.
   const told = Number(was.told && recipientOf(was) === recipientOf(intake));
-  await updateRow(session, 'jobs', key, { customer, told, ...intakeColumns(intake) });
-  await countHabits(session, was, -1);
-  await storeIntakeParts(session, { key, jobNumber }, intake);
+  await updateRow(session, 'jobs', key, { customer, told, ...intakeColumns(intake, 'correction') });
+  await countHabits(session, [was], -1);
+  await storeIntakeParts(
+    session,
+    { ...jobFieldsOf(intake), key, jobNumber: job.jobNumber, status: job.status, paid: job.paid },
+    intake,
+  );
   await logEvents(session, key, correctionsTo(was, intake));
 
   if (was.phone === intake.phone) return followJobs(session, customer, 0);
@@ -31,12 +36,12 @@ export const correctIntake = changingJob(async (session, { key, jobNumber }, int
 
 export const deleteJob = changingJob<{ jobId: string }>(async (session, job) => {
   await setJobPhotos(session, job.key, []);
-  await countHabits(session, job, -1);
+  await countHabits(session, [job], -1);
   await dropDraft(session, job.id);
   await session.notifier.cancel(job.id);
   const deleted = await session.all<{ customer: number }>('DELETE FROM jobs WHERE key = ? RETURNING customer', [
     job.key,
   ]);
   for (const { customer } of deleted) await followJobs(session, customer, -1);
-  await rebuildSearchBlock(session, job.key);
+  await rebuildSearchBlocks(session, [job.key]);
 });

@@ -1,12 +1,23 @@
-import { assertPaise, formatJobNumber, FREE_JOB_LIMIT, type Intake, jobsLeft, Refusal, type Shop } from '@parchi/rules';
+import {
+  assertPaise,
+  formatJobNumber,
+  FREE_JOB_LIMIT,
+  type Intake,
+  jobFieldsOf,
+  jobsLeft,
+  Refusal,
+  type Shop,
+  t,
+} from '@parchi/rules';
 
 import { customerKeyFor, followJobs } from '../customers';
 import { writing } from '../database/operation';
 import { firstRow, insertRows, type Session, updateRow } from '../database/session';
+import { derivedColumns } from '../derived';
 import { selectEntitlement } from '../premium/entitlement';
 import { requireShop, SHOP_KEY } from '../shop';
 
-import { logEvents, owingMark } from './changeJob';
+import { logEvents } from './changeJob';
 import { intakeColumns, storeIntakeParts } from './intakeParts';
 
 async function currentFormKey(session: Session, shop: Shop) {
@@ -26,29 +37,30 @@ export const saveJob = writing(async (session, intake: Intake) => {
   const shop = await requireShop(session);
   const key = shop.nextJobSeq;
   if (jobsLeft(await selectEntitlement(session), key, now) === 0) {
-    throw new Refusal(`All ${FREE_JOB_LIMIT} free job cards are used.`, 'free_limit');
+    throw new Refusal(t('All {limit} free job cards are used.', { limit: FREE_JOB_LIMIT }), { code: 'free_limit' });
   }
   await updateRow(session, 'shop', SHOP_KEY, { nextJobSeq: key + 1 });
 
-  const { estimatedCost } = intake;
   const paid = assertPaise(intake.advance ?? 0);
-  const status = 'received';
-  const job = {
-    key,
-    id: intake.jobId,
-    jobNumber: formatJobNumber(shop.jobPrefix, key),
-    customer: await customerKeyFor(session, intake.phone, intake.name),
-    form: await currentFormKey(session, shop),
-    ...intakeColumns(intake),
-    estimatedCost,
-    status,
-    owing: owingMark({ status, estimatedCost, paid }),
-    createdAt: now,
-    updatedAt: now,
-  };
-  await insertRows(session, 'jobs', [job]);
-  await storeIntakeParts(session, job, intake);
-  await followJobs(session, job.customer, 1);
+  const [status, jobNumber] = ['received' as const, formatJobNumber(shop.jobPrefix, key)];
+  const facts = { ...jobFieldsOf(intake), key, jobNumber, status, paid };
+  const customer = await customerKeyFor(session, intake.phone, intake.name);
+  await insertRows(session, 'jobs', [
+    {
+      key,
+      id: intake.jobId,
+      jobNumber,
+      customer,
+      form: await currentFormKey(session, shop),
+      status,
+      createdAt: now,
+      updatedAt: now,
+      ...intakeColumns(intake, 'new'),
+      ...derivedColumns(facts),
+    },
+  ]);
+  await storeIntakeParts(session, facts, intake);
+  await followJobs(session, customer, 1);
   if (paid > 0) {
     const advance = { amount: paid, method: intake.advanceMethod, kind: 'advance', paidAt: now, note: '' };
     await insertRows(session, 'payments', [{ id: session.newId(), job: key, ...advance }]);

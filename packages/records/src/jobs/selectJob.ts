@@ -1,4 +1,13 @@
-import { type Job, type JobSummary, type LogEntry, parseJobNumber, Refusal, withLabels } from '@parchi/rules';
+import {
+  type Job,
+  JOB_FIELDS,
+  type JobSummary,
+  parseJobNumber,
+  parseStoredEvent,
+  Refusal,
+  t,
+  withLabels,
+} from '@parchi/rules';
 
 import type { SqlValue } from '../database/driver';
 import { reading } from '../database/operation';
@@ -13,7 +22,7 @@ export const PAID = '(SELECT coalesce(sum(amount), 0) FROM payments WHERE paymen
 const SUMMARY = `jobs.key, jobs.id, jobNumber, customerName, brand, model, problem, status, estimatedCost, told,
   jobs.createdAt, ${PAID} AS paid`;
 
-export const missingJob = () => new Refusal('This job is no longer on this phone.');
+export const missingJob = () => new Refusal(t('This job is no longer on this phone.'));
 
 /** `source` is the query from after FROM to its end. */
 export async function selectSummaries(session: Session, source: string, params: SqlValue[]): Promise<KeyedSummary[]> {
@@ -21,18 +30,24 @@ export async function selectSummaries(session: Session, source: string, params: 
   return rows.map((row) => ({ ...row, told: row.told === 1 }));
 }
 
-/** A job's rows of another table, as one JSON column. */
-function partsIn(table: string, columns: string[], order: string) {
-  const fields = columns.map((column) => `'${column}', ${column}`).join(', ');
-  return `(SELECT json_group_array(json_object(${fields}) ORDER BY ${order}) FROM ${table} WHERE job = jobs.key)`;
+export const FIELD_COLUMNS = JOB_FIELDS.map(({ column }) => column);
+
+/** A JSON object of columns under their own names, and of any other expressions under the names given. */
+export function jsonObjectOf(columns: string[], named: Record<string, string> = {}) {
+  const pairs = [...columns.map((column) => [column, column]), ...Object.entries(named)];
+  return `json_object(${pairs.map(([name, value]) => `'${name}', ${value}`).join(', ')})`;
 }
 
+/** A job's rows of another table, as one JSON column. */
+const partsIn = (table: string, row: string, order: string) =>
+  `(SELECT json_group_array(${row} ORDER BY ${order}) FROM ${table} WHERE job = jobs.key)`;
+
 /** One statement, since each costs three trips to SQLite's thread. */
-const WHOLE_JOB = `SELECT ${SUMMARY}, phone, messagePhone, imei, updatedAt, deliveredAt, terms, checklistLabels,
-    ${partsIn('checklist_entries', ['state', 'note'], 'position')} AS checklist,
-    ${partsIn('photos', ['id', 'slot', 'filePath', 'takenAt'], 'key')} AS photos,
-    ${partsIn('payments', ['id', 'amount', 'method', 'kind', 'paidAt', 'note'], 'paidAt, key')} AS payments,
-    ${partsIn('job_events', ['id', 'at', 'kind', 'detail'], 'key')} AS log
+const WHOLE_JOB = `SELECT ${SUMMARY}, ${FIELD_COLUMNS.join(', ')}, updatedAt, deliveredAt, terms, checklistLabels,
+    ${partsIn('checklist_entries', jsonObjectOf(['state', 'note']), 'position')} AS checklist,
+    ${partsIn('photos', jsonObjectOf(['id', 'slot', 'filePath', 'takenAt']), 'key')} AS photos,
+    ${partsIn('payments', jsonObjectOf(['id', 'amount', 'method', 'kind', 'paidAt', 'note']), 'paidAt, key')} AS payments,
+    ${partsIn('job_events', jsonObjectOf(['id', 'at', 'kind'], { detail: 'json(detail)' }), 'key')} AS log
   FROM jobs JOIN customers ON customers.key = customer JOIN intake_forms ON intake_forms.key = form
   WHERE jobs.id = ?`;
 
@@ -40,14 +55,13 @@ export async function selectJob(session: Session, id: string): Promise<Job> {
   const row = await firstRow<Stored<JobRow>>(session, WHOLE_JOB, [id]);
   if (!row) throw missingJob();
   const { key, checklistLabels, ...job } = row;
-  const events: { detail: string }[] = JSON.parse(job.log);
   return {
     ...job,
     told: job.told === 1,
     checklist: withLabels(JSON.parse(job.checklist), JSON.parse(checklistLabels)),
     photos: JSON.parse(job.photos),
     payments: JSON.parse(job.payments),
-    log: events.map(({ detail, ...event }): LogEntry => ({ ...event, ...JSON.parse(detail) })),
+    log: JSON.parse(job.log).map(parseStoredEvent),
   };
 }
 

@@ -7,6 +7,7 @@ import {
   STAGE_LABELS,
   type Status,
   statusRoute,
+  t,
   UNCOLLECTED_AFTER_DAYS,
 } from '@parchi/rules';
 
@@ -27,7 +28,9 @@ export const changeStatus = changingJob(async (session, job, { to, estimatedCost
   if (to === job.status) return 'unchanged';
   const route = statusRoute(job.status, to);
   if (route.length === 0) {
-    throw new Refusal(`A job cannot go from ${STAGE_LABELS[job.status]} to ${STAGE_LABELS[to]}.`);
+    throw new Refusal(
+      t('A job cannot go from {status} to {to}.', { status: STAGE_LABELS[job.status], to: STAGE_LABELS[to] }),
+    );
   }
   if (estimatedCost !== undefined) await storeEstimate(session, job, estimatedCost);
   await updateRow(session, 'jobs', job.key, {

@@ -1,6 +1,7 @@
-import { foldText, type Intake } from '@parchi/rules';
+import { foldText, searchedTexts } from '@parchi/rules';
 
-import type { Session } from '../database/session';
+import type { SqlDriver } from '../database/driver';
+import type { JobFacts } from '../derived';
 
 import { patternFor, storedForm } from './searchText';
 
@@ -8,21 +9,26 @@ import { patternFor, storedForm } from './searchText';
 const BLOCK = 32;
 const LAST_CHARACTER = '\u{10ffff}';
 
-export async function rebuildSearchBlock(session: Session, job: number) {
-  const block = Math.floor(job / BLOCK);
-  await session.all(
+export async function rebuildSearchBlocks(sql: SqlDriver, jobKeys: number[]) {
+  await sql.all(
     `INSERT OR REPLACE INTO search_blocks (block, blockText)
-     SELECT ?, coalesce(group_concat(text, char(10)), '') FROM job_search WHERE job BETWEEN ? AND ?`,
-    [block, block * BLOCK, (block + 1) * BLOCK - 1],
+     SELECT value, (SELECT coalesce(group_concat(text, char(10)), '') FROM job_search
+       WHERE job BETWEEN value * ${BLOCK} AND value * ${BLOCK} + ${BLOCK - 1}) FROM json_each(?)`,
+    [JSON.stringify([...new Set(jobKeys.map((key) => Math.floor(key / BLOCK)))])],
   );
 }
 
-export async function indexForSearch(session: Session, job: number, jobNumber: string, intake: Intake) {
-  // Folded text has no line break, so no query can match across two fields.
-  const fields = [foldText(intake.name), jobNumber.toLowerCase(), intake.phone, intake.messagePhone];
-  const text = storedForm(fields.filter(Boolean).join('\n'));
-  await session.all('INSERT OR REPLACE INTO job_search (job, text) VALUES (?, ?)', [job, text]);
-  await rebuildSearchBlock(session, job);
+/** Folded text has no line break, so no query can match across two fields. */
+const searchTextOf = (job: JobFacts) => storedForm([job.jobNumber, ...searchedTexts(job)].map(foldText).join('\n'));
+
+export async function indexForSearch(sql: SqlDriver, jobs: JobFacts[]) {
+  await sql.all('INSERT OR REPLACE INTO job_search (job, text) SELECT value ->> 0, value ->> 1 FROM json_each(?)', [
+    JSON.stringify(jobs.map((job) => [job.key, searchTextOf(job)])),
+  ]);
+  await rebuildSearchBlocks(
+    sql,
+    jobs.map(({ key }) => key),
+  );
 }
 
 function anyOf(needles: string[], test: string) {

@@ -1,5 +1,5 @@
 import { readArchive, writeArchive } from '@parchi/backend/src/format/archive';
-import { createEnvelope, OPENING_BYTES, openEnvelope } from '@parchi/backend/src/format/envelope';
+import { createEnvelope, openEnvelope, OPENING_BYTES } from '@parchi/backend/src/format/envelope';
 
 import { exportShop, stageRestore } from '../../src';
 

@@ -1,4 +1,4 @@
-import { blankChecklist, type Intake, NEW_SHOP } from '@parchi/rules';
+import { blankChecklist, type Intake, newShop } from '@parchi/rules';
 import { openSqlite, seededRandom } from '@parchi/sample';
 
 import { type Database, getJob, listJobs, openDatabase, saveJob, setUpShop, type SqlDriver } from '../../src';
@@ -7,7 +7,7 @@ import type { DatabaseOptions } from '../../src/database/database';
 export const HOUR = 3_600_000;
 export const DAY = 24 * HOUR;
 export const NOON = new Date(2027, 0, 6, 12).getTime();
-export const SHOP = { ...NEW_SHOP, name: 'Asha Mobiles', phone: '918023456789' };
+export const SHOP = { ...newShop(), name: 'Asha Mobiles', phone: '918023456789' };
 
 export const intakeOf = (jobId: string, changes: Partial<Intake> = {}): Intake => ({
   jobId,

@@ -1,5 +1,7 @@
-import type { Parser } from './form';
-import { plainText, unlessEmpty, wellFormed } from './text';
+import { t } from '../i18n/translate';
+
+import { parserOf, refusing, typedAs } from './form';
+import { plainText, tooLong, unlessEmpty, wellFormed } from './text';
 
 const IMEI_DIGITS = 15;
 const MAX_SERIAL = 40;
@@ -18,26 +20,31 @@ export function passesLuhn(digits: string) {
   return weighted.reduce((sum, value) => sum + (value > 9 ? value - 9 : value), 0) % 10 === 0;
 }
 
-function doubtAbout(digits: string) {
-  if (digits.length !== IMEI_DIGITS) return `${digits.length} digits of ${IMEI_DIGITS}.`;
-  if (/^0+$/.test(digits)) return 'All zeros: this device has no real IMEI.';
-  return passesLuhn(digits) ? undefined : 'The check digit is wrong. Look for a mistyped digit.';
+function doubtAbout(imei: string) {
+  if (/\D/.test(imei)) return t('Not an IMEI. It is kept as a serial number.');
+  if (imei.length !== IMEI_DIGITS) return t('{count} digits of {needed}.', { count: imei.length, needed: IMEI_DIGITS });
+  if (/^0+$/.test(imei)) return t('All zeros: this device has no real IMEI.');
+  return passesLuhn(imei) ? undefined : t('The check digit is wrong. Look for a mistyped digit.');
 }
 
-/** A doubtful IMEI warns and still saves, since the device on the counter may really show it. */
-export const parseImei: Parser<string | null> = unlessEmpty((typed) => {
-  const tooLong = { error: `Too long: the limit is ${MAX_SERIAL} characters.` };
-  if (typed.length > MAX_TYPED) return tooLong;
-  const text = plainText(wellFormed(typed)).toUpperCase();
-  if ((text.match(/\d(?:[\s-]?\d){14}/g) ?? []).length > 1) return { error: 'This is two IMEIs. Keep the first.' };
+const capitals = (typed: string) => plainText(wellFormed(typed.slice(0, MAX_TYPED))).toUpperCase();
 
+function toImei(typed: string) {
+  const text = capitals(typed);
   const bare = text.replace(LABEL, '') || text;
   const digits = bare.replace(SOFTWARE_VERSION, '$1').replace(/[\s./-]/g, '');
-  const isNumber = /^\d+$/.test(digits);
-  const value = isNumber ? digits : bare;
-  if (value.length > MAX_SERIAL) return tooLong;
-  return { value, warning: isNumber ? doubtAbout(digits) : 'Not an IMEI. It is kept as a serial number.' };
-});
+  return /^\d+$/.test(digits) ? digits : bare;
+}
+
+const imeisIn = (typed: string) => capitals(typed).match(/\d(?:[\s-]?\d){14}/g) ?? [];
+
+const imeiSchema = typedAs(toImei)
+  .test(refusing((typed) => typed.length > MAX_TYPED && tooLong(MAX_SERIAL)))
+  .test(refusing((typed) => imeisIn(typed).length > 1 && t('This is two IMEIs. Keep the first.')))
+  .test(refusing((typed) => toImei(typed).length > MAX_SERIAL && tooLong(MAX_SERIAL)));
+
+/** A doubtful IMEI warns and still saves, since the device on the counter may really show it. */
+export const parseImei = parserOf(unlessEmpty(imeiSchema), doubtAbout);
 
 /** The IMEI in a scanned code, or null for the serial and product codes printed beside it. */
 export function imeiInCode(scanned: string) {

@@ -1,7 +1,8 @@
+import { t } from '../i18n/translate';
 import type { Paise } from '../model';
 
-import type { Parser } from './form';
-import { plainText, unlessEmpty } from './text';
+import { parserOf, refusing, typedAs } from './form';
+import { digitsOf, plainText, unlessEmpty } from './text';
 
 export const MAX_AMOUNT: Paise = 999_999_999;
 const MAX_TYPED = 60;
@@ -27,27 +28,53 @@ export function formatMoney(amount: Paise) {
 export const amountAsTyped = (amount: Paise | null) =>
   amount === null ? '' : formatMoney(amount).replace(/[₹,]|\.00$/g, '');
 
-export const parseAmount: Parser<Paise> = (typed) => {
-  const notAnAmount = { error: 'Not an amount. Type rupees, such as 1500 or 1499.50.' };
-  if (typed.length > MAX_TYPED) return notAnAmount;
-  const text = plainText(typed).replace(ORNAMENTS, '');
-  if (text === '') return { error: 'Enter the amount.' };
-  if (text.startsWith('-')) return { error: 'An amount cannot be negative.' };
-  if (/\d\s*(-|~|to)\D*\d/i.test(text)) return { error: 'This is a range. Enter one amount.' };
+const bareAmount = (typed: string) => plainText(typed.slice(0, MAX_TYPED)).replace(ORNAMENTS, '');
 
-  const [, rupees, decimals = ''] = /^([\d, ]*)(?:\.(\d*))?$/.exec(text) ?? [];
-  if (/,\d{1,2}$/.test(text)) return { error: 'A comma stands where the decimal point goes. Use a point for paise.' };
-  if (rupees === undefined || !/\d/.test(text)) return notAnAmount;
-  if (/\D/.test(rupees) && !GROUPED.test(rupees)) return { error: 'A comma or space is out of place.' };
-  if (decimals.length > 2) return { error: 'Three or more decimals: paise have only two.' };
+function partsOf(bare: string) {
+  const [, rupees = '', decimals = ''] = /^([\d, ]*)(?:\.(\d*))?$/.exec(bare) ?? [];
+  return { rupees, decimals };
+}
 
-  const value = Number(rupees.replace(/\D/g, '') + decimals.padEnd(2, '0'));
-  return value > MAX_AMOUNT ? { error: `Above the limit of ${formatMoney(MAX_AMOUNT)}.` } : { value };
-};
+function toPaise(typed: string): Paise {
+  const { rupees, decimals } = partsOf(bareAmount(typed));
+  return Number(digitsOf(rupees) + decimals.padEnd(2, '0'));
+}
 
-export const parseOptionalAmount = unlessEmpty(parseAmount);
+const notAnAmount = () => t('Not an amount. Type rupees, such as 1500 or 1499.50.');
 
-export const parsePaymentAmount: Parser<Paise> = (typed) => {
-  const reading = parseAmount(typed);
-  return reading.value === 0 ? { error: 'A payment must be more than zero.' } : reading;
-};
+const refusingAmount = (objection: (bare: string, parts: ReturnType<typeof partsOf>) => string | false) =>
+  refusing((typed) => objection(bareAmount(typed), partsOf(bareAmount(typed))));
+
+const amountSchema = typedAs(toPaise)
+  .test(refusing((typed) => typed.length > MAX_TYPED && notAnAmount()))
+  .test(refusingAmount((bare) => bare === '' && t('Enter the amount.')))
+  .test(refusingAmount((bare) => bare.startsWith('-') && t('An amount cannot be negative.')))
+  .test(refusingAmount((bare) => /\d\s*(-|~|to)\D*\d/i.test(bare) && t('This is a range. Enter one amount.')))
+  .test(
+    refusingAmount(
+      (bare) => /,\d{1,2}$/.test(bare) && t('A comma stands where the decimal point goes. Use a point for paise.'),
+    ),
+  )
+  .test(refusingAmount((_, { rupees, decimals }) => !/\d/.test(rupees + decimals) && notAnAmount()))
+  .test(
+    refusingAmount(
+      (_, { rupees }) => /\D/.test(rupees) && !GROUPED.test(rupees) && t('A comma or space is out of place.'),
+    ),
+  )
+  .test(refusingAmount((_, { decimals }) => decimals.length > 2 && t('Three or more decimals: paise have only two.')))
+  .test(
+    refusing(
+      (typed) => toPaise(typed) > MAX_AMOUNT && t('Above the limit of {limit}.', { limit: formatMoney(MAX_AMOUNT) }),
+    ),
+  );
+
+export const parseAmount = parserOf(amountSchema);
+export const parseOptionalAmount = parserOf(unlessEmpty(amountSchema));
+
+export const parsePaymentAmount = parserOf(
+  amountSchema.test(refusing((typed) => toPaise(typed) === 0 && t('A payment must be more than zero.'))),
+);
+
+/** An amount that may not pass a bound, such as what was paid. */
+export const amountUpTo = (parser: typeof parseAmount, most: Paise, objection: () => string) =>
+  parserOf(parser.schema.test(refusing((typed) => toPaise(typed) > most && objection())));

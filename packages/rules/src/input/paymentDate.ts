@@ -1,8 +1,14 @@
+import { t } from '../i18n/translate';
 import type { Instant } from '../model';
+
+import { parserOf, picked, refusing } from './form';
 
 const EARLIEST = new Date(2000, 0, 1).getTime();
 
-export function paymentDateError(paidAt: Instant, now: Instant) {
-  if (!(paidAt >= EARLIEST)) return 'Enter the whole date and time of the payment.';
-  return paidAt > now ? 'A payment cannot be dated in the future.' : undefined;
-}
+/** A date field gives NaN while it is incomplete. */
+export const paymentDateParser = (now: Instant) =>
+  parserOf<Instant, Instant>(
+    picked<Instant>()
+      .schema.test(refusing((at: Instant) => !(at >= EARLIEST) && t('Enter the whole date and time of the payment.')))
+      .test(refusing((at: Instant) => at > now && t('A payment cannot be dated in the future.'))),
+  );

@@ -1,4 +1,8 @@
-import type { Parser } from './form';
+import type { Schema } from 'yup';
+
+import { type Message, t } from '../i18n/translate';
+
+import { parserOf, refusing, typedAs } from './form';
 
 export const TEXT_LIMITS = {
   name: 120,
@@ -54,24 +58,23 @@ export const foldText = (typed: string) =>
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/[‘’ʼ`]/g, "'");
 
-export const optionalText =
-  (kind: keyof typeof TEXT_LIMITS): Parser<string> =>
-  (typed) => {
-    const limit = TEXT_LIMITS[kind];
-    const value = wellFormed(typed).replace(CONTROLS, '').trim();
-    const tooLong = value.length > 2 * limit || [...value].length > limit;
-    return tooLong ? { error: `Too long: the limit is ${limit} characters.` } : { value };
-  };
+export const tooLong = (limit: number) => t('Too long: the limit is {limit} characters.', { limit });
 
-export const requiredText =
-  (kind: keyof typeof TEXT_LIMITS, whenEmpty: string): Parser<string> =>
-  (typed) => {
-    const reading = optionalText(kind)(typed);
-    return reading.value !== undefined && plainText(reading.value) === '' ? { error: whenEmpty } : reading;
-  };
+const cleanText = (typed: string) => wellFormed(typed).replace(CONTROLS, '').trim();
+
+/** Counted as people count, so an emoji is one. */
+const exceeds = (text: string, limit: number) => text.length > 2 * limit || [...text].length > limit;
+
+function textSchema(kind: keyof typeof TEXT_LIMITS) {
+  const limit = TEXT_LIMITS[kind];
+  return typedAs(cleanText).test(refusing((typed) => exceeds(cleanText(typed), limit) && tooLong(limit)));
+}
+
+export const optionalText = (kind: keyof typeof TEXT_LIMITS) => parserOf(textSchema(kind));
+
+export const requiredText = (kind: keyof typeof TEXT_LIMITS, whenEmpty: Message) =>
+  parserOf(textSchema(kind).test(refusing((typed) => plainText(typed) === '' && t(whenEmpty))));
 
 /** Lets an empty field through as null. */
-export const unlessEmpty =
-  <Value>(read: Parser<Value>): Parser<Value | null> =>
-  (typed) =>
-    plainText(typed) === '' ? { value: null } : read(typed);
+export const unlessEmpty = <Value>(schema: Schema<Value>): Schema<Value | null> =>
+  schema.transform((value: Value, typed: string) => (plainText(typed) === '' ? null : value));

@@ -1,39 +1,62 @@
-import { formatPhone } from '../input/phone';
-import { deviceName } from '../job/device';
+import { t } from '../i18n/translate';
+import type { JobEvent } from '../job/events';
 import { CHECK_LABELS, SLOT_LABELS } from '../labels';
-import type { ChecklistEntry, Job, JobEvent, Photo } from '../model';
+import type { ChecklistEntry, Job, Photo, PhotoSlot } from '../model';
 
+import { FIELD_LIST, type IntakeField, JOB_FIELDS } from './fieldValues';
 import type { Intake } from './parseIntake';
 
-const change = (what: string, from: string | null, to: string | null) =>
-  from === to ? [] : [`${what}: ${from || 'none'} to ${to || 'none'}`];
+/** One thing that an edit changed. Release 1.0 logged a finished sentence instead. */
+export type Correction =
+  | { field: IntakeField; from: unknown; to: unknown }
+  | { field: 'check'; label: string; from: ChecklistEntry; to: ChecklistEntry }
+  | { field: 'photo'; from: PhotoSlot; to: null }
+  | { field: 'photo'; from: null; to: PhotoSlot }
+  | string;
 
-const checkText = ({ state, note }: ChecklistEntry) => CHECK_LABELS[state] + (note ? ` (${note})` : '');
-const phoneText = (phone: string | null) => phone && formatPhone(phone);
+const differs = ({ from, to }: { from: unknown; to: unknown }) => JSON.stringify(from) !== JSON.stringify(to);
+const markOf = ({ state, note }: ChecklistEntry) => ({ state, note });
 
-const photosMissingFrom = (photos: Photo[], others: Photo[]) =>
-  photos.filter(({ id }) => !others.some((other) => other.id === id));
+const slotsMissingFrom = (photos: Photo[], others: Photo[]) =>
+  photos.filter(({ id }) => !others.some((other) => other.id === id)).map(({ slot }) => slot);
 
-/** What an edit changes, as lines for the job's log, since a job is evidence. */
+/** What an edit changes, for the job's log, since a job is evidence. */
 export function correctionsTo(job: Job, intake: Intake): JobEvent[] {
-  const details = [
-    change('Name', job.customerName, intake.name),
-    change('Phone', phoneText(job.phone), phoneText(intake.phone)),
-    change('Second number', phoneText(job.messagePhone), phoneText(intake.messagePhone)),
-    change('Device', deviceName(job), deviceName(intake)),
-    change('IMEI', job.imei, intake.imei),
-    change('Problem', job.problem, intake.problem),
-  ].flat();
-  const checklist = job.checklist.flatMap((was, index) =>
-    change(was.label, checkText(was), checkText(intake.checklist[index] ?? was)),
-  );
-  const photos = [
-    ...photosMissingFrom(job.photos, intake.photos).map(({ slot }) => `${SLOT_LABELS[slot]} photo removed`),
-    ...photosMissingFrom(intake.photos, job.photos).map(({ slot }) => `${SLOT_LABELS[slot]} photo added`),
+  const details = JOB_FIELDS.filter(({ logged }) => logged)
+    .map(({ name, column }) => ({ field: name, from: job[column], to: intake[name] }))
+    .filter(differs);
+  const checklist = job.checklist
+    .map((was, index) => {
+      const to = markOf(intake.checklist[index] ?? was);
+      return { field: 'check' as const, label: was.label, from: markOf(was), to };
+    })
+    .filter(differs);
+  const photos: Correction[] = [
+    ...slotsMissingFrom(job.photos, intake.photos).map((from) => ({ field: 'photo' as const, from, to: null })),
+    ...slotsMissingFrom(intake.photos, job.photos).map((to) => ({ field: 'photo' as const, from: null, to })),
   ];
   return [
     { kind: 'details' as const, changes: details },
     { kind: 'checklist' as const, changes: checklist },
     { kind: 'photos' as const, changes: photos },
   ].filter(({ changes }) => changes.length > 0);
+}
+
+const wordChange = (label: string, from: string, to: string) =>
+  t('{label}: {from} to {to}', { label, from: from || t('none'), to: to || t('none') });
+
+const wordMark = ({ state, note }: ChecklistEntry) => CHECK_LABELS[state] + (note ? ` (${note})` : '');
+
+export function describeCorrection(correction: Correction) {
+  if (typeof correction === 'string') return correction;
+  if (correction.field === 'check') {
+    return wordChange(correction.label, wordMark(correction.from), wordMark(correction.to));
+  }
+  if (correction.field === 'photo') {
+    return correction.to === null
+      ? t('{slot} photo removed', { slot: SLOT_LABELS[correction.from] })
+      : t('{slot} photo added', { slot: SLOT_LABELS[correction.to] });
+  }
+  const spec = FIELD_LIST.find(({ name }) => name === correction.field);
+  return spec ? wordChange(t(spec.label), spec.show(correction.from), spec.show(correction.to)) : correction.field;
 }

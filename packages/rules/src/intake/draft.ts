@@ -1,88 +1,71 @@
-import { formatPhone } from '../input/phone';
-import { blankChecklist, inState } from '../job/checklist';
-import type { ChecklistEntry, Device, Job, PaymentMethod, Photo } from '../model';
+import { array, boolean, type InferType, number, object, string } from 'yup';
 
-export const INTAKE_STEPS = ['Customer', 'Device', 'Photos', 'Checklist'] as const;
-export type IntakeStep = (typeof INTAKE_STEPS)[number];
+import { blankChecklist, checklistEntrySchema, inState } from '../job/checklist';
+import { type Job, PHOTO_SLOTS } from '../model';
+import { withDefaults } from '../stored';
 
-export interface Prefill extends Device {
-  name: string;
-}
+import { INTAKE_STEPS } from './field';
+import { byField, type DraftedFields, FIELD_LIST, type IntakeField, JOB_FIELDS } from './fieldValues';
 
-/** Where the picture that the camera is taking will go. */
-export interface PhotoTarget {
-  slot: Photo['slot'];
-  /** The id of a photo that is being retaken. */
-  replacing?: string;
-}
+const text = () => string().default('');
+const slot = () => string().oneOf(PHOTO_SLOTS).required();
 
-/** An intake as typed so far. Name, brand and model stay null until touched, and show the prefill meanwhile. */
-export interface IntakeDraft {
+const photoSchema = object({ id: text(), slot: slot(), filePath: text(), takenAt: number().default(0) });
+
+/** Where the picture that the camera is taking will go, and the id of a photo that is being retaken. */
+const photoTargetSchema = object({ slot: slot(), replacing: string() });
+export type PhotoTarget = InferType<typeof photoTargetSchema>;
+
+/** All that a draft holds beside its fields. */
+const draftStateSchema = object({
   /** The id that the job will have, which makes a second save of the same draft harmless. */
-  jobId: string;
-  editing: boolean;
-  step: IntakeStep;
-  phone: string;
-  messagePhone: string;
-  name: string | null;
-  brand: string | null;
-  model: string | null;
-  prefill: Prefill | null;
-  imei: string;
-  problem: string;
-  estimatedCost: string;
-  advance: string;
-  advanceMethod: PaymentMethod;
-  checklist: ChecklistEntry[];
-  photos: Photo[];
-  atCamera?: PhotoTarget;
-}
-
-export const blankDraft = (jobId: string): IntakeDraft => ({
-  jobId,
-  editing: false,
-  step: 'Customer',
-  phone: '',
-  messagePhone: '',
-  name: null,
-  brand: null,
-  model: null,
-  prefill: null,
-  imei: '',
-  problem: '',
-  estimatedCost: '',
-  advance: '',
-  advanceMethod: 'cash',
-  checklist: blankChecklist(),
-  photos: [],
+  jobId: text(),
+  editing: boolean().default(false),
+  // Release 1.0 stored the step's label.
+  step: string().lowercase().oneOf(INTAKE_STEPS).default('customer'),
+  prefill: object({ name: text(), brand: text(), model: text() }).nullable().default(null),
+  checklist: array(checklistEntrySchema).length(blankChecklist().length).default(blankChecklist),
+  photos: array(photoSchema).default([]),
+  atCamera: photoTargetSchema.optional().default(undefined),
 });
+
+const draftSchema = draftStateSchema.shape(byField(({ drafted }) => drafted));
+
+/** An intake as typed so far. */
+export type IntakeDraft = InferType<typeof draftStateSchema> & DraftedFields;
+
+export const parseStoredDraft = (stored: unknown) => withDefaults(draftSchema, stored) as IntakeDraft;
+
+export const blankDraft = (jobId: string) => parseStoredDraft({ jobId });
+
+const CORRECTABLE = JOB_FIELDS.filter(({ newJobOnly }) => !newJobOnly);
 
 export const draftOfJob = (job: Job): IntakeDraft => ({
   ...blankDraft(job.id),
+  ...Object.fromEntries(CORRECTABLE.map(({ name, column, toDraft }) => [name, toDraft(job[column])])),
   editing: true,
-  phone: formatPhone(job.phone),
-  messagePhone: job.messagePhone ? formatPhone(job.messagePhone) : '',
-  name: job.customerName,
-  brand: job.brand,
-  model: job.model,
-  imei: job.imei ?? '',
-  problem: job.problem,
   checklist: job.checklist.map(({ state, note }) => ({ state, note })),
   photos: job.photos,
 });
 
-/** The text of each field as the operator sees it. A prefilled model shows only under its own brand. */
+export type ShownFields = { [Name in IntakeField]: NonNullable<DraftedFields[Name]> };
+
+export type TextField = { [Name in IntakeField]: string extends ShownFields[Name] ? Name : never }[IntakeField];
+
+/** Each field as the operator sees it. A prefilled model shows only under its own brand. */
 export function draftFields(draft: IntakeDraft) {
-  const { phone, messagePhone, imei, problem, estimatedCost, advance, prefill } = draft;
+  const { prefill } = draft;
   const brand = draft.brand ?? prefill?.brand ?? '';
   const model = draft.model ?? (prefill?.brand === brand ? prefill.model : '');
   const name = draft.name ?? prefill?.name ?? '';
-  return { phone, name, messagePhone, brand, model, imei, problem, estimatedCost, advance };
+  return { ...byField((spec) => draft[spec.name]), name, brand, model } as ShownFields;
 }
 
-export type IntakeField = keyof ReturnType<typeof draftFields>;
-
-export const isBlankDraft = (draft: IntakeDraft) =>
-  Object.values(draftFields(draft)).every((text) => text === '') &&
-  draft.photos.length === 0 &&
-  inState(draft.checklist, 'unchecked').length === draft.checklist.length;
+export function isBlankDraft(draft: IntakeDraft) {
+  const shown = draftFields(draft);
+  return (
+    FIELD_LIST.every(({ name, drafted }) => shown[name] === (drafted.getDefault() ?? '')) &&
+    draft.photos.length === 0 &&
+    inState(draft.checklist, 'unchecked').length === draft.checklist.length
+  );
+}

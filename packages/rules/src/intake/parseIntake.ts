@@ -1,55 +1,26 @@
-import { defineForm, type FormErrors } from '../input/form';
-import { parseImei } from '../input/imei';
+import { defineForm, type ParsedForm } from '../input/form';
 import { parseOptionalAmount } from '../input/money';
-import { parsePhone } from '../input/phone';
-import { optionalText, requiredText, unlessEmpty } from '../input/text';
-import type { JobAmounts, ChecklistEntry, Device, Paise, PaymentMethod, Photo } from '../model';
+import { optionalText } from '../input/text';
+import type { ChecklistEntry, JobAmounts, Photo } from '../model';
 
-import { draftFields, type IntakeDraft, type IntakeField, type IntakeStep } from './draft';
-
-interface IntakeValues extends Device {
-  phone: string;
-  name: string;
-  messagePhone: string | null;
-  imei: string | null;
-  problem: string;
-  estimatedCost: Paise | null;
-  advance: Paise | null;
-}
+import { draftFields, type IntakeDraft, type ShownFields } from './draft';
+import type { IntakeStep } from './field';
+import { byField, FIELD_LIST, type IntakeField, type IntakeValues } from './fieldValues';
 
 /** A finished intake, ready to store. */
 export interface Intake extends IntakeValues {
   jobId: string;
-  advanceMethod: PaymentMethod;
   checklist: ChecklistEntry[];
   photos: Photo[];
 }
 
-export const INTAKE_PARSERS = {
-  phone: parsePhone,
-  name: requiredText('name', 'Enter the customer’s name.'),
-  messagePhone: unlessEmpty(parsePhone),
-  brand: optionalText('brand'),
-  model: optionalText('model'),
-  imei: parseImei,
-  problem: requiredText('problem', 'Tap a problem or describe it.'),
-  estimatedCost: parseOptionalAmount,
-  advance: parseOptionalAmount,
-};
-
 export const parseFaultNote = optionalText('note');
 
-const parseFields = defineForm<IntakeValues>(INTAKE_PARSERS);
-const CUSTOMER_FIELDS: IntakeField[] = ['phone', 'name', 'messagePhone'];
+const parseFields = defineForm(byField(({ parse }) => parse)) as (typed: ShownFields) => ParsedForm<IntakeValues>;
 
 export interface IntakeFlaw {
   step: IntakeStep;
   field?: IntakeField;
-}
-
-function firstFlaw(errors: FormErrors<IntakeValues>): IntakeFlaw {
-  const field = (Object.keys(INTAKE_PARSERS) as IntakeField[]).find((name) => errors[name]);
-  return { step: field && CUSTOMER_FIELDS.includes(field) ? 'Customer' : 'Device', field };
 }
 
 /** The finished intake, or the first place that needs the operator's attention. */
@@ -57,19 +28,21 @@ export function parseIntake(
   draft: IntakeDraft,
 ): { intake: Intake; flaw?: never } | { intake?: never; flaw: IntakeFlaw } {
   const { values, errors } = parseFields(draftFields(draft));
-  if (errors) return { flaw: firstFlaw(errors) };
+  if (errors) {
+    const flawed = FIELD_LIST.find(({ name }) => errors[name]);
+    return { flaw: { step: flawed?.step ?? draft.step, field: flawed?.name } };
+  }
 
   const checklist: ChecklistEntry[] = [];
   for (const { state, note } of draft.checklist) {
     const { value } = parseFaultNote(state === 'faulty' ? note : '');
-    if (value === undefined) return { flaw: { step: 'Checklist' } };
+    if (value === undefined) return { flaw: { step: 'checklist' } };
     checklist.push({ state, note: value });
   }
-  const { jobId, advanceMethod, photos } = draft;
-  return { intake: { ...values, jobId, advanceMethod, checklist, photos } };
+  return { intake: { ...values, jobId: draft.jobId, checklist, photos: draft.photos } };
 }
 
-/** The amounts as typed so far, or null while an amount cannot be read. */
+/** The amounts as typed so far, or null while one cannot be read. */
 export function amountsOfDraft(typed: Pick<IntakeDraft, 'estimatedCost' | 'advance'>): JobAmounts | null {
   const estimatedCost = parseOptionalAmount(typed.estimatedCost).value;
   const advance = parseOptionalAmount(typed.advance).value;

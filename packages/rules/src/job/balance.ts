@@ -1,7 +1,9 @@
-import { defineForm, type Parser } from '../input/form';
-import { formatMoney, parseAmount, parsePaymentAmount } from '../input/money';
+import { msg, t, translated } from '../i18n/translate';
+import { defineForm, picked } from '../input/form';
+import { amountUpTo, formatMoney, parseAmount, parsePaymentAmount } from '../input/money';
+import { paymentDateParser } from '../input/paymentDate';
 import { optionalText } from '../input/text';
-import type { JobAmounts, Paise, Payment, PaymentKind } from '../model';
+import type { Instant, JobAmounts, Paise, Payment, PaymentKind, PaymentMethod } from '../model';
 
 export interface Balance {
   state: 'pending' | 'due' | 'settled' | 'refund';
@@ -23,7 +25,7 @@ export const amountDue = (amounts: JobAmounts): Paise => {
   return state === 'due' ? amount : 0;
 };
 
-export const BALANCE_WORDS = { pending: 'Estimate pending', refund: 'Refund due' };
+const BALANCE_WORDS = translated({ pending: msg('Estimate pending'), refund: msg('Refund due') });
 
 export function formatBalance(amounts: JobAmounts, words = BALANCE_WORDS) {
   const { state, amount } = balanceOf(amounts);
@@ -32,7 +34,7 @@ export function formatBalance(amounts: JobAmounts, words = BALANCE_WORDS) {
 }
 
 export const formatEstimate = (estimatedCost: Paise | null) =>
-  estimatedCost === null ? 'Pending' : formatMoney(estimatedCost);
+  estimatedCost === null ? t('Pending') : formatMoney(estimatedCost);
 
 export const totalOf = (payments: Pick<Payment, 'amount'>[]): Paise =>
   payments.reduce((sum, { amount }) => sum + amount, 0);
@@ -47,12 +49,14 @@ export function kindOfPayment(amounts: JobAmounts, amount: Paise): PaymentKind {
   return due > 0 && amount >= due ? 'final' : 'part';
 }
 
-/** Reads what the shop keeps of a cancelled job's payments. */
-export const parseKeptAmount =
-  ({ paid }: JobAmounts): Parser<Paise> =>
-  (typed) => {
-    const reading = parseAmount(typed);
-    return (reading.value ?? 0) > paid ? { error: `More than the ${formatMoney(paid)} that was paid.` } : reading;
-  };
+/** For what the shop keeps of a cancelled job's payments. */
+export const keptAmountParser = ({ paid }: JobAmounts) =>
+  amountUpTo(parseAmount, paid, () => t('More than the {paid} that was paid.', { paid: formatMoney(paid) }));
 
-export const parsePayment = defineForm({ amount: parsePaymentAmount, note: optionalText('note') });
+export const paymentForm = (now: Instant) =>
+  defineForm({
+    amount: parsePaymentAmount,
+    method: picked<PaymentMethod>(),
+    note: optionalText('note'),
+    paidAt: paymentDateParser(now),
+  });

@@ -1,6 +1,9 @@
+import { object, string } from 'yup';
+
+import { msg, t } from '../i18n/translate';
 import { requiredText } from '../input/text';
 import { hasProblem } from '../intake/problems';
-import type { ChecklistEntry, CheckState, LabelledCheck } from '../model';
+import { CHECK_STATES, type ChecklistEntry, type CheckState, type LabelledCheck } from '../model';
 
 export const DEFAULT_CHECKLIST_LABELS = [
   'Power',
@@ -17,7 +20,12 @@ export const DEFAULT_CHECKLIST_LABELS = [
   'Liquid check',
 ];
 
-export const parseChecklistLabel = requiredText('checklistLabel', 'Enter a label.');
+export const parseChecklistLabel = requiredText('checklistLabel', msg('Enter a label.'));
+
+export const checklistEntrySchema = object({
+  state: string().oneOf(CHECK_STATES).default('unchecked'),
+  note: string().default(''),
+});
 
 export const blankChecklist = (): ChecklistEntry[] =>
   DEFAULT_CHECKLIST_LABELS.map(() => ({ state: 'unchecked', note: '' }));
@@ -32,20 +40,16 @@ export const inState = <Entry extends ChecklistEntry>(checklist: Entry[], state:
 export function untestableReason(checklist: LabelledCheck[], problem: string) {
   // Power is the first item, unless the shop has moved its label elsewhere.
   const power = (checklist.find(({ label }) => /^power$/i.test(label)) ?? checklist[0])?.state;
-  if (power === 'faulty') return 'Power is faulty';
-  return power === 'unchecked' && hasProblem(problem, 'Dead') ? 'The device came in dead' : null;
+  if (power === 'faulty') return t('Power is faulty');
+  return power === 'unchecked' && hasProblem(problem, 'Dead') ? t('The device came in dead') : null;
 }
 
-const COUNTED_AS: [CheckState, string][] = [
-  ['ok', 'OK'],
-  ['faulty', 'faulty'],
-  ['unchecked', 'not checked'],
-];
+const COUNTED_AS = { ok: msg('{count} OK'), faulty: msg('{count} faulty'), unchecked: msg('{count} not checked') };
 
 export const summariseChecklist = (checklist: ChecklistEntry[]) =>
-  COUNTED_AS.map(([state, words]) => ({ count: inState(checklist, state).length, words }))
+  CHECK_STATES.map((state) => ({ state, count: inState(checklist, state).length }))
     .filter(({ count }) => count > 0)
-    .map(({ count, words }) => `${count} ${words}`)
+    .map(({ state, count }) => t(COUNTED_AS[state], { count }))
     .join(', ');
 
 export const listFaults = (checklist: LabelledCheck[]) =>

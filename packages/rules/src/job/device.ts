@@ -1,3 +1,4 @@
+import { t } from '../i18n/translate';
 import { foldText } from '../input/text';
 import type { Device } from '../model';
 
@@ -5,7 +6,7 @@ import type { Device } from '../model';
 export const deviceName = ({ brand, model }: Device) =>
   `${foldText(model)} `.startsWith(`${foldText(brand)} `) ? model : `${brand} ${model}`.trim();
 
-export const deviceTitle = (device: Device) => deviceName(device) || 'Device';
+export const deviceTitle = (device: Device) => deviceName(device) || t('Device');
 
 /** Spacing and punctuation do not tell models apart, but a plus does, as a sign or as a word. */
 export const compactKey = (text: string) =>

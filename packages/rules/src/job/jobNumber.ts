@@ -1,18 +1,25 @@
-import type { Parser } from '../input/form';
-import { plainText } from '../input/text';
+import { t } from '../i18n/translate';
+import { parserOf, refusing, typedAs } from '../input/form';
+import { plainText, tooLong } from '../input/text';
 
 /** Any longer and the barcode's bars would be too thin to scan on an A5 card. */
 export const MAX_PREFIX_LENGTH = 8;
 
 export const formatJobNumber = (prefix: string, sequence: number) => `${prefix}-${String(sequence).padStart(5, '0')}`;
 
-export const parseJobPrefix: Parser<string> = (typed) => {
-  const prefix = plainText(typed).replace(/-$/, '');
-  if (prefix === '') return { error: 'Enter a prefix, such as JOB.' };
-  if (/[^a-z0-9]/i.test(prefix)) return { error: 'Use only Latin letters and digits, as the barcode needs.' };
-  if (prefix.length > MAX_PREFIX_LENGTH) return { error: `Too long: the limit is ${MAX_PREFIX_LENGTH} characters.` };
-  return { value: prefix.toUpperCase() };
-};
+const barePrefix = (typed: string) => plainText(typed).replace(/-$/, '');
+
+export const parseJobPrefix = parserOf(
+  typedAs((typed) => barePrefix(typed).toUpperCase())
+    .test(refusing((typed) => barePrefix(typed) === '' && t('Enter a prefix, such as JOB.')))
+    .test(
+      refusing(
+        (typed) =>
+          /[^a-z0-9]/i.test(barePrefix(typed)) && t('Use only Latin letters and digits, as the barcode needs.'),
+      ),
+    )
+    .test(refusing((typed) => barePrefix(typed).length > MAX_PREFIX_LENGTH && tooLong(MAX_PREFIX_LENGTH))),
+);
 
 /** Reads "JOB-00042", "job 42", "#42" and the like. The number is null where no prefix was given. */
 export function parseJobNumber(typed: string) {

@@ -1,36 +1,48 @@
 import { formatDateTime } from '../dates';
+import { msg, t, translated } from '../i18n/translate';
 import { formatMoney } from '../input/money';
+import { describeCorrection } from '../intake/corrections';
 import { METHOD_LABELS, STAGE_LABELS } from '../labels';
-import type { LogEntry, MessageChannel } from '../model';
 
 import { formatEstimate } from './balance';
+import type { LogEntry } from './events';
 
 /** The app cannot know whether a message was sent or read, so the log never says so. */
-const CHANNEL_WORDS: Record<MessageChannel, string> = {
-  whatsapp: 'opened in WhatsApp',
-  shared: 'shared',
-  copied: 'copied',
+const MESSAGE_TITLES = {
+  whatsapp: msg('“{about}” message opened in WhatsApp'),
+  shared: msg('“{about}” message shared'),
+  copied: msg('“{about}” message copied'),
 };
 
-const CHANGE_TITLES = { details: 'Intake corrected', checklist: 'Checklist changed', photos: 'Photos changed' };
+const CHANGE_TITLES = translated({
+  details: msg('Intake corrected'),
+  checklist: msg('Checklist changed'),
+  photos: msg('Photos changed'),
+});
+
+const fromTo = (from: string, to: string) => t('{from} to {to}', { from, to });
 
 export function describeLogEntry(entry: LogEntry): { title: string; detail?: string } {
   switch (entry.kind) {
     case 'status':
-      return { title: [entry.from, entry.to].flatMap((status) => (status ? STAGE_LABELS[status] : [])).join(' to ') };
+      return { title: entry.from ? fromTo(STAGE_LABELS[entry.from], STAGE_LABELS[entry.to]) : STAGE_LABELS[entry.to] };
     case 'message':
-      return { title: `“${STAGE_LABELS[entry.about]}” message ${CHANNEL_WORDS[entry.channel]}`, detail: entry.text };
+      return { title: t(MESSAGE_TITLES[entry.channel], { about: STAGE_LABELS[entry.about] }), detail: entry.text };
     case 'call':
-      return { title: 'Number opened in the dialler' };
+      return { title: t('Number opened in the dialler') };
     case 'estimate':
-      return { title: 'Estimate changed', detail: `${formatEstimate(entry.from)} to ${formatEstimate(entry.to)}` };
+      return { title: t('Estimate changed'), detail: fromTo(formatEstimate(entry.from), formatEstimate(entry.to)) };
     case 'payment_removed':
       return {
-        title: 'Payment removed',
-        detail: `${formatMoney(entry.amount)}, ${METHOD_LABELS[entry.method]}, dated ${formatDateTime(entry.paidAt)}`,
+        title: t('Payment removed'),
+        detail: t('{amount}, {method}, dated {date}', {
+          amount: formatMoney(entry.amount),
+          method: METHOD_LABELS[entry.method],
+          date: formatDateTime(entry.paidAt),
+        }),
       };
     default:
-      return { title: CHANGE_TITLES[entry.kind], detail: entry.changes.join('\n') };
+      return { title: CHANGE_TITLES[entry.kind], detail: entry.changes.map(describeCorrection).join('\n') };
   }
 }
 

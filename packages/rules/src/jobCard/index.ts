@@ -1,4 +1,5 @@
-import type { Job, ShopDetails } from '../model';
+import { getLocale } from '../i18n/translate';
+import type { PrintedJob, ShopDetails } from '../model';
 
 import { html } from './markup';
 import { amounts, condition, customerAndDevice, letterhead, numberBox, problem, termsAndSignatures } from './sections';
@@ -7,9 +8,9 @@ import { type CardFonts, cardStyles } from './styles';
 export { CARD_PAGE } from './styles';
 
 /** A page that loads nothing. Terms and checklist labels are the job's own, as they stood at intake. */
-export const jobCardHtml = (job: Job, shop: ShopDetails, fonts: CardFonts) =>
+export const jobCardHtml = (job: PrintedJob, shop: ShopDetails, fonts: CardFonts) =>
   html`<!doctype html>
-    <html lang="en">
+    <html lang="${getLocale()}">
       <head>
         <meta charset="utf-8" />
         <title>${job.jobNumber}</title>

@@ -1,4 +1,5 @@
 import { formatDateTime } from '../dates';
+import { t } from '../i18n/translate';
 import { formatMoney } from '../input/money';
 import { formatPhone } from '../input/phone';
 import { formatBalance, formatEstimate, totalOf } from '../job/balance';
@@ -7,7 +8,7 @@ import { deviceName } from '../job/device';
 import { lastChangeOf } from '../job/log';
 import { isOpen } from '../job/status';
 import { CHECK_LABELS, STAGE_LABELS } from '../labels';
-import type { Job, LabelledCheck, ShopDetails } from '../model';
+import type { LabelledCheck, PrintedJob, ShopDetails } from '../model';
 
 import { barcode, qrCode } from './codes';
 import { html } from './markup';
@@ -18,46 +19,48 @@ const heading = (title: string, aside = '') =>
     <span class="small">${aside}</span>
   </div>`;
 
-export const letterhead = ({ jobNumber }: Job, { name, address, phone }: ShopDetails) =>
+export const letterhead = ({ jobNumber }: PrintedJob, { name, address, phone }: ShopDetails) =>
   html`<header class="row">
     <div>
       <h1>${name}</h1>
       <p class="typed">${address}</p>
-      <p><b>Phone ${formatPhone(phone)}</b></p>
+      <p><b>${t('Phone {phone}', { phone: formatPhone(phone) })}</b></p>
     </div>
     ${qrCode(jobNumber)}
   </header>`;
 
-export function numberBox({ jobNumber, createdAt, status, log }: Job) {
+export function numberBox({ jobNumber, createdAt, status, log }: PrintedJob) {
   const closedAt = isOpen(status) ? undefined : lastChangeOf(log, 'status');
   return html`<div class="row number">
     <div>
-      <h2>Job card</h2>
+      <h2>${t('Job card')}</h2>
       <p><b>${jobNumber}</b></p>
-      <p class="small">Received ${formatDateTime(createdAt)}</p>
+      <p class="small">${STAGE_LABELS.received} ${formatDateTime(createdAt)}</p>
       ${closedAt !== undefined && html`<p class="small">${STAGE_LABELS[status]} ${formatDateTime(closedAt)}</p>`}
     </div>
     ${barcode(jobNumber)}
   </div>`;
 }
 
-export const customerAndDevice = (job: Job) =>
+export const customerAndDevice = (job: PrintedJob) =>
   html`<section class="row halves">
     <div>
-      ${heading('Customer')}
+      ${heading(t('Customer'))}
       <p class="large"><b>${job.customerName}</b></p>
-      <p>${formatPhone(job.phone)}${job.messagePhone && `, also on ${formatPhone(job.messagePhone)}`}</p>
+      <p>
+        ${formatPhone(job.phone)}${job.messagePhone && `, ${t('also on {phone}', { phone: formatPhone(job.messagePhone) })}`}
+      </p>
     </div>
     <div>
-      ${heading('Device')}
-      <p class="large"><b>${deviceName(job) || 'Model not recorded'}</b></p>
-      <p>${job.imei && /\D/.test(job.imei) ? 'Serial number' : 'IMEI'} ${job.imei ?? 'not recorded'}</p>
+      ${heading(t('Device'))}
+      <p class="large"><b>${deviceName(job) || t('Model not recorded')}</b></p>
+      <p>${job.imei && /\D/.test(job.imei) ? t('Serial number') : t('IMEI')} ${job.imei ?? t('not recorded')}</p>
     </div>
   </section>`;
 
-export const problem = (job: Job) =>
+export const problem = (job: PrintedJob) =>
   html`<section>
-    ${heading('Problem')}
+    ${heading(t('Problem'))}
     <p class="typed">${job.problem}</p>
   </section>`;
 
@@ -69,13 +72,13 @@ const check = ({ label, state }: LabelledCheck, index: number) =>
 const faultNote = ({ label, note }: LabelledCheck) => html`<span><b>${label}:</b> ${note}</span> `;
 
 /** The checklist is the proof of prior condition, so a later correction is dated on the card too. */
-export function condition({ checklist, log }: Job) {
+export function condition({ checklist, log }: PrintedJob) {
   const correctedAt = lastChangeOf(log, 'checklist');
   return html`<section>
-    ${heading('Condition at intake', summariseChecklist(checklist))}
+    ${heading(t('Condition at intake'), summariseChecklist(checklist))}
     <div class="checks">${checklist.map(check)}</div>
     <p class="notes">${checklist.filter(({ note }) => note).map(faultNote)}</p>
-    ${correctedAt !== undefined && html`<p class="small">Checklist corrected ${formatDateTime(correctedAt)}</p>`}
+    ${correctedAt !== undefined && html`<p class="small">${t('Checklist corrected {date}', { date: formatDateTime(correctedAt) })}</p>`}
   </section>`;
 }
 
@@ -85,28 +88,31 @@ const amount = (label: string, value: string) =>
     <p class="large">${value}</p>
   </div>`;
 
-export function amounts(job: Job) {
+export function amounts(job: PrintedJob) {
   const advance = totalOf(job.payments.filter(({ kind }) => kind === 'advance'));
   return html`<section class="amounts">
-    ${amount('Estimate', formatEstimate(job.estimatedCost))} ${amount('Advance', formatMoney(advance))}
-    ${job.paid > advance && amount('Paid later', formatMoney(job.paid - advance))}
-    ${amount('Balance', formatBalance(job))}
+    ${amount(t('Estimate'), formatEstimate(job.estimatedCost))} ${amount(t('Advance'), formatMoney(advance))}
+    ${job.paid > advance && amount(t('Paid later'), formatMoney(job.paid - advance))}
+    ${amount(t('Balance'), formatBalance(job))}
   </section>`;
 }
 
 const term = (line: string) => html`<p class="term typed small">${line}</p>`;
 
 /** The last term stays with the signatures, which name the job, so that nobody signs a page that says nothing. */
-export function termsAndSignatures({ terms, jobNumber }: Job) {
+export function termsAndSignatures({ terms, jobNumber }: PrintedJob) {
   const lines = terms === '' ? [] : terms.split('\n').map(term);
+  const consent = terms
+    ? t('I accept the condition and terms recorded on job card {jobNumber}.', { jobNumber })
+    : t('I accept the condition recorded on job card {jobNumber}.', { jobNumber });
   return html`<section>
-    ${terms && heading('Terms')} ${lines.slice(0, -1)}
+    ${terms && heading(t('Terms'))} ${lines.slice(0, -1)}
     <footer class="small">
       ${lines.slice(-1)}
-      <p class="consent"><b>I accept the condition${terms && ' and terms'} recorded on job card ${jobNumber}.</b></p>
+      <p class="consent"><b>${consent}</b></p>
       <div class="row halves">
-        <p class="signature">Customer’s signature</p>
-        <p class="signature">For the shop</p>
+        <p class="signature">${t('Customer’s signature')}</p>
+        <p class="signature">${t('For the shop')}</p>
       </div>
     </footer>
   </section>`;

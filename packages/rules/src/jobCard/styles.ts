@@ -1,3 +1,5 @@
+import { t } from '../i18n/translate';
+
 import type { Markup } from './markup';
 
 /** A5, in points. */
@@ -18,7 +20,7 @@ export const cardStyles = ({ regular, semiBold }: CardFonts): Markup => ({
   size: A5;
   margin: ${CARD_PAGE.margin}pt;
   @top-center { content: ''; }
-  @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); font: 6.5pt Card, sans-serif; }
+  @bottom-right { content: '${t('Page')} ' counter(page) ' ${t('of')} ' counter(pages); font: 6.5pt Card, sans-serif; }
 }
 * { box-sizing: border-box; margin: 0; padding: 0; min-width: 0; }
 html { -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; print-color-adjust: exact; }

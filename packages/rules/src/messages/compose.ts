@@ -1,15 +1,18 @@
+import { msg } from '../i18n/translate';
 import { formatMoney } from '../input/money';
 import { formatPhone } from '../input/phone';
 import { requiredText, wellFormed } from '../input/text';
 import { formatBalance } from '../job/balance';
 import { inState, listFaults } from '../job/checklist';
 import { deviceName } from '../job/device';
-import { type JobAmounts, type Device, type Job, type MessageKind, type Shop, STAGES } from '../model';
+import { type Device, type Job, type JobAmounts, type MessageKind, type PrintedJob, type Shop, STAGES } from '../model';
 
 import { fillTemplate } from './template';
 import { WORDING } from './wording';
 
-export type MessageSubject = JobAmounts & Device & Pick<Job, 'jobNumber' | 'customerName' | 'problem' | 'checklist'>;
+export type MessageSubject = JobAmounts &
+  Device &
+  Pick<PrintedJob, 'jobNumber' | 'customerName' | 'problem' | 'checklist'>;
 type Sender = Pick<Shop, 'name' | 'phone' | 'language' | 'templates'>;
 
 export const defaultTemplate = (shop: Pick<Shop, 'language'>, kind: MessageKind) =>
@@ -46,7 +49,7 @@ export function renderMessage(template: string, job: MessageSubject, shop: Sende
 export const composeMessage = (kind: MessageKind, job: MessageSubject, shop: Sender) =>
   renderMessage(templateOf(shop, kind), job, shop);
 
-export const parseMessage = requiredText('message', 'Write a message first.');
+export const parseMessage = requiredText('message', msg('Write a message first.'));
 
 /** A cancelled job has only its own message, which asks for no money. */
 export function messageKindsFor(job: Pick<Job, 'status' | 'log'>): MessageKind[] {

@@ -1,5 +1,10 @@
-import type { Parser } from '../input/form';
+import { object, string } from 'yup';
+
+import { msg, t } from '../i18n/translate';
+import { parserOf, refusing } from '../input/form';
 import { requiredText } from '../input/text';
+import { MESSAGE_KINDS, type Shop } from '../model';
+import { withDefaults } from '../stored';
 
 export const PLACEHOLDERS = [
   'customerName',
@@ -30,11 +35,23 @@ export const fillTemplate = (template: string, values: Record<Placeholder, strin
     return name ? values[name] : written;
   });
 
-export const parseTemplate: Parser<string> = (typed) => {
-  const reading = requiredText('template', 'Write the message, or reset it.')(typed);
-  if (reading.error !== undefined) return reading;
-  const unknown = [...reading.value.matchAll(BRACED)].filter(([, inside = '']) => !placeholderNamed(inside));
-  if (unknown.length > 0) return { error: `Unknown placeholder: ${unknown.map(([written]) => written).join(', ')}.` };
-  const stray = /\{\w*|\w*\}/.exec(reading.value.replace(BRACED, ' '));
-  return stray ? { error: `A brace is missing at “${stray[0]}”.` } : reading;
-};
+function unknownPlaceholders(typed: string) {
+  const unknown = [...typed.matchAll(BRACED)].filter(([, inside = '']) => !placeholderNamed(inside));
+  const names = unknown.map(([written]) => written).join(', ');
+  return names && t('Unknown placeholder: {names}.', { names });
+}
+
+function strayBrace(typed: string) {
+  const [stray] = /\{\w*|\w*\}/.exec(typed.replace(BRACED, ' ')) ?? [];
+  return stray && t('A brace is missing at “{stray}”.', { stray });
+}
+
+export const parseTemplate = parserOf(
+  requiredText('template', msg('Write the message, or reset it.'))
+    .schema.test(refusing(unknownPlaceholders))
+    .test(refusing(strayBrace)),
+);
+
+const templatesSchema = object(Object.fromEntries(MESSAGE_KINDS.map((kind) => [kind, string()])));
+
+export const parseStoredTemplates = (stored: unknown): Shop['templates'] => withDefaults(templatesSchema, stored);

@@ -1,10 +1,11 @@
-import { BALANCE_WORDS } from '../job/balance';
 import type { Language, MessageKind } from '../model';
 
 interface Wording {
   templates: Record<MessageKind, string>;
   /** What placeholders say where there is no plain value. */
-  words: typeof BALANCE_WORDS & {
+  words: {
+    pending: string;
+    refund: string;
     device: string;
     noEstimate: string;
     noFaults: string;
@@ -20,7 +21,8 @@ const lines = (...parts: string[]) => [...parts, SIGN_OFF].join('\n');
 export const WORDING: Record<Language, Wording> = {
   english: {
     words: {
-      ...BALANCE_WORDS,
+      pending: 'Estimate pending',
+      refund: 'Refund due',
       device: 'device',
       noEstimate: 'To be confirmed after inspection',
       noFaults: 'None',

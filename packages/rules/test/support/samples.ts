@@ -1,9 +1,9 @@
-import { DEFAULT_CHECKLIST_LABELS, type Job, NEW_SHOP, type Shop } from '../../src';
+import { DEFAULT_CHECKLIST_LABELS, type Job, newShop, type Shop } from '../../src';
 
 export const RECEIVED_AT = new Date(2027, 0, 6, 15, 45).getTime();
 
 export const sampleShop = (changes: Partial<Shop> = {}): Shop => ({
-  ...NEW_SHOP,
+  ...newShop(),
   id: 'shop',
   name: 'Sharma Mobile Care',
   phone: '919810012345',
@@ -42,7 +42,7 @@ export const sampleJob = (changes: Partial<Job> = {}): Job => ({
   told: false,
   estimatedCost: 200000,
   paid: 50000,
-  terms: NEW_SHOP.terms,
+  terms: newShop().terms,
   createdAt: RECEIVED_AT,
   updatedAt: RECEIVED_AT,
   deliveredAt: null,

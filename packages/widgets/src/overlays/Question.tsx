@@ -12,15 +12,16 @@ import { Scrim } from './Scrim';
 interface Question<Choice extends string> {
   title: string;
   text?: string;
-  /** The first is the main one. */
-  choices?: readonly Choice[];
+  /** Each answer's label under its id. The first is the main one. */
+  choices?: Record<Choice, string>;
   destructive?: boolean;
   /** The button that chooses nothing. */
   dismiss: string;
 }
 
 function QuestionBox<Choice extends string>(props: Question<Choice> & { close: (choice?: Choice) => void }) {
-  const { title, text, choices = [], destructive, dismiss, close } = props;
+  const { title, text, destructive, dismiss, close } = props;
+  const choices = Object.entries(props.choices ?? {}) as [Choice, string][];
   return (
     <Overlay label={title} onClose={() => close()}>
       <View style={styles.centre}>
@@ -32,11 +33,11 @@ function QuestionBox<Choice extends string>(props: Question<Choice> & { close: (
           {text ? <Text style={styles.text}>{text}</Text> : null}
           <View style={styles.bottomUp}>
             <Button label={dismiss} onPress={() => close()} />
-            {[...choices].reverse().map((choice) => (
+            {[...choices].reverse().map(([choice, label]) => (
               <Button
                 key={choice}
-                label={choice}
-                look={choice === choices[0] ? 'filled' : 'outlined'}
+                label={label}
+                look={choice === choices[0]?.[0] ? 'filled' : 'outlined'}
                 tone={destructive ? 'danger' : 'primary'}
                 onPress={() => close(choice)}
               />
@@ -48,7 +49,7 @@ function QuestionBox<Choice extends string>(props: Question<Choice> & { close: (
   );
 }
 
-/** Asks in a dialog, and gives the label that was chosen. */
+/** Asks in a dialog, and gives the id of the answer that was chosen. */
 export function useAsk() {
   const present = usePresent();
   return useCallback(

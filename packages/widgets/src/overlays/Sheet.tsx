@@ -4,6 +4,8 @@ import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'rea
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { t } from '@parchi/rules';
+
 import { IconButton } from '../Button';
 import { InputContext } from '../Field';
 import { Text } from '../Text';
@@ -56,7 +58,7 @@ export function Sheet({ title, footer, holdsInput, onClose, children }: Props) {
               <Text role="heading" aria-level={2} kind="title">
                 {title}
               </Text>
-              <IconButton label="Close" icon="close" onPress={onClose} />
+              <IconButton label={t('Close')} icon="close" onPress={onClose} />
             </View>
             <ScrollView keyboardShouldPersistTaps="handled" style={styles.body} contentContainerStyle={styles.content}>
               <InputContext value={SheetInput}>{children}</InputContext>

@@ -1,4 +1,5 @@
-import { Button, Notice, Card, Text } from '@parchi/widgets';
+import { t } from '@parchi/rules';
+import { Button, Card, Notice, Text } from '@parchi/widgets';
 
 import { LastBackup } from '../../components/LastBackup';
 import { RecoveryCode } from '../../components/RecoveryCode';
@@ -11,21 +12,23 @@ import { BackupForm } from './components/BackupForm';
 export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
   const { data: premium } = recordsApi.usePremiumQuery();
   return (
-    <Screen title="Backup">
+    <Screen title={t('Backup')}>
       <Card>
         <Text>
-          A backup holds all your jobs, photos and settings, locked with your passphrase before it leaves this phone.
+          {t(
+            'A backup holds all your jobs, photos and settings, locked with your passphrase before it leaves this phone.',
+          )}
         </Text>
         <LastBackup />
       </Card>
       {premium?.active && <BackupForm />}
       {premium?.active === false && (
-        <Notice text="New backups need Premium.">
-          <Button label="See plans" look="plain" onPress={() => navigation.navigate('Premium')} />
+        <Notice text={t('New backups need Premium.')}>
+          <Button label={t('See plans')} look="plain" onPress={() => navigation.navigate('Premium')} />
         </Notice>
       )}
       {premium?.grant && premium.code && <RecoveryCode code={premium.code} />}
-      <Button label="Restore a backup" icon="backup-restore" onPress={() => navigation.navigate('Restore')} />
+      <Button label={t('Restore a backup')} icon="backup-restore" onPress={() => navigation.navigate('Restore')} />
     </Screen>
   );
 }

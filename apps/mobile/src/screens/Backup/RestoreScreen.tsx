@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
 import { type Account, parseRecoveryCode } from '@parchi/backend';
-import { defineForm } from '@parchi/rules';
-import { Button, Field, Notice, Card } from '@parchi/widgets';
+import { defineForm, t } from '@parchi/rules';
+import { Button, Card, Field, Notice } from '@parchi/widgets';
 
 import { Screen } from '../../components/Screen';
 import { ServerTaskStatus } from '../../components/ServerTaskStatus';
+import { useForm } from '../../hooks/useForm';
 import { useServerTask } from '../../hooks/useServerTask';
-import { useTypedForm } from '../../hooks/useTypedForm';
 import { lookUpCode } from '../../store/restore';
 import { useAppDispatch } from '../../store/store';
 
@@ -17,7 +17,7 @@ const parseCodeForm = defineForm({ code: parseRecoveryCode });
 
 export function RestoreScreen() {
   const dispatch = useAppDispatch();
-  const form = useTypedForm(parseCodeForm, { code: '' });
+  const form = useForm(parseCodeForm, { code: '' });
   const looking = useServerTask('lookup');
   const [found, setFound] = useState<Account & { code: string }>();
 
@@ -28,21 +28,21 @@ export function RestoreScreen() {
   }
 
   return (
-    <Screen title="Restore a backup">
+    <Screen title={t('Restore a backup')}>
       {found ? (
         <>
-          {found.premium && <Notice tone="good" text="Premium is active on this phone." />}
+          {found.premium && <Notice tone="good" text={t('Premium is active on this phone.')} />}
           {found.backups.length > 0 ? (
             <RestoreForm code={found.code} backups={found.backups} />
           ) : (
-            <Notice text="No backup has been made with this recovery code." />
+            <Notice text={t('No backup has been made with this recovery code.')} />
           )}
         </>
       ) : (
         <Card>
           <Field
-            label="Recovery code"
-            hint="The 28 letters and digits that were shown when you bought Premium."
+            label={t('Recovery code')}
+            hint={t('The 28 letters and digits that were shown when you bought Premium.')}
             autoCapitalize="characters"
             autoCorrect={false}
             multiline
@@ -50,7 +50,7 @@ export function RestoreScreen() {
             onSubmitEditing={lookUp}
             {...form.field('code')}
           />
-          <Button label="Find backups" look="filled" disabled={looking} onPress={lookUp} />
+          <Button label={t('Find backups')} look="filled" disabled={looking} onPress={lookUp} />
           <ServerTaskStatus name="lookup" />
         </Card>
       )}

@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 
 import type { CustomerListing } from '@parchi/records';
-import { countOf, formatPhone } from '@parchi/rules';
+import { formatPhone, t } from '@parchi/rules';
 import { EmptyState, ListRow, useAsk } from '@parchi/widgets';
 
 import { Loaded } from '../../components/Loaded';
@@ -12,7 +12,8 @@ import { SearchField } from '../../components/SearchField';
 import { useAction } from '../../hooks/useAction';
 import { recordsApi } from '../../store/recordsApi';
 
-const detailOf = ({ phone, jobCount }: CustomerListing) => `${formatPhone(phone)} · ${countOf(jobCount, 'job')}`;
+const detailOf = ({ phone, jobCount }: CustomerListing) =>
+  `${formatPhone(phone)} · ${t('{count, plural, one {# job} other {# jobs}}', { count: jobCount })}`;
 
 export function CustomersScreen() {
   const ask = useAsk();
@@ -22,9 +23,9 @@ export function CustomersScreen() {
   const matches = recordsApi.useCustomerMatchesQuery(searching ? search : skipToken);
   const [deleteCustomer] = recordsApi.useDeleteCustomerMutation();
 
-  const offerDeletion = useAction('The customer was not deleted', async (customer: CustomerListing) => {
-    const question = { title: customer.name, text: detailOf(customer), dismiss: 'Close' };
-    if (await ask({ ...question, choices: ['Delete customer'], destructive: true })) {
+  const offerDeletion = useAction(t('The customer was not deleted'), async (customer: CustomerListing) => {
+    const question = { title: customer.name, text: detailOf(customer), dismiss: t('Close') };
+    if (await ask({ ...question, choices: { delete: t('Delete customer') }, destructive: true })) {
       await deleteCustomer(customer.id).unwrap();
     }
   });
@@ -32,13 +33,13 @@ export function CustomersScreen() {
   return (
     <Screen
       list
-      title="Customers"
+      title={t('Customers')}
       pinned={
         <SearchField
           value={search}
           onChangeText={setSearch}
           inputMode="tel"
-          placeholder="Phone, or its first or last 4 digits"
+          placeholder={t('Phone, or its first or last 4 digits')}
         />
       }
     >
@@ -62,8 +63,8 @@ export function CustomersScreen() {
                 icon="account-outline"
                 text={
                   searching
-                    ? 'No match. Type at least four digits of the phone number.'
-                    : 'Customers appear here as you take in their devices.'
+                    ? t('No match. Type at least four digits of the phone number.')
+                    : t('Customers appear here as you take in their devices.')
                 }
               />
             )}

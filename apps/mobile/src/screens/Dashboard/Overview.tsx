@@ -1,14 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  countOf,
-  draftFields,
-  FEW_JOBS_LEFT,
-  formatMoney,
-  type JobFilter,
-  UNCOLLECTED_AFTER_DAYS,
-} from '@parchi/rules';
+import { draftFields, FEW_JOBS_LEFT, formatMoney, type JobFilter, msg, t, UNCOLLECTED_AFTER_DAYS } from '@parchi/rules';
 import { Button, Notice, space, tileColors } from '@parchi/widgets';
 
 import { Loaded } from '../../components/Loaded';
@@ -19,10 +12,10 @@ import { useAppSelector } from '../../store/store';
 import { Tile } from './Tile';
 
 const TILES = [
-  { filter: 'open', label: 'Open jobs', icon: 'wrench-outline', color: tileColors[0] },
-  { filter: 'ready', label: 'Ready for pickup', icon: 'check-circle-outline', color: tileColors[1] },
-  { filter: 'today', label: "Today's intake", icon: 'calendar-today-outline', color: tileColors[2] },
-  { filter: 'dues', label: 'Pending dues', icon: 'currency-inr', color: tileColors[3] },
+  { filter: 'open', label: msg('Open jobs'), icon: 'wrench-outline', color: tileColors[0] },
+  { filter: 'ready', label: msg('Ready for pickup'), icon: 'check-circle-outline', color: tileColors[1] },
+  { filter: 'today', label: msg("Today's intake"), icon: 'calendar-today-outline', color: tileColors[2] },
+  { filter: 'dues', label: msg('Pending dues'), icon: 'currency-inr', color: tileColors[3] },
 ] as const;
 
 function UnfinishedIntake() {
@@ -35,8 +28,11 @@ function UnfinishedIntake() {
   });
   if (whose === null) return null;
   return (
-    <Notice icon="file-edit-outline" text={whose ? `Unfinished intake for ${whose}` : 'Unfinished intake'}>
-      <Button look="plain" label="Continue" onPress={() => navigation.navigate('NewJob')} />
+    <Notice
+      icon="file-edit-outline"
+      text={whose ? t('Unfinished intake for {whose}', { whose }) : t('Unfinished intake')}
+    >
+      <Button look="plain" label={t('Continue')} onPress={() => navigation.navigate('NewJob')} />
     </Notice>
   );
 }
@@ -46,8 +42,8 @@ function FreeJobsLeft() {
   const left = recordsApi.useJobsLeftQuery().data ?? null;
   if (left === null || left > FEW_JOBS_LEFT) return null;
   return (
-    <Notice tone="warning" text={`${countOf(left, 'free job card')} left.`}>
-      <Button look="plain" label="See Premium" onPress={() => navigation.navigate('Premium')} />
+    <Notice tone="warning" text={t('{left, plural, one {# free job card} other {# free job cards}} left.', { left })}>
+      <Button look="plain" label={t('See Premium')} onPress={() => navigation.navigate('Premium')} />
     </Notice>
   );
 }
@@ -63,10 +59,11 @@ export function Overview() {
       <Loaded query={dashboard}>
         {(figures) => (
           <View style={styles.tiles}>
-            {TILES.map(({ filter, ...tile }) => (
+            {TILES.map(({ filter, label, ...tile }) => (
               <Tile
                 key={filter}
                 {...tile}
+                label={t(label)}
                 figure={filter === 'dues' ? formatMoney(figures.dues) : String(figures[filter])}
                 onPress={() => openList(filter)}
               />
@@ -79,9 +76,12 @@ export function Overview() {
         <Notice
           tone="warning"
           icon="bell-outline"
-          text={`${countOf(uncollected, 'device')} ready for ${UNCOLLECTED_AFTER_DAYS} days or more and not collected.`}
+          text={t(
+            '{count, plural, one {# device} other {# devices}} ready for {days} days or more and not collected.',
+            { count: uncollected, days: UNCOLLECTED_AFTER_DAYS },
+          )}
         >
-          <Button look="plain" label="Show" onPress={() => openList('uncollected')} />
+          <Button look="plain" label={t('Show')} onPress={() => openList('uncollected')} />
         </Notice>
       )}
       <FreeJobsLeft />

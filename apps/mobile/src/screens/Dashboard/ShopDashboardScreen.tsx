@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { Button, IconButton, HStack } from '@parchi/widgets';
+import { t } from '@parchi/rules';
+import { Button, HStack, IconButton } from '@parchi/widgets';
 
 import { JobList } from '../../components/JobList';
 import { Screen } from '../../components/Screen';
@@ -23,7 +24,7 @@ export function ShopDashboardScreen() {
       title={shop.name}
       actions={
         <IconButton
-          label="Settings"
+          label={t('Settings')}
           icon="cog-outline"
           onPress={() => navigation.navigate('Home', { screen: 'Settings' })}
         />
@@ -31,8 +32,8 @@ export function ShopDashboardScreen() {
       pinned={<SearchField value={search} onChangeText={setSearch} />}
       footer={
         <HStack>
-          <Button label="Scan" icon="qrcode-scan" onPress={() => navigation.navigate('Scan')} />
-          <Button label="New job" icon="plus" look="filled" grow onPress={startJob} />
+          <Button label={t('Scan')} icon="qrcode-scan" onPress={() => navigation.navigate('Scan')} />
+          <Button label={t('New job')} icon="plus" look="filled" grow onPress={startJob} />
         </HStack>
       }
     >

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { ThemedIcon, type IconName, radius, space, Touchable, Text } from '@parchi/widgets';
+import { type IconName, radius, space, Text, ThemedIcon, Touchable } from '@parchi/widgets';
 
 interface Props {
   label: string;

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { correctionsTo, draftOfJob, type Job, parseIntake } from '@parchi/rules';
+import { correctionsTo, draftOfJob, type Job, parseIntake, t } from '@parchi/rules';
 
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
@@ -26,7 +26,7 @@ function Correction({ job }: { job: Job }) {
 
   return (
     <IntakeForm
-      title={`Edit ${job.jobNumber}`}
+      title={t('Edit {jobNumber}', { jobNumber: job.jobNumber })}
       opening={opening}
       checklistLabels={job.checklist.map(({ label }) => label)}
       onSaved={leave}
@@ -38,7 +38,7 @@ export function EditIntakeScreen({ route }: ScreenProps<'EditIntake'>) {
   const query = recordsApi.useJobQuery(route.params.jobId);
   if (query.data && !query.error) return <Correction job={query.data} />;
   return (
-    <Screen title="Edit intake">
+    <Screen title={t('Edit intake')}>
       <Loaded query={query} />
     </Screen>
   );

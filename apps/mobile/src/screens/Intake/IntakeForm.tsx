@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import type { IntakeDraft, IntakeStep } from '@parchi/rules';
+import { type IntakeDraft, type IntakeStep, t } from '@parchi/rules';
 import { Notice } from '@parchi/widgets';
 
 import { Screen } from '../../components/Screen';
@@ -17,7 +17,7 @@ import { DeviceStep } from './components/DeviceStep';
 import { IntakeFooter } from './components/IntakeFooter';
 import { PhotosStep } from './components/PhotosStep';
 import { StepBar } from './components/StepBar';
-import { ShowErrorsContext, IntakeContext } from './draftContext';
+import { IntakeContext, ShowErrorsContext } from './draftContext';
 import { useIntakeFlow } from './useIntakeFlow';
 
 interface Props {
@@ -35,7 +35,7 @@ export function IntakeForm({ title, opening, checklistLabels, actions, onSaved }
   const { controls, step, showsErrors, showFlaw } = useIntakeFlow(opening);
   const storageFailure = useAppSelector(({ drafts }) => drafts.storageFailure);
 
-  const save = useAction('The job was not saved. What you typed is still here.', async () => {
+  const save = useAction(t('The job was not saved. What you typed is still here.'), async () => {
     try {
       const flaw = await dispatch(saveDraft(controls.kind));
       if (flaw) showFlaw(flaw);
@@ -47,10 +47,10 @@ export function IntakeForm({ title, opening, checklistLabels, actions, onSaved }
   });
 
   const steps: Record<IntakeStep, ReactNode> = {
-    Customer: <CustomerStep />,
-    Device: <DeviceStep />,
-    Photos: <PhotosStep />,
-    Checklist: <ChecklistStep labels={checklistLabels} />,
+    customer: <CustomerStep />,
+    device: <DeviceStep />,
+    photos: <PhotosStep />,
+    checklist: <ChecklistStep labels={checklistLabels} />,
   };
 
   return (
@@ -62,14 +62,17 @@ export function IntakeForm({ title, opening, checklistLabels, actions, onSaved }
           pinned={
             <>
               <StepBar step={step} />
-              {step === 'Device' && !opening.editing && <PinnedStanding />}
+              {step === 'device' && !opening.editing && <PinnedStanding />}
             </>
           }
           contentKey={step}
           footer={<IntakeFooter step={step} checklistLabels={checklistLabels} onSave={save} />}
         >
           {storageFailure && (
-            <Notice tone="danger" text={`This draft would not survive a restart. ${storageFailure}`} />
+            <Notice
+              tone="danger"
+              text={t('This draft would not survive a restart. {storageFailure}', { storageFailure })}
+            />
           )}
           {steps[step]}
         </Screen>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { blankDraft } from '@parchi/rules';
+import { blankDraft, t } from '@parchi/rules';
 import { IconButton, useAsk } from '@parchi/widgets';
 
 import { newId } from '../../device/ids';
@@ -20,10 +20,10 @@ export function NewJobScreen({ navigation }: ScreenProps<'NewJob'>) {
   const [opening] = useState(() => begunDraft(store.getState()) ?? blankDraft(newId()));
 
   async function discard() {
-    const question = { title: 'Discard this intake?', text: 'What you typed and its photos will be deleted.' };
+    const question = { title: t('Discard this intake?'), text: t('What you typed and its photos will be deleted.') };
     if (
       begunDraft(store.getState()) &&
-      !(await ask({ ...question, choices: ['Discard'], destructive: true, dismiss: 'Keep it' }))
+      !(await ask({ ...question, choices: { discard: t('Discard') }, destructive: true, dismiss: t('Keep it') }))
     )
       return;
     navigation.goBack();
@@ -37,10 +37,10 @@ export function NewJobScreen({ navigation }: ScreenProps<'NewJob'>) {
 
   return (
     <IntakeForm
-      title="New job"
+      title={t('New job')}
       opening={opening}
       checklistLabels={checklistLabels}
-      actions={<IconButton label="Discard draft" icon="trash-can-outline" onPress={discard} />}
+      actions={<IconButton label={t('Discard draft')} icon="trash-can-outline" onPress={discard} />}
       onSaved={openJob}
     />
   );

@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { shallowEqual } from 'react-redux';
 
-import { draftFields, type IntakeDraft, type IntakeField } from '@parchi/rules';
+import { draftFields, type IntakeDraft, type IntakeField, type TextField } from '@parchi/rules';
 import type { Focusable } from '@parchi/widgets';
 
 import type { DraftKind } from '../../store/drafts';
@@ -35,4 +35,4 @@ export function useDraft<Part>(pick: (draft: IntakeDraft) => Part) {
   return useAppSelector((state) => pick(select(state)), shallowEqual);
 }
 
-export const useDraftText = (field: IntakeField) => useDraft((draft) => draftFields(draft)[field]);
+export const useDraftText = (field: TextField) => useDraft((draft) => draftFields(draft)[field]);

@@ -16,8 +16,8 @@ import { useAppSelector, useAppStore } from '../../store/store';
 import type { IntakeControls } from './draftContext';
 
 function firstField(draft: IntakeDraft): IntakeField | undefined {
-  if (draft.step === 'Customer') return 'phone';
-  if (draft.step === 'Device') return draftFields(draft).model ? 'problem' : 'model';
+  if (draft.step === 'customer') return 'phone';
+  if (draft.step === 'device') return draftFields(draft).model ? 'problem' : 'model';
   return undefined;
 }
 
@@ -42,7 +42,7 @@ export function useIntakeFlow(opening: IntakeDraft) {
       async next() {
         // A returning customer's name may still be on its way.
         const typed = controls.select(store.getState());
-        if (typed.step === 'Customer' && !draftFields(typed).name) await store.dispatch(enterPhone(kind, typed.phone));
+        if (typed.step === 'customer' && !draftFields(typed).name) await store.dispatch(enterPhone(kind, typed.phone));
         const draft = controls.select(store.getState());
         const { flaw } = parseIntake(draft);
         if (flaw?.step === draft.step) return showFlaw(flaw);

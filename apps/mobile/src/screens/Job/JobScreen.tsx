@@ -2,14 +2,13 @@ import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import { memo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { type Job, type MessageKind, offeredMessage, STAGE_LABELS } from '@parchi/rules';
-import { Button, Notice, HStack, usePresent } from '@parchi/widgets';
+import { type Job, type MessageKind, offeredMessage, STAGE_LABELS, t } from '@parchi/rules';
+import { Button, HStack, Notice, usePresent } from '@parchi/widgets';
 
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../navigation/routes';
 import { recordsApi } from '../../store/recordsApi';
-import { MessageSheet } from '../Message/MessageSheet';
 
 import { ConditionPanel } from './components/ConditionPanel';
 import { DevicePanel } from './components/DevicePanel';
@@ -19,6 +18,7 @@ import { MoneyPanel } from './components/MoneyPanel';
 import { useTakePayment } from './components/PaymentSheet';
 import { StatusPanel } from './components/StatusPanel';
 import { Totals } from './components/Totals';
+import { MessageSheet } from './message/MessageSheet';
 
 const LARGE_TEXT = 1.5;
 
@@ -29,8 +29,8 @@ const JobDetail = memo(function JobDetail({ job }: { job: Job }) {
   const openMessage = (kind: MessageKind) =>
     present((close) => <MessageSheet jobId={job.id} opensOn={kind} onClose={close} />);
   const offer = offered && (
-    <Notice tone="good" icon="whatsapp" text={`Tell the customer: ${STAGE_LABELS[offered]}`}>
-      <Button look="plain" label="Preview message" onPress={() => openMessage(offered)} />
+    <Notice tone="good" icon="whatsapp" text={t('Tell the customer: {status}', { status: STAGE_LABELS[offered] })}>
+      <Button look="plain" label={t('Preview message')} onPress={() => openMessage(offered)} />
     </Notice>
   );
   // With large text, pinned parts would leave no room for the job itself.
@@ -45,8 +45,8 @@ const JobDetail = memo(function JobDetail({ job }: { job: Job }) {
         <>
           {pins && <Totals amounts={job} />}
           <HStack>
-            <Button label="Add payment" grow onPress={() => takePayment(job)} />
-            <Button label="WhatsApp update" look="filled" grow onPress={() => openMessage(job.status)} />
+            <Button label={t('Add payment')} grow onPress={() => takePayment(job)} />
+            <Button label={t('WhatsApp update')} look="filled" grow onPress={() => openMessage(job.status)} />
           </HStack>
         </>
       }
@@ -72,7 +72,7 @@ export function JobScreen({ route }: ScreenProps<'Job'>) {
     );
   }
   return (
-    <Screen title="Job">
+    <Screen title={t('Job')}>
       <Loaded query={{ ...query, data: undefined }} />
     </Screen>
   );

@@ -2,11 +2,12 @@ import {
   balanceOf,
   formatMoney,
   type Job,
+  keptAmountParser,
   type Paise,
   parseAmount,
-  parseKeptAmount,
   STAGE_LABELS,
   type Status,
+  t,
 } from '@parchi/rules';
 import { useAsk, usePresent } from '@parchi/widgets';
 
@@ -35,43 +36,54 @@ export function useStatusChange() {
   async function deliver(jobId: string): Promise<boolean> {
     const job = await dispatch(currentJob(jobId));
     if (job.estimatedCost === null) {
-      const wording = { title: 'No estimate yet', label: 'Final amount', button: 'Save amount' };
-      return (await askEstimate(job, { ...wording, read: parseAmount })) ? deliver(jobId) : false;
+      const wording = { title: t('No estimate yet'), label: t('Final amount'), button: t('Save amount') };
+      return (await askEstimate(job, { ...wording, parse: parseAmount })) ? deliver(jobId) : false;
     }
     const { state, amount } = balanceOf(job);
     if (state === 'refund') {
       const question = {
-        title: `Refund due ${formatMoney(amount)}`,
-        text: 'The customer has paid more than the estimate.',
+        title: t('Refund due {amount}', { amount: formatMoney(amount) }),
+        text: t('The customer has paid more than the estimate.'),
       };
-      if (!(await ask({ ...question, choices: ['Mark delivered'], dismiss: 'Not now' }))) return false;
+      if (!(await ask({ ...question, choices: { deliver: t('Mark delivered') }, dismiss: t('Not now') }))) return false;
     }
     if (state !== 'due') return store(job, 'delivered');
     const answer = await ask({
-      title: `${formatMoney(amount)} is still due`,
-      text: 'Collect it before handing over the device?',
-      choices: ['Add payment', 'Deliver anyway'],
-      dismiss: 'Not now',
+      title: t('{amount} is still due', { amount: formatMoney(amount) }),
+      text: t('Collect it before handing over the device?'),
+      choices: { pay: t('Add payment'), deliver: t('Deliver anyway') },
+      dismiss: t('Not now'),
     });
-    if (answer === 'Deliver anyway') return store(job, 'delivered');
+    if (answer === 'deliver') return store(job, 'delivered');
     return answer && (await takePayment(job)) ? deliver(jobId) : false;
   }
 
   async function cancel(job: Job) {
-    const question = { title: `Cancel ${job.jobNumber}?`, text: 'A cancelled job cannot be opened again.' };
+    const question = {
+      title: t('Cancel {jobNumber}?', { jobNumber: job.jobNumber }),
+      text: t('A cancelled job cannot be opened again.'),
+    };
     if (job.paid === 0) {
-      const sure = await ask({ ...question, choices: ['Cancel job'], destructive: true, dismiss: 'Keep job' });
+      const sure = await ask({
+        ...question,
+        choices: { cancel: t('Cancel job') },
+        destructive: true,
+        dismiss: t('Keep job'),
+      });
       return sure ? store(job, 'cancelled') : false;
     }
     const done = await present<true>((close) => (
       <AmountSheet
         title={question.title}
-        text={`${question.text} The customer has paid ${formatMoney(job.paid)}. What the shop keeps becomes the estimate.`}
-        label="Amount the shop keeps"
-        button="Cancel job"
+        text={t('{text} The customer has paid {amount}. What the shop keeps becomes the estimate.', {
+          text: question.text,
+          amount: formatMoney(job.paid),
+        })}
+        label={t('Amount the shop keeps')}
+        button={t('Cancel job')}
         initial={0}
         amounts={{ ...job, status: 'cancelled' }}
-        read={parseKeptAmount(job)}
+        parse={keptAmountParser(job)}
         save={(kept) => store(job, 'cancelled', kept)}
         close={close}
       />
@@ -84,10 +96,10 @@ export function useStatusChange() {
     if (to === 'cancelled') return cancel(job);
     if (job.status !== 'delivered') return store(job, to);
     const sure = await ask({
-      title: 'This job is already delivered',
-      text: `Take it back to ${STAGE_LABELS[to]}?`,
-      choices: ['Take it back'],
-      dismiss: 'Keep delivered',
+      title: t('This job is already delivered'),
+      text: t('Take it back to {to}?', { to: STAGE_LABELS[to] }),
+      choices: { takeBack: t('Take it back') },
+      dismiss: t('Keep delivered'),
     });
     return sure ? store(job, to) : false;
   };

@@ -2,8 +2,8 @@ import { type RouteProp, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type JobFilter, STAGE_LABELS, STATUSES } from '@parchi/rules';
-import { IconButton, ChipChoice, space } from '@parchi/widgets';
+import { type JobFilter, STAGE_LABELS, STATUSES, t } from '@parchi/rules';
+import { ChipChoice, IconButton, space } from '@parchi/widgets';
 
 import { JobList } from '../../components/JobList';
 import { Screen } from '../../components/Screen';
@@ -13,14 +13,14 @@ import type { DrawerParams } from '../../navigation/routes';
 
 /** The tiles' filters come first, where they are in view. */
 const FILTERS = [...new Set<JobFilter>(['all', 'open', 'today', 'dues', 'ready', ...STATUSES, 'uncollected'])];
-const LABELS: Record<JobFilter, string> = {
+const filterLabels = (): Record<JobFilter, string> => ({
   ...STAGE_LABELS,
-  all: 'All',
-  open: 'Open',
-  today: 'Today',
-  dues: 'Dues',
-  uncollected: 'Not collected',
-};
+  all: t('All'),
+  open: t('Open'),
+  today: t('Today'),
+  dues: t('Dues'),
+  uncollected: t('Not collected'),
+});
 
 export function JobsScreen() {
   const { params } = useRoute<RouteProp<DrawerParams, 'Jobs'>>();
@@ -31,21 +31,22 @@ export function JobsScreen() {
   const [chosen, setChosen] = useState(onArrival);
   const visit = chosen.params === params ? chosen : onArrival;
   const { filter, search } = visit;
+  const labels = filterLabels();
 
   return (
     <Screen
       list
-      title={filter === 'all' ? 'Jobs' : `Jobs: ${LABELS[filter]}`}
-      actions={<IconButton label="New job" icon="plus" onPress={startJob} />}
+      title={filter === 'all' ? t('Jobs') : t('Jobs: {filter}', { filter: labels[filter] })}
+      actions={<IconButton label={t('New job')} icon="plus" onPress={startJob} />}
       pinned={
         <>
           <SearchField value={search} onChangeText={(text) => setChosen({ ...visit, search: text })} />
           <View style={styles.filters}>
             <ChipChoice
               oneLine
-              label="Status"
+              label={t('Status')}
               options={FILTERS}
-              labels={LABELS}
+              labels={labels}
               value={filter}
               onChange={(next) => setChosen({ ...visit, filter: next })}
             />

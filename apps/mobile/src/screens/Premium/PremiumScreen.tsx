@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import { t } from '@parchi/rules';
 import { Button } from '@parchi/widgets';
 
 import { RecoveryCode } from '../../components/RecoveryCode';
@@ -28,7 +29,7 @@ export function PremiumScreen({ navigation }: ScreenProps<'Premium'>) {
   }, [canBuy, dispatch]);
 
   return (
-    <Screen title="Premium" contentKey={newest?.txnId}>
+    <Screen title={t('Premium')} contentKey={newest?.txnId}>
       {premium && (
         <>
           <PlanStatus premium={premium} />
@@ -37,7 +38,7 @@ export function PremiumScreen({ navigation }: ScreenProps<'Premium'>) {
           {canBuy && (planOffers ? <Checkout planOffers={planOffers} premium={premium} /> : <UnpricedPlans />)}
           {!premium.active && (
             <Button
-              label="Already paid? Use your recovery code"
+              label={t('Already paid? Use your recovery code')}
               look="plain"
               onPress={() => navigation.navigate('Restore')}
             />

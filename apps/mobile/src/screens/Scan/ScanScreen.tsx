@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { parseJobNumber } from '@parchi/rules';
+import { parseJobNumber, t } from '@parchi/rules';
 import { Field, IconButton, Notice } from '@parchi/widgets';
 
 import { Scanner } from '../../components/Scanner';
@@ -9,7 +9,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { loadJob, recordsApi } from '../../store/recordsApi';
 import { useAppDispatch } from '../../store/store';
 
-const NO_SUCH_JOB = 'No job with this number on this phone.';
+const noSuchJob = () => t('No job with this number on this phone.');
 
 export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
   const dispatch = useAppDispatch();
@@ -17,18 +17,18 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
   const [miss, setMiss] = useState<string | null>(null);
   const opened = useRef(false);
 
-  const open = useAction('The job could not be looked up', async (number: string) => {
+  const open = useAction(t('The job could not be looked up'), async (number: string) => {
     if (opened.current) return;
     const jobId = await dispatch(recordsApi.endpoints.jobByNumber.initiate(number, { subscribe: false })).unwrap();
-    if (!jobId) return setMiss(NO_SUCH_JOB);
+    if (!jobId) return setMiss(noSuchJob());
     opened.current = true;
     await dispatch(loadJob(jobId));
     navigation.replace('Job', { jobId });
   });
 
   // A card always carries its prefix, so bare digits in a code belong to something else.
-  const openScanned = (code: string) => (parseJobNumber(code)?.jobNumber === code ? open(code) : setMiss(NO_SUCH_JOB));
-  const openTyped = () => (typed.trim() ? open(typed) : setMiss('Type the number on the card, such as 42.'));
+  const openScanned = (code: string) => (parseJobNumber(code)?.jobNumber === code ? open(code) : setMiss(noSuchJob()));
+  const openTyped = () => (typed.trim() ? open(typed) : setMiss(t('Type the number on the card, such as 42.')));
 
   function retype(text: string) {
     setTyped(text);
@@ -37,8 +37,8 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
 
   return (
     <Scanner
-      title="Scan a job card"
-      hint="Point the camera at the card’s QR code or barcode."
+      title={t('Scan a job card')}
+      hint={t('Point the camera at the card’s QR code or barcode.')}
       barcodeTypes={['qr', 'code128']}
       onCode={openScanned}
       onClose={navigation.goBack}
@@ -46,14 +46,14 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
         <>
           {miss && <Notice tone="danger" text={miss} />}
           <Field
-            label="Job number"
+            label={t('Job number')}
             value={typed}
             onChangeText={retype}
             autoCapitalize="characters"
             autoCorrect={false}
             returnKeyType="go"
             onSubmitEditing={openTyped}
-            beside={<IconButton label="Open job" icon="arrow-right" onPress={openTyped} />}
+            beside={<IconButton label={t('Open job')} icon="arrow-right" onPress={openTyped} />}
           />
         </>
       }

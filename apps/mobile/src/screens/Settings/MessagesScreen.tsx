@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { type Language, LANGUAGE_LABELS, LANGUAGES, MESSAGE_KINDS, STAGE_LABELS, templateOf } from '@parchi/rules';
-import { Heading, ListRow, ChipChoice, Text } from '@parchi/widgets';
+import { type Language, LANGUAGE_LABELS, LANGUAGES, MESSAGE_KINDS, STAGE_LABELS, t, templateOf } from '@parchi/rules';
+import { ChipChoice, Heading, ListRow, Text } from '@parchi/widgets';
 
 import { Screen } from '../../components/Screen';
 import { useAction } from '../../hooks/useAction';
@@ -12,28 +12,30 @@ import { recordsApi } from '../../store/recordsApi';
 export function MessagesScreen({ navigation }: ScreenProps<'Messages'>) {
   const shop = useShop();
   const [updateShop] = recordsApi.useUpdateShopMutation();
-  const choose = useAction('The language was not changed', (language: Language) => updateShop({ language }).unwrap());
+  const choose = useAction(t('The language was not changed'), (language: Language) =>
+    updateShop({ language }).unwrap(),
+  );
 
   return (
-    <Screen title="Messages">
-      <Heading>Language</Heading>
+    <Screen title={t('Messages')}>
+      <Heading>{t('Language')}</Heading>
       <ChipChoice
-        label="Language"
+        label={t('Language')}
         options={LANGUAGES}
         labels={LANGUAGE_LABELS}
         value={shop.language}
         onChange={choose}
       />
       <Text kind="caption" tone="secondary">
-        A template that you have edited stays as you wrote it.
+        {t('A template that you have edited stays as you wrote it.')}
       </Text>
-      <Heading>Templates</Heading>
+      <Heading>{t('Templates')}</Heading>
       <View>
         {MESSAGE_KINDS.map((kind) => (
           <ListRow
             key={kind}
             icon={shop.templates[kind] ? 'pencil-outline' : 'message-text-outline'}
-            title={STAGE_LABELS[kind] + (shop.templates[kind] ? ' (edited)' : '')}
+            title={shop.templates[kind] ? t('{title} (edited)', { title: STAGE_LABELS[kind] }) : STAGE_LABELS[kind]}
             onPress={() => navigation.navigate('Template', { kind })}
           >
             <Text kind="caption" tone="secondary" numberOfLines={2}>

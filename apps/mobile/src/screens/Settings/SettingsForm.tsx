@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { t } from '@parchi/rules';
 import { Button } from '@parchi/widgets';
 
 import { Screen } from '../../components/Screen';
@@ -15,14 +16,14 @@ interface Props<Values> {
 
 export function SettingsForm<Values>({ title, form, store, children }: Props<Values>) {
   const leave = useLeaveGuard(form.changed);
-  const save = useAction('The change was not saved', async () => {
+  const save = useAction(t('The change was not saved'), async () => {
     const values = form.submit();
     if (!values) return;
     await store(values).unwrap();
     leave();
   });
   return (
-    <Screen title={title} footer={<Button label="Save" look="filled" onPress={save} />}>
+    <Screen title={title} footer={<Button label={t('Save')} look="filled" onPress={save} />}>
       {children}
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
-import { LANGUAGE_LABELS } from '@parchi/rules';
+import { LANGUAGE_LABELS, t } from '@parchi/rules';
 import { ListRow } from '@parchi/widgets';
 
 import { Screen } from '../../components/Screen';
@@ -14,27 +14,32 @@ export function SettingsMenuScreen() {
     {
       to: 'ShopDetails',
       icon: 'storefront-outline',
-      title: 'Shop details',
-      detail: 'Name, phone, address, terms and prefix',
+      title: t('Shop details'),
+      detail: t('Name, phone, address, terms and prefix'),
     },
     {
       to: 'ChecklistLabels',
       icon: 'format-list-checks',
-      title: 'Checklist',
-      detail: 'The twelve items checked at intake',
+      title: t('Checklist'),
+      detail: t('The twelve items checked at intake'),
     },
     {
       to: 'Messages',
       icon: 'whatsapp',
-      title: 'Messages',
-      detail: `Language and templates: ${LANGUAGE_LABELS[shop.language]}`,
+      title: t('Messages'),
+      detail: t('Language and templates: {language}', { language: LANGUAGE_LABELS[shop.language] }),
     },
-    { to: 'Premium', icon: 'star-outline', title: 'Premium', detail: 'Unlimited job cards and backup' },
-    { to: 'Backup', icon: 'cloud-lock-outline', title: 'Backup and restore', detail: 'Encrypted, for a new phone' },
+    { to: 'Premium', icon: 'star-outline', title: t('Premium'), detail: t('Unlimited job cards and backup') },
+    {
+      to: 'Backup',
+      icon: 'cloud-lock-outline',
+      title: t('Backup and restore'),
+      detail: t('Encrypted, for a new phone'),
+    },
   ] as const;
 
   return (
-    <Screen title="Settings">
+    <Screen title={t('Settings')}>
       <View>
         {sections.map(({ to, ...row }) => (
           <ListRow key={to} {...row} onPress={() => navigation.navigate(to)} />

@@ -8,18 +8,19 @@ import {
   MESSAGE_KINDS,
   type MessageKind,
   type MessageSubject,
-  PLACEHOLDERS,
   parseTemplate,
+  PLACEHOLDERS,
   renderMessage,
   type Shop,
   STAGE_LABELS,
+  t,
   templateOf,
   withLabels,
 } from '@parchi/rules';
-import { Button, Field, Card, Chip, ChipGroup, Text } from '@parchi/widgets';
+import { Button, Card, Chip, ChipGroup, Field, Text } from '@parchi/widgets';
 
+import { useForm } from '../../hooks/useForm';
 import { useShop } from '../../hooks/useShop';
-import { useTypedForm } from '../../hooks/useTypedForm';
 import type { ScreenProps } from '../../navigation/routes';
 import { recordsApi } from '../../store/recordsApi';
 
@@ -29,10 +30,10 @@ const parseForm = defineForm({ template: parseTemplate });
 
 const exampleJob = (shop: Shop, kind: MessageKind): MessageSubject => ({
   jobNumber: formatJobNumber(shop.jobPrefix, 42),
-  customerName: 'Asha Verma',
+  customerName: t('Asha Verma'),
   brand: 'Samsung',
   model: 'Galaxy M31',
-  problem: 'Broken screen',
+  problem: t('Broken screen'),
   status: kind === 'estimate' ? 'in_repair' : kind,
   estimatedCost: 200_000,
   paid: 50_000,
@@ -45,7 +46,7 @@ const exampleJob = (shop: Shop, kind: MessageKind): MessageSubject => ({
 export function TemplateScreen({ route }: ScreenProps<'Template'>) {
   const kind = MESSAGE_KINDS.find((known) => known === route.params.kind) ?? 'received';
   const shop = useShop();
-  const form = useTypedForm(parseForm, { template: templateOf(shop, kind) });
+  const form = useForm(parseForm, { template: templateOf(shop, kind) });
   const [setTemplate] = recordsApi.useSetTemplateMutation();
   const field = form.field('template');
   const standard = defaultTemplate(shop, kind);
@@ -65,19 +66,19 @@ export function TemplateScreen({ route }: ScreenProps<'Template'>) {
     >
       <Field
         {...field}
-        label="Template"
+        label={t('Template')}
         multiline
         onSelectionChange={({ nativeEvent }) => (cursor.current = nativeEvent.selection.end)}
       />
-      <ChipGroup label="Placeholders">
+      <ChipGroup label={t('Placeholders')}>
         {PLACEHOLDERS.map((name) => (
           <Chip key={name} label={`{${name}}`} onPress={() => insert(`{${name}}`)} />
         ))}
       </ChipGroup>
-      <Card title="Preview, with an example job">
+      <Card title={t('Preview, with an example job')}>
         <Text>{renderMessage(field.value, exampleJob(shop, kind), shop)}</Text>
       </Card>
-      <Button label="Reset to default" icon="restore" onPress={() => field.onChangeText(standard)} />
+      <Button label={t('Reset to default')} icon="restore" onPress={() => field.onChangeText(standard)} />
     </SettingsForm>
   );
 }

@@ -1,14 +1,14 @@
-import { defineForm, formatJobNumber, lastNumberParser } from '@parchi/rules';
-import { Button, LabelledValue, Field, Notice, Sheet } from '@parchi/widgets';
+import { defineForm, formatJobNumber, lastNumberParser, t } from '@parchi/rules';
+import { Button, Field, LabelledValue, Notice, Sheet } from '@parchi/widgets';
 
+import { useForm } from '../../../hooks/useForm';
 import { useShopIfSetUp } from '../../../hooks/useShop';
-import { useTypedForm } from '../../../hooks/useTypedForm';
 import type { Manifest } from '../../../store/restore';
 
 export function ConfirmRestore({ manifest, close }: { manifest: Manifest; close: (lastSeqGiven?: number) => void }) {
   const { shopName, jobCount, photoCount, jobPrefix, nextJobSeq } = manifest;
   const present = useShopIfSetUp();
-  const form = useTypedForm(defineForm({ last: lastNumberParser(nextJobSeq - 1) }), { last: '' });
+  const form = useForm(defineForm({ last: lastNumberParser(nextJobSeq - 1) }), { last: '' });
 
   function confirm() {
     const values = form.submit();
@@ -17,28 +17,37 @@ export function ConfirmRestore({ manifest, close }: { manifest: Manifest; close:
 
   return (
     <Sheet
-      title="Restore this backup?"
+      title={t('Restore this backup?')}
       holdsInput
       onClose={() => close()}
       footer={
-        <Button label="Replace and restore" look="filled" tone={present ? 'danger' : 'primary'} onPress={confirm} />
+        <Button
+          label={t('Replace and restore')}
+          look="filled"
+          tone={present ? 'danger' : 'primary'}
+          onPress={confirm}
+        />
       }
     >
-      <LabelledValue label="Shop" value={shopName} />
-      <LabelledValue label="Jobs" value={String(jobCount)} />
-      <LabelledValue label="Photos" value={String(photoCount)} />
+      <LabelledValue label={t('Shop')} value={shopName} />
+      <LabelledValue label={t('Jobs')} value={String(jobCount)} />
+      <LabelledValue label={t('Photos')} value={String(photoCount)} />
       <LabelledValue
-        label="Last job number"
-        value={nextJobSeq > 1 ? formatJobNumber(jobPrefix, nextJobSeq - 1) : 'None'}
+        label={t('Last job number')}
+        value={nextJobSeq > 1 ? formatJobNumber(jobPrefix, nextJobSeq - 1) : t('None')}
       />
       <Field
-        label="Last number given out since"
-        hint="If you made job cards after this backup, type the highest number, so that none is used twice. If unsure, go higher."
+        label={t('Last number given out since')}
+        hint={t(
+          'If you made job cards after this backup, type the highest number, so that none is used twice. If unsure, go higher.',
+        )}
         autoCapitalize="characters"
         autoCorrect={false}
         {...form.field('last')}
       />
-      {present && <Notice tone="warning" text="Every job, photo and setting now on this phone will be replaced." />}
+      {present && (
+        <Notice tone="warning" text={t('Every job, photo and setting now on this phone will be replaced.')} />
+      )}
     </Sheet>
   );
 }

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 
+import { t } from '@parchi/rules';
 import { Field, type FieldProps, IconButton } from '@parchi/widgets';
 
 export function PassphraseField(field: FieldProps) {
   const [hidden, setHidden] = useState(true);
   const eye = (
     <IconButton
-      label={hidden ? 'Show what is typed' : 'Hide what is typed'}
+      label={hidden ? t('Show what is typed') : t('Hide what is typed')}
       icon={hidden ? 'eye-outline' : 'eye-off-outline'}
       onPress={() => setHidden(!hidden)}
     />

@@ -1,8 +1,8 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 
 import {
-  amountsOfDraft,
   amountAsTyped,
+  amountsOfDraft,
   balanceOf,
   draftFields,
   formatBalance,
@@ -10,8 +10,9 @@ import {
   METHOD_LABELS,
   type PaymentMethod,
   repairKey,
+  t,
 } from '@parchi/rules';
-import { LabelledValue, Notice, Chip, ChipChoice, ChipGroup } from '@parchi/widgets';
+import { Chip, ChipChoice, ChipGroup, LabelledValue, Notice } from '@parchi/widgets';
 
 import { BALANCE_TONES } from '../../../components/statusLook';
 import { recordsApi } from '../../../store/recordsApi';
@@ -35,8 +36,8 @@ function LastCharge() {
     focus('advance');
   };
   return (
-    <ChipGroup label="From an earlier job">
-      <Chip icon="history" label={`Last charged ${formatMoney(amount)}`} onPress={use} />
+    <ChipGroup label={t('From an earlier job')}>
+      <Chip icon="history" label={t('Last charged {amount}', { amount: formatMoney(amount) })} onPress={use} />
     </ChipGroup>
   );
 }
@@ -47,9 +48,12 @@ function LiveBalance() {
   const { state, amount } = balanceOf(amounts);
   return (
     <>
-      <LabelledValue label="Balance" value={formatBalance(amounts)} tone={BALANCE_TONES[state]} />
+      <LabelledValue label={t('Balance')} value={formatBalance(amounts)} tone={BALANCE_TONES[state]} />
       {state === 'refund' && (
-        <Notice tone="warning" text={`The advance is ${formatMoney(amount)} above the estimate.`} />
+        <Notice
+          tone="warning"
+          text={t('The advance is {amount} above the estimate.', { amount: formatMoney(amount) })}
+        />
       )}
     </>
   );
@@ -61,16 +65,10 @@ export function Amounts() {
   return (
     <>
       <LastCharge />
-      <DraftField
-        name="estimatedCost"
-        then="advance"
-        label="Estimated cost"
-        inputMode="decimal"
-        placeholder="Empty until diagnosis"
-      />
-      <DraftField name="advance" label="Advance" inputMode="decimal" />
+      <DraftField name="estimatedCost" then="advance" inputMode="decimal" placeholder={t('Empty until diagnosis')} />
+      <DraftField name="advance" inputMode="decimal" />
       <ChipChoice
-        label="Paid by"
+        label={t('Paid by')}
         options={ADVANCE_METHODS}
         labels={METHOD_LABELS}
         value={method}

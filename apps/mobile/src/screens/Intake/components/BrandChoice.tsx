@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { draftFields, isListedModel, QUICK_BRANDS, suggestBrands } from '@parchi/rules';
+import { draftFields, isListedModel, QUICK_BRANDS, suggestBrands, t } from '@parchi/rules';
 import { Chip, ChipGroup } from '@parchi/widgets';
 
 import { recordsApi } from '../../../store/recordsApi';
@@ -14,9 +14,9 @@ function OtherBrand({ asked, onChoose }: { asked: boolean; onChoose: (brand: str
   const brands = suggestBrands(typed, recordsApi.useFrequentBrandsQuery().data ?? []);
   return (
     <>
-      <DraftField name="brand" then="model" label="Brand" autoFocus={asked} autoCapitalize="words" />
+      <DraftField name="brand" then="model" autoFocus={asked} autoCapitalize="words" />
       {!brands.includes(typed) && (
-        <ChipGroup oneLine label="Suggested makers">
+        <ChipGroup oneLine label={t('Suggested makers')}>
           {brands.map((brand) => (
             <Chip key={brand} label={brand} onPress={() => onChoose(brand)} />
           ))}
@@ -57,11 +57,11 @@ export function BrandChoice() {
 
   return (
     <>
-      <ChipGroup label="Maker">
+      <ChipGroup label={t('Maker')}>
         {QUICK_BRANDS.map((quick) => (
           <Chip key={quick} label={quick} chosen={quick === brand} onPress={() => choose(quick)} />
         ))}
-        <Chip label="Other" chosen={isOther} onPress={chooseOther} />
+        <Chip label={t('Other')} chosen={isOther} onPress={chooseOther} />
       </ChipGroup>
       {(isOther || asked) && <OtherBrand asked={asked} onChoose={choose} />}
     </>

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { CHECK_LABELS, CHECK_STATES, type ChecklistEntry, parseFaultNote } from '@parchi/rules';
+import { CHECK_LABELS, CHECK_STATES, type ChecklistEntry, parseFaultNote, t } from '@parchi/rules';
 import { Field, HStack, SegmentedRadio, space, Text } from '@parchi/widgets';
 
 import { CHECK_LOOK } from '../../../components/statusLook';
@@ -33,7 +33,7 @@ function ChecklistRow({ label, position }: { label: string; position: number }) 
       </HStack>
       {entry.state === 'faulty' && (
         <Field
-          label={`Note on ${label}`}
+          label={t('Note on {label}', { label })}
           value={entry.note}
           onChangeText={(note) => change({ note })}
           error={parseFaultNote(entry.note).error}

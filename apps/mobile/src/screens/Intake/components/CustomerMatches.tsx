@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { View } from 'react-native';
 
-import { formatPhone, phoneFragment, parsePhone } from '@parchi/rules';
+import { formatPhone, parsePhone, phoneFragment, t } from '@parchi/rules';
 import { ListRow } from '@parchi/widgets';
 
 import { enterPhone } from '../../../store/intake';
@@ -20,11 +20,11 @@ export function CustomerMatches() {
 
   async function choose(phone: string) {
     await dispatch(enterPhone(kind, formatPhone(phone)));
-    if (kind === 'fresh') change({ step: 'Device' });
+    if (kind === 'fresh') change({ step: 'device' });
   }
 
   return (
-    <View role="group" aria-label="Matching customers">
+    <View role="group" aria-label={t('Matching customers')}>
       {matches.map(({ id, name, phone }) => (
         <ListRow
           key={id}

@@ -1,4 +1,4 @@
-import { countOf, deviceName, deviceTitle, draftFields, formatMoney, STAGE_LABELS } from '@parchi/rules';
+import { deviceName, deviceTitle, draftFields, formatMoney, STAGE_LABELS, t } from '@parchi/rules';
 import { Notice } from '@parchi/widgets';
 
 import { useDraft } from '../draftContext';
@@ -11,7 +11,11 @@ const MAX_LISTED = 3;
 const standingOf = ({ name, openJobs, dues }: History) =>
   openJobs.length > 0 || dues > 0
     ? [
-        `${name} has ${countOf(openJobs.length, 'open job')} and ${dues > 0 ? `${formatMoney(dues)} due` : 'nothing due'}.`,
+        t('{name} has {count, plural, one {# open job} other {# open jobs}} and {due} due.', {
+          name,
+          count: openJobs.length,
+          due: dues > 0 ? formatMoney(dues) : t('nothing'),
+        }),
       ]
     : [];
 
@@ -33,5 +37,7 @@ export function CustomerStanding() {
 export function PinnedStanding() {
   const history = useCustomerHistory();
   const device = useDraft((draft) => deviceName(draftFields(draft)));
-  return history ? <Standing history={history} lines={[`Device: ${device || 'not chosen'}`]} /> : null;
+  return history ? (
+    <Standing history={history} lines={[t('Device: {device}', { device: device || t('not chosen') })]} />
+  ) : null;
 }

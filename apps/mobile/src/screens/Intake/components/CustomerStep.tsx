@@ -1,3 +1,5 @@
+import { t } from '@parchi/rules';
+
 import { enterPhone } from '../../../store/intake';
 import { useAppDispatch } from '../../../store/store';
 import { useIntake } from '../draftContext';
@@ -14,18 +16,16 @@ export function CustomerStep() {
       <DraftField
         name="phone"
         then="name"
-        label="Phone"
         inputMode="tel"
-        hint="The full number, or its first or last 4 digits."
+        hint={t('The full number, or its first or last 4 digits.')}
         onChangeText={(typed) => dispatch(enterPhone(kind, typed))}
       />
       <CustomerMatches />
-      <DraftField name="name" label="Name" autoCapitalize="words" />
+      <DraftField name="name" autoCapitalize="words" />
       <DraftField
         name="messagePhone"
-        label="Second number"
         inputMode="tel"
-        hint="Optional. WhatsApp messages go here, for when their WhatsApp is on the device that they leave."
+        hint={t('Optional. WhatsApp messages go here, for when their WhatsApp is on the device that they leave.')}
       />
       {kind === 'fresh' && <CustomerStanding />}
     </>

@@ -19,14 +19,7 @@ export function DeviceStep() {
       <ImeiField />
       <ImeiHistory />
       <ProblemChips />
-      <DraftField
-        name="problem"
-        then={isNew ? 'estimatedCost' : undefined}
-        label="Problem"
-        multiline
-        clearable
-        autoCorrect
-      />
+      <DraftField name="problem" then={isNew ? 'estimatedCost' : undefined} multiline clearable autoCorrect />
       {isNew && <Amounts />}
     </>
   );

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { imeiInCode, parseImei } from '@parchi/rules';
+import { imeiInCode, parseImei, t } from '@parchi/rules';
 import { Button, IconButton, Overlay, usePresent } from '@parchi/widgets';
 
 import { Scanner } from '../../../components/Scanner';
@@ -12,13 +12,13 @@ function ImeiScanner({ close }: { close: (imei?: string) => void }) {
   // Android reports one code a frame, so a serial number in view can hide the IMEI beside it.
   const [sawOther, setSawOther] = useState(false);
   return (
-    <Overlay label="Scan IMEI" onClose={() => close()}>
+    <Overlay label={t('Scan IMEI')} onClose={() => close()}>
       <Scanner
-        title="Scan IMEI"
+        title={t('Scan IMEI')}
         hint={
           sawOther
-            ? 'That code is not the IMEI. Move closer to the IMEI barcode, or cover the others.'
-            : 'Point at the IMEI barcode on the box, or dial *#06# on the device.'
+            ? t('That code is not the IMEI. Move closer to the IMEI barcode, or cover the others.')
+            : t('Point at the IMEI barcode on the box, or dial *#06# on the device.')
         }
         barcodeTypes={['code128', 'code39', 'qr', 'datamatrix']}
         onCode={(code) => {
@@ -27,7 +27,7 @@ function ImeiScanner({ close }: { close: (imei?: string) => void }) {
           else setSawOther(true);
         }}
         onClose={() => close()}
-        footer={<Button label="Type it instead" icon="keyboard-outline" onPress={() => close('')} />}
+        footer={<Button label={t('Type it instead')} icon="keyboard-outline" onPress={() => close('')} />}
       />
     </Overlay>
   );
@@ -55,18 +55,17 @@ export function ImeiField() {
     <DraftField
       name="imei"
       then="problem"
-      label="IMEI"
       inputMode={letters ? 'text' : 'numeric'}
       autoCapitalize="characters"
-      confirmation={value ? 'Valid IMEI' : undefined}
+      confirmation={value ? t('Valid IMEI') : undefined}
       beside={
         <>
           <IconButton
-            label={letters ? 'Type digits' : 'Type a serial number'}
+            label={letters ? t('Type digits') : t('Type a serial number')}
             icon={letters ? 'numeric' : 'alphabetical'}
             onPress={switchKeyboard}
           />
-          <IconButton label="Scan IMEI" icon="barcode-scan" onPress={scan} />
+          <IconButton label={t('Scan IMEI')} icon="barcode-scan" onPress={scan} />
         </>
       }
     />

@@ -10,8 +10,9 @@ import {
   listFaults,
   parseImei,
   STAGE_LABELS,
+  t,
 } from '@parchi/rules';
-import { Notice, Chip, ChipGroup } from '@parchi/widgets';
+import { Chip, ChipGroup, Notice } from '@parchi/widgets';
 
 import { recordsApi } from '../../../store/recordsApi';
 import { useDraft, useIntake } from '../draftContext';
@@ -22,9 +23,12 @@ const SHORTEST_SERIAL = 7;
 function describe(job: Job) {
   const faults = listFaults(job.checklist);
   const headline = isOpen(job.status)
-    ? `This device is still open as ${job.jobNumber} (${STAGE_LABELS[job.status]}).`
-    : `This device was here as ${job.jobNumber}.`;
-  return `${headline}\n${formatDate(job.createdAt)}: ${job.problem}${faults ? `\nFaults then: ${faults}` : ''}`;
+    ? t('This device is still open as {jobNumber} ({status}).', {
+        jobNumber: job.jobNumber,
+        status: STAGE_LABELS[job.status],
+      })
+    : t('This device was here as {jobNumber}.', { jobNumber: job.jobNumber });
+  return `${headline}\n${formatDate(job.createdAt)}: ${job.problem}${faults && `\n${t('Faults then: {faults}', { faults })}`}`;
 }
 
 /** What the shop's own records say about the typed IMEI. */
@@ -43,8 +47,12 @@ export function ImeiHistory() {
   return (
     <>
       {sameType && !isChosen && (
-        <ChipGroup label="From an earlier job">
-          <Chip icon="history" label={`Use ${deviceName(sameType)}`} onPress={() => change(sameType)} />
+        <ChipGroup label={t('From an earlier job')}>
+          <Chip
+            icon="history"
+            label={t('Use {device}', { device: deviceName(sameType) })}
+            onPress={() => change(sameType)}
+          />
         </ChipGroup>
       )}
       {history?.jobs.map((job) => (

@@ -1,5 +1,5 @@
-import { deviceKey, deviceName, draftFields } from '@parchi/rules';
-import { Heading, Chip, ChipGroup } from '@parchi/widgets';
+import { deviceKey, deviceName, draftFields, t } from '@parchi/rules';
+import { Chip, ChipGroup, Heading } from '@parchi/widgets';
 
 import { useDraft, useIntake } from '../draftContext';
 import { useCustomerHistory } from '../useCustomerHistory';
@@ -9,7 +9,7 @@ export function KnownDevices() {
   const history = useCustomerHistory();
   const chosenKey = useDraft((draft) => deviceKey(draftFields(draft)));
   if (!history?.devices.length) return null;
-  const label = `Devices of ${history.name}`;
+  const label = t('Devices of {name}', { name: history.name });
   return (
     <>
       <Heading>{label}</Heading>

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { type Device, deviceKey, deviceName, modelSuggester } from '@parchi/rules';
+import { type Device, deviceKey, deviceName, modelSuggester, t } from '@parchi/rules';
 import { Chip, ChipGroup } from '@parchi/widgets';
 
 import { recordsApi } from '../../../store/recordsApi';
@@ -27,13 +27,12 @@ export function ModelField() {
       <DraftField
         name="model"
         then="imei"
-        label="Model"
         autoCapitalize="words"
         // A typed model makes the brand beside it the operator's own, so it outlasts the prefill.
         onChangeText={(typed) => change(brand ? { brand, model: typed } : { model: typed })}
       />
       {!isSettled && (brand || model) && suggestions.length > 0 ? (
-        <ChipGroup oneLine label="Suggestions">
+        <ChipGroup oneLine label={t('Suggestions')}>
           {suggestions.map((device) => (
             <Chip
               key={deviceKey(device)}

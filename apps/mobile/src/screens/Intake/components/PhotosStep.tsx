@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type PhotoTarget, type Photo, PHOTO_SLOTS, type PhotoSlot, SLOT_LABELS } from '@parchi/rules';
-import { colors, ThemedIcon, IconButton, radius, space, Touchable, Spinner, Text } from '@parchi/widgets';
+import { type Photo, PHOTO_SLOTS, type PhotoSlot, type PhotoTarget, SLOT_LABELS, t } from '@parchi/rules';
+import { colors, IconButton, radius, space, Spinner, Text, ThemedIcon, Touchable } from '@parchi/widgets';
 
 import { CameraRefused } from '../../../components/CameraRefused';
 import { Thumbnail, THUMBNAIL_SIZE } from '../../../components/PhotoView';
@@ -14,11 +14,13 @@ import { useDraft, useIntake } from '../draftContext';
 
 const MAX_DAMAGE_PHOTOS = 20;
 
+const slotWord = (slot: PhotoSlot) => SLOT_LABELS[slot].toLowerCase();
+
 function EmptySlot({ slot, another, onPress }: { slot: PhotoSlot; another: boolean; onPress: () => void }) {
   const busySlot = useDraft((draft) => draft.atCamera?.slot);
   return (
     <Touchable
-      aria-label={`Take ${slot} photo`}
+      aria-label={t('Take {slot} photo', { slot: slotWord(slot) })}
       disabled={busySlot !== undefined}
       onPress={onPress}
       style={styles.slot}
@@ -26,7 +28,7 @@ function EmptySlot({ slot, another, onPress }: { slot: PhotoSlot; another: boole
       <View style={styles.placeholder}>
         {busySlot === slot ? <Spinner /> : <ThemedIcon name="camera-plus-outline" size={28} />}
       </View>
-      <Text kind="strong">{another ? 'More damage' : SLOT_LABELS[slot]}</Text>
+      <Text kind="strong">{another ? t('More damage') : SLOT_LABELS[slot]}</Text>
     </Touchable>
   );
 }
@@ -38,8 +40,17 @@ function FilledSlot({ photo, onRetake, onRemove }: { photo: Photo; onRetake: () 
       <Text kind="strong" style={styles.name}>
         {SLOT_LABELS[photo.slot]}
       </Text>
-      <IconButton label={`Retake ${photo.slot} photo`} icon="camera-retake-outline" onPress={onRetake} />
-      <IconButton label={`Remove ${photo.slot} photo`} icon="trash-can-outline" tone="danger" onPress={onRemove} />
+      <IconButton
+        label={t('Retake {slot} photo', { slot: slotWord(photo.slot) })}
+        icon="camera-retake-outline"
+        onPress={onRetake}
+      />
+      <IconButton
+        label={t('Remove {slot} photo', { slot: slotWord(photo.slot) })}
+        icon="trash-can-outline"
+        tone="danger"
+        onPress={onRemove}
+      />
     </View>
   );
 }
@@ -50,19 +61,22 @@ export function PhotosStep() {
   const photos = useDraft((draft) => draft.photos);
   const [refused, setRefused] = useState(false);
 
-  const take = useAction('This photo was not kept. The job can be saved without it.', async (target: PhotoTarget) => {
-    const allowed = await mayUseCamera();
-    setRefused(!allowed);
-    if (allowed) await dispatch(takePhoto(kind, target));
-  });
+  const take = useAction(
+    t('This photo was not kept. The job can be saved without it.'),
+    async (target: PhotoTarget) => {
+      const allowed = await mayUseCamera();
+      setRefused(!allowed);
+      if (allowed) await dispatch(takePhoto(kind, target));
+    },
+  );
 
   return (
     <>
       {refused ? (
-        <CameraRefused meanwhile="Photos are optional, so you can go on without them." />
+        <CameraRefused meanwhile={t('Photos are optional, so you can go on without them.')} />
       ) : (
         <Text kind="caption" tone="secondary">
-          Optional. Photos prove the condition that the device came in.
+          {t('Optional. Photos prove the condition that the device came in.')}
         </Text>
       )}
       {PHOTO_SLOTS.flatMap((slot) => {

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { hasProblem, problemChips, toggleProblem } from '@parchi/rules';
+import { hasProblem, problemChips, t, toggleProblem } from '@parchi/rules';
 import { Chip, ChipGroup } from '@parchi/widgets';
 
 import { recordsApi } from '../../../store/recordsApi';
@@ -16,7 +16,7 @@ export function ProblemChips() {
   const toggle = (chip: string) => change({ problem: toggleProblem(select(store.getState()).problem, chip) });
 
   return (
-    <ChipGroup label="Common faults">
+    <ChipGroup label={t('Common faults')}>
       {chips.map((chip) => (
         <Chip key={chip} label={chip} chosen={chosen.includes(chip)} onPress={() => toggle(chip)} />
       ))}

@@ -1,8 +1,8 @@
 import { useEffect, useRef } from 'react';
 import { StyleSheet, type View } from 'react-native';
 
-import { type CheckState, untestableReason, summariseChecklist, withLabels } from '@parchi/rules';
-import { Button, HStack, useAsk, Text } from '@parchi/widgets';
+import { type CheckState, summariseChecklist, t, untestableReason, withLabels } from '@parchi/rules';
+import { Button, HStack, Text, useAsk } from '@parchi/widgets';
 
 import { draftActions } from '../../../store/drafts';
 import { useAppDispatch } from '../../../store/store';
@@ -32,9 +32,9 @@ export function RestOk({ labels, marked, setMarked }: Props) {
   async function markRest() {
     const title = untestableReason(withLabels(checklist, labels), problem);
     if (title) {
-      const text = 'A dead device cannot be tested. Marking the rest OK says that they worked when it came in.';
-      const question = { title, text, dismiss: 'Leave them not checked' };
-      if (!(await ask({ ...question, choices: ['Mark the rest OK'] }))) return;
+      const text = t('A dead device cannot be tested. Marking the rest OK says that they worked when it came in.');
+      const question = { title, text, dismiss: t('Leave them not checked') };
+      if (!(await ask({ ...question, choices: { mark: t('Mark the rest OK') } }))) return;
     }
     setMarked([...undoable, ...rest]);
     mark(rest, 'ok');
@@ -54,8 +54,8 @@ export function RestOk({ labels, marked, setMarked }: Props) {
       <Text role="status" kind="label" style={styles.summary}>
         {summariseChecklist(checklist)}
       </Text>
-      {undoable.length > 0 && <Button label="Undo" look="plain" onPress={undo} />}
-      <Button label="Rest OK" icon="check-all" tone="good" onPress={markRest} />
+      {undoable.length > 0 && <Button label={t('Undo')} look="plain" onPress={undo} />}
+      <Button label={t('Rest OK')} icon="check-all" tone="good" onPress={markRest} />
     </HStack>
   );
 }

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
-import { INTAKE_STEPS, type IntakeStep } from '@parchi/rules';
-import { colors, space, Touchable, Text } from '@parchi/widgets';
+import { INTAKE_STEPS, type IntakeStep, STEP_LABELS, t } from '@parchi/rules';
+import { colors, space, Text, Touchable } from '@parchi/widgets';
 
 import { useIntake } from '../draftContext';
 
 export function StepBar({ step: current }: { step: IntakeStep }) {
   const { change } = useIntake();
   return (
-    <View role="tablist" aria-label="Steps" style={styles.bar}>
+    <View role="tablist" aria-label={t('Steps')} style={styles.bar}>
       {INTAKE_STEPS.map((step) => (
         <Touchable
           key={step}
@@ -18,7 +18,7 @@ export function StepBar({ step: current }: { step: IntakeStep }) {
           style={[styles.step, step === current && styles.current]}
         >
           <Text kind={step === current ? 'label' : 'caption'} tone={step === current ? 'primary' : 'secondary'}>
-            {step}
+            {STEP_LABELS[step]}
           </Text>
         </Touchable>
       ))}

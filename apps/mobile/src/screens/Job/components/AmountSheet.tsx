@@ -1,9 +1,17 @@
-import { useState } from 'react';
-
-import { type JobAmounts, amountAsTyped, formatBalance, type Job, type Paise, type Parser } from '@parchi/rules';
-import { Button, LabelledValue, Field, Sheet, usePresent, Text } from '@parchi/widgets';
+import {
+  amountAsTyped,
+  defineForm,
+  formatBalance,
+  type Job,
+  type JobAmounts,
+  type Paise,
+  type Parser,
+  t,
+} from '@parchi/rules';
+import { Button, Field, LabelledValue, Sheet, Text, usePresent } from '@parchi/widgets';
 
 import { useAction } from '../../../hooks/useAction';
+import { useForm } from '../../../hooks/useForm';
 import { recordsApi } from '../../../store/recordsApi';
 import { useAppDispatch } from '../../../store/store';
 
@@ -12,7 +20,7 @@ interface Wording<Amount> {
   text?: string;
   label: string;
   button: string;
-  read: Parser<Amount>;
+  parse: Parser<Amount>;
 }
 
 interface Props<Amount> extends Wording<Amount> {
@@ -24,31 +32,28 @@ interface Props<Amount> extends Wording<Amount> {
 
 /** Asks for an amount that becomes the job's estimate, and shows the balance that would follow. */
 export function AmountSheet<Amount extends Paise | null>(props: Props<Amount>) {
-  const { title, text, label, button, read, initial, amounts, save, close } = props;
-  const [typed, setTyped] = useState(amountAsTyped(initial));
-  const [tried, setTried] = useState(false);
-  const { value, error } = read(typed);
+  const { title, text, label, button, parse, initial, amounts, save, close } = props;
+  const form = useForm(defineForm({ amount: parse }), { amount: amountAsTyped(initial) });
+  const value = form.values?.amount;
 
-  const submit = useAction('The amount was not saved', async () => {
-    setTried(true);
-    if (value === undefined) return;
-    await save(value);
+  const submit = useAction(t('The amount was not saved'), async () => {
+    const values = form.submit();
+    if (!values) return;
+    await save(values.amount);
     close(true);
   });
 
   return (
     <Sheet
       title={title}
-      holdsInput={typed !== amountAsTyped(initial)}
+      holdsInput={form.changed}
       onClose={() => close()}
       footer={<Button label={button} look="filled" onPress={submit} />}
     >
       {text ? <Text>{text}</Text> : null}
       <Field
         label={label}
-        value={typed}
-        onChangeText={setTyped}
-        error={tried ? error : undefined}
+        {...form.field('amount')}
         inputMode="decimal"
         autoFocus
         selectTextOnFocus
@@ -56,7 +61,7 @@ export function AmountSheet<Amount extends Paise | null>(props: Props<Amount>) {
         onSubmitEditing={submit}
       />
       {value !== undefined && (
-        <LabelledValue label="Balance" value={formatBalance({ ...amounts, estimatedCost: value })} />
+        <LabelledValue label={t('Balance')} value={formatBalance({ ...amounts, estimatedCost: value })} />
       )}
     </Sheet>
   );

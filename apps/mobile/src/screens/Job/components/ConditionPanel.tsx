@@ -7,11 +7,13 @@ import {
   inState,
   type Job,
   lastChangeOf,
+  msg,
   PHOTO_SLOTS,
   SLOT_LABELS,
   summariseChecklist,
+  t,
 } from '@parchi/rules';
-import { ThemedIcon, Notice, Card, HStack, space, Text } from '@parchi/widgets';
+import { Card, HStack, Notice, space, Text, ThemedIcon } from '@parchi/widgets';
 
 import { Thumbnail } from '../../../components/PhotoView';
 import { CHECK_LOOK } from '../../../components/statusLook';
@@ -28,18 +30,21 @@ function CheckLine({ state, items }: { state: CheckState; items: string }) {
   );
 }
 
+const CHANGED_LATER = {
+  checklist: msg('The checklist changed after intake, on {date}.'),
+  photos: msg('The photos changed after intake, on {date}.'),
+};
+
 function LaterChange({ job, of }: { job: Job; of: 'checklist' | 'photos' }) {
   const at = lastChangeOf(job.log, of);
   if (at === undefined) return null;
-  return (
-    <Notice tone="warning" icon="pencil-outline" text={`The ${of} changed after intake, on ${formatDateTime(at)}.`} />
-  );
+  return <Notice tone="warning" icon="pencil-outline" text={t(CHANGED_LATER[of], { date: formatDateTime(at) })} />;
 }
 
 export function ConditionPanel({ job }: { job: Job }) {
   const photos = PHOTO_SLOTS.flatMap((slot) => job.photos.filter((photo) => photo.slot === slot));
   return (
-    <Card title="Condition at intake">
+    <Card title={t('Condition at intake')}>
       <Text>{summariseChecklist(job.checklist)}</Text>
       {inState(job.checklist, 'faulty').map(({ label, note }, index) => (
         <CheckLine key={index} state="faulty" items={`${label}: ${CHECK_LABELS.faulty}${note ? ` (${note})` : ''}`} />

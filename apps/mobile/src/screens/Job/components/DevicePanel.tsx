@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { deviceTitle, type Job, parseImei } from '@parchi/rules';
-import { Button, LabelledValue, Card, Text } from '@parchi/widgets';
+import { deviceTitle, type Job, parseImei, t } from '@parchi/rules';
+import { Button, Card, LabelledValue, Text } from '@parchi/widgets';
 
 export function DevicePanel({ job }: { job: Job }) {
   const navigation = useNavigation();
@@ -10,11 +10,15 @@ export function DevicePanel({ job }: { job: Job }) {
     <Card
       title={deviceTitle(job)}
       action={
-        <Button look="plain" label="Edit intake" onPress={() => navigation.navigate('EditIntake', { jobId: job.id })} />
+        <Button
+          look="plain"
+          label={t('Edit intake')}
+          onPress={() => navigation.navigate('EditIntake', { jobId: job.id })}
+        />
       }
     >
       <Text selectable>{job.problem}</Text>
-      {job.imei ? <LabelledValue label="IMEI" value={job.imei} /> : null}
+      {job.imei ? <LabelledValue label={t('IMEI')} value={job.imei} /> : null}
       {doubt ? (
         <Text kind="caption" tone="warning">
           {doubt}

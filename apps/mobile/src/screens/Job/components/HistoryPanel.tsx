@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import { describeLogEntry, formatDateTime, type LogEntry } from '@parchi/rules';
-import { colors, Card, space, Text } from '@parchi/widgets';
+import { describeLogEntry, formatDateTime, type LogEntry, t } from '@parchi/rules';
+import { Card, colors, space, Text } from '@parchi/widgets';
 
 export function HistoryPanel({ log }: { log: LogEntry[] }) {
   return (
-    <Card title="Log">
-      <View role="list" aria-label="Log">
+    <Card title={t('Log')}>
+      <View role="list" aria-label={t('Log')}>
         {[...log].reverse().map((entry) => {
           const { title, detail } = describeLogEntry(entry);
           return (

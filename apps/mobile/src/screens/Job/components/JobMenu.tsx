@@ -2,7 +2,7 @@ import { useActionSheet } from '@expo/react-native-action-sheet';
 import { useNavigation } from '@react-navigation/native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { canMove, type Job } from '@parchi/rules';
+import { canMove, type Job, t } from '@parchi/rules';
 import { colors, fonts, IconButton, useAsk } from '@parchi/widgets';
 
 import { printJobCard, shareJobCard } from '../../../device/jobCard';
@@ -24,13 +24,13 @@ export function JobMenu({ job }: { job: Job }) {
   const { bottom } = useSafeAreaInsets();
   const [deleteJob] = recordsApi.useDeleteJobMutation();
 
-  const print = useAction('The card was not printed', () => printJobCard(job, shop));
-  const share = useAction('The PDF was not shared', () => shareJobCard(job, shop));
-  const cancel = useAction('The job was not cancelled', () => changeStatus(job, 'cancelled'));
-  const remove = useAction('The job was not deleted', async () => {
-    const text = 'Its photos, payments and log go with it, for good. Its number is never used again.';
-    const question = { title: `Delete ${job.jobNumber}?`, text, dismiss: 'Keep job' };
-    if (!(await ask({ ...question, choices: ['Delete job'], destructive: true }))) return;
+  const print = useAction(t('The card was not printed'), () => printJobCard(job, shop));
+  const share = useAction(t('The PDF was not shared'), () => shareJobCard(job, shop));
+  const cancel = useAction(t('The job was not cancelled'), () => changeStatus(job, 'cancelled'));
+  const remove = useAction(t('The job was not deleted'), async () => {
+    const text = t('Its photos, payments and log go with it, for good. Its number is never used again.');
+    const question = { title: t('Delete {jobNumber}?', { jobNumber: job.jobNumber }), text, dismiss: t('Keep job') };
+    if (!(await ask({ ...question, choices: { delete: t('Delete job') }, destructive: true }))) return;
     await deleteJob({ jobId: job.id }).unwrap();
     navigation.goBack();
     await dispatch(tidyFiles());
@@ -38,12 +38,12 @@ export function JobMenu({ job }: { job: Job }) {
 
   function showMore() {
     const items = [
-      ...(canMove(job.status, 'cancelled') ? [{ label: 'Cancel job', run: cancel }] : []),
-      { label: 'Delete job', run: remove },
+      ...(canMove(job.status, 'cancelled') ? [{ label: t('Cancel job'), run: cancel }] : []),
+      { label: t('Delete job'), run: remove },
     ];
     showActionSheetWithOptions(
       {
-        options: [...items.map(({ label }) => label), 'Close'],
+        options: [...items.map(({ label }) => label), t('Close')],
         cancelButtonIndex: items.length,
         destructiveButtonIndex: items.map((_item, index) => index),
         destructiveColor: colors.danger,
@@ -56,9 +56,9 @@ export function JobMenu({ job }: { job: Job }) {
 
   return (
     <>
-      <IconButton label="Print" icon="printer-outline" onPress={print} />
-      <IconButton label="Share PDF" icon="share-variant-outline" onPress={share} />
-      <IconButton label="More actions" icon="dots-vertical" onPress={showMore} />
+      <IconButton label={t('Print')} icon="printer-outline" onPress={print} />
+      <IconButton label={t('Share PDF')} icon="share-variant-outline" onPress={share} />
+      <IconButton label={t('More actions')} icon="dots-vertical" onPress={showMore} />
     </>
   );
 }

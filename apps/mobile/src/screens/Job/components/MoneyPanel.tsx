@@ -7,48 +7,49 @@ import {
   isOpen,
   type Job,
   METHOD_LABELS,
-  type Payment,
-  PAYMENT_KIND_LABELS,
   parseAmount,
   parseOptionalAmount,
+  type Payment,
+  PAYMENT_KIND_LABELS,
+  t,
 } from '@parchi/rules';
-import { Button, colors, LabelledValue, IconButton, Card, space, useAsk, Text } from '@parchi/widgets';
+import { Button, Card, colors, IconButton, LabelledValue, space, Text, useAsk } from '@parchi/widgets';
 
 import { useAction } from '../../../hooks/useAction';
 import { recordsApi } from '../../../store/recordsApi';
 
 import { useEstimateSheet } from './AmountSheet';
 
-const ESTIMATE_SHEET = {
-  title: 'Edit estimate',
-  label: 'Estimated cost',
-  button: 'Save estimate',
-};
-
 export function MoneyPanel({ job }: { job: Job }) {
   const ask = useAsk();
   const askEstimate = useEstimateSheet();
   // Only an open job can wait for its price.
-  const read = isOpen(job.status) ? parseOptionalAmount : parseAmount;
+  const parse = isOpen(job.status) ? parseOptionalAmount : parseAmount;
+  const wording = { title: t('Edit estimate'), label: t('Estimated cost'), button: t('Save estimate') };
   const [removePayment] = recordsApi.useRemovePaymentMutation();
 
-  const remove = useAction('The payment was not removed', async ({ id, amount }: Payment) => {
-    const question = { title: `Remove this payment of ${formatMoney(amount)}?`, text: 'The job’s log will say so.' };
-    if (await ask({ ...question, choices: ['Remove payment'], destructive: true, dismiss: 'Keep it' })) {
+  const remove = useAction(t('The payment was not removed'), async ({ id, amount }: Payment) => {
+    const question = {
+      title: t('Remove this payment of {amount}?', { amount: formatMoney(amount) }),
+      text: t('The job’s log will say so.'),
+    };
+    if (
+      await ask({ ...question, choices: { remove: t('Remove payment') }, destructive: true, dismiss: t('Keep it') })
+    ) {
       await removePayment({ jobId: job.id, paymentId: id }).unwrap();
     }
   });
 
   return (
     <Card
-      title="Payments"
+      title={t('Payments')}
       action={
-        <Button look="plain" label="Edit estimate" onPress={() => askEstimate(job, { ...ESTIMATE_SHEET, read })} />
+        <Button look="plain" label={t('Edit estimate')} onPress={() => askEstimate(job, { ...wording, parse })} />
       }
     >
-      <LabelledValue label="Estimated cost" value={formatEstimate(job.estimatedCost)} />
-      {job.payments.length === 0 && <Text tone="secondary">Nothing paid yet.</Text>}
-      <View role="list" aria-label="Payments">
+      <LabelledValue label={t('Estimated cost')} value={formatEstimate(job.estimatedCost)} />
+      {job.payments.length === 0 && <Text tone="secondary">{t('Nothing paid yet.')}</Text>}
+      <View role="list" aria-label={t('Payments')}>
         {job.payments.map((payment) => (
           <View key={payment.id} role="listitem" style={styles.payment}>
             <View style={styles.lines}>
@@ -62,7 +63,7 @@ export function MoneyPanel({ job }: { job: Job }) {
               </Text>
             </View>
             <IconButton
-              label={`Remove ${formatMoney(payment.amount)}`}
+              label={t('Remove {amount}', { amount: formatMoney(payment.amount) })}
               icon="trash-can-outline"
               tone="danger"
               onPress={() => remove(payment)}

@@ -8,62 +8,69 @@ import {
   formatMoney,
   type Job,
   METHOD_LABELS,
-  PAYMENT_METHODS,
-  paymentDateError,
-  type PaymentMethod,
-  parsePayment,
   parsePaymentAmount,
+  PAYMENT_METHODS,
+  paymentForm,
+  t,
 } from '@parchi/rules';
-import { Button, LabelledValue, Field, Notice, Chip, ChipChoice, ChipGroup, Sheet, usePresent } from '@parchi/widgets';
+import { Button, Chip, ChipChoice, ChipGroup, Field, LabelledValue, Notice, Sheet, usePresent } from '@parchi/widgets';
 
 import { DateTimeField } from '../../../device/DateTimeField';
 import { newId } from '../../../device/ids';
 import { useAction } from '../../../hooks/useAction';
-import { useTypedForm } from '../../../hooks/useTypedForm';
+import { useForm } from '../../../hooks/useForm';
 import { recordsApi } from '../../../store/recordsApi';
 
 function PaymentSheet({ job, close }: { job: Job; close: (saved?: true) => void }) {
-  const form = useTypedForm(parsePayment, { amount: '', note: '' });
+  const form = useForm(paymentForm(Date.now()), { amount: '', method: 'cash', note: '', paidAt: Date.now() });
   const [id] = useState(() => newId());
-  const [method, setMethod] = useState<PaymentMethod>('cash');
-  const [paidAt, setPaidAt] = useState(Date.now);
   const [addPayment] = recordsApi.useAddPaymentMutation();
   const due = amountDue(job);
-  const dateError = paymentDateError(paidAt, Date.now());
+  const dateError = form.errorOf('paidAt');
   const amount = form.field('amount');
 
-  const save = useAction('The payment was not saved', async () => {
+  const save = useAction(t('The payment was not saved'), async () => {
     const values = form.submit();
-    if (!values || dateError) return;
-    await addPayment({ ...values, id, jobId: job.id, method, paidAt }).unwrap();
+    if (!values) return;
+    await addPayment({ ...values, id, jobId: job.id }).unwrap();
     close(true);
   });
 
   return (
     <Sheet
-      title="Add payment"
+      title={t('Add payment')}
       holdsInput={form.changed}
       onClose={() => close()}
-      footer={<Button label="Save payment" look="filled" onPress={save} />}
+      footer={<Button label={t('Save payment')} look="filled" onPress={save} />}
     >
-      <Field {...amount} label="Amount" inputMode="decimal" autoFocus returnKeyType="done" onSubmitEditing={save} />
+      <Field
+        {...amount}
+        label={t('Amount')}
+        inputMode="decimal"
+        autoFocus
+        returnKeyType="done"
+        onSubmitEditing={save}
+      />
       {due > 0 && (
-        <ChipGroup label="Suggestions">
-          <Chip label={`Full balance ${formatMoney(due)}`} onPress={() => amount.onChangeText(amountAsTyped(due))} />
+        <ChipGroup label={t('Suggestions')}>
+          <Chip
+            label={t('Full balance {amount}', { amount: formatMoney(due) })}
+            onPress={() => amount.onChangeText(amountAsTyped(due))}
+          />
         </ChipGroup>
       )}
       <ChipChoice
-        label="Paid by"
+        label={t('Paid by')}
         options={PAYMENT_METHODS}
         labels={METHOD_LABELS}
-        value={method}
-        onChange={setMethod}
+        value={form.typed.method}
+        onChange={(method) => form.set('method', method)}
       />
-      <Field {...form.field('note')} label="Note" returnKeyType="done" onSubmitEditing={save} />
-      <DateTimeField label="Date" value={paidAt} onChange={setPaidAt} />
+      <Field {...form.field('note')} label={t('Note')} returnKeyType="done" onSubmitEditing={save} />
+      <DateTimeField label={t('Date')} value={form.typed.paidAt} onChange={(paidAt) => form.set('paidAt', paidAt)} />
       {dateError && <Notice tone="danger" text={dateError} />}
       <LabelledValue
-        label="Balance after this"
+        label={t('Balance after this')}
         value={formatBalance(afterPayment(job, parsePaymentAmount(amount.value).value ?? 0))}
       />
     </Sheet>

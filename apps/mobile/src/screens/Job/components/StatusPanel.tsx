@@ -7,8 +7,9 @@ import {
   STAGE_LABELS,
   STAGES,
   type Status,
+  t,
 } from '@parchi/rules';
-import { Button, ThemedIcon, ListRow, Card, HStack, Sheet, usePresent, Text } from '@parchi/widgets';
+import { Button, Card, HStack, ListRow, Sheet, Text, ThemedIcon, usePresent } from '@parchi/widgets';
 
 import { STATUS_LOOK } from '../../../components/statusLook';
 import { useAction } from '../../../hooks/useAction';
@@ -22,21 +23,21 @@ export function StatusPanel({ job }: { job: Job }) {
 
   const chooseStatus = () =>
     present<Status>((close) => (
-      <Sheet title="Change status" onClose={() => close()}>
+      <Sheet title={t('Change status')} onClose={() => close()}>
         {choices.map((stage) => (
           <ListRow key={stage} {...STATUS_LOOK[stage]} title={STAGE_LABELS[stage]} onPress={() => close(stage)} />
         ))}
       </Sheet>
     ));
 
-  const move = useAction('The status was not changed', async (known?: Status) => {
+  const move = useAction(t('The status was not changed'), async (known?: Status) => {
     const to = known ?? (await chooseStatus());
     if (to) await changeStatus(job, to);
   });
 
   return (
     <Card stripe={tone}>
-      <HStack role="group" aria-label="Status">
+      <HStack role="group" aria-label={t('Status')}>
         <ThemedIcon name={icon} tone={tone} />
         <Text kind="strong" tone={tone}>
           {STAGE_LABELS[job.status]}
@@ -47,14 +48,14 @@ export function StatusPanel({ job }: { job: Job }) {
       </Text>
       <Text selectable>
         {formatPhone(job.phone)}
-        {job.messagePhone ? ` · messages to ${formatPhone(job.messagePhone)}` : ''}
+        {job.messagePhone ? ` · ${t('messages to {phone}', { phone: formatPhone(job.messagePhone) })}` : ''}
       </Text>
       <Text kind="caption" tone="secondary">
-        Taken in {formatDateTime(job.createdAt)}
+        {t('Taken in {date}', { date: formatDateTime(job.createdAt) })}
       </Text>
       <HStack>
-        {choices.length > 0 && <Button label="Change status" grow onPress={move} />}
-        {isOpen(job.status) && <Button label="Mark delivered" grow onPress={() => move('delivered')} />}
+        {choices.length > 0 && <Button label={t('Change status')} grow onPress={move} />}
+        {isOpen(job.status) && <Button label={t('Mark delivered')} grow onPress={() => move('delivered')} />}
       </HStack>
     </Card>
   );

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { type JobAmounts, balanceOf, formatBalance, formatEstimate, formatMoney } from '@parchi/rules';
-import { HStack, type Tone, Text } from '@parchi/widgets';
+import { balanceOf, formatBalance, formatEstimate, formatMoney, type JobAmounts, t } from '@parchi/rules';
+import { HStack, Text, type Tone } from '@parchi/widgets';
 
 import { BALANCE_TONES } from '../../../components/statusLook';
 
@@ -21,9 +21,9 @@ function Total({ label, value, tone }: { label: string; value: string; tone?: To
 export function Totals({ amounts }: { amounts: JobAmounts }) {
   return (
     <HStack spread>
-      <Total label="Estimate" value={formatEstimate(amounts.estimatedCost)} />
-      <Total label="Paid" value={formatMoney(amounts.paid)} />
-      <Total label="Balance" value={formatBalance(amounts)} tone={BALANCE_TONES[balanceOf(amounts).state]} />
+      <Total label={t('Estimate')} value={formatEstimate(amounts.estimatedCost)} />
+      <Total label={t('Paid')} value={formatMoney(amounts.paid)} />
+      <Total label={t('Balance')} value={formatBalance(amounts)} tone={BALANCE_TONES[balanceOf(amounts).state]} />
     </HStack>
   );
 }

@@ -15,15 +15,16 @@ import {
   STAGE_LABELS,
   STAGES,
   statusRoute,
+  t,
 } from '@parchi/rules';
-import { Button, Field, Notice, ChipChoice, HStack, Sheet, CheckboxRow, Text } from '@parchi/widgets';
+import { Button, CheckboxRow, ChipChoice, Field, HStack, Notice, Sheet, Text } from '@parchi/widgets';
 
-import { openChat, openDialler } from '../../device/messaging';
-import { useAction } from '../../hooks/useAction';
-import { currentJob } from '../../store/jobs';
-import { recordsApi } from '../../store/recordsApi';
-import { useAppDispatch } from '../../store/store';
-import { useStatusChange } from '../Job/useStatusChange';
+import { openChat, openDialler } from '../../../device/messaging';
+import { useAction } from '../../../hooks/useAction';
+import { currentJob } from '../../../store/jobs';
+import { recordsApi } from '../../../store/recordsApi';
+import { useAppDispatch } from '../../../store/store';
+import { useStatusChange } from '../useStatusChange';
 
 import { useMessageText } from './useMessageText';
 
@@ -67,19 +68,19 @@ function Composer({ job, opensOn, onClose }: Props & { job: Job }) {
     return channel;
   }
 
-  const send = useAction('The message did not open', async () => {
+  const send = useAction(t('The message did not open'), async () => {
     if (!(await handOver((finalText) => openChat(phone, finalText)))) return;
     onClose();
     message.writeAnew();
   });
-  const copy = useAction('The message was not copied', () =>
+  const copy = useAction(t('The message was not copied'), () =>
     handOver(async (finalText) => {
       if (!(await setStringAsync(finalText))) throw new Error('the clipboard refused it');
       setCopied(finalText);
       return 'copied';
     }),
   );
-  const call = useAction('The call did not start', async () => {
+  const call = useAction(t('The call did not start'), async () => {
     if (!(await storeStatus())) return;
     await openDialler(phone);
     await log({ kind: 'call' });
@@ -88,31 +89,37 @@ function Composer({ job, opensOn, onClose }: Props & { job: Job }) {
   const { warning } = parsePhone(`+${phone}`);
   return (
     <Sheet
-      title="WhatsApp update"
+      title={t('WhatsApp update')}
       onClose={onClose}
-      footer={<Button label="Send on WhatsApp" icon="whatsapp" look="filled" onPress={send} />}
+      footer={<Button label={t('Send on WhatsApp')} icon="whatsapp" look="filled" onPress={send} />}
     >
-      <ChipChoice label="Stage" options={messageKindsFor(job)} labels={STAGE_LABELS} value={kind} onChange={choose} />
-      <Text kind="label">
-        To {job.customerName}, {formatPhone(phone)}
-      </Text>
+      <ChipChoice
+        label={t('Stage')}
+        options={messageKindsFor(job)}
+        labels={STAGE_LABELS}
+        value={kind}
+        onChange={choose}
+      />
+      <Text kind="label">{t('To {name}, {phone}', { name: job.customerName, phone: formatPhone(phone) })}</Text>
       {warning && <Notice tone="warning" text={warning} />}
-      <Field label="Message" multiline value={text} onChangeText={message.write} error={error} />
+      <Field label={t('Message')} multiline value={text} onChangeText={message.write} error={error} />
       {message.isEdited && (
-        <Notice tone={staleness ? 'warning' : 'info'} text={staleness ?? 'You have edited this text.'}>
-          <Button look="plain" label="Write it anew" onPress={message.writeAnew} />
+        <Notice tone={staleness ? 'warning' : 'info'} text={staleness ?? t('You have edited this text.')}>
+          <Button look="plain" label={t('Write it anew')} onPress={message.writeAnew} />
         </Notice>
       )}
       {route.length > 0 && (
         <CheckboxRow
-          label={`Also set the status to ${route.map((step) => STAGE_LABELS[step]).join(' and then ')}`}
+          label={t('Also set the status to {status}', {
+            status: route.map((step) => STAGE_LABELS[step]).join(t(' and then ')),
+          })}
           ticked={setsStatus}
           onChange={(ticked) => setChoice({ kind, setsStatus: ticked })}
         />
       )}
       <HStack>
-        <Button label={copied === text ? 'Copied' : 'Copy'} icon="content-copy" grow onPress={copy} />
-        <Button label="Call" icon="phone-outline" grow onPress={call} />
+        <Button label={copied === text ? t('Copied') : t('Copy')} icon="content-copy" grow onPress={copy} />
+        <Button label={t('Call')} icon="phone-outline" grow onPress={call} />
       </HStack>
     </Sheet>
   );

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { PaidPlan, PayMethod } from '@parchi/backend';
 import type { Premium } from '@parchi/records';
-import { formatMoney } from '@parchi/rules';
+import { formatMoney, t } from '@parchi/rules';
 import { Button, Heading, space, useAsk } from '@parchi/widgets';
 
 import { Choice } from '../../../components/Choice';
@@ -15,9 +15,11 @@ import { PLAN_NAMES, termsOf } from '../plans';
 
 function doubtAbout({ purchases: [newest], grant, active }: Premium) {
   if (newest?.status === 'pending') {
-    return 'Your last payment is still pending. If money has left your account, wait for it instead of paying twice.';
+    return t(
+      'Your last payment is still pending. If money has left your account, wait for it instead of paying twice.',
+    );
   }
-  if (active && grant?.renews) return 'Your AutoPay goes on as well, until you cancel it in your UPI app.';
+  if (active && grant?.renews) return t('Your AutoPay goes on as well, until you cancel it in your UPI app.');
 }
 
 export function Checkout({ planOffers: { offers, apps }, premium }: { planOffers: PlanOffers; premium: Premium }) {
@@ -29,14 +31,18 @@ export function Checkout({ planOffers: { offers, apps }, premium }: { planOffers
 
   async function pay(method: PayMethod) {
     const text = doubtAbout(premium);
-    if (text && !(await ask({ title: 'Start another payment?', text, choices: ['Pay'], dismiss: 'Not now' }))) return;
+    if (
+      text &&
+      !(await ask({ title: t('Start another payment?'), text, choices: { pay: t('Pay') }, dismiss: t('Not now') }))
+    )
+      return;
     await dispatch(startPayment(plan, method));
   }
 
   return (
     <>
-      <Heading>{premium.active ? 'Add to the time left' : 'Choose a plan'}</Heading>
-      <View role="radiogroup" aria-label="Plan" style={styles.plans}>
+      <Heading>{premium.active ? t('Add to the time left') : t('Choose a plan')}</Heading>
+      <View role="radiogroup" aria-label={t('Plan')} style={styles.plans}>
         {offers.map((offer) => (
           <Choice
             key={offer.plan}
@@ -53,9 +59,14 @@ export function Checkout({ planOffers: { offers, apps }, premium }: { planOffers
       {apps
         .filter((app) => app.takesMandates || !needsMandate)
         .map((app) => (
-          <Button key={app.id} label={`Pay with ${app.name}`} disabled={busy} onPress={() => pay(app)} />
+          <Button
+            key={app.id}
+            label={t('Pay with {name}', { name: app.name })}
+            disabled={busy}
+            onPress={() => pay(app)}
+          />
         ))}
-      <Button label="Pay by QR" icon="qrcode" look="filled" disabled={busy} onPress={() => pay('qr')} />
+      <Button label={t('Pay by QR')} icon="qrcode" look="filled" disabled={busy} onPress={() => pay('qr')} />
     </>
   );
 }

@@ -1,15 +1,16 @@
 import { PAID_PLANS } from '@parchi/backend';
-import { LabelledValue, Card } from '@parchi/widgets';
+import { msg, t, translated } from '@parchi/rules';
+import { Card, LabelledValue } from '@parchi/widgets';
 
 import { ServerTaskStatus } from '../../../components/ServerTaskStatus';
 import { PLAN_NAMES } from '../plans';
 
-const SPANS = { monthly: 'One month', yearly: 'One year', lifetime: 'For good' };
+const SPANS = translated({ monthly: msg('One month'), yearly: msg('One year'), lifetime: msg('For good') });
 
 /** Prices come from the server. Until it gives them, this shows what there is to buy and why it cannot be bought. */
 export function UnpricedPlans() {
   return (
-    <Card title="Plans">
+    <Card title={t('Plans')}>
       {PAID_PLANS.map((plan) => (
         <LabelledValue key={plan} label={PLAN_NAMES[plan]} value={SPANS[plan]} />
       ))}

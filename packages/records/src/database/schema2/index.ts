@@ -1,0 +1,4 @@
+import type { Migration } from '../migrations';
+
+/** One file for each part of the product, in the order in which they run. */
+export const SCHEMA_2: Migration[] = [];

@@ -1,0 +1,58 @@
+// All that can be worked out from the jobs again: search text, habits, repair keys and the marks for dues.
+import { amountDue, type JobAmounts, type JobFields, repairKey } from '@parchi/rules';
+
+import type { SqlDriver } from './database/driver';
+import type { OnProgress } from './database/migrations';
+import { firstRow } from './database/session';
+import { countHabits } from './habits';
+import { FIELD_COLUMNS, jsonObjectOf, PAID } from './jobs/selectJob';
+import { indexForSearch } from './search/searchIndex';
+
+/** All that the derived data of a job follows from. */
+export type JobFacts = JobFields & JobAmounts & { key: number; jobNumber: string };
+
+const JOBS_AT_ONCE = 2048;
+
+/** The derived columns of the jobs table. */
+export const derivedColumns = (job: Omit<JobFacts, 'key' | 'jobNumber'>) => ({
+  repairKey: repairKey(job),
+  owing: Number(amountDue(job) > 0),
+});
+
+/** As one JSON text, which crosses from SQLite's thread far sooner than the same rows would. */
+export async function selectJobFacts(sql: SqlDriver, firstKey: number, lastKey: number): Promise<JobFacts[]> {
+  const facts = jsonObjectOf(['jobNumber', 'status', ...FIELD_COLUMNS], { key: 'jobs.key', paid: PAID });
+  const row = await firstRow<{ json: string }>(
+    sql,
+    `SELECT json_group_array(${facts}) AS json FROM jobs JOIN customers ON customers.key = customer
+     WHERE jobs.key BETWEEN ? AND ?`,
+    [firstKey, lastKey],
+  );
+  return JSON.parse(row?.json ?? '[]');
+}
+
+/** Writes only the rows that differ, since each write also moves the row's indexes. */
+export async function storeDerivedColumns(sql: SqlDriver, jobs: JobFacts[]) {
+  const rows = jobs.map((job) => ({ key: job.key, ...derivedColumns(job) }));
+  const names = Object.keys(rows[0] ?? {}).slice(1);
+  if (names.length === 0) return;
+  const [columns, values] = [names.join(', '), names.map((_, index) => `value ->> ${index + 1}`).join(', ')];
+  await sql.all(
+    `UPDATE jobs SET (${columns}) = (${values}) FROM json_each(?)
+     WHERE jobs.key = value ->> 0 AND (${columns}) IS NOT (${values})`,
+    [JSON.stringify(rows.map((row) => Object.values(row)))],
+  );
+}
+
+/** Runs after every migration and restore, so that a better rule never leaves old rows behind. */
+export async function rebuildDerived(sql: SqlDriver, onProgress?: OnProgress) {
+  await sql.exec('DELETE FROM job_search; DELETE FROM search_blocks; DELETE FROM habits');
+  const lastKey = (await firstRow<{ key: number | null }>(sql, 'SELECT max(key) AS key FROM jobs'))?.key ?? -1;
+  for (let first = 0; first <= lastKey; first += JOBS_AT_ONCE) {
+    const jobs = await selectJobFacts(sql, first, first + JOBS_AT_ONCE - 1);
+    await storeDerivedColumns(sql, jobs);
+    await indexForSearch(sql, jobs);
+    await countHabits(sql, jobs, 1);
+    onProgress?.(Math.min(1, (first + JOBS_AT_ONCE) / (lastKey + 1)));
+  }
+}

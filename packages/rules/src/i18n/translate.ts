@@ -1,0 +1,56 @@
+import { setupI18n } from '@lingui/core';
+import { compileMessage } from '@lingui/message-utils/compileMessage';
+
+import hindi from './hindi.json';
+
+export type Locale = 'en' | 'hi';
+/** English words in ICU syntax, which are also their own key in the catalogue. Text that a user typed is no message. */
+export type Message = string & { readonly isMessage: true };
+type Literal<Text extends string> = string extends Text ? never : Text;
+type Values = Record<string, string | number>;
+
+const compiled = new Map<string, ReturnType<typeof compileMessage>>();
+
+function compileOnce(message: string) {
+  const tokens = compiled.get(message) ?? compileMessage(message);
+  compiled.set(message, tokens);
+  return tokens;
+}
+
+const translatorFor = (locale: Locale, messages: Record<string, string>) =>
+  setupI18n({ locale, locales: `${locale}-IN`, messages: { [locale]: messages } }).setMessagesCompiler(compileOnce);
+
+const TRANSLATORS = { en: translatorFor('en', {}), hi: translatorFor('hi', hindi) };
+
+let appLocale: Locale = 'en';
+
+export const getLocale = () => appLocale;
+export const setLocale = (locale: Locale) => void (appLocale = locale);
+
+/** Lingui decodes escapes such as \x41 after it has put the values in. This one decodes to the backslash itself. */
+const literally = (values: Values) =>
+  Object.fromEntries(
+    Object.entries(values).map(([name, value]) => [
+      name,
+      typeof value === 'string' ? value.replaceAll('\\', '\\x5c') : value,
+    ]),
+  );
+
+export const translate = <Text extends string>(locale: Locale, message: Message | Literal<Text>, values?: Values) =>
+  TRANSLATORS[locale]._(message, values && literally(values));
+
+/** Words in the app's language. Call it when they are shown, never while a module loads. */
+export const t = <Text extends string>(message: Message | Literal<Text>, values?: Values) =>
+  translate(appLocale, message, values);
+
+/** Marks words for the catalogue, to be translated later. */
+export const msg = <Text extends string>(message: Literal<Text>) => message as string as Message;
+
+/** A table whose entries are translated each time that they are read. */
+export function translated<Key extends string>(messages: Record<Key, Message>) {
+  const table = {} as Readonly<Record<Key, string>>;
+  for (const [key, message] of Object.entries<Message>(messages)) {
+    Object.defineProperty(table, key, { enumerable: true, get: () => t(message) });
+  }
+  return table;
+}

@@ -1,0 +1,46 @@
+import { array, type InferType, mixed, number, object, string } from 'yup';
+
+import type { Correction } from '../intake/corrections';
+import { type Instant, MESSAGE_CHANNELS, MESSAGE_KINDS, PAYMENT_METHODS, STATUSES } from '../model';
+import { withDefaults } from '../stored';
+
+const optionalAmount = () => number().nullable().default(null);
+const corrections = object({ changes: array(mixed<Correction>().required()).default([]) });
+
+/** What each kind of log entry stores. A part that is added later needs a default, for the entries that lack it. */
+const EVENT_DETAILS = {
+  status: object({
+    from: string().oneOf(STATUSES).nullable().default(null),
+    to: string().oneOf(STATUSES).default('received'),
+  }),
+  message: object({
+    about: string().oneOf(MESSAGE_KINDS).default('received'),
+    channel: string().oneOf(MESSAGE_CHANNELS).default('shared'),
+    text: string().default(''),
+  }),
+  call: object({}),
+  estimate: object({ from: optionalAmount(), to: optionalAmount() }),
+  payment_removed: object({
+    amount: number().default(0),
+    method: string().oneOf(PAYMENT_METHODS).default('other'),
+    paidAt: number().default(0),
+  }),
+  details: corrections,
+  checklist: corrections,
+  photos: corrections,
+};
+
+type EventKind = keyof typeof EVENT_DETAILS;
+
+export type JobEvent = { [Kind in EventKind]: { kind: Kind } & InferType<(typeof EVENT_DETAILS)[Kind]> }[EventKind];
+export type LogEntry = { id: string; at: Instant } & JobEvent;
+
+export interface StoredEvent {
+  id: string;
+  at: Instant;
+  kind: EventKind;
+  detail: unknown;
+}
+
+export const parseStoredEvent = ({ detail, ...entry }: StoredEvent) =>
+  ({ ...entry, ...withDefaults(EVENT_DETAILS[entry.kind], detail) }) as LogEntry;
