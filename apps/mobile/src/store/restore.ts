@@ -1,6 +1,5 @@
-import { type Account, fetchBackup, type Secrets, type StoredBackup } from '@parchi/backend';
+import { fetchBackup, type Secrets, type StoredBackup } from '@parchi/backend';
 import * as records from '@parchi/records';
-import { Refusal, t } from '@parchi/rules';
 
 import { writeFile } from '../device/files';
 
@@ -9,9 +8,7 @@ import { draftActions } from './drafts';
 import { TAGS } from './endpoints';
 import { messageEditsLoaded } from './messageEdits';
 import { tidyFiles } from './photos';
-import { movePaymentsTo, premiumChanged } from './premium';
 import { FRESH, recordsApi } from './recordsApi';
-import { backupStore } from './server';
 import { runServerTask, type ServerTask } from './serverTasks';
 import type { Thunk } from './store';
 
@@ -19,21 +16,6 @@ export type { Manifest } from '@parchi/records';
 
 /** Shows what a backup holds. Gives the last job number given out, or undefined to leave the shop as it is. */
 type Confirm = (manifest: records.Manifest) => Promise<number | undefined>;
-
-/** The code alone brings its purchase back, whether or not a backup is then restored. */
-export const lookUpCode =
-  (code: string): Thunk<Promise<Account | undefined>> =>
-  (dispatch, _getState, { database }) =>
-    dispatch(
-      runServerTask('lookup', async () => {
-        const account = await backupStore.account(code);
-        if (!account.grant) throw new Refusal(t('No purchase or backup is stored under this recovery code.'));
-        await records.adoptRecoveryCode(database, { code, grant: account.grant });
-        dispatch(premiumChanged());
-        await dispatch(movePaymentsTo(code));
-        return account;
-      }),
-    );
 
 /** Gives what was restored, or undefined if the shop is as it was. */
 export const restore =

@@ -1,0 +1,53 @@
+import { type ReactNode, useState } from 'react';
+
+import { parseRecoveryCode } from '@parchi/backend';
+import { defineForm, t } from '@parchi/rules';
+import { Button, Card, Field, Notice } from '@parchi/widgets';
+
+import { useForm } from '../hooks/useForm';
+import { useServerTask } from '../hooks/useServerTask';
+import { type FoundCode, lookUpCode } from '../store/recoveryCode';
+import { useAppDispatch } from '../store/store';
+
+import { ServerTaskStatus } from './ServerTaskStatus';
+
+const parseCodeForm = defineForm({ code: parseRecoveryCode });
+
+/** Asks for a recovery code and says what it holds. `children` draws its backups, where it has any. */
+export function CodeLookup({ children }: { children: (found: FoundCode) => ReactNode }) {
+  const dispatch = useAppDispatch();
+  const form = useForm(parseCodeForm, { code: '' });
+  const looking = useServerTask('lookup');
+  const [found, setFound] = useState<FoundCode>();
+
+  async function lookUp() {
+    const code = form.submit()?.code;
+    if (code) setFound(await dispatch(lookUpCode(code)));
+  }
+
+  return found ? (
+    <>
+      {found.premium && <Notice tone="good" text={t('Premium is active on this phone.')} />}
+      {found.backups.length > 0 ? (
+        children(found)
+      ) : (
+        <Notice text={t('No backup has been made with this recovery code.')} />
+      )}
+    </>
+  ) : (
+    <Card>
+      <Field
+        label={t('Recovery code')}
+        hint={t('The 28 letters and digits that were shown when you bought Premium.')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        multiline
+        returnKeyType="search"
+        onSubmitEditing={lookUp}
+        {...form.field('code')}
+      />
+      <Button label={t('Find backups')} look="filled" disabled={looking} onPress={lookUp} />
+      <ServerTaskStatus name="lookup" />
+    </Card>
+  );
+}

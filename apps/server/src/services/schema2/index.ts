@@ -1,0 +1,4 @@
+import type { Migration } from '../database';
+
+/** One file for each part of the server, in the order in which they run. */
+export const SCHEMA_2: Migration[] = [];
