@@ -76,7 +76,7 @@ test.each([
 ])('after the correction %j, that the customer was told is %s', async (changes, told) => {
   const { database, save } = await openTestShop();
   await save('a');
-  await logContact(database, { jobId: 'a', contact: { kind: 'call' } });
+  await logContact(database, { jobIds: ['a'], contact: { kind: 'call' } });
   await correctIntake(database, intakeOf('a', changes));
   expect((await getJob(database, 'a')).told).toBe(told);
 });

@@ -39,7 +39,7 @@ const ACTIONS = [
   ['removePayment', { jobId: 'a', paymentId: 'p' }],
   ['setEstimate', { jobId: 'a', estimatedCost: 300000 }],
   ['changeStatus', { jobId: 'a', to: 'ready' }],
-  ['logContact', { jobId: 'a', contact: { kind: 'call' } }],
+  ['logContact', { jobIds: ['a'], contact: { kind: 'call' } }],
   ...['all', 'open', 'today', 'dues', 'uncollected', 'ready', 'delivered', 'cancelled'].map((filter) => list(filter)),
   list('all', 'ravi'),
   list('open', 'nobody'),

@@ -56,7 +56,7 @@ test('a call or the present stage’s message tells the customer, until the stat
   const { database, job, move } = await shopWithJob();
   const message = (about) => ({ kind: 'message', about, channel: 'whatsapp', text: 'नमस्ते 🙏' });
   const toldAfter = (contact) =>
-    logContact(database, { jobId: 'a', contact })
+    logContact(database, { jobIds: ['a'], contact })
       .then(job)
       .then(({ told }) => told);
   expect(await toldAfter(message('ready'))).toBe(false);

@@ -10,6 +10,10 @@ export const STAGE_LABELS = translated<MessageKind>({
   delivered: msg('Delivered'),
   cancelled: msg('Cancelled'),
   estimate: msg('New estimate'),
+  approval: msg('Ask for approval'),
+  collect: msg('Please collect'),
+  payment: msg('Payment reminder'),
+  late: msg('Running late'),
 });
 
 export const CHECK_LABELS = translated<CheckState>({

@@ -8,8 +8,8 @@ export type Instant = number;
 
 export const STAGES = ['received', 'in_repair', 'waiting_parts', 'ready', 'delivered'] as const;
 export const STATUSES = [...STAGES, 'cancelled'] as const;
-export const MESSAGE_KINDS = [...STATUSES, 'estimate'] as const;
-export const MESSAGE_CHANNELS = ['whatsapp', 'shared', 'copied'] as const;
+export const MESSAGE_KINDS = [...STATUSES, 'estimate', 'approval', 'collect', 'payment', 'late'] as const;
+export const MESSAGE_CHANNELS = ['whatsapp', 'sms', 'shared', 'copied'] as const;
 export const PHOTO_SLOTS = ['front', 'back', 'screen', 'accessories', 'damage'] as const;
 export const CHECK_STATES = ['ok', 'faulty', 'unchecked'] as const;
 export const PAYMENT_METHODS = ['cash', 'upi', 'card', 'other'] as const;

@@ -22,7 +22,7 @@ export function drawLife({ intake, price }: Visit, random: Random): Step[] {
   const tell = (about: Status, news: string) => {
     const text = `Hello ${intake.name}, ${news} your ${deviceTitle(intake)}.`;
     const contact = { kind: 'message', about, channel: 'whatsapp', text } as const;
-    within(0.1, (database) => logContact(database, { jobId, contact }));
+    within(0.1, (database) => logContact(database, { jobIds: [jobId], contact }));
   };
   let due = price - (intake.advance ?? 0);
   const pay = (hours: number, amount: Paise) => {

@@ -68,7 +68,7 @@ export const recordsApi = createApi({
     addPayment: build.mutation(changesJob(records.addPayment)),
     removePayment: build.mutation(changesJob(records.removePayment)),
     setEstimate: build.mutation(changesJob(records.setEstimate)),
-    logContact: build.mutation(changesJob(records.logContact)),
+    logContact: build.mutation(writes(records.logContact, 'Job', 'Jobs')),
     deleteCustomer: build.mutation(writes(records.deleteCustomer, 'Jobs')),
   }),
 });

@@ -19,14 +19,18 @@ export const logEvents = (session: Session, job: number, events: JobEvent[]) =>
     })),
   );
 
+type Outcome = Promise<'unchanged' | void>;
+
 /** Every change to a saved job passes here, so that its time and its derived columns always follow. */
+export async function changeJob(session: Session, jobId: string, change: (job: KeyedSummary) => Outcome) {
+  const [job] = await selectSummaries(session, 'jobs WHERE id = ?', [jobId]);
+  if (!job) throw missingJob();
+  if ((await change(job)) === 'unchanged') return;
+  await updateRow(session, 'jobs', job.key, { updatedAt: session.now });
+  await storeDerivedColumns(session, await selectJobFacts(session, job.key, job.key));
+}
+
+/** An operation that is one change to one job. */
 export const changingJob = <Input extends { jobId: string }>(
-  change: (session: Session, job: KeyedSummary, input: Input) => Promise<'unchanged' | void>,
-) =>
-  writing(async (session, input: Input) => {
-    const [job] = await selectSummaries(session, 'jobs WHERE id = ?', [input.jobId]);
-    if (!job) throw missingJob();
-    if ((await change(session, job, input)) === 'unchanged') return;
-    await updateRow(session, 'jobs', job.key, { updatedAt: session.now });
-    await storeDerivedColumns(session, await selectJobFacts(session, job.key, job.key));
-  });
+  change: (session: Session, job: KeyedSummary, input: Input) => Outcome,
+) => writing((session, input: Input) => changeJob(session, input.jobId, (job) => change(session, job, input)));

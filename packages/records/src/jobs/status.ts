@@ -1,7 +1,6 @@
 import {
   daysAfter,
   deviceTitle,
-  type JobEvent,
   type Paise,
   Refusal,
   STAGE_LABELS,
@@ -49,12 +48,4 @@ export const changeStatus = changingJob(async (session, job, { to, estimatedCost
     const text = `${deviceTitle(job)} (${job.jobNumber})`;
     await session.notifier.schedule(job.id, daysAfter(session.now, UNCOLLECTED_AFTER_DAYS), text);
   }
-});
-
-export type Contact = Extract<JobEvent, { kind: 'message' | 'call' }>;
-
-/** Logs a message or call. A call, or the present stage's message, counts as telling the customer. */
-export const logContact = changingJob(async (session, job, { contact }: { jobId: string; contact: Contact }) => {
-  await logEvents(session, job.key, [contact]);
-  if (contact.kind === 'call' || contact.about === job.status) await updateRow(session, 'jobs', job.key, { told: 1 });
 });

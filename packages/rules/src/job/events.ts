@@ -17,6 +17,8 @@ const EVENT_DETAILS = {
     about: string().oneOf(MESSAGE_KINDS).default('received'),
     channel: string().oneOf(MESSAGE_CHANNELS).default('shared'),
     text: string().default(''),
+    /** The job's price when the message went out. */
+    amount: optionalAmount(),
   }),
   call: object({}),
   estimate: object({ from: optionalAmount(), to: optionalAmount() }),

@@ -10,6 +10,7 @@ import type { LogEntry } from './events';
 /** The app cannot know whether a message was sent or read, so the log never says so. */
 const MESSAGE_TITLES = {
   whatsapp: msg('“{about}” message opened in WhatsApp'),
+  sms: msg('“{about}” message opened as an SMS'),
   shared: msg('“{about}” message shared'),
   copied: msg('“{about}” message copied'),
 };

@@ -66,6 +66,10 @@ export function offeredMessage(job: Pick<Job, 'status' | 'told' | 'log' | 'estim
   return job.told ? null : job.status;
 }
 
+/** Whether a message leaves the customer knowing the job's status. */
+export const tellsStatus = (kind: MessageKind, status: Job['status']) =>
+  kind === status || kind === 'collect' || kind === 'payment';
+
 export const recipientOf = (job: Pick<Job, 'phone' | 'messagePhone'>) => job.messagePhone ?? job.phone;
 
 export const encodeMessage = (text: string) => encodeURIComponent(wellFormed(text));

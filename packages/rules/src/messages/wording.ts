@@ -55,6 +55,19 @@ export const WORDING: Record<Language, Wording> = {
         'Hello {customerName}, the repair of your {device} ({jobNumber}) is cancelled. If it is still with us, please collect it.',
         'Balance: {balance}',
       ),
+      approval: lines(
+        'Hello {customerName}, the repair of your {device} ({jobNumber}) will cost {estimate}. Please reply YES or NO.',
+        'Balance: {balance}',
+      ),
+      collect: lines('Hello {customerName}, please collect your {device} ({jobNumber}).', 'Balance: {balance}'),
+      payment: lines(
+        'Hello {customerName}, payment for your {device} ({jobNumber}) is still due.',
+        'Balance: {balance}',
+      ),
+      late: lines(
+        'Hello {customerName}, your {device} ({jobNumber}) is taking longer than we promised.',
+        'Balance: {balance}',
+      ),
       estimate: lines(
         'Hello {customerName}, we have updated the estimate for your {device} ({jobNumber}).',
         'Estimate: {estimate}\nPaid: {paid}\nBalance: {balance}',
@@ -97,6 +110,13 @@ export const WORDING: Record<Language, Wording> = {
         'नमस्ते {customerName} जी, आपके {device} ({jobNumber}) की मरम्मत रद्द कर दी गई है। अगर वह अभी हमारे पास है, तो कृपया ले जाएँ।',
         'बाकी रकम: {balance}',
       ),
+      approval: lines(
+        'नमस्ते {customerName} जी, आपके {device} ({jobNumber}) की मरम्मत में {estimate} लगेंगे। कृपया जवाब दें।',
+        'बाकी रकम: {balance}',
+      ),
+      collect: lines('नमस्ते {customerName} जी, कृपया अपना {device} ({jobNumber}) ले जाएँ।', 'बाकी रकम: {balance}'),
+      payment: lines('नमस्ते {customerName} जी, आपके {device} ({jobNumber}) का भुगतान बाकी है।', 'बाकी रकम: {balance}'),
+      late: lines('नमस्ते {customerName} जी, आपके {device} ({jobNumber}) में देर हो रही है।', 'बाकी रकम: {balance}'),
       estimate: lines(
         'नमस्ते {customerName} जी, आपके {device} ({jobNumber}) की मरम्मत का नया अनुमान नीचे दिया है।',
         'अनुमानित खर्च: {estimate}\nजमा रकम: {paid}\nबाकी रकम: {balance}',
@@ -137,6 +157,19 @@ export const WORDING: Record<Language, Wording> = {
       ),
       cancelled: lines(
         'Namaste {customerName} ji, aapke {device} ({jobNumber}) ki repair cancel kar di gayi hai. Agar woh abhi hamare paas hai, to kripya le jayein.',
+        'Balance: {balance}',
+      ),
+      approval: lines(
+        'Namaste {customerName} ji, aapke {device} ({jobNumber}) ki repair mein {estimate} lagenge. Kripya reply karein.',
+        'Balance: {balance}',
+      ),
+      collect: lines('Namaste {customerName} ji, kripya apna {device} ({jobNumber}) le jayein.', 'Balance: {balance}'),
+      payment: lines(
+        'Namaste {customerName} ji, aapke {device} ({jobNumber}) ka payment baaki hai.',
+        'Balance: {balance}',
+      ),
+      late: lines(
+        'Namaste {customerName} ji, aapke {device} ({jobNumber}) mein der ho rahi hai.',
         'Balance: {balance}',
       ),
       estimate: lines(

@@ -2,12 +2,13 @@ import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import { memo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { type Job, type MessageKind, offeredMessage, STAGE_LABELS, t } from '@parchi/rules';
-import { Button, HStack, Notice, usePresent } from '@parchi/widgets';
+import { type Job, offeredMessage, STAGE_LABELS, t } from '@parchi/rules';
+import { Button, HStack, Notice } from '@parchi/widgets';
 
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../navigation/routes';
+import { useMessageSheet } from '../../sheets/message/useMessageSheet';
 import { recordsApi } from '../../store/recordsApi';
 
 import { ConditionPanel } from './components/ConditionPanel';
@@ -18,19 +19,16 @@ import { MoneyPanel } from './components/MoneyPanel';
 import { useTakePayment } from './components/PaymentSheet';
 import { StatusPanel } from './components/StatusPanel';
 import { Totals } from './components/Totals';
-import { MessageSheet } from './message/MessageSheet';
 
 const LARGE_TEXT = 1.5;
 
 const JobDetail = memo(function JobDetail({ job }: { job: Job }) {
-  const present = usePresent();
+  const openMessage = useMessageSheet();
   const takePayment = useTakePayment();
   const offered = offeredMessage(job);
-  const openMessage = (kind: MessageKind) =>
-    present((close) => <MessageSheet jobId={job.id} opensOn={kind} onClose={close} />);
   const offer = offered && (
     <Notice tone="good" icon="whatsapp" text={t('Tell the customer: {status}', { status: STAGE_LABELS[offered] })}>
-      <Button look="plain" label={t('Preview message')} onPress={() => openMessage(offered)} />
+      <Button look="plain" label={t('Preview message')} onPress={() => openMessage(job.id, offered)} />
     </Notice>
   );
   // With large text, pinned parts would leave no room for the job itself.
@@ -46,7 +44,12 @@ const JobDetail = memo(function JobDetail({ job }: { job: Job }) {
           {pins && <Totals amounts={job} />}
           <HStack>
             <Button label={t('Add payment')} grow onPress={() => takePayment(job)} />
-            <Button label={t('WhatsApp update')} look="filled" grow onPress={() => openMessage(job.status)} />
+            <Button
+              label={t('WhatsApp update')}
+              look="filled"
+              grow
+              onPress={() => openMessage(job.id, offered ?? job.status)}
+            />
           </HStack>
         </>
       }

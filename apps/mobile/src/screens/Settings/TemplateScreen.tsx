@@ -34,7 +34,7 @@ const exampleJob = (shop: Shop, kind: MessageKind): MessageSubject => ({
   brand: 'Samsung',
   model: 'Galaxy M31',
   problem: t('Broken screen'),
-  status: kind === 'estimate' ? 'in_repair' : kind,
+  status: kind === 'cancelled' ? kind : 'in_repair',
   estimatedCost: 200_000,
   paid: 50_000,
   checklist: withLabels(

@@ -19,12 +19,12 @@ import {
 } from '@parchi/rules';
 import { Button, CheckboxRow, ChipChoice, Field, HStack, Notice, Sheet, Text } from '@parchi/widgets';
 
-import { openChat, openDialler } from '../../../device/messaging';
-import { useAction } from '../../../hooks/useAction';
-import { currentJob } from '../../../store/jobs';
-import { recordsApi } from '../../../store/recordsApi';
-import { useAppDispatch } from '../../../store/store';
-import { useStatusChange } from '../useStatusChange';
+import { openChat, openDialler } from '../../device/messaging';
+import { useAction } from '../../hooks/useAction';
+import { currentJob } from '../../store/jobs';
+import { recordsApi } from '../../store/recordsApi';
+import { useAppDispatch } from '../../store/store';
+import { useStatusChange } from '../../screens/Job/useStatusChange';
 
 import { useMessageText } from './useMessageText';
 
@@ -47,11 +47,11 @@ function Composer({ job, opensOn, onClose }: Props & { job: Job }) {
   const phone = recipientOf(job);
   const stage = STAGES.find((known) => known === kind);
   const route = stage ? statusRoute(job.status, stage) : [];
-  const log = (contact: Contact) => logContact({ jobId: job.id, contact }).unwrap();
+  const log = (contact: Contact) => logContact({ jobIds: [job.id], contact }).unwrap();
 
   function choose(chosen: MessageKind) {
     // Sending an earlier stage's message again is no reason to move the job back.
-    setChoice({ kind: chosen, setsStatus: chosen !== 'estimate' && !isStepBack(job.status, chosen) });
+    setChoice({ kind: chosen, setsStatus: STAGES.some((to) => to === chosen && !isStepBack(job.status, to)) });
   }
 
   /** Stores the status first, since the app may not survive the switch to another. */

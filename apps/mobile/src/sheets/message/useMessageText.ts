@@ -1,8 +1,8 @@
 import { beginEdit, changeUnder, composeMessage, type Job, type MessageKind } from '@parchi/rules';
 
-import { useShop } from '../../../hooks/useShop';
-import { isAbout, messageEditDropped, messageEdited } from '../../../store/messageEdits';
-import { useAppDispatch, useAppSelector } from '../../../store/store';
+import { useShop } from '../../hooks/useShop';
+import { isAbout, messageEditDropped, messageEdited } from '../../store/messageEdits';
+import { useAppDispatch, useAppSelector } from '../../store/store';
 
 /** A stage's text: the template filled from the job as it is now, unless the operator has written over it. */
 export function useMessageText(job: Job, kind: MessageKind) {
