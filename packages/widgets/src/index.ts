@@ -7,7 +7,7 @@ export { ListRow } from './ListRow';
 export { Notice } from './Notice';
 export { Overlay } from './overlays/Overlay';
 export { Presenter, useDismissTop, usePresent } from './overlays/Presenter';
-export { useAsk } from './overlays/Question';
+export { useAsk, useAskToDiscard } from './overlays/Question';
 export { Sheet } from './overlays/Sheet';
 export { Page, type PageProps } from './Page';
 export { Chip, ChipChoice, ChipGroup } from './Chip';

@@ -1,33 +1,27 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type EventArg, type NavigationAction, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-import { t } from '@parchi/rules';
-import { useAsk } from '@parchi/widgets';
+import { useAskToDiscard } from '@parchi/widgets';
+
+type Removal = EventArg<'beforeRemove', true, { action: NavigationAction }>;
 
 /** Asks before unsaved changes are left behind. Gives the way to leave without the question, once they are saved. */
 export function useLeaveGuard(changed: boolean, onLeft?: () => unknown) {
   const navigation = useNavigation();
-  const ask = useAsk();
+  const askToDiscard = useAskToDiscard();
   const leaving = useRef(false);
-  const asking = useRef(false);
 
-  usePreventRemove(changed, async ({ data }) => {
-    const question = {
-      title: t('Discard your changes?'),
-      choices: { discard: t('Discard') },
-      destructive: true,
-      dismiss: t('Keep editing'),
-    };
-    if (asking.current) return;
-    asking.current = true;
-    const mayLeave = leaving.current || (await ask(question));
-    asking.current = false;
-    if (!mayLeave) return;
-    navigation.dispatch(data.action);
+  const guard = useEffectEvent(async (event: Removal) => {
+    // Going back has closed a sheet or question instead.
+    if (event.defaultPrevented) return;
+    if (changed && !leaving.current) {
+      event.preventDefault();
+      if (!(await askToDiscard())) return;
+      navigation.dispatch(event.data.action);
+    }
     onLeft?.();
   });
-  const leftUnasked = useEffectEvent((stays: boolean) => !changed && !stays && onLeft?.());
-  useEffect(() => navigation.addListener('beforeRemove', (event) => leftUnasked(event.defaultPrevented)), [navigation]);
+  useEffect(() => navigation.addListener('beforeRemove', (event) => void guard(event)), [navigation]);
 
   return () => {
     leaving.current = true;

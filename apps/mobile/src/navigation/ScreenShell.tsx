@@ -21,14 +21,17 @@ function Crashed({ resetErrorBoundary }: FallbackProps) {
   );
 }
 
-/** A browser's back button closes a sheet or question before it leaves the screen. */
+/** What a browser's back button and an iPhone's edge swipe send. */
+const WAYS_BACK = ['GO_BACK', 'RESET', 'POP'];
+
+/** Going back closes a sheet or question before it leaves the screen. */
 function CloseOverlayOnBack() {
   const navigation = useNavigation();
   const dismissTop = useDismissTop();
   useEffect(
     () =>
       navigation.addListener('beforeRemove', (event) => {
-        if (['GO_BACK', 'RESET'].includes(event.data.action.type) && dismissTop()) event.preventDefault();
+        if (WAYS_BACK.includes(event.data.action.type) && dismissTop()) event.preventDefault();
       }),
     [navigation, dismissTop],
   );

@@ -1,17 +1,17 @@
-import { createContext, type ReactNode, useContext, useState } from 'react';
+import { createContext, type ReactNode, type RefObject, useContext, useEffect, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 interface Controls {
   /** Shows an overlay and gives the answer that it closes with, or undefined if it was dismissed. */
   present<Answer>(render: (close: (answer?: Answer) => void) => ReactNode): Promise<Answer | undefined>;
-  /** Gives false if no overlay is open. */
+  /** Closes the top overlay in its own way, which may be to ask first. Gives false if none is open. */
   dismissTop(): boolean;
 }
 
 interface Shown {
   key: number;
   content: ReactNode;
-  dismiss(): void;
+  dismiss: RefObject<() => void>;
 }
 
 function createControls(draw: (overlays: Shown[]) => void): Controls {
@@ -26,17 +26,18 @@ function createControls(draw: (overlays: Shown[]) => void): Controls {
           resolve(answer);
         };
         Keyboard.dismiss();
-        draw((shown = [...shown, { key, content: render(close), dismiss: () => close() }]));
+        draw((shown = [...shown, { key, content: render(close), dismiss: { current: () => close() } }]));
       }),
     dismissTop() {
       const top = shown.at(-1);
-      top?.dismiss();
+      top?.dismiss.current();
       return top !== undefined;
     },
   };
 }
 
 const PresenterContext = createContext<Controls | null>(null);
+const DismissContext = createContext<Shown['dismiss'] | null>(null);
 
 /** Holds one screen's sheets and questions, so that they leave with it. */
 export function Presenter({ children }: { children: ReactNode }) {
@@ -49,9 +50,9 @@ export function Presenter({ children }: { children: ReactNode }) {
       <View collapsable={false} aria-hidden={overlays.length > 0} style={styles.screen}>
         {children}
       </View>
-      {overlays.map(({ key, content }, index) => (
+      {overlays.map(({ key, content, dismiss }, index) => (
         <View key={key} collapsable={false} aria-hidden={index < overlays.length - 1} style={StyleSheet.absoluteFill}>
-          {content}
+          <DismissContext value={dismiss}>{content}</DismissContext>
         </View>
       ))}
     </PresenterContext>
@@ -66,5 +67,13 @@ function useControls() {
 
 export const usePresent = () => useControls().present;
 export const useDismissTop = () => useControls().dismissTop;
+
+/** Sets what `dismissTop` does to the overlay around the caller. */
+export function useOnDismiss(onDismiss: () => void) {
+  const dismissRef = useContext(DismissContext);
+  useEffect(() => {
+    if (dismissRef) dismissRef.current = onDismiss;
+  });
+}
 
 const styles = StyleSheet.create({ screen: { flex: 1 } });

@@ -1,6 +1,8 @@
 import { useCallback } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { t } from '@parchi/rules';
+
 import { Button } from '../Button';
 import { Text } from '../Text';
 import { colors, radius, space } from '../theme';
@@ -57,6 +59,18 @@ export function useAsk() {
       present<Choice>((close) => <QuestionBox {...question} close={close} />),
     [present],
   );
+}
+
+/** Gives true if what was typed may be thrown away. */
+export function useAskToDiscard() {
+  const ask = useAsk();
+  return async () =>
+    (await ask({
+      title: t('Discard your changes?'),
+      choices: { discard: t('Discard') },
+      destructive: true,
+      dismiss: t('Keep editing'),
+    })) === 'discard';
 }
 
 const styles = StyleSheet.create({

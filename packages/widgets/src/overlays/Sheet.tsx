@@ -12,6 +12,8 @@ import { Text } from '../Text';
 import { colors, radius, readableColumn, space } from '../theme';
 
 import { Overlay } from './Overlay';
+import { useOnDismiss } from './Presenter';
+import { useAskToDiscard } from './Question';
 import { Scrim } from './Scrim';
 import { SheetInput } from './SheetInput';
 
@@ -19,7 +21,7 @@ interface Props {
   title: string;
   /** The main button, which stays in view while the rest scrolls. */
   footer?: ReactNode;
-  /** Something has been typed, which a stray tap beside the sheet must not lose. */
+  /** Something has been typed, so a stray tap beside the sheet does nothing, and every other way out asks first. */
   holdsInput?: boolean;
   onClose: () => void;
   children: ReactNode;
@@ -30,6 +32,12 @@ const NO_SLIDE = { animateOnMount: false, animationConfigs: { duration: 0 } };
 
 /** A bottom sheet as tall as its content. It does not drag, so that scrolling a long text never closes it. */
 export function Sheet({ title, footer, holdsInput, onClose, children }: Props) {
+  const askToDiscard = useAskToDiscard();
+  async function dismiss() {
+    if (!holdsInput || (await askToDiscard())) onClose();
+  }
+  useOnDismiss(dismiss);
+
   const { top, bottom } = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(({ height }) => height);
   const room = {
@@ -38,7 +46,7 @@ export function Sheet({ title, footer, holdsInput, onClose, children }: Props) {
     paddingBottom: space.m + (keyboardHeight > 0 ? 0 : bottom),
   };
   return (
-    <Overlay label={title} onClose={onClose}>
+    <Overlay label={title} onClose={dismiss}>
       <Scrim onPress={holdsInput ? undefined : onClose} />
       <BottomSheet
         accessible={false}
@@ -58,7 +66,7 @@ export function Sheet({ title, footer, holdsInput, onClose, children }: Props) {
               <Text role="heading" aria-level={2} kind="title">
                 {title}
               </Text>
-              <IconButton label={t('Close')} icon="close" onPress={onClose} />
+              <IconButton label={t('Close')} icon="close" onPress={dismiss} />
             </View>
             <ScrollView keyboardShouldPersistTaps="handled" style={styles.body} contentContainerStyle={styles.content}>
               <InputContext value={SheetInput}>{children}</InputContext>
@@ -87,5 +95,5 @@ const styles = StyleSheet.create({
   },
   body: { flexGrow: 0, flexShrink: 1 },
   content: { gap: space.s, paddingHorizontal: space.m, paddingTop: space.xs },
-  footer: { paddingHorizontal: space.m, paddingTop: space.s },
+  footer: { gap: space.s, paddingHorizontal: space.m, paddingTop: space.s },
 });
