@@ -35,7 +35,7 @@ export const getCustomerHistory = reading(async (session, phone: string) => {
     [customer.key, customer.key],
   );
   return {
-    name: customer.name,
+    name: jobs[0]?.customerName ?? customer.name,
     devices: distinctDevices(jobs.map(({ brand, model }) => ({ brand, model }))).slice(0, MAX_DEVICES),
     openJobs: jobs.filter(({ status }) => isOpen(status)),
     dues: jobs.reduce((sum, job) => sum + amountDue(job), 0),

@@ -2,7 +2,7 @@ export { beginBackup, completeBackup, getLastBackup, knowsBackup } from './backu
 export type { Manifest } from './backup/contents';
 export { exportShop } from './backup/exportShop';
 export { type StagedRestore, stageRestore } from './backup/stageRestore';
-export { type CustomerListing, deleteCustomer, listCustomers, matchCustomers } from './customers';
+export { type CustomerListing, deleteCustomer, listCustomers } from './customers';
 export { getDashboard } from './dashboard';
 export { type Database, openDatabase } from './database/database';
 export type { SqlDriver, SqlValue } from './database/driver';
@@ -17,6 +17,7 @@ export { addPayment, removePayment, setEstimate } from './jobs/money';
 export { findJobByNumber, getJob } from './jobs/selectJob';
 export { saveJob } from './jobs/saveJob';
 export { changeStatus } from './jobs/status';
+export { matchCustomers } from './matches';
 export { getMessageEdits, storeMessageEdits } from './messageEdits';
 export { reservePhoto, sweepLooseFiles } from './photoFiles';
 export { getJobsLeft } from './premium/entitlement';

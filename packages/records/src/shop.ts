@@ -10,18 +10,27 @@ import { reading, writing } from './database/operation';
 import { type Columns, firstRow, insertRows, type Session, updateRow } from './database/session';
 
 type ShopRow = Omit<Shop, 'checklistLabels' | 'templates'> & { checklistLabels: string; templates: string };
-export type ShopChanges = Partial<ShopDetails & Pick<Shop, 'checklistLabels' | 'language'>>;
+export type ShopChanges = Partial<ShopDetails & Pick<Shop, 'checklistLabels' | 'language' | 'warrantyDays'>>;
 
 export const SHOP_KEY = 1;
 
-const SETTINGS = ['name', 'phone', 'address', 'terms', 'jobPrefix', 'language', 'checklistLabels'] as const;
+const SETTINGS = [
+  'name',
+  'phone',
+  'address',
+  'terms',
+  'jobPrefix',
+  'language',
+  'checklistLabels',
+  'warrantyDays',
+] as const;
 
 /** Takes only the settings, since a form may hand back a whole shop whose next job number is out of date. */
 function settingsIn(changes: ShopChanges) {
   const columns: Columns = {};
   for (const name of SETTINGS) {
     const value = changes[name];
-    if (value !== undefined) columns[name] = typeof value === 'string' ? value : JSON.stringify(value);
+    if (value !== undefined) columns[name] = typeof value === 'object' ? JSON.stringify(value) : value;
   }
   return columns;
 }
@@ -29,7 +38,7 @@ function settingsIn(changes: ShopChanges) {
 async function findShop(session: Session): Promise<Shop | null> {
   const row = await firstRow<ShopRow>(
     session,
-    'SELECT id, name, phone, address, terms, jobPrefix, nextJobSeq, checklistLabels, language, templates FROM shop',
+    'SELECT id, name, phone, address, terms, jobPrefix, nextJobSeq, checklistLabels, language, templates, warrantyDays FROM shop',
   );
   return row
     ? {

@@ -8,7 +8,7 @@ test('a new shop has the defaults, and a second setup changes nothing', async ()
   const { database } = await openTestShop();
   await setUpShop(database, { ...SHOP, name: 'Other' });
   const defaults = { nextJobSeq: 1, checklistLabels: DEFAULT_CHECKLIST_LABELS, language: 'english', templates: {} };
-  expect(await getShop(database)).toEqual({ id: expect.any(String), ...SHOP, ...defaults });
+  expect(await getShop(database)).toEqual({ id: expect.any(String), ...SHOP, ...defaults, warrantyDays: 0 });
 });
 
 test('a change touches only the settings that it gives', async () => {

@@ -24,6 +24,7 @@ export * from './job/lastNumberGiven';
 export * from './job/log';
 export * from './job/search';
 export * from './job/status';
+export * from './job/warranty';
 export * from './jobCard';
 export * from './labels';
 export * from './messages/compose';

@@ -36,6 +36,8 @@ export interface ShopDetails {
 export interface Shop extends ShopDetails {
   id: string;
   nextJobSeq: number;
+  /** Zero is no warranty. */
+  warrantyDays: number;
   checklistLabels: string[];
   language: Language;
   /** Only the templates that the shop has edited; the rest come from the language's set. */
@@ -104,6 +106,8 @@ export interface Job extends JobSummary, JobFields {
   terms: string;
   updatedAt: Instant;
   deliveredAt: Instant | null;
+  /** The shop's warranty on the day of delivery. */
+  warrantyDays: number;
   checklist: LabelledCheck[];
   photos: Photo[];
   payments: Payment[];

@@ -5,6 +5,7 @@ import type { Random } from './random';
 
 export interface OwnedDevice extends Device {
   imei: string | null;
+  imei2: string | null;
 }
 
 const LAPTOP_BRANDS = ['HP', 'Dell', 'Lenovo', 'Asus', 'Acer', 'MSI'];
@@ -22,8 +23,11 @@ export function deviceSource(random: Random) {
 
   return (): OwnedDevice => {
     const { brand, model, typeCodes } = pickPopular(pickPopular(brands));
-    if (chance(0.25)) return { brand, model, imei: null };
-    const imei = LAPTOP_BRANDS.includes(brand) ? `5CD${digits(7)}` : withCheckDigit(pick(typeCodes) + digits(6));
-    return { brand, model, imei };
+    if (chance(0.25)) return { brand, model, imei: null, imei2: null };
+    if (LAPTOP_BRANDS.includes(brand)) return { brand, model, imei: `5CD${digits(7)}`, imei2: null };
+    const body = pick(typeCodes) + digits(6);
+    // A handset's two IMEIs are mostly neighbours, and the counter notes both for about a third.
+    const imei2 = Number(body) % 3 === 0 ? withCheckDigit(String(Number(body) + 1)) : null;
+    return { brand, model, imei: withCheckDigit(body), imei2 };
   };
 }

@@ -53,6 +53,7 @@ export function* drawVisits(jobs: number, now: Instant, random: Random): Generat
       name: customer.name,
       messagePhone: chance(0.08) ? drawPhone(random) : null,
       ...customer.device,
+      warrantyOf: null,
       ...repair,
       estimatedCost: chance(0.1) ? null : price,
       advance: chance(0.55) ? roundedRupees((price / 100) * (0.1 + 0.4 * fraction())) : null,

@@ -1,6 +1,5 @@
 import { correctionsTo, type Intake, jobFieldsOf, recipientOf } from '@parchi/rules';
 
-import { customerKeyFor, followJobs } from '../customers';
 import { updateRow } from '../database/session';
 import { dropDraft } from '../drafts';
 import { countHabits } from '../habits';
@@ -9,6 +8,7 @@ import { rebuildSearchBlocks } from '../search/searchIndex';
 
 import { changingJob, logEvents } from './changeJob';
 import { intakeColumns, storeIntakeParts } from './intakeParts';
+import { customerKeyFor, followJobs, leaveCustomer, releaseName } from './jobCustomer';
 import { selectJob } from './selectJob';
 
 /** Corrects an intake, apart from its amounts. A changed phone moves only this job. */
@@ -27,9 +27,9 @@ export const correctIntake = changingJob(async (session, job, intake: Intake) =>
   );
   await logEvents(session, key, correctionsTo(was, intake));
 
-  if (was.phone === intake.phone) return followJobs(session, customer, 0);
+  if (was.phone === intake.phone) return releaseName(session, customer, was.customerName, intake.name);
   await followJobs(session, customer, 1);
-  await followJobs(session, await customerKeyFor(session, was.phone, was.customerName), -1);
+  await leaveCustomer(session, await customerKeyFor(session, was.phone, was.customerName), was.customerName);
   // A number that was only ever a typing mistake must not be suggested again.
   await session.all('DELETE FROM customers WHERE phone = ? AND jobCount = 0', [was.phone]);
 });
@@ -42,6 +42,6 @@ export const deleteJob = changingJob<{ jobId: string }>(async (session, job) => 
   const deleted = await session.all<{ customer: number }>('DELETE FROM jobs WHERE key = ? RETURNING customer', [
     job.key,
   ]);
-  for (const { customer } of deleted) await followJobs(session, customer, -1);
+  for (const { customer } of deleted) await leaveCustomer(session, customer, job.customerName);
   await rebuildSearchBlocks(session, [job.key]);
 });

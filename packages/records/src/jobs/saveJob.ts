@@ -10,7 +10,6 @@ import {
   t,
 } from '@parchi/rules';
 
-import { customerKeyFor, followJobs } from '../customers';
 import { writing } from '../database/operation';
 import { firstRow, insertRows, type Session, updateRow } from '../database/session';
 import { derivedColumns } from '../derived';
@@ -19,6 +18,7 @@ import { requireShop, SHOP_KEY } from '../shop';
 
 import { logEvents } from './changeJob';
 import { intakeColumns, storeIntakeParts } from './intakeParts';
+import { customerKeyFor, followJobs } from './jobCustomer';
 
 async function currentFormKey(session: Session, shop: Shop) {
   const form = [shop.terms, JSON.stringify(shop.checklistLabels)];

@@ -43,7 +43,7 @@ const partsIn = (table: string, row: string, order: string) =>
   `(SELECT json_group_array(${row} ORDER BY ${order}) FROM ${table} WHERE job = jobs.key)`;
 
 /** One statement, since each costs three trips to SQLite's thread. */
-const WHOLE_JOB = `SELECT ${SUMMARY}, ${FIELD_COLUMNS.join(', ')}, updatedAt, deliveredAt, terms, checklistLabels,
+const WHOLE_JOB = `SELECT ${SUMMARY}, ${FIELD_COLUMNS.join(', ')}, updatedAt, deliveredAt, warrantyDays, terms, checklistLabels,
     ${partsIn('checklist_entries', jsonObjectOf(['state', 'note']), 'position')} AS checklist,
     ${partsIn('photos', jsonObjectOf(['id', 'slot', 'filePath', 'takenAt']), 'key')} AS photos,
     ${partsIn('payments', jsonObjectOf(['id', 'amount', 'method', 'kind', 'paidAt', 'note']), 'paidAt, key')} AS payments,

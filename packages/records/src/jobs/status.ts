@@ -11,6 +11,7 @@ import {
 } from '@parchi/rules';
 
 import { updateRow } from '../database/session';
+import { requireShop } from '../shop';
 
 import { changingJob, logEvents } from './changeJob';
 import { storeEstimate } from './money';
@@ -36,6 +37,7 @@ export const changeStatus = changingJob(async (session, job, { to, estimatedCost
     status: to,
     told: 0,
     deliveredAt: to === 'delivered' ? session.now : null,
+    warrantyDays: to === 'delivered' ? (await requireShop(session)).warrantyDays : 0,
   });
   await logEvents(
     session,

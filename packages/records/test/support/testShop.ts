@@ -17,6 +17,8 @@ export const intakeOf = (jobId: string, changes: Partial<Intake> = {}): Intake =
   brand: 'Apple',
   model: 'iPhone 12',
   imei: null,
+  imei2: null,
+  warrantyOf: null,
   problem: 'Broken screen',
   estimatedCost: 200000,
   advance: null,

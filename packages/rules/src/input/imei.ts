@@ -27,6 +27,9 @@ function doubtAbout(imei: string) {
   return passesLuhn(imei) ? undefined : t('The check digit is wrong. Look for a mistyped digit.');
 }
 
+/** What names the handset. The check digit or software version after an IMEI's first 14 digits does not. */
+export const handsetKey = (imei: string) => (/^\d{14,17}$/.test(imei) ? imei.slice(0, 14) : imei);
+
 const capitals = (typed: string) => plainText(wellFormed(typed.slice(0, MAX_TYPED))).toUpperCase();
 
 function toImei(typed: string) {

@@ -1,7 +1,7 @@
 import { string } from 'yup';
 
 import { msg } from '../i18n/translate';
-import { picked } from '../input/form';
+import { parserOf, picked, typedAs } from '../input/form';
 import { parseImei } from '../input/imei';
 import { amountAsTyped, parseOptionalAmount } from '../input/money';
 import { formatPhone, parseOptionalPhone, parsePhone } from '../input/phone';
@@ -67,6 +67,25 @@ export const INTAKE_FIELDS = {
     label: msg('IMEI'),
     step: 'device',
     column: 'imei',
+    printed: true,
+    searched: false,
+    logged: true,
+    secret: false,
+  }),
+  imei2: field(typedText(parseImei), {
+    label: msg('Second IMEI'),
+    step: 'device',
+    column: 'imei2',
+    printed: true,
+    searched: false,
+    logged: true,
+    secret: false,
+  }),
+  /** The number of the job under whose warranty the device came back. */
+  warrantyOf: field(typedText(parserOf(typedAs((jobNumber) => jobNumber || null))), {
+    label: msg('Warranty return of'),
+    step: 'device',
+    column: 'warrantyOf',
     printed: true,
     searched: false,
     logged: true,

@@ -1,4 +1,6 @@
 import type { Migration } from '../migrations';
 
+import { INTAKE } from './intake';
+
 /** One file for each part of the product, in the order in which they run. */
-export const SCHEMA_2: Migration[] = [];
+export const SCHEMA_2: Migration[] = [INTAKE];
