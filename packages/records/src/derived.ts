@@ -5,7 +5,7 @@ import type { SqlDriver } from './database/driver';
 import type { OnProgress } from './database/migrations';
 import { firstRow } from './database/session';
 import { countHabits } from './habits';
-import { FIELD_COLUMNS, jsonObjectOf, PAID } from './jobs/selectJob';
+import { FIELD_VALUES, jsonObjectOf, PAID } from './jobs/selectJob';
 import { indexForSearch } from './search/searchIndex';
 
 /** All that the derived data of a job follows from. */
@@ -21,7 +21,7 @@ export const derivedColumns = (job: Omit<JobFacts, 'key' | 'jobNumber'>) => ({
 
 /** As one JSON text, which crosses from SQLite's thread far sooner than the same rows would. */
 export async function selectJobFacts(sql: SqlDriver, firstKey: number, lastKey: number): Promise<JobFacts[]> {
-  const facts = jsonObjectOf(['jobNumber', 'status', ...FIELD_COLUMNS], { key: 'jobs.key', paid: PAID });
+  const facts = jsonObjectOf(['jobNumber', 'status'], { ...FIELD_VALUES, key: 'jobs.key', paid: PAID });
   const row = await firstRow<{ json: string }>(
     sql,
     `SELECT json_group_array(${facts}) AS json FROM jobs JOIN customers ON customers.key = customer

@@ -5,6 +5,8 @@ import { startOfDay } from 'date-fns/startOfDay';
 import type { Instant } from './model';
 
 export const formatDate = (at: Instant) => format(at, 'd MMM yyyy');
-export const formatDateTime = (at: Instant) => format(at, 'd MMM yyyy, h:mm aaa');
 export const lastMidnight = (now: Instant): Instant => startOfDay(now).getTime();
+/** Midnight to the millisecond is a day whose time nobody noted. */
+export const formatDateTime = (at: Instant) =>
+  at === lastMidnight(at) ? formatDate(at) : format(at, 'd MMM yyyy, h:mm aaa');
 export const daysAfter = (at: Instant, days: number): Instant => addDays(at, days).getTime();

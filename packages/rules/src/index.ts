@@ -33,4 +33,7 @@ export * from './messages/template';
 export * from './model';
 export * from './plan';
 export * from './refusal';
+export * from './register/days';
+export * from './register/leftItems';
+export * from './register/lock';
 export * from './shop';

@@ -98,11 +98,13 @@ export interface JobSummary extends JobAmounts, Device {
   customerName: string;
   problem: string;
   createdAt: Instant;
+  promisedDay: Instant | null;
   /** Whether the customer was contacted about the present status. */
   told: boolean;
 }
 
 export interface Job extends JobSummary, JobFields {
+  hasLock: boolean;
   terms: string;
   updatedAt: Instant;
   deliveredAt: Instant | null;

@@ -59,6 +59,11 @@ export function* drawVisits(jobs: number, now: Instant, random: Random): Generat
       advance: chance(0.55) ? roundedRupees((price / 100) * (0.1 + 0.4 * fraction())) : null,
       advanceMethod: drawMethod(random),
       photos: [],
+      lock: null,
+      promisedDay: null,
+      privateNote: '',
+      takenInOn: null,
+      leftItems: [],
     };
     yield { at, intake, price };
   }

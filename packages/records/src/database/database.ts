@@ -33,7 +33,8 @@ export async function openDatabase(
   migrations?: Migration[],
 ): Promise<Database> {
   await migrate(driver, migrations, options.onUpgradeProgress);
-  await driver.exec('PRAGMA foreign_keys = ON; PRAGMA cache_size = -16000');
+  // A lock that was erased, or that stood in a draft, must not stay behind in the file.
+  await driver.exec('PRAGMA foreign_keys = ON; PRAGMA cache_size = -16000; PRAGMA secure_delete = ON');
   const { now, newId, notifier = storedNotifier(driver) } = options;
   const inTurn = createQueue();
 

@@ -7,8 +7,10 @@ import { setJobPhotos } from '../photoFiles';
 import { rebuildSearchBlocks } from '../search/searchIndex';
 
 import { changingJob, logEvents } from './changeJob';
+import { moveIntakeDay } from './intakeDay';
 import { intakeColumns, storeIntakeParts } from './intakeParts';
 import { customerKeyFor, followJobs, leaveCustomer, releaseName } from './jobCustomer';
+import { eraseLock, replaceLock } from './locks';
 import { selectJob } from './selectJob';
 
 /** Corrects an intake, apart from its amounts. A changed phone moves only this job. */
@@ -25,6 +27,8 @@ export const correctIntake = changingJob(async (session, job, intake: Intake) =>
     { ...jobFieldsOf(intake), key, jobNumber: job.jobNumber, status: job.status, paid: job.paid },
     intake,
   );
+  await replaceLock(session, key, intake.lock);
+  await moveIntakeDay(session, key, was, intake.takenInOn);
   await logEvents(session, key, correctionsTo(was, intake));
 
   if (was.phone === intake.phone) return releaseName(session, customer, was.customerName, intake.name);
@@ -38,6 +42,7 @@ export const deleteJob = changingJob<{ jobId: string }>(async (session, job) => 
   await setJobPhotos(session, job.key, []);
   await countHabits(session, [job], -1);
   await dropDraft(session, job.id);
+  await eraseLock(session, job.key);
   await session.notifier.cancel(job.id);
   const deleted = await session.all<{ customer: number }>('DELETE FROM jobs WHERE key = ? RETURNING customer', [
     job.key,

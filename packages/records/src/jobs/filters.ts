@@ -1,4 +1,4 @@
-import { type Instant, type JobFilter, lastMidnight, OPEN_STATUSES } from '@parchi/rules';
+import { daysAfter, type Instant, type JobFilter, lastMidnight, OPEN_STATUSES } from '@parchi/rules';
 
 import type { SqlValue } from '../database/driver';
 import { marks } from '../database/session';
@@ -18,13 +18,16 @@ const select = (index: string, condition: string, ...params: SqlValue[]): Select
 
 /** The dashboard counts and the list shows by this one definition, so a tile opens exactly what it counts. */
 export function selectionOf(filter: JobFilter, now: Instant): Selection {
+  const today = lastMidnight(now);
   switch (filter) {
     case 'all':
       return { table: 'jobs', condition: 'true', params: [] };
     case 'open':
       return select('jobs_by_status', `status IN (${marks(OPEN_STATUSES.length)})`, ...OPEN_STATUSES);
     case 'today':
-      return select('jobs_by_time', 'createdAt >= ?', lastMidnight(now));
+      return select('jobs_by_time', 'jobs.createdAt >= ? AND jobs.createdAt < ?', today, daysAfter(today, 1));
+    case 'late':
+      return select('jobs_promised', `promisedDay < ? AND status IN ('received', 'in_repair', 'waiting_parts')`, today);
     case 'dues':
       return select('jobs_owing', 'owing');
     case 'uncollected':

@@ -1,4 +1,4 @@
-import { COLUMN_FIELDS, type Intake } from '@parchi/rules';
+import { COLUMN_FIELDS, type Intake, type IntakeValues } from '@parchi/rules';
 
 import { type Columns, insertRows, type Session } from '../database/session';
 import type { JobFacts } from '../derived';
@@ -8,13 +8,12 @@ import { setJobPhotos } from '../photoFiles';
 import { indexForSearch } from '../search/searchIndex';
 
 /** The columns of the jobs table that an intake fills. */
-export const intakeColumns = (intake: Intake, as: 'new' | 'correction'): Columns =>
+export const intakeColumns = (values: Partial<IntakeValues>, as: 'new' | 'correction') =>
   Object.fromEntries(
-    COLUMN_FIELDS.filter(({ table, newJobOnly }) => !table && (as === 'new' || !newJobOnly)).map(({ name, column }) => [
-      column,
-      intake[name],
-    ]),
-  );
+    COLUMN_FIELDS.filter(
+      ({ name, table, newJobOnly }) => name in values && !table && (as === 'new' || !newJobOnly),
+    ).map(({ name, column, isJson }) => [column, isJson ? JSON.stringify(values[name]) : values[name]]),
+  ) as Columns;
 
 /** Writes all that hangs on a job's row, for a new intake and a corrected one alike. */
 export async function storeIntakeParts(session: Session, job: JobFacts, intake: Intake) {

@@ -17,8 +17,10 @@ import { selectEntitlement } from '../premium/entitlement';
 import { requireShop, SHOP_KEY } from '../shop';
 
 import { logEvents } from './changeJob';
+import { creationTime } from './intakeDay';
 import { intakeColumns, storeIntakeParts } from './intakeParts';
 import { customerKeyFor, followJobs } from './jobCustomer';
+import { addLock } from './locks';
 
 async function currentFormKey(session: Session, shop: Shop) {
   const form = [shop.terms, JSON.stringify(shop.checklistLabels)];
@@ -41,6 +43,7 @@ export const saveJob = writing(async (session, intake: Intake) => {
   }
   await updateRow(session, 'shop', SHOP_KEY, { nextJobSeq: key + 1 });
 
+  const createdAt = creationTime(intake.takenInOn, now);
   const paid = assertPaise(intake.advance ?? 0);
   const [status, jobNumber] = ['received' as const, formatJobNumber(shop.jobPrefix, key)];
   const facts = { ...jobFieldsOf(intake), key, jobNumber, status, paid };
@@ -53,17 +56,21 @@ export const saveJob = writing(async (session, intake: Intake) => {
       customer,
       form: await currentFormKey(session, shop),
       status,
-      createdAt: now,
+      createdAt,
       updatedAt: now,
       ...intakeColumns(intake, 'new'),
       ...derivedColumns(facts),
     },
   ]);
   await storeIntakeParts(session, facts, intake);
+  await addLock(session, key, intake.lock);
   await followJobs(session, customer, 1);
   if (paid > 0) {
-    const advance = { amount: paid, method: intake.advanceMethod, kind: 'advance', paidAt: now, note: '' };
+    const advance = { amount: paid, method: intake.advanceMethod, kind: 'advance', paidAt: createdAt, note: '' };
     await insertRows(session, 'payments', [{ id: session.newId(), job: key, ...advance }]);
   }
-  await logEvents(session, key, [{ kind: 'status', from: null, to: status }]);
+  await logEvents(session, key, [
+    { kind: 'status', from: null, to: status },
+    ...(createdAt === now ? [] : [{ kind: 'backdated' as const, day: createdAt }]),
+  ]);
 });

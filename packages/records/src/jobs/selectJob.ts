@@ -16,11 +16,11 @@ import { firstRow, type Session } from '../database/session';
 export type KeyedSummary = JobSummary & { key: number };
 type Stored<Row> = Omit<Row, 'told'> & { told: number };
 type Part = 'checklist' | 'photos' | 'payments' | 'log';
-type JobRow = Omit<Job, Part> & Record<Part | 'checklistLabels', string> & { key: number };
+type JobRow = Omit<Job, Part> & Record<Part | 'checklistLabels' | 'fields', string> & { key: number };
 
 export const PAID = '(SELECT coalesce(sum(amount), 0) FROM payments WHERE payments.job = jobs.key)';
 const SUMMARY = `jobs.key, jobs.id, jobNumber, customerName, brand, model, problem, status, estimatedCost, told,
-  jobs.createdAt, ${PAID} AS paid`;
+  jobs.createdAt, promisedDay, ${PAID} AS paid`;
 
 export const missingJob = () => new Refusal(t('This job is no longer on this phone.'));
 
@@ -30,7 +30,13 @@ export async function selectSummaries(session: Session, source: string, params: 
   return rows.map((row) => ({ ...row, told: row.told === 1 }));
 }
 
-export const FIELD_COLUMNS = JOB_FIELDS.map(({ column }) => column);
+/** Each field's name on a job, with the SQL that gives its value inside a JSON object. */
+export const FIELD_VALUES = Object.fromEntries(
+  JOB_FIELDS.map(({ column, isJson, table = 'jobs' }) => [
+    column,
+    isJson ? `json(${table}.${column})` : `${table}.${column}`,
+  ]),
+);
 
 /** A JSON object of columns under their own names, and of any other expressions under the names given. */
 export function jsonObjectOf(columns: string[], named: Record<string, string> = {}) {
@@ -43,7 +49,8 @@ const partsIn = (table: string, row: string, order: string) =>
   `(SELECT json_group_array(${row} ORDER BY ${order}) FROM ${table} WHERE job = jobs.key)`;
 
 /** One statement, since each costs three trips to SQLite's thread. */
-const WHOLE_JOB = `SELECT ${SUMMARY}, ${FIELD_COLUMNS.join(', ')}, updatedAt, deliveredAt, warrantyDays, terms, checklistLabels,
+const WHOLE_JOB = `SELECT ${SUMMARY}, updatedAt, deliveredAt, warrantyDays, terms, checklistLabels,
+    ${jsonObjectOf([], FIELD_VALUES)} AS fields, EXISTS (SELECT 1 FROM locks WHERE job = jobs.key) AS hasLock,
     ${partsIn('checklist_entries', jsonObjectOf(['state', 'note']), 'position')} AS checklist,
     ${partsIn('photos', jsonObjectOf(['id', 'slot', 'filePath', 'takenAt']), 'key')} AS photos,
     ${partsIn('payments', jsonObjectOf(['id', 'amount', 'method', 'kind', 'paidAt', 'note']), 'paidAt, key')} AS payments,
@@ -54,9 +61,11 @@ const WHOLE_JOB = `SELECT ${SUMMARY}, ${FIELD_COLUMNS.join(', ')}, updatedAt, de
 export async function selectJob(session: Session, id: string): Promise<Job> {
   const row = await firstRow<Stored<JobRow>>(session, WHOLE_JOB, [id]);
   if (!row) throw missingJob();
-  const { key, checklistLabels, ...job } = row;
+  const { key, checklistLabels, fields, ...job } = row;
   return {
     ...job,
+    ...JSON.parse(fields),
+    hasLock: Boolean(job.hasLock),
     told: job.told === 1,
     checklist: withLabels(JSON.parse(job.checklist), JSON.parse(checklistLabels)),
     photos: JSON.parse(job.photos),

@@ -25,6 +25,11 @@ export const intakeOf = (jobId: string, changes: Partial<Intake> = {}): Intake =
   advanceMethod: 'cash',
   checklist: blankChecklist(),
   photos: [],
+  lock: null,
+  promisedDay: null,
+  privateNote: '',
+  takenInOn: null,
+  leftItems: [],
   ...changes,
 });
 

@@ -3,7 +3,14 @@ import type { JobEvent } from '../job/events';
 import { CHECK_LABELS, SLOT_LABELS } from '../labels';
 import type { ChecklistEntry, Job, Photo, PhotoSlot } from '../model';
 
-import { FIELD_LIST, type IntakeField, JOB_FIELDS } from './fieldValues';
+import {
+  FIELD_LIST,
+  type IntakeField,
+  type IntakeValues,
+  isSameValue,
+  JOB_FIELDS,
+  type JobFields,
+} from './fieldValues';
 import type { Intake } from './parseIntake';
 
 /** One thing that an edit changed. Release 1.0 logged a finished sentence instead. */
@@ -14,17 +21,33 @@ export type Correction =
   | { field: 'photo'; from: null; to: PhotoSlot }
   | string;
 
-const differs = ({ from, to }: { from: unknown; to: unknown }) => JSON.stringify(from) !== JSON.stringify(to);
+const differs = ({ from, to }: { from: unknown; to: unknown }) => !isSameValue(from, to);
 const markOf = ({ state, note }: ChecklistEntry) => ({ state, note });
 
 const slotsMissingFrom = (photos: Photo[], others: Photo[]) =>
   photos.filter(({ id }) => !others.some((other) => other.id === id)).map(({ slot }) => slot);
 
+export function fieldCorrections(job: JobFields, values: Partial<IntakeValues>): JobEvent[] {
+  return (['details', 'promise', 'items'] as const)
+    .map((kind) => ({
+      kind,
+      changes: JOB_FIELDS.filter(
+        ({ name, logged, logKind = 'details' }) => logged && logKind === kind && name in values,
+      )
+        .map(({ name, column }) => ({ field: name, from: job[column], to: values[name] }))
+        .filter(differs),
+    }))
+    .filter(({ changes }) => changes.length > 0);
+}
+
+/** Whether an edit changes anything, what is never logged included. */
+export const changesJob = (job: Job, intake: Intake) =>
+  correctionsTo(job, intake).length > 0 ||
+  intake.lock !== (job.hasLock ? 'kept' : null) ||
+  JOB_FIELDS.some(({ name, column, newJobOnly }) => !newJobOnly && !isSameValue(job[column], intake[name]));
+
 /** What an edit changes, for the job's log, since a job is evidence. */
 export function correctionsTo(job: Job, intake: Intake): JobEvent[] {
-  const details = JOB_FIELDS.filter(({ logged }) => logged)
-    .map(({ name, column }) => ({ field: name, from: job[column], to: intake[name] }))
-    .filter(differs);
   const checklist = job.checklist
     .map((was, index) => {
       const to = markOf(intake.checklist[index] ?? was);
@@ -35,11 +58,11 @@ export function correctionsTo(job: Job, intake: Intake): JobEvent[] {
     ...slotsMissingFrom(job.photos, intake.photos).map((from) => ({ field: 'photo' as const, from, to: null })),
     ...slotsMissingFrom(intake.photos, job.photos).map((to) => ({ field: 'photo' as const, from: null, to })),
   ];
-  return [
-    { kind: 'details' as const, changes: details },
+  const parts = [
     { kind: 'checklist' as const, changes: checklist },
     { kind: 'photos' as const, changes: photos },
-  ].filter(({ changes }) => changes.length > 0);
+  ];
+  return [...fieldCorrections(job, intake), ...parts.filter(({ changes }) => changes.length > 0)];
 }
 
 const wordChange = (label: string, from: string, to: string) =>

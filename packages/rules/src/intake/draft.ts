@@ -5,7 +5,15 @@ import { type Job, PHOTO_SLOTS } from '../model';
 import { withDefaults } from '../stored';
 
 import { INTAKE_STEPS } from './field';
-import { byField, type DraftedFields, FIELD_LIST, type IntakeField, JOB_FIELDS } from './fieldValues';
+import {
+  byField,
+  type DraftedFields,
+  FIELD_LIST,
+  type IntakeField,
+  isSameValue,
+  JOB_FIELDS,
+  type ShownFields,
+} from './fieldValues';
 
 const text = () => string().default('');
 const slot = () => string().oneOf(PHOTO_SLOTS).required();
@@ -44,11 +52,10 @@ export const draftOfJob = (job: Job): IntakeDraft => ({
   ...blankDraft(job.id),
   ...Object.fromEntries(CORRECTABLE.map(({ name, column, toDraft }) => [name, toDraft(job[column])])),
   editing: true,
+  lock: job.hasLock ? 'kept' : null,
   checklist: job.checklist.map(({ state, note }) => ({ state, note })),
   photos: job.photos,
 });
-
-export type ShownFields = { [Name in IntakeField]: NonNullable<DraftedFields[Name]> };
 
 export type TextField = { [Name in IntakeField]: string extends ShownFields[Name] ? Name : never }[IntakeField];
 
@@ -64,7 +71,7 @@ export function draftFields(draft: IntakeDraft) {
 export function isBlankDraft(draft: IntakeDraft) {
   const shown = draftFields(draft);
   return (
-    FIELD_LIST.every(({ name, drafted }) => shown[name] === (drafted.getDefault() ?? '')) &&
+    FIELD_LIST.every(({ name, drafted }) => isSameValue(shown[name] ?? '', drafted.getDefault() ?? '')) &&
     draft.photos.length === 0 &&
     inState(draft.checklist, 'unchecked').length === draft.checklist.length
   );

@@ -18,15 +18,17 @@ type Exposure =
       logged: boolean;
     };
 
-/** How a field is typed: `Drafted` is what the draft holds, and `Value` what the job stores. */
-export interface FieldInput<Drafted, Value> {
+/** How a field is typed: `Drafted` is what the draft holds, `Shown` what the operator sees, and `Value` what is stored. */
+export interface FieldInput<Drafted, Value, Shown = Drafted> {
   /** Its default is what a new draft starts with, and what a stored draft gets that lacks the field. */
   drafted: Schema<Drafted | undefined, AnyObject, Drafted, 'd'>;
-  parse: Parser<Value, NonNullable<Drafted>>;
+  parse: Parser<Value, Shown>;
   /** The stored value as Edit intake opens with it. */
   toDraft(value: Value): Drafted;
   /** The stored value in words. Empty where there is none. */
   show(value: Value): string;
+  /** Its column holds the value as JSON. */
+  isJson?: true;
 }
 
 type FieldPlace = Exposure & {
@@ -38,12 +40,14 @@ type FieldPlace = Exposure & {
   table?: 'customers';
   /** Edit intake leaves it alone. */
   newJobOnly?: true;
+  /** The kind of log entry that a change to it makes, where that is not a plain correction. */
+  logKind?: 'items' | 'promise';
 };
 
 export type FieldSpec<Drafted = unknown, Value = unknown> = FieldInput<Drafted, Value> & FieldPlace;
 
-export const field = <Drafted, Value, const Place extends FieldPlace>(
-  input: FieldInput<Drafted, Value>,
+export const field = <Drafted, Value, Shown, const Place extends FieldPlace>(
+  input: FieldInput<Drafted, Value, Shown>,
   place: Place,
 ) => ({ ...input, ...place });
 
@@ -54,7 +58,7 @@ export function typedText<Value>(parse: Parser<Value>, format: (value: NonNullab
 }
 
 /** Null until the operator touches it, while it shows what is known of the customer. */
-export const prefilled = <Value>(input: FieldInput<string, Value>): FieldInput<string | null, Value> => ({
+export const prefilled = <Value>(input: FieldInput<string, Value>): FieldInput<string | null, Value, string> => ({
   ...input,
   drafted: string().nullable().default(null),
 });

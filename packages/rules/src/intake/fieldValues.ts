@@ -6,6 +6,7 @@ type Fields = typeof INTAKE_FIELDS;
 export type IntakeField = keyof Fields;
 
 export type DraftedFields = { [Name in IntakeField]: ReturnType<Fields[Name]['toDraft']> };
+export type ShownFields = { [Name in IntakeField]: Parameters<Fields[Name]['parse']>[0] };
 export type IntakeValues = { [Name in IntakeField]: Parameters<Fields[Name]['show']>[0] };
 
 type ColumnsWhere<Condition> = {
@@ -31,6 +32,9 @@ export const byField = <Item>(make: (spec: NamedField) => Item) =>
 
 export const jobFieldsOf = (intake: IntakeValues) =>
   Object.fromEntries(JOB_FIELDS.map(({ name, column }) => [column, intake[name]])) as JobFields;
+
+export const isSameValue = (one: unknown, other: unknown) =>
+  one === other || JSON.stringify(one) === JSON.stringify(other);
 
 /** The texts by which a job is found. */
 export const searchedTexts = (job: JobFields) =>

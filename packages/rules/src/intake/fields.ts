@@ -8,6 +8,9 @@ import { formatPhone, parseOptionalPhone, parsePhone } from '../input/phone';
 import { optionalText, requiredText } from '../input/text';
 import { METHOD_LABELS } from '../labels';
 import { PAYMENT_METHODS, type PaymentMethod } from '../model';
+import { dayInput } from '../register/days';
+import { leftItemsInput } from '../register/leftItems';
+import { lockInput } from '../register/lock';
 
 import { field, prefilled, typedText } from './field';
 
@@ -138,4 +141,52 @@ export const INTAKE_FIELDS = {
       secret: false,
     },
   ),
+  promisedDay: field(dayInput, {
+    label: msg('Promised day'),
+    step: 'device',
+    column: 'promisedDay',
+    logKind: 'promise',
+    printed: true,
+    searched: false,
+    logged: true,
+    secret: false,
+  }),
+  privateNote: field(typedText(optionalText('note')), {
+    label: msg('Private note'),
+    step: 'device',
+    column: 'privateNote',
+    printed: false,
+    searched: true,
+    logged: false,
+    secret: false,
+  }),
+  lock: field(lockInput, {
+    label: msg('Lock'),
+    step: 'device',
+    column: null,
+    printed: false,
+    searched: false,
+    logged: false,
+    secret: true,
+  }),
+  /** Set for a job that is moved off paper. */
+  takenInOn: field(dayInput, {
+    label: msg('Day of intake'),
+    step: 'device',
+    column: 'takenInOn',
+    printed: false,
+    searched: false,
+    logged: true,
+    secret: false,
+  }),
+  leftItems: field(leftItemsInput, {
+    label: msg('Left with the device'),
+    step: 'photos',
+    column: 'leftItems',
+    logKind: 'items',
+    printed: true,
+    searched: false,
+    logged: true,
+    secret: false,
+  }),
 };

@@ -3,9 +3,9 @@ import { parseOptionalAmount } from '../input/money';
 import { optionalText } from '../input/text';
 import type { ChecklistEntry, JobAmounts, Photo } from '../model';
 
-import { draftFields, type IntakeDraft, type ShownFields } from './draft';
+import { draftFields, type IntakeDraft } from './draft';
 import type { IntakeStep } from './field';
-import { byField, FIELD_LIST, type IntakeField, type IntakeValues } from './fieldValues';
+import { byField, FIELD_LIST, type IntakeField, type IntakeValues, type ShownFields } from './fieldValues';
 
 /** A finished intake, ready to store. */
 export interface Intake extends IntakeValues {

@@ -30,6 +30,9 @@ const EVENT_DETAILS = {
   details: corrections,
   checklist: corrections,
   photos: corrections,
+  items: corrections,
+  promise: corrections,
+  backdated: object({ day: number().default(0) }),
 };
 
 type EventKind = keyof typeof EVENT_DETAILS;

@@ -1,4 +1,4 @@
-import { formatDateTime } from '../dates';
+import { formatDate, formatDateTime } from '../dates';
 import { msg, t, translated } from '../i18n/translate';
 import { formatMoney } from '../input/money';
 import { describeCorrection } from '../intake/corrections';
@@ -19,6 +19,8 @@ const CHANGE_TITLES = translated({
   details: msg('Intake corrected'),
   checklist: msg('Checklist changed'),
   photos: msg('Photos changed'),
+  items: msg('Items changed'),
+  promise: msg('Promised day moved'),
 });
 
 const fromTo = (from: string, to: string) => t('{from} to {to}', { from, to });
@@ -42,6 +44,8 @@ export function describeLogEntry(entry: LogEntry): { title: string; detail?: str
           date: formatDateTime(entry.paidAt),
         }),
       };
+    case 'backdated':
+      return { title: t('Entered later'), detail: t('Taken in {date}', { date: formatDate(entry.day) }) };
     default:
       return { title: CHANGE_TITLES[entry.kind], detail: entry.changes.map(describeCorrection).join('\n') };
   }

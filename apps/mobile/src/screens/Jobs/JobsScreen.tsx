@@ -12,13 +12,14 @@ import { useNewJob } from '../../hooks/useNewJob';
 import type { DrawerParams } from '../../navigation/routes';
 
 /** The tiles' filters come first, where they are in view. */
-const FILTERS = [...new Set<JobFilter>(['all', 'open', 'today', 'dues', 'ready', ...STATUSES, 'uncollected'])];
+const FILTERS = [...new Set<JobFilter>(['all', 'open', 'today', 'dues', 'ready', 'late', ...STATUSES, 'uncollected'])];
 const filterLabels = (): Record<JobFilter, string> => ({
   ...STAGE_LABELS,
   all: t('All'),
   open: t('Open'),
   today: t('Today'),
   dues: t('Dues'),
+  late: t('Late'),
   uncollected: t('Not collected'),
 });
 

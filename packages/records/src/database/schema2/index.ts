@@ -1,6 +1,7 @@
 import type { Migration } from '../migrations';
 
 import { INTAKE } from './intake';
+import { REGISTER } from './register';
 
 /** One file for each part of the product, in the order in which they run. */
-export const SCHEMA_2: Migration[] = [INTAKE];
+export const SCHEMA_2: Migration[] = [INTAKE, REGISTER];
