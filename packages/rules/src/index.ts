@@ -1,3 +1,6 @@
+export * from './checklist/deviceKind';
+export * from './checklist/draftChecks';
+export * from './checklist/items';
 export * from './dates';
 export * from './errors';
 export * from './i18n/translate';

@@ -1,6 +1,7 @@
 import { object, string } from 'yup';
 
-import { msg, t } from '../i18n/translate';
+import { checkLabel } from '../checklist/items';
+import { type Locale, msg, t } from '../i18n/translate';
 import { requiredText } from '../input/text';
 import { hasProblem } from '../intake/problems';
 import { CHECK_STATES, type ChecklistEntry, type CheckState, type LabelledCheck } from '../model';
@@ -52,7 +53,7 @@ export const summariseChecklist = (checklist: ChecklistEntry[]) =>
     .map(({ state, count }) => t(COUNTED_AS[state], { count }))
     .join(', ');
 
-export const listFaults = (checklist: LabelledCheck[]) =>
+export const listFaults = (checklist: LabelledCheck[], locale?: Locale) =>
   inState(checklist, 'faulty')
-    .map(({ label, note }) => (note ? `${label} (${note})` : label))
+    .map((entry) => checkLabel(entry, locale) + (entry.note && ` (${entry.note})`))
     .join(', ');

@@ -1,0 +1,54 @@
+import { getLocale, type Locale, msg, translate } from '../i18n/translate';
+
+import type { DeviceKind } from './deviceKind';
+
+const WORDING = {
+  power: msg('Power'),
+  display: msg('Display'),
+  touch: msg('Touch'),
+  body: msg('Body and back glass'),
+  charging: msg('Charging and battery'),
+  cameras: msg('Cameras'),
+  speaker: msg('Speaker and earpiece'),
+  microphone: msg('Microphone'),
+  network: msg('Network and SIM'),
+  wireless: msg('Wi-Fi and Bluetooth'),
+  buttons: msg('Buttons and fingerprint'),
+  liquid: msg('Liquid check'),
+  keyboard: msg('Keyboard'),
+  touchpad: msg('Touchpad'),
+  hinges: msg('Body and hinges'),
+  ports: msg('Ports'),
+  audio: msg('Speakers and microphone'),
+  webcam: msg('Webcam'),
+  storage: msg('Storage and start-up'),
+};
+
+export type CheckId = keyof typeof WORDING;
+export const CHECK_IDS = Object.keys(WORDING) as CheckId[];
+
+/** A built-in item has no label of its own. One that the shop worded has an id if it still checks a built-in part. */
+export type CheckItem = { id: CheckId; label: null } | { id: CheckId | null; label: string };
+export type Checklists = Record<DeviceKind, CheckItem[]>;
+
+// prettier-ignore
+export const BUILT_IN_IDS: Record<DeviceKind, CheckId[]> = {
+  phone: [
+    'power', 'display', 'touch', 'body', 'charging', 'cameras',
+    'speaker', 'microphone', 'network', 'wireless', 'buttons', 'liquid',
+  ],
+  laptop: [
+    'power', 'display', 'keyboard', 'touchpad', 'hinges', 'charging',
+    'ports', 'audio', 'webcam', 'wireless', 'storage', 'liquid',
+  ],
+};
+
+const builtIn = (id: CheckId): CheckItem => ({ id, label: null });
+
+export const BUILT_IN_CHECKLISTS: Checklists = {
+  phone: BUILT_IN_IDS.phone.map(builtIn),
+  laptop: BUILT_IN_IDS.laptop.map(builtIn),
+};
+
+export const checkLabel = (item: CheckItem | { label: string }, locale: Locale = getLocale()) =>
+  item.label === null ? translate(locale, WORDING[item.id]) : item.label;

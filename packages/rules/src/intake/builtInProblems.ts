@@ -1,0 +1,45 @@
+import type { DeviceKind } from '../checklist/deviceKind';
+import type { CheckId } from '../checklist/items';
+import { type Locale, type Message, msg, translate } from '../i18n/translate';
+import { compactKey } from '../job/device';
+
+/** Each problem's words, and the checklist item that its chip starts as Faulty. */
+const PROBLEMS = {
+  brokenScreen: { words: msg('Broken screen'), fails: 'display' },
+  notCharging: { words: msg('Not charging'), fails: 'charging' },
+  batteryDrain: { words: msg('Battery drain'), fails: 'charging' },
+  dead: { words: msg('Dead'), fails: 'power' },
+  waterDamage: { words: msg('Water damage'), fails: 'liquid' },
+  noSound: { words: msg('No sound'), fails: 'speaker' },
+  camera: { words: msg('Camera'), fails: 'cameras' },
+  software: { words: msg('Software'), fails: null },
+  keyboard: { words: msg('Keyboard'), fails: 'keyboard' },
+  brokenHinge: { words: msg('Broken hinge'), fails: 'hinges' },
+  notBooting: { words: msg('Not booting'), fails: 'storage' },
+  overheating: { words: msg('Overheating'), fails: null },
+} satisfies Record<string, { words: Message; fails: CheckId | null }>;
+
+export type ProblemId = keyof typeof PROBLEMS;
+export const PROBLEM_IDS = Object.keys(PROBLEMS) as ProblemId[];
+
+// prettier-ignore
+export const COMMON_PROBLEMS: Record<DeviceKind, ProblemId[]> = {
+  phone: ['brokenScreen', 'notCharging', 'batteryDrain', 'dead', 'waterDamage', 'noSound', 'camera', 'software'],
+  laptop: [
+    'brokenScreen', 'notCharging', 'batteryDrain', 'dead', 'keyboard',
+    'brokenHinge', 'notBooting', 'waterDamage', 'overheating', 'software',
+  ],
+};
+
+export const problemLabel = (id: ProblemId, locale: Locale) => translate(locale, PROBLEMS[id].words);
+export const itemFailedBy = (id: ProblemId): CheckId | null => PROBLEMS[id].fails;
+
+export const problemLabels = (id: ProblemId) => [problemLabel(id, 'en'), problemLabel(id, 'hi')];
+
+let idsByKey: Map<string, ProblemId> | undefined;
+
+/** The built-in problem that a compact key stands for, in either language. */
+export function problemWithKey(key: string) {
+  idsByKey ??= new Map(PROBLEM_IDS.flatMap((id) => problemLabels(id).map((label) => [compactKey(label), id] as const)));
+  return idsByKey.get(key);
+}
