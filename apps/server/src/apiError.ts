@@ -5,10 +5,12 @@ const STATUS = {
   not_found: 404,
   other_backup: 409,
   reference_used: 409,
+  payment_in_use: 409,
   length_needed: 411,
   too_large: 413,
   wrong_amount: 422,
   too_many_requests: 429,
+  too_many_orders: 429,
   payments_not_set_up: 503,
   server_full: 507,
 };

@@ -45,6 +45,10 @@ export type Grant = InferType<typeof grantSchema>;
 export const accountSchema = object({
   grant: grantSchema.nullable().defined(),
   premium: boolean().required(),
+  /** A payment that was begun in the last week has no answer from the bank yet. */
+  pending: boolean().required(),
+  /** The newest payments that were made, each with the bank's reference. */
+  receipts: array(object({ txnId: string().required(), reference: string().required() })).required(),
   backups: array(storedBackupSchema).required(),
   backupLimitBytes: whole,
 });

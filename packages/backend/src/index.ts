@@ -2,7 +2,7 @@ export * from './client/backupStore';
 export * from './client/paymentGateway';
 export type { Reply, ServerAddress } from './client/request';
 export * from './contract';
-export { BackendError } from './errors';
+export { BackendError, isOutage } from './errors';
 export type { Entry } from './format/archive';
 export { OPENING_BYTES, type BackupCrypto, type Secrets } from './format/envelope';
 export { parseNewPassphrase, parsePassphrase } from './passphrase';

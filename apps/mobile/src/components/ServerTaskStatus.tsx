@@ -35,7 +35,14 @@ export function ServerTaskStatus({ name }: { name: ServerTaskName }) {
       </Notice>
     );
   }
-  if (task.step === 'connecting') return <Spinner />;
+  if (task.step === 'connecting') {
+    return (
+      <HStack spread>
+        <Spinner />
+        {cancel}
+      </HStack>
+    );
+  }
   const label = STEPS[task.step];
   return (
     <View>

@@ -1,14 +1,15 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { BackendError } from '@parchi/backend';
+import { isOutage } from '@parchi/backend';
 
 import { onChanceToRetry } from '../device/connection';
 
+import { backOff, type Cost } from './backOff';
 import { failureOf } from './failure';
 import type { Thunk } from './store';
 
 /** The pieces of work that need the server. Each runs once at a time. */
-export type ServerTaskName = 'prices' | 'payment' | 'backup' | 'lookup' | 'restore';
+export type ServerTaskName = 'prices' | 'payment' | 'backup' | 'lookup' | 'restore' | 'photos';
 export type Step = 'connecting' | 'encrypting' | 'uploading' | 'downloading' | 'checking' | 'restoring';
 
 export type ServerTaskState =
@@ -47,8 +48,8 @@ export const dropServerTask =
   };
 
 /**
- * Runs work until it reaches the server, trying again on each reconnection. Gives undefined if it is cancelled or
- * fails, and the failure is then in the state.
+ * Runs work until it reaches the server, trying again on each reconnection and on a timer that backs off. Gives
+ * undefined if it is cancelled or fails, and the failure is then in the state.
  */
 export const runServerTask =
   <Result>(name: ServerTaskName, work: (task: ServerTask) => Promise<Result>): Thunk<Promise<Result | undefined>> =>
@@ -58,13 +59,17 @@ export const runServerTask =
     const cancel = new AbortController();
     const { signal } = cancel;
     // Listening from the start catches a reconnection that comes while an attempt is still failing.
-    let onChance = () => {};
-    const retry = () => onChance();
+    let wake: (by: 'chance' | 'timer') => void = () => {};
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    let tries = 0;
+    let cost: Cost;
+    const retry = () => wake('chance');
     const stopListening = onChanceToRetry(retry);
     running.set(name, { cancel, retry });
 
     function onProgress(step: Step, fraction: number) {
       if (signal.aborted) throw new Error('Cancelled');
+      if (step !== 'connecting') cost = 'dear';
       const now = getState().serverTasks[name];
       const percent = Math.min(100, Math.floor(fraction * 100));
       if (now?.phase !== 'working' || now.step !== step || now.percent !== percent) {
@@ -74,20 +79,25 @@ export const runServerTask =
 
     let ending: ServerTaskState | undefined;
     try {
+      onProgress('connecting', 0);
       for (;;) {
-        const chance = new Promise<void>((resolve) => (onChance = resolve));
-        onProgress('connecting', 0);
+        const woken = new Promise<'chance' | 'timer'>((resolve) => (wake = resolve));
+        cost = 'cheap';
         try {
           return await work({ signal, onProgress });
         } catch (error) {
-          if (!(error instanceof BackendError && error.reason === 'unreachable')) throw error;
+          if (signal.aborted || !isOutage(error)) throw error;
           show({ phase: 'offline', message: error.message });
-          await chance;
         }
+        timer = setTimeout(wake, backOff(tries++, cost), 'timer');
+        // The timer's tries leave the notice in place, so that it does not flicker under the operator's thumb.
+        if ((await woken) === 'chance' || signal.aborted) onProgress('connecting', 0);
+        clearTimeout(timer);
       }
     } catch (error) {
       if (!signal.aborted) ending = { phase: 'failed', message: failureOf(error).message };
     } finally {
+      clearTimeout(timer);
       stopListening();
       running.delete(name);
       show(ending);

@@ -6,7 +6,6 @@ import { ApiError } from '../apiError';
 
 import type { BlobFolder } from './blobFolder';
 import type { Database } from './database';
-import { isInForce } from './grant';
 import type { Ledger } from './ledger';
 
 /** The newest and the two before it. */
@@ -59,13 +58,12 @@ export function createBackups(db: Database, ledger: Ledger, blobs: BlobFolder, l
 
   return {
     describe(account: string): Account {
-      const grant = ledger.grant(account);
       const backups = select.all(account).map(({ file, ...backup }) => backup);
-      return { grant, premium: isInForce(grant), backups, backupLimitBytes: limitBytes };
+      return { ...ledger.standing(account), backups, backupLimitBytes: limitBytes };
     },
     async store(account: string, upload: Upload, body: Readable): Promise<StoredBackup> {
       const { id, sizeBytes } = upload;
-      if (!isInForce(ledger.grant(account))) throw new ApiError('premium_needed', 'Uploading needs Premium.');
+      ledger.claimStorage(account);
       if (sizeBytes > limitBytes) throw new ApiError('too_large', `A backup may be ${limitBytes} bytes at most.`);
       checkSuccession(account, upload);
       const { file, opening } = await receive(account, body, sizeBytes);

@@ -2,21 +2,14 @@ import type { PaidPlan, PurchaseStatus } from '@parchi/backend';
 
 import { ApiError } from '../apiError';
 
+import { createAccounts } from './accounts';
 import type { Database } from './database';
-import { grantFrom } from './grant';
 
 interface OrderRow {
   plan: PaidPlan;
   amount: number;
   autoPay: number;
   status: PurchaseStatus;
-}
-
-interface CreditRow {
-  plan: PaidPlan;
-  paidAt: number;
-  renews: number;
-  isRenewal: number;
 }
 
 export interface Receipt {
@@ -36,19 +29,12 @@ export function createLedger(db: Database) {
             WHEN failed OR revoked THEN 'failed' ELSE 'pending' END AS status
      FROM orders WHERE txn_id = ?`,
   );
-  // A one-off order counts once, however many receipts name it.
-  const selectCredits = db.prepare<[string], CreditRow>(
-    `SELECT plan, paid_at AS paidAt, auto_pay AND NOT revoked AS renews, nth > 1 AS isRenewal
-     FROM (SELECT *, row_number() OVER (PARTITION BY txn_id ORDER BY paid_at, bank_reference) AS nth
-           FROM orders JOIN receipts USING (txn_id) WHERE account = ?)
-     WHERE auto_pay OR nth = 1 ORDER BY paid_at, bank_reference`,
-  );
   const selectReceipt = db.prepare<[string], string>('SELECT txn_id FROM receipts WHERE bank_reference = ?').pluck();
   const insertReceipt = db.prepare(
     'INSERT INTO receipts (bank_reference, txn_id, paid_at, by_owner) VALUES (?, ?, ?, ?)',
   );
   const dropOwnersReceipt = db.prepare('DELETE FROM receipts WHERE txn_id = ? AND by_owner AND paid_at >= ?');
-  const moveOrder = db.prepare('UPDATE orders SET account = ? WHERE txn_id = ? AND account IN (?, ?)');
+  const forgetCaller = db.prepare('UPDATE orders SET caller = NULL WHERE txn_id = ?');
 
   function order(txnId: string) {
     const row = selectOrder.get(txnId);
@@ -65,23 +51,17 @@ export function createLedger(db: Database) {
     // The bank may report, under another reference, the very debit that the owner has since confirmed by hand.
     const replaced = dropOwnersReceipt.run(txnId, paidAt).changes > 0;
     insertReceipt.run(bankReference, txnId, paidAt, Number(byOwner));
+    forgetCaller.run(txnId);
     return expected.status === 'success' && !expected.autoPay && !replaced ? 'paid_twice' : 'credited';
   });
 
   return {
+    ...createAccounts(db),
     order,
     receive: (receipt: Receipt) => receive.immediate(receipt),
     mark(txnId: string, flag: 'failed' | 'revoked') {
       db.prepare(`UPDATE orders SET ${flag} = 1 WHERE txn_id = ?`).run(txnId);
     },
-    move(txnId: string, from: string, to: string) {
-      if (moveOrder.run(to, txnId, from, to).changes === 0)
-        throw new ApiError('not_found', 'This code has no such payment.');
-    },
-    grant: (account: string) =>
-      grantFrom(
-        selectCredits.all(account).map((row) => ({ ...row, renews: !!row.renews, isRenewal: !!row.isRenewal })),
-      ),
   };
 }
 

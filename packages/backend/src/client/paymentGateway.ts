@@ -37,19 +37,23 @@ export interface Payer {
   remember(order: Order, plan: PaidPlan): Promise<void>;
 }
 
-export const createPaymentGateway = (server: ServerAddress, payer: Payer): PaymentGateway => ({
-  prices: () => request(server, '/plans', priceListSchema),
+/** `signal` cancels whichever call is under way. */
+export const createPaymentGateway = (server: ServerAddress, payer: Payer, signal?: AbortSignal): PaymentGateway => ({
+  prices: () => request(server, '/plans', priceListSchema, { signal }),
   listUpiApps: payer.listUpiApps,
   async start(plan, method) {
-    const order = await request(server, '/payments', orderSchema, { plan, recoveryCode: await payer.recoveryCode() });
+    const json = { plan, recoveryCode: await payer.recoveryCode() };
+    const order = await request(server, '/payments', orderSchema, { json, signal });
     await payer.remember(order, plan);
     if (method !== 'qr') await payer.openUpiApp(method, order.link);
     return order.txnId;
   },
-  status: async (txnId) => (await request(server, `/payments/${encodeURIComponent(txnId)}`, statusSchema)).status,
-  move: (txnId, codes) => request(server, `/payments/${encodeURIComponent(txnId)}/move`, statusSchema, codes),
+  status: async (txnId) =>
+    (await request(server, `/payments/${encodeURIComponent(txnId)}`, statusSchema, { signal })).status,
+  move: (txnId, codes) =>
+    request(server, `/payments/${encodeURIComponent(txnId)}/move`, statusSchema, { json: codes, signal }),
 });
 
 /** Only the sandbox server has this route; its price list says `sandbox`. */
 export const settleInSandbox = (server: ServerAddress, txnId: string, event: 'paid' | 'failed') =>
-  request(server, '/sandbox/events', statusSchema, { txnId, event });
+  request(server, '/sandbox/events', statusSchema, { json: { txnId, event } });

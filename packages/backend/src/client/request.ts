@@ -1,7 +1,6 @@
-import { t } from '@parchi/rules';
 import type { Schema } from 'yup';
 
-import { BackendError, isReason } from '../errors';
+import { BackendError, causedBy, isReason } from '../errors';
 
 export interface ServerAddress {
   url: string | null;
@@ -45,33 +44,42 @@ export async function withStallTimeout<T>(
   try {
     return await call(controller.signal, alive);
   } catch (error) {
-    throw error instanceof BackendError ? error : new BackendError('unreachable');
+    throw error instanceof BackendError ? error : causedBy(error, 'unreachable');
   } finally {
     clearTimeout(timer);
     cancel?.removeEventListener('abort', abort);
   }
 }
 
-/** Anything but our server's own answer (a proxy's error, a Wi-Fi sign-in page) counts as no connection. */
+/** A network that wants a sign-in answers in the server's place, with a web page or with the status made for that. */
+export const isSignInPage = ({ status, body }: Reply) => status === 511 || (status < 400 && /^\s*</.test(body));
+
+/** Anything but our server's own answer, such as a proxy's error, counts as no connection. */
 export function parseReply<T>({ status, body }: Reply, schema: Schema<T>): T {
-  let reason: unknown = status === 413 && 'too_large';
+  if (isSignInPage({ status, body })) throw new BackendError('sign_in_page');
+  let reason: unknown;
   try {
     const json = JSON.parse(body) as { error?: unknown };
     if (status < 300) return schema.validateSync(json, { strict: true });
     reason = json.error;
-  } catch {
-    // Falls through to the failure below.
+  } catch (error) {
+    throw causedBy(error, status === 413 ? 'too_large' : 'unreachable');
   }
   throw new BackendError(isReason(reason) ? reason : 'unreachable');
 }
 
 /** A GET, or a POST when there is something to send. */
-export async function request<T>(server: ServerAddress, path: string, schema: Schema<T>, json?: object): Promise<T> {
+export async function request<T>(
+  server: ServerAddress,
+  path: string,
+  schema: Schema<T>,
+  { json, signal: cancel }: { json?: object; signal?: AbortSignal } = {},
+): Promise<T> {
   const url = urlOf(server, path);
   const post = json && { method: 'POST', headers: { 'Content-Type': 'application/json' }, body: JSON.stringify(json) };
-  const reply = await withStallTimeout(server.stallTimeoutMs ?? 15_000, async (signal) => {
+  async function call(signal: AbortSignal) {
     const response = await fetch(url, { ...post, signal, redirect: 'error' });
     return { status: response.status, body: await response.text() };
-  });
-  return parseReply(reply, schema);
+  }
+  return parseReply(await withStallTimeout(server.stallTimeoutMs ?? 15_000, call, cancel), schema);
 }

@@ -1,4 +1,6 @@
 import type { Migration } from '../database';
 
+import { PAYMENTS } from './payments';
+
 /** One file for each part of the server, in the order in which they run. */
-export const SCHEMA_2: Migration[] = [];
+export const SCHEMA_2: Migration[] = [PAYMENTS];
