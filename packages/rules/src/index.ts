@@ -4,6 +4,7 @@ export * from './checklist/items';
 export * from './dates';
 export * from './errors';
 export * from './i18n/translate';
+export * from './input/direction';
 export * from './input/form';
 export * from './input/imei';
 export * from './input/money';

@@ -1,6 +1,8 @@
 import { setupI18n } from '@lingui/core';
 import { compileMessage } from '@lingui/message-utils/compileMessage';
 
+import { contained } from '../input/direction';
+
 import hindi from './hindi.json';
 
 export type Locale = 'en' | 'hi';
@@ -32,7 +34,7 @@ const literally = (values: Values) =>
   Object.fromEntries(
     Object.entries(values).map(([name, value]) => [
       name,
-      typeof value === 'string' ? value.replaceAll('\\', '\\x5c') : value,
+      typeof value === 'string' ? contained(value).replaceAll('\\', '\\x5c') : value,
     ]),
   );
 

@@ -2,6 +2,7 @@ import type { Schema } from 'yup';
 
 import { type Message, t } from '../i18n/translate';
 
+import { withoutDirectionControls } from './direction';
 import { parserOf, refusing, typedAs } from './form';
 
 export const TEXT_LIMITS = {
@@ -60,7 +61,7 @@ export const foldText = (typed: string) =>
 
 export const tooLong = (limit: number) => t('Too long: the limit is {limit} characters.', { limit });
 
-const cleanText = (typed: string) => wellFormed(typed).replace(CONTROLS, '').trim();
+const cleanText = (typed: string) => withoutDirectionControls(wellFormed(typed)).replace(CONTROLS, '').trim();
 
 /** Counted as people count, so an emoji is one. */
 const exceeds = (text: string, limit: number) => text.length > 2 * limit || [...text].length > limit;

@@ -1,3 +1,5 @@
+import { contained } from '../input/direction';
+
 /** HTML that is safe to place in a page. Plain strings never are. */
 export interface Markup {
   readonly source: string;
@@ -9,7 +11,7 @@ function sourceOf(piece: Piece): string {
   if (piece === false || piece === null) return '';
   if (Array.isArray(piece)) return piece.map(sourceOf).join('');
   if (typeof piece === 'object') return piece.source;
-  return String(piece).replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+  return contained(String(piece)).replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 
 /** Escapes every string put into the template, so that no field can be forgotten. */
