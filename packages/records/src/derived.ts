@@ -1,10 +1,11 @@
-// All that can be worked out from the jobs again: search text, habits, repair keys and the marks for dues.
+// All that can be worked out from the jobs again: search text, habits, repair keys, kinds of payment and marks.
 import { amountDue, type JobAmounts, type JobFields, repairKey } from '@parchi/rules';
 
 import type { SqlDriver } from './database/driver';
 import type { OnProgress } from './database/migrations';
 import { firstRow } from './database/session';
 import { countHabits } from './habits';
+import { storePaymentKinds } from './jobs/paymentKinds';
 import { FIELD_VALUES, jsonObjectOf, PAID } from './jobs/selectJob';
 import { indexForSearch } from './search/searchIndex';
 
@@ -51,6 +52,7 @@ export async function rebuildDerived(sql: SqlDriver, onProgress?: OnProgress) {
   for (let first = 0; first <= lastKey; first += JOBS_AT_ONCE) {
     const jobs = await selectJobFacts(sql, first, first + JOBS_AT_ONCE - 1);
     await storeDerivedColumns(sql, jobs);
+    await storePaymentKinds(sql, first, first + JOBS_AT_ONCE - 1);
     await indexForSearch(sql, jobs);
     await countHabits(sql, jobs, 1);
     onProgress?.(Math.min(1, (first + JOBS_AT_ONCE) / (lastKey + 1)));

@@ -7,7 +7,7 @@ import { DAY, listIds, NOON, openTestShop } from './support/testShop';
 async function shopWithJob(options?) {
   const shop = await openTestShop(options);
   await shop.save('a', { advance: 60000 });
-  const move = (to, estimatedCost?) => changeStatus(shop.database, { jobId: 'a', to, estimatedCost });
+  const move = (to, charge?) => changeStatus(shop.database, { jobId: 'a', to, charge });
   return { ...shop, move, job: () => getJob(shop.database, 'a') };
 }
 
@@ -42,12 +42,13 @@ test.each([
 });
 
 test.each([
-  [undefined, '₹0.00'],
+  [60000, '₹0.00'],
+  [90000, '₹300.00'],
   [0, 'Refund due ₹600.00'],
   [20000, 'Refund due ₹400.00'],
-])('a job cancelled with %s kept reads %s and owes nothing', async (kept, balance) => {
+])('a job cancelled with a charge of %s reads %s and stays out of the dues', async (charge, balance) => {
   const { database, job, move } = await shopWithJob();
-  await move('cancelled', kept);
+  await move('cancelled', charge);
   expect(formatBalance(await job())).toBe(balance);
   expect((await getDashboard(database)).dues).toBe(0);
 });

@@ -33,6 +33,7 @@ export const PAYMENT_KIND_LABELS = translated<PaymentKind>({
   advance: msg('Advance'),
   part: msg('Part payment'),
   final: msg('Final payment'),
+  refund: msg('Refund'),
 });
 
 export const SLOT_LABELS = translated<PhotoSlot>({

@@ -21,7 +21,7 @@ export type MessageKind = (typeof MESSAGE_KINDS)[number];
 export type PhotoSlot = (typeof PHOTO_SLOTS)[number];
 export type CheckState = (typeof CHECK_STATES)[number];
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
-export type PaymentKind = 'advance' | 'part' | 'final';
+export type PaymentKind = 'advance' | 'part' | 'final' | 'refund';
 export type Language = (typeof LANGUAGES)[number];
 export type MessageChannel = (typeof MESSAGE_CHANNELS)[number];
 
@@ -81,6 +81,7 @@ export interface NewPayment {
   note: string;
 }
 
+/** A payment or a refund. The amount is positive in both. */
 export interface Payment extends NewPayment {
   kind: PaymentKind;
 }
@@ -89,6 +90,7 @@ export interface Payment extends NewPayment {
 export interface JobAmounts {
   status: Status;
   estimatedCost: Paise | null;
+  /** Payments less refunds. */
   paid: Paise;
 }
 
@@ -101,6 +103,10 @@ export interface JobSummary extends JobAmounts, Device {
   promisedDay: Instant | null;
   /** Whether the customer was contacted about the present status. */
   told: boolean;
+  /** When a cancelled job's device went home. */
+  returnedAt: Instant | null;
+  /** Since when the customer's answer on the price is awaited. */
+  approvalAskedAt: Instant | null;
 }
 
 export interface Job extends JobSummary, JobFields {

@@ -17,8 +17,8 @@ export function drawLife({ intake, price }: Visit, random: Random): Step[] {
   const { jobId } = intake;
   const steps: Step[] = [];
   const within = (hours: number, run: Step['run']) => steps.push({ after: between(0, hours * HOUR), run });
-  const move = (hours: number, to: Status, estimatedCost?: Paise) =>
-    within(hours, (database) => changeStatus(database, { jobId, to, estimatedCost }));
+  const move = (hours: number, to: Status, charge?: Paise) =>
+    within(hours, (database) => changeStatus(database, { jobId, to, charge }));
   const tell = (about: Status, news: string) => {
     const text = `Hello ${intake.name}, ${news} your ${deviceTitle(intake)}.`;
     const contact = { kind: 'message', about, channel: 'whatsapp', text } as const;

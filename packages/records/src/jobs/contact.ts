@@ -4,6 +4,7 @@ import { writing } from '../database/operation';
 import { updateRow } from '../database/session';
 
 import { changeJob, logEvents } from './changeJob';
+import { awaitApproval } from './estimate';
 
 type Message = Extract<JobEvent, { kind: 'message' }>;
 export type Contact = Omit<Message, 'amount'> | Extract<JobEvent, { kind: 'call' }>;
@@ -15,6 +16,7 @@ export const logContact = writing(async (session, { jobIds, contact }: { jobIds:
       await logEvents(session, job.key, [
         contact.kind === 'call' ? contact : { ...contact, amount: job.estimatedCost },
       ]);
+      if (contact.kind === 'message' && contact.about === 'approval') await awaitApproval(session, job);
       if (contact.kind === 'call' || tellsStatus(contact.about, job.status)) {
         await updateRow(session, 'jobs', job.key, { told: 1 });
       }

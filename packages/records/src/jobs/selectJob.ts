@@ -18,9 +18,10 @@ type Stored<Row> = Omit<Row, 'told'> & { told: number };
 type Part = 'checklist' | 'photos' | 'payments' | 'log';
 type JobRow = Omit<Job, Part> & Record<Part | 'checklistLabels' | 'fields', string> & { key: number };
 
-export const PAID = '(SELECT coalesce(sum(amount), 0) FROM payments WHERE payments.job = jobs.key)';
+export const SIGNED_AMOUNT = `iif(kind = 'refund', -amount, amount)`;
+export const PAID = `(SELECT coalesce(sum(${SIGNED_AMOUNT}), 0) FROM payments WHERE payments.job = jobs.key)`;
 const SUMMARY = `jobs.key, jobs.id, jobNumber, customerName, brand, model, problem, status, estimatedCost, told,
-  jobs.createdAt, promisedDay, ${PAID} AS paid`;
+  jobs.createdAt, promisedDay, returnedAt, approvalAskedAt, ${PAID} AS paid`;
 
 export const missingJob = () => new Refusal(t('This job is no longer on this phone.'));
 

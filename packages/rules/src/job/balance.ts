@@ -1,9 +1,6 @@
 import { msg, t, translated } from '../i18n/translate';
-import { defineForm, picked } from '../input/form';
-import { amountUpTo, formatMoney, parseAmount, parsePaymentAmount } from '../input/money';
-import { paymentDateParser } from '../input/paymentDate';
-import { optionalText } from '../input/text';
-import type { Instant, JobAmounts, Paise, Payment, PaymentKind, PaymentMethod } from '../model';
+import { formatMoney } from '../input/money';
+import type { JobAmounts, Paise } from '../model';
 
 export interface Balance {
   state: 'pending' | 'due' | 'settled' | 'refund';
@@ -11,19 +8,24 @@ export interface Balance {
   amount: Paise;
 }
 
-export function balanceOf({ status, estimatedCost, paid }: JobAmounts): Balance {
-  if (estimatedCost === null && status !== 'cancelled') return { state: 'pending', amount: 0 };
-  // A job that was cancelled unpriced has earned nothing.
-  const price = estimatedCost ?? 0;
-  if (paid > price) return { state: 'refund', amount: paid - price };
-  if (paid === price || status === 'cancelled') return { state: 'settled', amount: 0 };
-  return { state: 'due', amount: price - paid };
+/** The price less what was paid. A cancelled job's price is what the shop charges for it. */
+export function balanceOf({ estimatedCost, paid }: JobAmounts): Balance {
+  if (estimatedCost === null) return { state: 'pending', amount: 0 };
+  if (paid === estimatedCost) return { state: 'settled', amount: 0 };
+  return { state: paid > estimatedCost ? 'refund' : 'due', amount: Math.abs(estimatedCost - paid) };
 }
 
-export const amountDue = (amounts: JobAmounts): Paise => {
+const amountIn = (wanted: Balance['state']) => (amounts: JobAmounts) => {
   const { state, amount } = balanceOf(amounts);
-  return state === 'due' ? amount : 0;
+  return state === wanted ? amount : 0;
 };
+
+export const amountToCollect = amountIn('due');
+export const amountToRefund = amountIn('refund');
+
+/** What a job adds to the dues, which leave cancelled jobs out. */
+export const amountDue = (amounts: JobAmounts): Paise =>
+  amounts.status === 'cancelled' ? 0 : amountToCollect(amounts);
 
 const BALANCE_WORDS = translated({ pending: msg('Estimate pending'), refund: msg('Refund due') });
 
@@ -36,27 +38,12 @@ export function formatBalance(amounts: JobAmounts, words = BALANCE_WORDS) {
 export const formatEstimate = (estimatedCost: Paise | null) =>
   estimatedCost === null ? t('Pending') : formatMoney(estimatedCost);
 
-export const totalOf = (payments: Pick<Payment, 'amount'>[]): Paise =>
-  payments.reduce((sum, { amount }) => sum + amount, 0);
+export const priceLabel = ({ status }: Pick<JobAmounts, 'status'>) =>
+  status === 'cancelled' ? t('Charge') : t('Estimate');
 
 export const afterPayment = (amounts: JobAmounts, amount: Paise): JobAmounts => ({
   ...amounts,
   paid: amounts.paid + amount,
 });
 
-export function kindOfPayment(amounts: JobAmounts, amount: Paise): PaymentKind {
-  const due = amountDue(amounts);
-  return due > 0 && amount >= due ? 'final' : 'part';
-}
-
-/** For what the shop keeps of a cancelled job's payments. */
-export const keptAmountParser = ({ paid }: JobAmounts) =>
-  amountUpTo(parseAmount, paid, () => t('More than the {paid} that was paid.', { paid: formatMoney(paid) }));
-
-export const paymentForm = (now: Instant) =>
-  defineForm({
-    amount: parsePaymentAmount,
-    method: picked<PaymentMethod>(),
-    note: optionalText('note'),
-    paidAt: paymentDateParser(now),
-  });
+export const afterRefund = (amounts: JobAmounts, amount: Paise) => afterPayment(amounts, -amount);

@@ -1,4 +1,4 @@
-import { array, type InferType, mixed, number, object, string } from 'yup';
+import { array, boolean, type InferType, mixed, number, object, string } from 'yup';
 
 import type { Correction } from '../intake/corrections';
 import { type Instant, MESSAGE_CHANNELS, MESSAGE_KINDS, PAYMENT_METHODS, STATUSES } from '../model';
@@ -6,12 +6,21 @@ import { withDefaults } from '../stored';
 
 const optionalAmount = () => number().nullable().default(null);
 const corrections = object({ changes: array(mixed<Correction>().required()).default([]) });
+const removedRow = object({
+  amount: number().default(0),
+  method: string().oneOf(PAYMENT_METHODS).default('other'),
+  paidAt: number().default(0),
+  note: string().default(''),
+});
 
 /** What each kind of log entry stores. A part that is added later needs a default, for the entries that lack it. */
 const EVENT_DETAILS = {
   status: object({
     from: string().oneOf(STATUSES).nullable().default(null),
     to: string().oneOf(STATUSES).default('received'),
+    collectedBy: string(),
+    /** Of a job that was cancelled before cancelling had a charge. */
+    estimate: number(),
   }),
   message: object({
     about: string().oneOf(MESSAGE_KINDS).default('received'),
@@ -21,12 +30,11 @@ const EVENT_DETAILS = {
     amount: optionalAmount(),
   }),
   call: object({}),
-  estimate: object({ from: optionalAmount(), to: optionalAmount() }),
-  payment_removed: object({
-    amount: number().default(0),
-    method: string().oneOf(PAYMENT_METHODS).default('other'),
-    paidAt: number().default(0),
-  }),
+  estimate: object({ from: optionalAmount(), to: optionalAmount(), found: string().default('') }),
+  approval: object({ approved: boolean().default(false), amount: number().default(0) }),
+  payment_removed: removedRow,
+  refund_removed: removedRow,
+  returned: object({ collectedBy: string().default('') }),
   details: corrections,
   checklist: corrections,
   photos: corrections,

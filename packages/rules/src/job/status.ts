@@ -33,3 +33,10 @@ export const awaitsTelling = ({ status, told }: Pick<JobSummary, 'status' | 'tol
   !told && (status === 'ready' || status === 'waiting_parts');
 
 export const UNCOLLECTED_AFTER_DAYS = 3;
+
+/** A cancelled job's device is still in the shop until it is returned. */
+export const deviceHasLeft = ({ status, returnedAt }: Pick<JobSummary, 'status' | 'returnedAt'>) =>
+  status === 'delivered' || returnedAt !== null;
+
+export const awaitsReturn = (job: Pick<JobSummary, 'status' | 'returnedAt'>) =>
+  !isOpen(job.status) && !deviceHasLeft(job);

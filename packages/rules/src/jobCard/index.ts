@@ -1,8 +1,9 @@
 import { getLocale } from '../i18n/translate';
 import type { PrintedJob, ShopDetails } from '../model';
 
+import { amounts } from './amounts';
 import { html } from './markup';
-import { amounts, condition, customerAndDevice, letterhead, numberBox, problem, termsAndSignatures } from './sections';
+import { condition, customerAndDevice, letterhead, numberBox, problem, termsAndSignatures } from './sections';
 import { type CardFonts, cardStyles } from './styles';
 
 export { CARD_PAGE } from './styles';

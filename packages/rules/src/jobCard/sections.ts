@@ -1,8 +1,6 @@
 import { formatDateTime } from '../dates';
 import { t } from '../i18n/translate';
-import { formatMoney } from '../input/money';
 import { formatPhone } from '../input/phone';
-import { formatBalance, formatEstimate, totalOf } from '../job/balance';
 import { summariseChecklist } from '../job/checklist';
 import { deviceName } from '../job/device';
 import { lastChangeOf } from '../job/log';
@@ -79,21 +77,6 @@ export function condition({ checklist, log }: PrintedJob) {
     <div class="checks">${checklist.map(check)}</div>
     <p class="notes">${checklist.filter(({ note }) => note).map(faultNote)}</p>
     ${correctedAt !== undefined && html`<p class="small">${t('Checklist corrected {date}', { date: formatDateTime(correctedAt) })}</p>`}
-  </section>`;
-}
-
-const amount = (label: string, value: string) =>
-  html`<div>
-    <h2>${label}</h2>
-    <p class="large">${value}</p>
-  </div>`;
-
-export function amounts(job: PrintedJob) {
-  const advance = totalOf(job.payments.filter(({ kind }) => kind === 'advance'));
-  return html`<section class="amounts">
-    ${amount(t('Estimate'), formatEstimate(job.estimatedCost))} ${amount(t('Advance'), formatMoney(advance))}
-    ${job.paid > advance && amount(t('Paid later'), formatMoney(job.paid - advance))}
-    ${amount(t('Balance'), formatBalance(job))}
   </section>`;
 }
 

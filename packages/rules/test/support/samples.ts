@@ -44,6 +44,8 @@ export const sampleJob = (changes: Partial<Job> = {}): Job => ({
   problem: 'Broken screen',
   status: 'received',
   told: false,
+  returnedAt: null,
+  approvalAskedAt: null,
   estimatedCost: 200000,
   paid: 50000,
   terms: newShop().terms,

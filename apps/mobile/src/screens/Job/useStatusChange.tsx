@@ -1,14 +1,4 @@
-import {
-  balanceOf,
-  formatMoney,
-  type Job,
-  keptAmountParser,
-  type Paise,
-  parseAmount,
-  STAGE_LABELS,
-  type Status,
-  t,
-} from '@parchi/rules';
+import { balanceOf, formatMoney, type Job, type Paise, parseAmount, STAGE_LABELS, type Status, t } from '@parchi/rules';
 import { useAsk, usePresent } from '@parchi/widgets';
 
 import { currentJob } from '../../store/jobs';
@@ -26,9 +16,9 @@ export function useStatusChange() {
   const takePayment = useTakePayment();
   const askEstimate = useEstimateSheet();
 
-  async function store(job: Job, to: Status, estimatedCost?: Paise) {
+  async function store(job: Job, to: Status, charge?: Paise) {
     await dispatch(
-      recordsApi.endpoints.changeStatus.initiate({ jobId: job.id, to, estimatedCost }, { track: false }),
+      recordsApi.endpoints.changeStatus.initiate({ jobId: job.id, to, charge }, { track: false }),
     ).unwrap();
     return true;
   }
@@ -83,7 +73,7 @@ export function useStatusChange() {
         button={t('Cancel job')}
         initial={0}
         amounts={{ ...job, status: 'cancelled' }}
-        parse={keptAmountParser(job)}
+        parse={parseAmount}
         save={(kept) => store(job, 'cancelled', kept)}
         close={close}
       />

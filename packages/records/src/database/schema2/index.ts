@@ -1,7 +1,8 @@
 import type { Migration } from '../migrations';
 
 import { INTAKE } from './intake';
+import { MONEY } from './money';
 import { REGISTER } from './register';
 
 /** One file for each part of the product, in the order in which they run. */
-export const SCHEMA_2: Migration[] = [INTAKE, REGISTER];
+export const SCHEMA_2: Migration[] = [INTAKE, REGISTER, MONEY];

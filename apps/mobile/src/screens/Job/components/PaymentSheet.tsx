@@ -22,7 +22,12 @@ import { useForm } from '../../../hooks/useForm';
 import { recordsApi } from '../../../store/recordsApi';
 
 function PaymentSheet({ job, close }: { job: Job; close: (saved?: true) => void }) {
-  const form = useForm(paymentForm(Date.now()), { amount: '', method: 'cash', note: '', paidAt: Date.now() });
+  const form = useForm(paymentForm('payment', job, Date.now()), {
+    amount: '',
+    method: 'cash',
+    note: '',
+    paidAt: Date.now(),
+  });
   const [id] = useState(() => newId());
   const [addPayment] = recordsApi.useAddPaymentMutation();
   const due = amountDue(job);
