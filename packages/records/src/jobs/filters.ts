@@ -32,6 +32,8 @@ export function selectionOf(filter: JobFilter, now: Instant): Selection {
       return select('jobs_owing', 'owing');
     case 'uncollected':
       return select('jobs_by_status', `status = 'ready' AND id IN (SELECT id FROM reminders WHERE at <= ?)`, now);
+    case 'not_returned':
+      return select('jobs_not_returned', `status = 'cancelled' AND returnedAt IS NULL`);
     default:
       return select('jobs_by_status', 'status = ?', filter);
   }

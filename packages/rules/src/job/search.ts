@@ -5,7 +5,7 @@ import type { Status } from '../model';
 
 import { parseJobNumber } from './jobNumber';
 
-export type JobFilter = 'all' | 'open' | 'today' | 'dues' | 'late' | 'uncollected' | Status;
+export type JobFilter = 'all' | 'open' | 'today' | 'dues' | 'late' | 'uncollected' | 'not_returned' | Status;
 
 const MAX_QUERY = 200;
 const PASTED_IMEI = /^imei|^[\d -]{14,}\/ ?\d{1,2}$/;

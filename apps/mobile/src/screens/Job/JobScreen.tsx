@@ -9,6 +9,7 @@ import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../navigation/routes';
 import { useMessageSheet } from '../../sheets/message/useMessageSheet';
+import { usePaymentSheet } from '../../sheets/money/PaymentSheet';
 import { recordsApi } from '../../store/recordsApi';
 
 import { ConditionPanel } from './components/ConditionPanel';
@@ -16,7 +17,6 @@ import { DevicePanel } from './components/DevicePanel';
 import { HistoryPanel } from './components/HistoryPanel';
 import { JobMenu } from './components/JobMenu';
 import { MoneyPanel } from './components/MoneyPanel';
-import { useTakePayment } from './components/PaymentSheet';
 import { StatusPanel } from './components/StatusPanel';
 import { Totals } from './components/Totals';
 
@@ -24,7 +24,7 @@ const LARGE_TEXT = 1.5;
 
 const JobDetail = memo(function JobDetail({ job }: { job: Job }) {
   const openMessage = useMessageSheet();
-  const takePayment = useTakePayment();
+  const openPayment = usePaymentSheet();
   const offered = offeredMessage(job);
   const offer = offered && (
     <Notice tone="good" icon="whatsapp" text={t('Tell the customer: {status}', { status: STAGE_LABELS[offered] })}>
@@ -43,7 +43,7 @@ const JobDetail = memo(function JobDetail({ job }: { job: Job }) {
         <>
           {pins && <Totals amounts={job} />}
           <HStack>
-            <Button label={t('Add payment')} grow onPress={() => takePayment(job)} />
+            <Button label={t('Add payment')} grow onPress={() => openPayment(job)} />
             <Button
               label={t('WhatsApp update')}
               look="filled"

@@ -12,7 +12,9 @@ import { useNewJob } from '../../hooks/useNewJob';
 import type { DrawerParams } from '../../navigation/routes';
 
 /** The tiles' filters come first, where they are in view. */
-const FILTERS = [...new Set<JobFilter>(['all', 'open', 'today', 'dues', 'ready', 'late', ...STATUSES, 'uncollected'])];
+const FILTERS = [
+  ...new Set<JobFilter>(['all', 'open', 'today', 'dues', 'ready', 'late', ...STATUSES, 'not_returned', 'uncollected']),
+];
 const filterLabels = (): Record<JobFilter, string> => ({
   ...STAGE_LABELS,
   all: t('All'),
@@ -20,6 +22,7 @@ const filterLabels = (): Record<JobFilter, string> => ({
   today: t('Today'),
   dues: t('Dues'),
   late: t('Late'),
+  not_returned: t('Still in the shop'),
   uncollected: t('Not collected'),
 });
 

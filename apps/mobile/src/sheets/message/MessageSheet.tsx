@@ -24,7 +24,7 @@ import { useAction } from '../../hooks/useAction';
 import { currentJob } from '../../store/jobs';
 import { recordsApi } from '../../store/recordsApi';
 import { useAppDispatch } from '../../store/store';
-import { useStatusChange } from '../../screens/Job/useStatusChange';
+import { useStatusChange } from '../money/useStatusChange';
 
 import { useMessageText } from './useMessageText';
 

@@ -11,7 +11,7 @@ import { useShop } from '../../../hooks/useShop';
 import { tidyFiles } from '../../../store/photos';
 import { recordsApi } from '../../../store/recordsApi';
 import { useAppDispatch } from '../../../store/store';
-import { useStatusChange } from '../useStatusChange';
+import { useStatusChange } from '../../../sheets/money/useStatusChange';
 
 /** The app bar's buttons, with the rare and destructive ones behind ⋮. */
 export function JobMenu({ job }: { job: Job }) {

@@ -18,7 +18,7 @@ import { Button, Card, colors, IconButton, LabelledValue, space, Text, useAsk } 
 import { useAction } from '../../../hooks/useAction';
 import { recordsApi } from '../../../store/recordsApi';
 
-import { useEstimateSheet } from './AmountSheet';
+import { useEstimateSheet } from '../../../sheets/money/AmountSheet';
 
 export function MoneyPanel({ job }: { job: Job }) {
   const ask = useAsk();

@@ -13,7 +13,7 @@ import { Button, Card, HStack, ListRow, Sheet, Text, ThemedIcon, usePresent } fr
 
 import { STATUS_LOOK } from '../../../components/statusLook';
 import { useAction } from '../../../hooks/useAction';
-import { useStatusChange } from '../useStatusChange';
+import { useStatusChange } from '../../../sheets/money/useStatusChange';
 
 export function StatusPanel({ job }: { job: Job }) {
   const present = usePresent();

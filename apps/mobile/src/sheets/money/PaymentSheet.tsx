@@ -15,11 +15,11 @@ import {
 } from '@parchi/rules';
 import { Button, Chip, ChipChoice, ChipGroup, Field, LabelledValue, Notice, Sheet, usePresent } from '@parchi/widgets';
 
-import { DateTimeField } from '../../../device/DateTimeField';
-import { newId } from '../../../device/ids';
-import { useAction } from '../../../hooks/useAction';
-import { useForm } from '../../../hooks/useForm';
-import { recordsApi } from '../../../store/recordsApi';
+import { DateTimeField } from '../../device/DateTimeField';
+import { newId } from '../../device/ids';
+import { useAction } from '../../hooks/useAction';
+import { useForm } from '../../hooks/useForm';
+import { recordsApi } from '../../store/recordsApi';
 
 function PaymentSheet({ job, close }: { job: Job; close: (saved?: true) => void }) {
   const form = useForm(paymentForm('payment', job, Date.now()), {
@@ -83,7 +83,7 @@ function PaymentSheet({ job, close }: { job: Job; close: (saved?: true) => void 
 }
 
 /** Gives true once a payment is stored. */
-export function useTakePayment() {
+export function usePaymentSheet() {
   const present = usePresent();
   return (job: Job) => present<true>((close) => <PaymentSheet job={job} close={close} />);
 }

@@ -5,15 +5,15 @@ import { currentJob } from '../../store/jobs';
 import { recordsApi } from '../../store/recordsApi';
 import { useAppDispatch } from '../../store/store';
 
-import { AmountSheet, useEstimateSheet } from './components/AmountSheet';
-import { useTakePayment } from './components/PaymentSheet';
+import { AmountSheet, useEstimateSheet } from './AmountSheet';
+import { usePaymentSheet } from './PaymentSheet';
 
 /** Changes a job's status after the questions that the change calls for. Gives false if the operator backs out. */
 export function useStatusChange() {
   const ask = useAsk();
   const present = usePresent();
   const dispatch = useAppDispatch();
-  const takePayment = useTakePayment();
+  const takePayment = usePaymentSheet();
   const askEstimate = useEstimateSheet();
 
   async function store(job: Job, to: Status, charge?: Paise) {

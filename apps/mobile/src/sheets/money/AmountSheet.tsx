@@ -10,10 +10,10 @@ import {
 } from '@parchi/rules';
 import { Button, Field, LabelledValue, Sheet, Text, usePresent } from '@parchi/widgets';
 
-import { useAction } from '../../../hooks/useAction';
-import { useForm } from '../../../hooks/useForm';
-import { recordsApi } from '../../../store/recordsApi';
-import { useAppDispatch } from '../../../store/store';
+import { useAction } from '../../hooks/useAction';
+import { useForm } from '../../hooks/useForm';
+import { recordsApi } from '../../store/recordsApi';
+import { useAppDispatch } from '../../store/store';
 
 interface Wording<Amount> {
   title: string;

@@ -1,0 +1,51 @@
+import { amountAsTyped, estimateForm, findingOf, formatBalance, isOpen, type Job, t } from '@parchi/rules';
+import { Button, Field, LabelledValue, Sheet, usePresent } from '@parchi/widgets';
+
+import { useAction } from '../../hooks/useAction';
+import { useForm } from '../../hooks/useForm';
+import { recordsApi } from '../../store/recordsApi';
+
+export const estimateWords = ({ status }: Job) =>
+  status === 'cancelled'
+    ? { title: t('Edit charge'), label: t('The shop charges'), button: t('Save charge') }
+    : { title: t('Edit estimate'), label: t('Estimated cost'), button: t('Save estimate') };
+
+function EstimateSheet({ job, close }: { job: Job; close: (saved?: true) => void }) {
+  const form = useForm(estimateForm(job), { estimatedCost: amountAsTyped(job.estimatedCost), found: findingOf(job) });
+  const [setEstimate] = recordsApi.useSetEstimateMutation();
+  const { title, label, button } = estimateWords(job);
+
+  const save = useAction(t('The amount was not saved'), async () => {
+    const values = form.submit();
+    if (!values) return;
+    await setEstimate({ ...values, jobId: job.id }).unwrap();
+    close(true);
+  });
+  const done = { returnKeyType: 'done', onSubmitEditing: save } as const;
+
+  return (
+    <Sheet
+      title={title}
+      holdsInput={form.changed}
+      onClose={() => close()}
+      footer={<Button label={button} look="filled" onPress={save} />}
+    >
+      <Field {...form.field('estimatedCost')} {...done} label={label} inputMode="decimal" autoFocus selectTextOnFocus />
+      {isOpen(job.status) && (
+        <Field
+          {...form.field('found')}
+          {...done}
+          label={t('What was found')}
+          hint={t('Optional. It goes in the message that asks for approval.')}
+        />
+      )}
+      {form.values && <LabelledValue label={t('Balance')} value={formatBalance({ ...job, ...form.values })} />}
+    </Sheet>
+  );
+}
+
+/** Gives true once the estimate is stored. */
+export function useEstimateSheet() {
+  const present = usePresent();
+  return (job: Job) => present<true>((close) => <EstimateSheet job={job} close={close} />);
+}
