@@ -5,6 +5,7 @@ import {
   type KeyboardAwareScrollViewRef,
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
+import { Appbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from './Text';
@@ -38,13 +39,19 @@ export function Page({ title, leading, actions, pinned, footer, list, contentKey
   return (
     <View style={[styles.page, !footer && { paddingBottom: bottom }]}>
       <View style={[styles.top, { paddingTop: top }]}>
-        <View style={[styles.column, styles.bar, !leading && styles.indented]}>
+        <Appbar style={[styles.column, styles.bar]}>
           {leading}
-          <Text role="heading" aria-level={1} kind="title" numberOfLines={2} style={styles.fill}>
+          <Text
+            role="heading"
+            aria-level={1}
+            kind="title"
+            numberOfLines={2}
+            style={[styles.fill, !leading && styles.indented]}
+          >
             {title}
           </Text>
           {actions}
-        </View>
+        </Appbar>
         {pinned && <View style={styles.column}>{pinned}</View>}
       </View>
       {list ? (
@@ -78,8 +85,8 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: readableColumn,
   top: { borderBottomWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
-  bar: { flexDirection: 'row', alignItems: 'center', minHeight: TOUCH_TARGET + space.s, paddingHorizontal: space.xs },
-  indented: { paddingLeft: space.l },
+  bar: { height: 'auto', minHeight: TOUCH_TARGET + space.s },
+  indented: { paddingLeft: space.m },
   content: { flexGrow: 1, gap: space.s, padding: space.m },
   foot: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
   footer: { gap: space.s, paddingHorizontal: space.m, paddingVertical: space.s },

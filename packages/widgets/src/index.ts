@@ -12,6 +12,7 @@ export { Sheet } from './overlays/Sheet';
 export { Page, type PageProps } from './Page';
 export { Chip, ChipChoice, ChipGroup } from './Chip';
 export { Progress } from './Progress';
+export { SecretField } from './SecretField';
 export { SegmentedRadio } from './SegmentedRadio';
 export * from './theme';
 export { CheckboxRow } from './CheckboxRow';

@@ -49,6 +49,7 @@ export const paperTheme: MD3Theme = {
     onSurfaceVariant: colors.secondary,
     outline: colors.outline,
     error: colors.danger,
+    backdrop: colors.scrim,
     inverseSurface: colors.text,
     inverseOnSurface: colors.onPrimary,
   },

@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { Dialog } from 'react-native-paper';
 
 import { t } from '@parchi/rules';
 
@@ -9,7 +10,7 @@ import { colors, radius, space } from '../theme';
 
 import { Overlay } from './Overlay';
 import { usePresent } from './Presenter';
-import { Scrim } from './Scrim';
+import { useTapBeside } from './Scrim';
 
 interface Question<Choice extends string> {
   title: string;
@@ -24,11 +25,11 @@ interface Question<Choice extends string> {
 function QuestionBox<Choice extends string>(props: Question<Choice> & { close: (choice?: Choice) => void }) {
   const { title, text, destructive, dismiss, close } = props;
   const choices = Object.entries(props.choices ?? {}) as [Choice, string][];
+  const tapBeside = useTapBeside(() => close());
   return (
     <Overlay label={title} onClose={() => close()}>
-      <View style={styles.centre}>
-        <Scrim onPress={() => close()} />
-        <ScrollView style={styles.box} contentContainerStyle={styles.content}>
+      <Dialog visible onDismiss={tapBeside} style={styles.box}>
+        <ScrollView style={styles.scroller} contentContainerStyle={styles.content}>
           <Text role="heading" aria-level={2} kind="title">
             {title}
           </Text>
@@ -46,7 +47,7 @@ function QuestionBox<Choice extends string>(props: Question<Choice> & { close: (
             ))}
           </View>
         </ScrollView>
-      </View>
+      </Dialog>
     </Overlay>
   );
 }
@@ -74,8 +75,16 @@ export function useAskToDiscard() {
 }
 
 const styles = StyleSheet.create({
-  centre: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.xl },
-  box: { flexGrow: 0, width: '100%', maxWidth: 400, borderRadius: radius.card, backgroundColor: colors.card },
+  box: {
+    alignSelf: 'center',
+    width: '87%',
+    maxWidth: 400,
+    maxHeight: '90%',
+    marginVertical: 0,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+  scroller: { flexGrow: 0, marginTop: 0 },
   content: { gap: space.s, padding: space.l },
   // The way out stands last but takes the focus first, so that a stray Return does no harm.
   bottomUp: { flexDirection: 'column-reverse', gap: space.s },
