@@ -1,63 +1,75 @@
 import {
   amountDue,
   type Device,
-  distinctDevices,
+  handsetKey,
+  identifiesDevice,
   isOpen,
   type Paise,
+  PAST_JOB_COLUMNS,
+  peopleOn,
   repairKey,
   TYPE_CODE_DIGITS,
 } from '@parchi/rules';
 
 import { reading } from './database/operation';
 import { firstRow } from './database/session';
-import { selectJob, selectSummaries } from './jobs/selectJob';
+import { jsonObjectOf, selectJob, selectSummaries } from './jobs/selectJob';
 
-const MAX_RECENT_JOBS = 20;
-const MAX_DEVICES = 5;
+const MAX_RECENT_JOBS = 30;
 const MAX_DEVICE_JOBS = 3;
 /** Worded as in the schema, or SQLite would not use the indexes on it. */
 const IS_OPEN = `status NOT IN ('delivered', 'cancelled')`;
 
-/** What the shop knows of a phone number: the name, their devices (latest first), open jobs and dues. */
+/** What the shop knows of a phone number: who has used it, with their recent jobs, and its open jobs and dues. */
 export const getCustomerHistory = reading(async (session, phone: string) => {
-  const customer = await firstRow<{ key: number; name: string }>(
-    session,
-    'SELECT key, name FROM customers WHERE phone = ?',
-    [phone],
-  );
+  const [customer, unsettled] = await Promise.all([
+    firstRow<{ name: string; formerNames: string; jobs: string }>(
+      session,
+      `SELECT name, formerNames, (
+         SELECT json_group_array(${jsonObjectOf([...PAST_JOB_COLUMNS])} ORDER BY key DESC)
+         FROM (SELECT * FROM jobs WHERE customer = customers.key ORDER BY key DESC LIMIT ${MAX_RECENT_JOBS})
+       ) AS jobs FROM customers WHERE phone = ?`,
+      [phone],
+    ),
+    selectSummaries(
+      session,
+      `jobs INDEXED BY jobs_unsettled WHERE customer = (SELECT key FROM customers WHERE phone = ?)
+       AND (owing OR ${IS_OPEN}) ORDER BY key DESC`,
+      [phone],
+    ),
+  ]);
   if (!customer) return null;
-  const jobs = await selectSummaries(
-    session,
-    `jobs WHERE key IN (
-       SELECT key FROM (SELECT key FROM jobs WHERE customer = ? ORDER BY key DESC LIMIT ${MAX_RECENT_JOBS})
-       UNION ALL SELECT key FROM jobs INDEXED BY jobs_unsettled WHERE customer = ? AND (owing OR ${IS_OPEN})
-     ) ORDER BY key DESC`,
-    [customer.key, customer.key],
-  );
   return {
-    name: jobs[0]?.customerName ?? customer.name,
-    devices: distinctDevices(jobs.map(({ brand, model }) => ({ brand, model }))).slice(0, MAX_DEVICES),
-    openJobs: jobs.filter(({ status }) => isOpen(status)),
-    dues: jobs.reduce((sum, job) => sum + amountDue(job), 0),
+    people: peopleOn({ name: customer.name, formerNames: JSON.parse(customer.formerNames) }, JSON.parse(customer.jobs)),
+    openJobs: unsettled.filter(({ status }) => isOpen(status)),
+    dues: unsettled.reduce((sum, job) => sum + amountDue(job), 0),
   };
 });
 
-/** This device's earlier jobs, open ones first, and the model that its type code had last time. */
-export const getImeiHistory = reading(async (session, { imei, exceptJobId }: { imei: string; exceptJobId: string }) => {
-  // Many cheap or repaired phones show the same row of zeros, which identifies none of them.
-  if (/^0+$/.test(imei)) return { jobs: [], sameType: null };
-  const typeCode = new RegExp(`^\\d{${TYPE_CODE_DIGITS}}`).exec(imei)?.[0] ?? null;
+/** The latest jobs whose IMEI in this column has a given `handsetKey`. */
+const handsetIn = (column: string) =>
+  `SELECT * FROM (SELECT id, key, ${IS_OPEN} AS open FROM jobs
+     WHERE ${column} IS NOT NULL AND substr(${column}, 1, 14) = substr(?, 1, 14) AND id != ?
+       AND iif(${column} GLOB '*[^0-9]*' OR length(${column}) > 17, ${column}, substr(${column}, 1, 14)) = ?
+     ORDER BY ${IS_OPEN} DESC, key DESC LIMIT ${MAX_DEVICE_JOBS})`;
+
+/** This device's earlier jobs by either IMEI, open ones first, and the model that its type code had last time. */
+export const getImeiHistory = reading(async (session, typed: { imeis: string[]; exceptJobId: string }) => {
+  const imeis = typed.imeis.filter(identifiesDevice).map(handsetKey);
+  const typeCode = new RegExp(`^\\d{${TYPE_CODE_DIGITS}}`).exec(imeis[0] ?? '')?.[0] ?? null;
+  const lookups = imeis.flatMap((imei) => ['imei', 'imei2'].map((column) => ({ imei, column })));
+  if (lookups.length === 0) return { jobs: [], sameType: null };
   const [ids, sameType] = await Promise.all([
     session.all<{ id: string }>(
-      `SELECT id FROM jobs WHERE imei = ? AND id != ?
-       ORDER BY ${IS_OPEN} DESC, key DESC LIMIT ${MAX_DEVICE_JOBS}`,
-      [imei, exceptJobId],
+      `${lookups.map(({ column }) => handsetIn(column)).join(' UNION ')}
+       ORDER BY open DESC, key DESC LIMIT ${MAX_DEVICE_JOBS}`,
+      lookups.flatMap(({ imei }) => [imei, typed.exceptJobId, imei]),
     ),
     firstRow<Device>(
       session,
       `SELECT brand, model FROM jobs WHERE imei IS NOT NULL AND substr(imei, 1, ${TYPE_CODE_DIGITS}) = ?
        AND model != '' AND id != ? ORDER BY key DESC LIMIT 1`,
-      [typeCode, exceptJobId],
+      [typeCode, typed.exceptJobId],
     ),
   ]);
   const jobs = await Promise.all(ids.map(({ id }) => selectJob(session, id)));

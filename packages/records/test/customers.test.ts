@@ -1,3 +1,5 @@
+import { devicesOf } from '@parchi/rules';
+
 import { changeStatus, getCustomerHistory, listCustomers, matchCustomers } from '../src';
 
 import { openTestShop } from './support/testShop';
@@ -65,12 +67,13 @@ test('a number’s history has its devices latest first, and its open jobs and d
   await changeStatus(database, { jobId: 'no device', to: 'cancelled' });
   await save('a stranger’s', { phone: '919123456780' });
 
-  expect(await getCustomerHistory(database, PHONE)).toMatchObject({
-    name: 'Ravi Kumar',
-    devices: [
-      { brand: 'Samsung', model: 'Galaxy M31' },
-      { brand: 'Apple', model: 'iPhone 12' },
-    ],
+  const history = await getCustomerHistory(database, PHONE);
+  expect(devicesOf(history.people[0].jobs)).toEqual([
+    { brand: 'Samsung', model: 'Galaxy M31' },
+    { brand: 'Apple', model: 'iPhone 12' },
+  ]);
+  expect(history).toMatchObject({
+    people: [{ name: 'Ravi Kumar' }],
     openJobs: [{ id: 'open' }],
     dues: 150000,
   });

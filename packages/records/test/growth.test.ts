@@ -22,7 +22,7 @@ const ACTIONS = [
   ['matchCustomers', '99999 99999'],
   ['listCustomers', null],
   ['getCustomerHistory', WALK_IN.phone],
-  ['getImeiHistory', { imei: WALK_IN.imei, exceptJobId: 'a' }],
+  ['getImeiHistory', { imeis: [WALK_IN.imei], exceptJobId: 'a' }],
   ['getLastCharge', intakeOf('a')],
   ['getLastCharge', intakeOf('a', { problem: 'Unseen' })],
   ['getFrequentBrands'],

@@ -76,9 +76,9 @@ async function expectSameJob(database, register, job) {
   const paid = register.paidOn(job);
   expect(await getJob(database, job.id)).toMatchObject({ jobNumber, customerName, phone, status, estimatedCost, paid });
   const theirs = register.jobs.filter((other) => other.phone === phone);
-  const { name, dues, openJobs } = await getCustomerHistory(database, phone);
+  const { people, dues, openJobs } = await getCustomerHistory(database, phone);
   const open = register.list('open').filter((other) => other.phone === phone);
-  expect([name, dues, idsOf(openJobs)]).toEqual([theirs[0].name, register.duesOf(theirs), idsOf(open)]);
+  expect([people[0].name, dues, idsOf(openJobs)]).toEqual([theirs[0].name, register.duesOf(theirs), idsOf(open)]);
   expect(await matchCustomers(database, phone)).toMatchObject([{ jobCount: theirs.length }]);
 }
 

@@ -123,9 +123,9 @@ describe('a job is evidence', () => {
     const old = await save('old');
     await save('relative', { name: 'Sita Kumar' });
     expect(await getJob(database, 'old')).toEqual(old);
-    expect((await getCustomerHistory(database, old.phone)).name).toBe('Sita Kumar');
+    expect((await getCustomerHistory(database, old.phone)).people[0].name).toBe('Sita Kumar');
     await deleteJob(database, { jobId: 'relative' });
-    expect((await getCustomerHistory(database, old.phone)).name).toBe('Ravi Kumar');
+    expect((await getCustomerHistory(database, old.phone)).people[0].name).toBe('Ravi Kumar');
   });
 });
 

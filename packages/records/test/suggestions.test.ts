@@ -46,7 +46,7 @@ test('an IMEI shows its three latest jobs, an open one first, and never the job 
     if (jobId !== 'open') await changeStatus(database, { jobId, to: 'delivered' });
   }
   const idsExcept = async (exceptJobId) =>
-    (await getImeiHistory(database, { imei: IMEI, exceptJobId })).jobs.map(({ id }) => id);
+    (await getImeiHistory(database, { imeis: [IMEI], exceptJobId })).jobs.map(({ id }) => id);
   expect(await idsExcept('new')).toEqual(['open', 'd', 'c']);
   expect(await idsExcept('open')).toEqual(['d', 'c', 'b']);
 });
@@ -63,7 +63,7 @@ test.each([
   await save('latest', { imei: IMEI, ...M31 });
   await save('no model', { imei: IMEI, model: '' });
   await save('zeros', { imei: '000000000000000' });
-  expect(await getImeiHistory(database, { imei, exceptJobId: 'new' })).toEqual({ jobs: [], sameType });
+  expect(await getImeiHistory(database, { imeis: [imei], exceptJobId: 'new' })).toEqual({ jobs: [], sameType });
 });
 
 test('the last charge is for the same model and problems, and never a cancelled, free or pending job’s', async () => {

@@ -1,4 +1,4 @@
-import { imeiInCode, parseImei } from '../src';
+import { handsetKey, imeisInCode, parseImei, serialsInCode, twoImeisIn } from '../src';
 
 import { anyScript, digits, expectRow, fc, inScript } from './support/checks';
 import typedInput from './typedInput.json';
@@ -7,6 +7,12 @@ test.each([
   ...typedInput.imei,
   { typed: 'IMEI 2: 49015420323751', stored: '49015420323751', warns: '14 digits of 15' },
   { typed: 'IMEI1: 490154203237518\nIMEI2: 012345678901237', refused: 'two IMEIs' },
+  { typed: '3520990017614801', stored: '3520990017614801', warns: '16 digits' },
+  { typed: '35209900176148101', stored: '35209900176148101', warns: '17 digits' },
+  { typed: 'S/N: R58M123ABCD', stored: 'R58M123ABCD', warns: 'serial number' },
+  { typed: 'Serial No. 5cd1234xyz', stored: '5CD1234XYZ', warns: 'serial number' },
+  { typed: 'SNX12345', stored: 'SNX12345', warns: 'serial number' },
+  { typed: '3.52099E+14', stored: '3.52099E+14', warns: 'spreadsheet has rounded' },
   { typed: 'X'.repeat(41), refused: 'limit is 40' },
 ])('IMEI $typed', (row) => expectRow(parseImei, row));
 
@@ -60,7 +66,7 @@ test.each([
   'IMEI2490154203237518',
   'SN:R58N12ABCDE;IMEI1:490154203237518;IMEI2:012345678901237',
   '<EAN>8806090123456</EAN><IMEI>490154203237518</IMEI>',
-])('the code %s holds the IMEI', (code) => expect(imeiInCode(code)).toBe('490154203237518'));
+])('the code %s holds the IMEI', (code) => expect(imeisInCode(code)[0]).toBe('490154203237518'));
 
 test.each([
   'R58N12ABCDE',
@@ -70,4 +76,36 @@ test.each([
   '490154203237519',
   '000000000000000',
   '',
-])('the code “%s” holds no IMEI', (code) => expect(imeiInCode(code)).toBeNull());
+])('the code “%s” holds no IMEI', (code) => expect(imeisInCode(code)).toEqual([]));
+
+test('two IMEIs together are both kept, under any labels, grouping and separator', () =>
+  fc.assert(
+    fc.property(
+      fc.uniqueArray(imei, { minLength: 2, maxLength: 2 }),
+      fc.constantFrom(['', ''], ['IMEI1 ', 'IMEI2 '], ['IMEI1', 'IMEI2'], ['IMEI (slot 1): ', 'IMEI (slot 2): ']),
+      fc.constantFrom('', ' ', '-'),
+      fc.constantFrom('', ' ', '\n', ' / ', ', '),
+      (pair, labels, gap, between) => {
+        const written = pair.map((one, at) => labels[at] + /(..)(.{6})(.{6})(.)/.exec(one).slice(1).join(gap));
+        expect(twoImeisIn(written.join(between))).toEqual({ imei: pair[0], imei2: pair[1] });
+      },
+    ),
+    { numRuns: 1000 },
+  ));
+
+test.each([
+  ['352099001761481/01 868932036356090/01', { imei: '352099001761481', imei2: '868932036356090' }],
+  ['352099001761481 352099001761481', { imei: '352099001761481', imei2: '' }],
+  ['352099001761481 86893203635609', null],
+  ['352099001761481 868932036356090 490154203237518', null],
+  ['IMEI1 352099001761481', null],
+])('the pair in %j is %j', (typed, pair) => expect(twoImeisIn(typed)).toEqual(pair));
+
+test('the 14, 15, 16 and 17 digit forms name one handset, and a serial number only itself', () => {
+  const forms = ['35209900176148', '352099001761481', '3520990017614801', '35209900176148101'];
+  expect(new Set(forms.map(handsetKey)).size).toBe(1);
+  expect(handsetKey('NXHS5SI0030421A1')).not.toBe(handsetKey('NXHS5SI0030421A2'));
+});
+
+test('a laptop’s label gives its serial number, and not its product or part number', () =>
+  expect(['8806090123456', '6N0M4PA#ACJ', 'S/N: 5CD1234XYZ'].flatMap(serialsInCode)).toEqual(['5CD1234XYZ']));

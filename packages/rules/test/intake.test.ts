@@ -55,7 +55,7 @@ describe('reading an intake', () => {
     [{ messagePhone: '123' }, 'customer', 'messagePhone'],
     [{ problem: ' ', advance: 'x' }, 'device', 'problem'],
     [{ advance: '-5' }, 'device', 'advance'],
-    [{ checklist: checklistWith({ 4: { state: 'faulty', note: 'x'.repeat(501) } }) }, 'checklist', undefined],
+    [{ checklist: checklistWith({ 4: { state: 'faulty', note: 'x'.repeat(501) } }) }, 'checklist', 'note4'],
   ])('points to the first flaw (%#)', (changes, step, field) => {
     expect(parseIntake(filled(changes))).toEqual({ flaw: { step, field } });
   });

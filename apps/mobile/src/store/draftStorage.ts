@@ -26,8 +26,8 @@ function storing<Item>(
 }
 
 const drafts = storing(
-  ({ drafts: { fresh, edit } }) =>
-    [fresh, edit].filter((draft) => draft !== undefined).filter((draft) => !isBlankDraft(draft)),
+  ({ drafts: { fresh, edit, waiting } }) =>
+    [fresh, ...waiting, edit].filter((draft) => draft !== undefined).filter((draft) => !isBlankDraft(draft)),
   storeDrafts,
 );
 const messageEdits = storing((state) => state.messageEdits, storeMessageEdits);
@@ -64,7 +64,7 @@ export function createDraftListener() {
       },
     });
   }
-  keepStored((state) => [state.drafts.fresh, state.drafts.edit], drafts.flush);
+  keepStored((state) => [state.drafts.fresh, state.drafts.edit, state.drafts.waiting], drafts.flush);
   keepStored((state) => state.messageEdits, messageEdits.flush);
   return listener.middleware;
 }

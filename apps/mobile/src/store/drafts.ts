@@ -1,11 +1,20 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 
-import { type ChecklistEntry, type IntakeDraft, isBlankDraft, type Photo } from '@parchi/rules';
+import {
+  changeDraft,
+  type ChecklistEntry,
+  type DraftChanges,
+  type IntakeDraft,
+  isBlankDraft,
+  type Photo,
+} from '@parchi/rules';
 
 /** A new job's draft waits while another job is corrected, so there can be one of each. */
 export type DraftKind = 'fresh' | 'edit';
 
 interface DraftsState extends Partial<Record<DraftKind, IntakeDraft>> {
+  /** Unsaved corrections of other jobs. A browser can leave one by its address bar, where nothing can ask first. */
+  waiting: IntakeDraft[];
   /** Why the drafts could not be stored, until they can again. */
   storageFailure?: string;
 }
@@ -18,18 +27,30 @@ export const kindOfDraft = (draft: IntakeDraft): DraftKind => (draft.editing ? '
 export const begunDraft = ({ drafts: { fresh } }: { drafts: DraftsState }) =>
   fresh && !isBlankDraft(fresh) ? fresh : undefined;
 
+export const unsavedEditOf = ({ drafts: { edit, waiting } }: { drafts: DraftsState }, jobId: string) =>
+  [edit, ...waiting].find((draft) => draft?.jobId === jobId);
+
 export const draftsSlice = createSlice({
   name: 'drafts',
-  initialState: {} as DraftsState,
+  initialState: { waiting: [] } as DraftsState,
   reducers: {
     opened(state, { payload }: PayloadAction<IntakeDraft>) {
+      const displaced = state.edit ? [state.edit] : [];
+      if (payload.editing)
+        state.waiting = [...state.waiting, ...displaced].filter(({ jobId }) => jobId !== payload.jobId);
       state[kindOfDraft(payload)] = payload;
     },
     closed(state, { payload }: PayloadAction<DraftKind>) {
       state[payload] = undefined;
     },
-    changed(state, { payload }: On<{ changes: Partial<IntakeDraft> }>) {
-      Object.assign(state[payload.kind] ?? {}, payload.changes);
+    /** The jobs that they were made on have been replaced. */
+    editsDropped(state) {
+      state.edit = undefined;
+      state.waiting = [];
+    },
+    changed(state, { payload }: On<{ changes: DraftChanges }>) {
+      const draft = original(state)?.[payload.kind];
+      if (draft) state[payload.kind] = changeDraft(draft, payload.changes);
     },
     checked(state, { payload }: On<{ positions: number[]; entry: Partial<ChecklistEntry> }>) {
       for (const position of payload.positions) {

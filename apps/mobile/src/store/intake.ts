@@ -1,24 +1,38 @@
-import { type IntakeFlaw, parseIntake, parsePhone } from '@parchi/rules';
+import { type DraftChanges, draftFor, type IntakeFlaw, knownFrom, parseIntake, parsePhone } from '@parchi/rules';
+
+import { newId } from '../device/ids';
 
 import { draftActions, type DraftKind } from './drafts';
 import { tidyFiles, withFiles } from './photos';
 import { recordsApi } from './recordsApi';
 import type { Thunk } from './store';
 
-/** Sets the phone. The prefill of the number before goes at once, and this number's follows. */
-export const enterPhone =
-  (kind: DraftKind, typed: string): Thunk =>
+/** Brings in what the shop knows of the draft's number, unless that number changes meanwhile. */
+export const lookUpNumber =
+  (kind: DraftKind): Thunk =>
   async (dispatch, getState) => {
     const currentNumber = () => parsePhone(getState().drafts[kind]?.phone ?? '').value;
-    const phone = parsePhone(typed).value;
-    const changes = { phone: typed, ...(phone !== currentNumber() && { prefill: null }) };
-    dispatch(draftActions.changed({ kind, changes }));
+    const phone = currentNumber();
     if (phone === undefined) return;
+    const { data } = await dispatch(recordsApi.endpoints.customerHistory.initiate(phone, { subscribe: false }));
+    if (!data || phone !== currentNumber()) return;
+    dispatch(draftActions.changed({ kind, changes: { known: knownFrom(data.people) } }));
+  };
 
-    const { data: known } = await dispatch(recordsApi.endpoints.customerHistory.initiate(phone, { subscribe: false }));
-    if (!known || phone !== currentNumber()) return;
-    const prefill = { name: known.name, brand: '', model: '', ...known.devices[0] };
-    dispatch(draftActions.changed({ kind, changes: { prefill } }));
+/** Sets the phone, and perhaps the name. The prefill of the number before goes at once, and this number's follows. */
+export const enterCustomer =
+  (kind: DraftKind, changes: DraftChanges): Thunk =>
+  (dispatch) => {
+    dispatch(draftActions.changed({ kind, changes }));
+    return dispatch(lookUpNumber(kind));
+  };
+
+/** Starts a new job for a customer who is chosen already. */
+export const beginFor =
+  (customer: DraftChanges): Thunk =>
+  (dispatch) => {
+    dispatch(draftActions.opened(draftFor(newId(), customer)));
+    return dispatch(lookUpNumber('fresh'));
   };
 
 export const closeDraft =

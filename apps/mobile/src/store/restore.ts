@@ -31,7 +31,7 @@ export const restore =
         const lastSeqGiven = await Promise.race([confirm(staged.manifest), cancelled]);
         if (lastSeqGiven === undefined) return;
         await staged.commit(lastSeqGiven);
-        dispatch(draftActions.closed('edit'));
+        dispatch(draftActions.editsDropped());
         dispatch(messageEditsLoaded(await records.getMessageEdits(database)));
         await dispatch(recordsApi.endpoints.shop.initiate(undefined, FRESH));
         dispatch(recordsApi.util.invalidateTags([...TAGS]));

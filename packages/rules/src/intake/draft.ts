@@ -18,6 +18,7 @@ import {
 const text = () => string().default('');
 const slot = () => string().oneOf(PHOTO_SLOTS).required();
 
+const ownerSchema = object({ name: text(), brand: text(), model: text() });
 const photoSchema = object({ id: text(), slot: slot(), filePath: text(), takenAt: number().default(0) });
 
 /** Where the picture that the camera is taking will go, and the id of a photo that is being retaken. */
@@ -31,7 +32,11 @@ const draftStateSchema = object({
   editing: boolean().default(false),
   // Release 1.0 stored the step's label.
   step: string().lowercase().oneOf(INTAKE_STEPS).default('customer'),
-  prefill: object({ name: text(), brand: text(), model: text() }).nullable().default(null),
+  /** The people on the typed number, the latest visitor first, each with their last device. */
+  known: array(ownerSchema).default([]),
+  prefill: ownerSchema.nullable().default(null),
+  /** What Same IMEI filled in. */
+  offeredImei: text(),
   checklist: array(checklistEntrySchema).length(blankChecklist().length).default(blankChecklist),
   photos: array(photoSchema).default([]),
   atCamera: photoTargetSchema.optional().default(undefined),
@@ -42,7 +47,11 @@ const draftSchema = draftStateSchema.shape(byField(({ drafted }) => drafted));
 /** An intake as typed so far. */
 export type IntakeDraft = InferType<typeof draftStateSchema> & DraftedFields;
 
-export const parseStoredDraft = (stored: unknown) => withDefaults(draftSchema, stored) as IntakeDraft;
+export function parseStoredDraft(stored: unknown) {
+  const draft = withDefaults(draftSchema, stored) as IntakeDraft;
+  // Release 1.0 knew of one person on a number.
+  return draft.prefill && draft.known.length === 0 ? { ...draft, known: [draft.prefill] } : draft;
+}
 
 export const blankDraft = (jobId: string) => parseStoredDraft({ jobId });
 

@@ -18,9 +18,18 @@ export const parseFaultNote = optionalText('note');
 
 const parseFields = defineForm(byField(({ parse }) => parse)) as (typed: ShownFields) => ParsedForm<IntakeValues>;
 
+/** All that can hold the focus: a field, or the note on an item of the checklist. */
+export type IntakeInput = IntakeField | `note${number}`;
+
 export interface IntakeFlaw {
   step: IntakeStep;
-  field?: IntakeField;
+  field?: IntakeInput;
+}
+
+/** A second IMEI on its own is the first, and the same one twice is one. */
+function imeisOf({ imei, imei2 }: IntakeValues) {
+  const [first = null, second = null] = new Set([imei, imei2].filter((number) => number !== null));
+  return { imei: first, imei2: second };
 }
 
 /** The finished intake, or the first place that needs the operator's attention. */
@@ -36,10 +45,10 @@ export function parseIntake(
   const checklist: ChecklistEntry[] = [];
   for (const { state, note } of draft.checklist) {
     const { value } = parseFaultNote(state === 'faulty' ? note : '');
-    if (value === undefined) return { flaw: { step: 'checklist' } };
+    if (value === undefined) return { flaw: { step: 'checklist', field: `note${checklist.length}` } };
     checklist.push({ state, note: value });
   }
-  return { intake: { ...values, jobId: draft.jobId, checklist, photos: draft.photos } };
+  return { intake: { ...values, ...imeisOf(values), jobId: draft.jobId, checklist, photos: draft.photos } };
 }
 
 /** The amounts as typed so far, or null while one cannot be read. */

@@ -44,25 +44,43 @@ function matchersFor(typed: string) {
   const begun = ({ tails }: Candidate) => tails.some((tail) => tail.startsWith(whole));
   const held = ({ key }: Candidate) => key.includes(whole);
   const scattered = ({ key }: Candidate) => words.every((word) => key.includes(word));
-  return { named, matchers: [exact, named, begun, held, scattered] };
+  return { named, begun, matchers: [exact, named, begun, held, scattered] };
 }
 
-/** Prepares suggestions for one brand, or for all when none is chosen: the shop's own models, then the bundled list. */
-export function modelSuggester(brand: string, mostFrequent: Device[]) {
-  const brandKey = compactKey(brand);
+const isOf = (brand: string) => {
+  const wanted = compactKey(brand);
+  return ({ brandKey }: Candidate) => brandKey === wanted;
+};
+
+/**
+ * Prepares suggestions: the shop's own models, then the bundled list. Other brands follow the given one where it was
+ * only prefilled.
+ */
+export function modelSuggester(brand: string, mostFrequent: Device[], { prefilled = false } = {}) {
   const own = mostFrequent.map(candidateOf);
-  const listed = bundledModels().filter((candidate) => !brandKey || candidate.brandKey === brandKey);
+  const [ownOfBrand, listedOfBrand] = [own.filter(isOf(brand)), bundledModels().filter(isOf(brand))];
 
   return (typed: string): Device[] => {
     if (typed.length > TEXT_LIMITS.model) return [];
     const { named, matchers } = matchersFor(typed);
     const matching = (candidates: Candidate[]) => matchers.flatMap((matches) => candidates.filter(matches));
-    const found = uniqueBy([...matching(own), ...matching(listed)], ({ key }) => key);
+    const ofBrand = brand ? [...matching(ownOfBrand), ...matching(listedOfBrand)] : [];
+    const widens = !brand || (prefilled && typed.trim() !== '');
+    const others = widens ? [...matching(own), ...matching(bundledModels())] : [];
+    const found = uniqueBy([...ofBrand, ...others], ({ key }) => key);
     // A model named in full never drops off the end behind the shop's longer ones.
     const place = found.findIndex(named);
     if (place >= MAX_SUGGESTIONS) found.copyWithin(MAX_SUGGESTIONS - 1, place, place + 1);
     return found.slice(0, MAX_SUGGESTIONS).map(({ device }) => device);
   };
+}
+
+/** Whether the typed model is listed, but under no name that this brand has. */
+export function isOfAnotherBrand({ brand, model }: Device) {
+  if (!brand || !model.trim() || model.length > TEXT_LIMITS.model) return false;
+  const { named, begun } = matchersFor(model);
+  const ofBrand = bundledModels().filter(isOf(brand));
+  return bundledModels().some(named) && !ofBrand.some((listed) => named(listed) || begun(listed));
 }
 
 export const isListedModel = (device: Device) => bundledModels().some(({ key }) => key === deviceKey(device));

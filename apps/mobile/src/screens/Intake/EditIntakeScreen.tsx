@@ -6,6 +6,7 @@ import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import type { ScreenProps } from '../../navigation/routes';
+import { unsavedEditOf } from '../../store/drafts';
 import { closeDraft } from '../../store/intake';
 import { recordsApi } from '../../store/recordsApi';
 import { useAppSelector, useAppStore } from '../../store/store';
@@ -14,10 +15,7 @@ import { IntakeForm } from './IntakeForm';
 
 function Correction({ job }: { job: Job }) {
   const store = useAppStore();
-  const [opening] = useState(() => {
-    const { edit } = store.getState().drafts;
-    return edit?.jobId === job.id ? edit : draftOfJob(job);
-  });
+  const [opening] = useState(() => unsavedEditOf(store.getState(), job.id) ?? draftOfJob(job));
   const changed = useAppSelector(({ drafts }) => {
     const { intake } = parseIntake(drafts.edit ?? opening);
     return !intake || correctionsTo(job, intake).length > 0;
@@ -36,7 +34,7 @@ function Correction({ job }: { job: Job }) {
 
 export function EditIntakeScreen({ route }: ScreenProps<'EditIntake'>) {
   const query = recordsApi.useJobQuery(route.params.jobId);
-  if (query.data && !query.error) return <Correction job={query.data} />;
+  if (query.data && !query.error) return <Correction key={query.data.id} job={query.data} />;
   return (
     <Screen title={t('Edit intake')}>
       <Loaded query={query} />

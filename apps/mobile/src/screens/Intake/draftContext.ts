@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { shallowEqual } from 'react-redux';
 
-import { draftFields, type IntakeDraft, type IntakeField, type TextField } from '@parchi/rules';
+import { draftFields, type IntakeDraft, type IntakeInput, type TextField } from '@parchi/rules';
 import type { Focusable } from '@parchi/widgets';
 
 import type { DraftKind } from '../../store/drafts';
@@ -11,11 +11,12 @@ import { type AppState, useAppSelector } from '../../store/store';
 export interface IntakeControls {
   kind: DraftKind;
   select(state: AppState): IntakeDraft;
+  current(): IntakeDraft;
   change(changes: Partial<IntakeDraft>): void;
-  inputs: Map<IntakeField, Focusable | null>;
-  focus(field: IntakeField): void;
+  inputs: Map<IntakeInput, Focusable | null>;
+  focus(field: IntakeInput): void;
   /** The field that the step opens on. */
-  openingField(): IntakeField | undefined;
+  openingField(): IntakeInput | undefined;
   next(): void;
 }
 

@@ -4,18 +4,18 @@ import {
   draftFields,
   INTAKE_STEPS,
   type IntakeDraft,
-  type IntakeField,
   type IntakeFlaw,
+  type IntakeInput,
   parseIntake,
 } from '@parchi/rules';
 
 import { draftActions, kindOfDraft } from '../../store/drafts';
-import { enterPhone } from '../../store/intake';
+import { lookUpNumber } from '../../store/intake';
 import { useAppSelector, useAppStore } from '../../store/store';
 
 import type { IntakeControls } from './draftContext';
 
-function firstField(draft: IntakeDraft): IntakeField | undefined {
+function firstField(draft: IntakeDraft): IntakeInput | undefined {
   if (draft.step === 'customer') return 'phone';
   if (draft.step === 'device') return draftFields(draft).model ? 'problem' : 'model';
   return undefined;
@@ -25,7 +25,7 @@ function firstField(draft: IntakeDraft): IntakeField | undefined {
 export function useIntakeFlow(opening: IntakeDraft) {
   const store = useAppStore();
   const [showsErrors, setShowsErrors] = useState(false);
-  const flawedField = useRef<IntakeField>(undefined);
+  const flawedField = useRef<IntakeInput>(undefined);
 
   const { controls, showFlaw } = useMemo(() => {
     const kind = kindOfDraft(opening);
@@ -36,14 +36,15 @@ export function useIntakeFlow(opening: IntakeDraft) {
       kind,
       inputs: new Map(),
       select: ({ drafts }) => (lastSeen = drafts[kind]?.jobId === opening.jobId ? drafts[kind] : lastSeen),
+      current: () => controls.select(store.getState()),
       change: (changes) => store.dispatch(draftActions.changed({ kind, changes })),
       focus: (field) => controls.inputs.get(field)?.focus(),
-      openingField: () => flawedField.current ?? firstField(controls.select(store.getState())),
+      openingField: () => flawedField.current ?? firstField(controls.current()),
       async next() {
         // A returning customer's name may still be on its way.
-        const typed = controls.select(store.getState());
-        if (typed.step === 'customer' && !draftFields(typed).name) await store.dispatch(enterPhone(kind, typed.phone));
-        const draft = controls.select(store.getState());
+        const typed = controls.current();
+        if (typed.step === 'customer' && !draftFields(typed).name) await store.dispatch(lookUpNumber(kind));
+        const draft = controls.current();
         const { flaw } = parseIntake(draft);
         if (flaw?.step === draft.step) return showFlaw(flaw);
         setShowsErrors(false);
@@ -53,7 +54,7 @@ export function useIntakeFlow(opening: IntakeDraft) {
 
     function showFlaw({ step, field }: IntakeFlaw) {
       setShowsErrors(true);
-      if (step !== controls.select(store.getState()).step) flawedField.current = field;
+      if (step !== controls.current().step) flawedField.current = field;
       else if (field) controls.focus(field);
       controls.change({ step });
     }

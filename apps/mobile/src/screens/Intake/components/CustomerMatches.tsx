@@ -1,10 +1,10 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { View } from 'react-native';
 
-import { formatPhone, parsePhone, phoneFragment, t } from '@parchi/rules';
+import { chooseCustomer, formatPhone, parsePhone, phoneFragment, t } from '@parchi/rules';
 import { ListRow } from '@parchi/widgets';
 
-import { enterPhone } from '../../../store/intake';
+import { enterCustomer } from '../../../store/intake';
 import { recordsApi } from '../../../store/recordsApi';
 import { useAppDispatch } from '../../../store/store';
 import { useDraftText, useIntake } from '../draftContext';
@@ -18,8 +18,8 @@ export function CustomerMatches() {
   const { data: matches } = recordsApi.useCustomerMatchesQuery(isPart ? typed : skipToken);
   if (!isPart || !matches?.length) return null;
 
-  async function choose(phone: string) {
-    await dispatch(enterPhone(kind, formatPhone(phone)));
+  async function choose(phone: string, name: string) {
+    await dispatch(enterCustomer(kind, chooseCustomer({ phone, name })));
     if (kind === 'fresh') change({ step: 'device' });
   }
 
@@ -31,7 +31,7 @@ export function CustomerMatches() {
           icon="account-outline"
           title={name}
           detail={formatPhone(phone)}
-          onPress={() => choose(phone)}
+          onPress={() => choose(phone, name)}
         />
       ))}
     </View>

@@ -8,11 +8,11 @@ type History = NonNullable<ReturnType<typeof useCustomerHistory>>;
 
 const MAX_LISTED = 3;
 
-const standingOf = ({ name, openJobs, dues }: History) =>
+const standingOf = ({ people, openJobs, dues }: History) =>
   openJobs.length > 0 || dues > 0
     ? [
         t('{name} has {count, plural, one {# open job} other {# open jobs}} and {due} due.', {
-          name,
+          name: people[0]?.name ?? '',
           count: openJobs.length,
           due: dues > 0 ? formatMoney(dues) : t('nothing'),
         }),

@@ -1,6 +1,6 @@
 import { t } from '@parchi/rules';
 
-import { enterPhone } from '../../../store/intake';
+import { enterCustomer } from '../../../store/intake';
 import { useAppDispatch } from '../../../store/store';
 import { useIntake } from '../draftContext';
 
@@ -18,7 +18,7 @@ export function CustomerStep() {
         then="name"
         inputMode="tel"
         hint={t('The full number, or its first or last 4 digits.')}
-        onChangeText={(typed) => dispatch(enterPhone(kind, typed))}
+        onChangeText={(typed) => dispatch(enterCustomer(kind, { phone: typed }))}
       />
       <CustomerMatches />
       <DraftField name="name" autoCapitalize="words" />

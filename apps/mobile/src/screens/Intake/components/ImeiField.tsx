@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { imeiInCode, parseImei, t } from '@parchi/rules';
+import { imeisInCode, parseImei, t } from '@parchi/rules';
 import { Button, IconButton, Overlay, usePresent } from '@parchi/widgets';
 
 import { Scanner } from '../../../components/Scanner';
@@ -22,7 +22,7 @@ function ImeiScanner({ close }: { close: (imei?: string) => void }) {
         }
         barcodeTypes={['code128', 'code39', 'qr', 'datamatrix']}
         onCode={(code) => {
-          const imei = imeiInCode(code);
+          const [imei] = imeisInCode(code);
           if (imei) close(imei);
           else setSawOther(true);
         }}

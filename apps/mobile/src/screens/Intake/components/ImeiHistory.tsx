@@ -39,7 +39,7 @@ export function ImeiHistory() {
     exceptJobId: draft.jobId,
   }));
   const { currentData: history } = recordsApi.useImeiHistoryQuery(
-    imei.length >= SHORTEST_SERIAL ? { imei, exceptJobId } : skipToken,
+    imei.length >= SHORTEST_SERIAL ? { imeis: [imei], exceptJobId } : skipToken,
   );
   const sameType = history?.sameType;
   const isChosen = useDraft((draft) => !sameType || deviceKey(sameType) === deviceKey(draftFields(draft)));

@@ -1,27 +1,33 @@
-import { deviceKey, deviceName, draftFields, t } from '@parchi/rules';
+import { chooseDevice, deviceKey, deviceName, devicesOf, draftFields, t } from '@parchi/rules';
 import { Chip, ChipGroup, Heading } from '@parchi/widgets';
 
+import { useShortWindow } from '../../../hooks/useShortWindow';
 import { useDraft, useIntake } from '../draftContext';
-import { useCustomerHistory } from '../useCustomerHistory';
+import { usePerson } from '../useCustomerHistory';
 
+/** The devices that this person has brought before. A relative's stay with the relative. */
 export function KnownDevices() {
-  const { change } = useIntake();
-  const history = useCustomerHistory();
+  const { change, focus, current } = useIntake();
+  const person = usePerson();
+  const isShort = useShortWindow();
   const chosenKey = useDraft((draft) => deviceKey(draftFields(draft)));
-  if (!history?.devices.length) return null;
-  const label = t('Devices of {name}', { name: history.name });
+  const devices = devicesOf(person?.jobs ?? []);
+  if (!person || devices.length === 0) return null;
+  const label = t('Devices of {name}', { name: person.name });
   return (
     <>
-      <Heading>{label}</Heading>
+      {!isShort && <Heading>{label}</Heading>}
       <ChipGroup oneLine label={label}>
-        {history.devices.map((device) => (
+        {devices.map((device) => (
           <Chip
             key={deviceKey(device)}
             icon="history"
             label={deviceName(device)}
             chosen={deviceKey(device) === chosenKey}
-            // As a prefill, it goes when the number changes.
-            onPress={() => change({ brand: null, model: null, prefill: { name: history.name, ...device } })}
+            onPress={() => {
+              change(chooseDevice(current(), device));
+              focus('problem');
+            }}
           />
         ))}
       </ChipGroup>
