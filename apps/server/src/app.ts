@@ -4,6 +4,7 @@ import Koa from 'koa';
 import helmet from 'koa-helmet';
 
 import { answerErrors } from './middleware/answerErrors';
+import { bodyDeadline } from './middleware/bodyDeadline';
 import { limitRate } from './middleware/limitRate';
 import { backupRoutes } from './routes/backups';
 import { bankRoutes } from './routes/bank';
@@ -18,6 +19,7 @@ export function createApp(services: Services, sandboxBank?: Router) {
   const app = new Koa({ proxy: services.settings.behindProxy, maxIpsCount: 1 });
   app.on('error', ({ code }: NodeJS.ErrnoException) => services.log.http('connection lost', { code }));
   app
+    .use(bodyDeadline(services.settings.requestTimeoutMs))
     .use(answerErrors(services.log))
     .use(helmet())
     // Any origin may call: there are no cookies, and the recovery code is the only credential.

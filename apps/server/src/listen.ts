@@ -15,7 +15,7 @@ const DRAIN_MS = 5_000;
 
 export async function listen(app: Koa, { settings: { host, port }, db }: Services): Promise<RunningServer> {
   const server = app.listen(port, host);
-  // A large upload may take hours, so only silence ends a request.
+  // Node's limit would also end a large upload, which may take hours. `bodyDeadline` stands in for it.
   server.requestTimeout = 0;
   server.timeout = SILENCE_MS;
   // Longer than a proxy or a phone keeps a connection, so that neither sends on one that is closing.

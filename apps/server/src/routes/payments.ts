@@ -6,6 +6,7 @@ import { jsonBody } from '../middleware/jsonBody';
 import { limitRate } from '../middleware/limitRate';
 import type { Services } from '../services';
 import { accountOf } from '../validation/account';
+import { callerOf } from '../validation/caller';
 import { moveSchema, newPaymentSchema, txnIdSchema, valid } from '../validation/requests';
 
 export const paymentRoutes = ({ sales, ledger }: Services, sandbox: boolean) =>
@@ -15,7 +16,7 @@ export const paymentRoutes = ({ sales, ledger }: Services, sandbox: boolean) =>
     })
     .post('/payments', limitRate(60), jsonBody, (ctx) => {
       const { plan, recoveryCode } = valid(newPaymentSchema, ctx.request.body);
-      ctx.body = sales.start(accountOf(recoveryCode), plan);
+      ctx.body = sales.start(accountOf(recoveryCode), plan, callerOf(ctx.ip));
       ctx.status = 201;
     })
     .post('/payments/:txnId/move', limitRate(60), jsonBody, (ctx) => {

@@ -23,12 +23,16 @@ export function grantFrom(oldestFirst: Credit[]): Grant | null {
   // Months are counted from the start of an unbroken run, so a plan begun on the 31st does not slip to the 28th.
   let start = 0;
   let months = 0;
+  let yearPaidUntil = 0;
   const paidUntil = () => addMonths(start, months).getTime();
   for (const { plan, paidAt, isRenewal } of oldestFirst) {
     if (paidAt > paidUntil() + (isRenewal ? GRACE_MS : 0)) [start, months] = [paidAt, 0];
     months += plan === 'yearly' ? 12 : 1;
+    if (plan === 'yearly') yearPaidUntil = paidUntil();
   }
-  return { plan: latest.plan, validUntil: paidUntil() + (renews ? GRACE_MS : 0), renews };
+  // A month added to a year that is still running does not make it a monthly plan.
+  const plan = yearPaidUntil > latest.paidAt + (latest.isRenewal ? GRACE_MS : 0) ? 'yearly' : latest.plan;
+  return { plan, validUntil: paidUntil() + (renews ? GRACE_MS : 0), renews };
 }
 
 export const isInForce = (grant: Grant | null) => grant !== null && (grant.validUntil ?? Infinity) > Date.now();

@@ -28,8 +28,12 @@ export function upiLink(merchant: Merchant, { plan, price, autoPay }: Offer, txn
       tid: txnId,
       amrule: 'EXACT',
       recur: plan.toUpperCase(),
+      recurtype: 'ON',
+      recurvalue: String(Number(ddmmyyyy(now).slice(0, 2))),
       validitystart: ddmmyyyy(now),
       validityend: ddmmyyyy(addYears(now, MANDATE_YEARS)),
+      // The initiation mode of a link that opens a UPI app.
+      mode: '04',
       purpose: '14',
       txnType: 'CREATE',
     }),

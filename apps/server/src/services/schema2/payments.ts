@@ -6,4 +6,9 @@ export const PAYMENTS = `
 
   -- A hash of the address that made the order, kept until it is paid.
   ALTER TABLE orders ADD COLUMN caller TEXT;
-  CREATE INDEX unpaid_orders_by_caller ON orders (caller, created_at) WHERE caller IS NOT NULL;`;
+  CREATE INDEX unpaid_orders_by_caller ON orders (caller, created_at) WHERE caller IS NOT NULL;
+
+  -- The account before any move, so that moving orders about makes no room for more.
+  ALTER TABLE orders ADD COLUMN made_for TEXT;
+  UPDATE orders SET made_for = account;
+  CREATE INDEX unpaid_orders_by_account ON orders (made_for, created_at) WHERE caller IS NOT NULL;`;
