@@ -19,6 +19,8 @@ export interface ServerTask {
   signal: AbortSignal;
   /** Throws once the task is cancelled, which stops the work that reports. */
   onProgress(step: Step, fraction: number): void;
+  /** Waits out an outage around one call, so that the work before it is not done again. One call at a time. */
+  retrying<Answer>(call: () => Promise<Answer>): Promise<Answer>;
 }
 
 export const serverTasksSlice = createSlice({
@@ -60,8 +62,6 @@ export const runServerTask =
     const { signal } = cancel;
     // Listening from the start catches a reconnection that comes while an attempt is still failing.
     let wake: (by: 'chance' | 'timer') => void = () => {};
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    let tries = 0;
     let cost: Cost;
     const retry = () => wake('chance');
     const stopListening = onChanceToRetry(retry);
@@ -77,27 +77,31 @@ export const runServerTask =
       }
     }
 
-    let ending: ServerTaskState | undefined;
-    try {
-      onProgress('connecting', 0);
-      for (;;) {
+    async function retrying<Answer>(call: () => Promise<Answer>) {
+      for (let tries = 0; ; tries++) {
         const woken = new Promise<'chance' | 'timer'>((resolve) => (wake = resolve));
         cost = 'cheap';
         try {
-          return await work({ signal, onProgress });
+          return await call();
         } catch (error) {
           if (signal.aborted || !isOutage(error)) throw error;
           show({ phase: 'offline', message: error.message });
         }
-        timer = setTimeout(wake, backOff(tries++, cost), 'timer');
-        // The timer's tries leave the notice in place, so that it does not flicker under the operator's thumb.
-        if ((await woken) === 'chance' || signal.aborted) onProgress('connecting', 0);
+        const timer = setTimeout(wake, backOff(tries, cost), 'timer');
+        const wokenBy = await woken;
         clearTimeout(timer);
+        // The timer's tries leave the notice in place, so that it does not flicker under the operator's thumb.
+        if (wokenBy === 'chance' || signal.aborted) onProgress('connecting', 0);
       }
+    }
+
+    let ending: ServerTaskState | undefined;
+    try {
+      onProgress('connecting', 0);
+      return await retrying(() => work({ signal, onProgress, retrying }));
     } catch (error) {
       if (!signal.aborted) ending = { phase: 'failed', message: failureOf(error).message };
     } finally {
-      clearTimeout(timer);
       stopListening();
       running.delete(name);
       show(ending);

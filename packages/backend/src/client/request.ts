@@ -33,6 +33,10 @@ export async function withStallTimeout<T>(
 ) {
   const controller = new AbortController();
   const abort = () => controller.abort();
+  // On a phone, a call that is aborted in mid-body never settles.
+  const aborted = new Promise<never>((_, reject) =>
+    controller.signal.addEventListener('abort', () => reject(new BackendError('unreachable'))),
+  );
   let timer: ReturnType<typeof setTimeout> | undefined;
   const alive = () => {
     clearTimeout(timer);
@@ -42,7 +46,7 @@ export async function withStallTimeout<T>(
   cancel?.addEventListener('abort', abort);
   if (cancel?.aborted) abort();
   try {
-    return await call(controller.signal, alive);
+    return await Promise.race([aborted, call(controller.signal, alive)]);
   } catch (error) {
     throw error instanceof BackendError ? error : causedBy(error, 'unreachable');
   } finally {
