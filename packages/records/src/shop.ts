@@ -1,5 +1,5 @@
 import {
-  DEFAULT_CHECKLIST_LABELS,
+  BUILT_IN_CHECKLISTS,
   type MessageKind,
   parseStoredTemplates,
   type Shop,
@@ -9,21 +9,12 @@ import {
 import { reading, writing } from './database/operation';
 import { type Columns, firstRow, insertRows, type Session, updateRow } from './database/session';
 
-type ShopRow = Omit<Shop, 'checklistLabels' | 'templates'> & { checklistLabels: string; templates: string };
-export type ShopChanges = Partial<ShopDetails & Pick<Shop, 'checklistLabels' | 'language' | 'warrantyDays'>>;
+type ShopRow = Omit<Shop, 'checklists' | 'templates'> & { checklists: string; templates: string };
+export type ShopChanges = Partial<ShopDetails & Pick<Shop, 'checklists' | 'language' | 'warrantyDays'>>;
 
 export const SHOP_KEY = 1;
 
-const SETTINGS = [
-  'name',
-  'phone',
-  'address',
-  'terms',
-  'jobPrefix',
-  'language',
-  'checklistLabels',
-  'warrantyDays',
-] as const;
+const SETTINGS = ['name', 'phone', 'address', 'terms', 'jobPrefix', 'language', 'checklists', 'warrantyDays'] as const;
 
 /** Takes only the settings, since a form may hand back a whole shop whose next job number is out of date. */
 function settingsIn(changes: ShopChanges) {
@@ -38,12 +29,12 @@ function settingsIn(changes: ShopChanges) {
 async function findShop(session: Session): Promise<Shop | null> {
   const row = await firstRow<ShopRow>(
     session,
-    'SELECT id, name, phone, address, terms, jobPrefix, nextJobSeq, checklistLabels, language, templates, warrantyDays FROM shop',
+    'SELECT id, name, phone, address, terms, jobPrefix, nextJobSeq, checklists, language, templates, warrantyDays FROM shop',
   );
   return row
     ? {
         ...row,
-        checklistLabels: JSON.parse(row.checklistLabels),
+        checklists: { ...BUILT_IN_CHECKLISTS, ...JSON.parse(row.checklists) },
         templates: parseStoredTemplates(JSON.parse(row.templates)),
       }
     : null;
@@ -65,7 +56,7 @@ export const setUpShop = writing(async (session, details: ShopDetails) => {
       id: session.newId(),
       ...settingsIn(details),
       nextJobSeq: 1,
-      checklistLabels: JSON.stringify(DEFAULT_CHECKLIST_LABELS),
+      checklists: '{}',
       language: 'english',
       templates: '{}',
     },

@@ -1,6 +1,4 @@
-export * from './checklist/deviceKind';
-export * from './checklist/draftChecks';
-export * from './checklist/items';
+export * from './checklist';
 export * from './dates';
 export * from './errors';
 export * from './i18n/translate';

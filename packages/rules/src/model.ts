@@ -1,3 +1,5 @@
+import type { DeviceKind } from './checklist/deviceKind';
+import type { CheckItem, Checklists } from './checklist/items';
 import type { JobFields, UnprintedColumn } from './intake/fieldValues';
 import type { LogEntry } from './job/events';
 
@@ -38,7 +40,7 @@ export interface Shop extends ShopDetails {
   nextJobSeq: number;
   /** Zero is no warranty. */
   warrantyDays: number;
-  checklistLabels: string[];
+  checklists: Checklists;
   language: Language;
   /** Only the templates that the shop has edited; the rest come from the language's set. */
   templates: Partial<Record<MessageKind, string>>;
@@ -61,9 +63,7 @@ export interface ChecklistEntry {
   note: string;
 }
 
-export interface LabelledCheck extends ChecklistEntry {
-  label: string;
-}
+export type LabelledCheck = CheckItem & ChecklistEntry;
 
 export interface Photo {
   id: string;
@@ -116,6 +116,7 @@ export interface Job extends JobSummary, JobFields {
   deliveredAt: Instant | null;
   /** The shop's warranty on the day of delivery. */
   warrantyDays: number;
+  deviceKind: DeviceKind;
   checklist: LabelledCheck[];
   photos: Photo[];
   payments: Payment[];

@@ -1,4 +1,4 @@
-import { type Device, passesLuhn } from '@parchi/rules';
+import { type Device, kindOfDevice, passesLuhn } from '@parchi/rules';
 import catalogue from '@parchi/rules/src/intake/catalogue.json';
 
 import type { Random } from './random';
@@ -7,8 +7,6 @@ export interface OwnedDevice extends Device {
   imei: string | null;
   imei2: string | null;
 }
-
-const LAPTOP_BRANDS = ['HP', 'Dell', 'Lenovo', 'Asus', 'Acer', 'MSI'];
 
 const withCheckDigit = (body: string) => body + [...'0123456789'].find((digit) => passesLuhn(body + digit));
 
@@ -24,7 +22,7 @@ export function deviceSource(random: Random) {
   return (): OwnedDevice => {
     const { brand, model, typeCodes } = pickPopular(pickPopular(brands));
     if (chance(0.25)) return { brand, model, imei: null, imei2: null };
-    if (LAPTOP_BRANDS.includes(brand)) return { brand, model, imei: `5CD${digits(7)}`, imei2: null };
+    if (kindOfDevice({ brand, model }) === 'laptop') return { brand, model, imei: `5CD${digits(7)}`, imei2: null };
     const body = pick(typeCodes) + digits(6);
     // A handset's two IMEIs are mostly neighbours, and the counter notes both for about a third.
     const imei2 = Number(body) % 3 === 0 ? withCheckDigit(String(Number(body) + 1)) : null;

@@ -1,4 +1,4 @@
-import { type Instant, type Intake, lastMidnight, type Paise, type PaymentMethod } from '@parchi/rules';
+import { type Instant, type Intake, kindOfDevice, lastMidnight, type Paise, type PaymentMethod } from '@parchi/rules';
 
 import { deviceSource, type OwnedDevice } from './devices';
 import { drawName, drawPhone } from './people';
@@ -46,7 +46,7 @@ export function* drawVisits(jobs: number, now: Instant, random: Random): Generat
     if (!returning) customers.push(customer);
     else if (chance(0.5)) customer.device = drawDevice();
 
-    const { price, ...repair } = drawRepair(random);
+    const { price, ...repair } = drawRepair(random, kindOfDevice(customer.device));
     const intake: Intake = {
       jobId: random.id(),
       phone: customer.phone,

@@ -9,35 +9,38 @@ interface Props<Option extends string> {
   options: readonly Option[];
   labels: Record<Option, string>;
   looks: Record<Option, { tone: Tone }>;
+  /** The option that claims nothing, drawn narrow and without a frame. */
+  quiet?: Option;
   value: Option;
   onChange: (option: Option) => void;
 }
 
-/** A radio group drawn as joined buttons. */
-export function SegmentedRadio<Option extends string>({
-  label,
-  options,
-  labels,
-  looks,
-  value,
-  onChange,
-}: Props<Option>) {
+/** A radio group drawn as a row of buttons. */
+export function SegmentedRadio<Option extends string>(props: Props<Option>) {
+  const { label, options, labels, looks, quiet, value, onChange } = props;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
-      {options.map((option, index) => {
-        const chosen = option === value;
-        const fill = { backgroundColor: colors[looks[option].tone] };
+      {options.map((option) => {
+        const [chosen, isQuiet] = [option === value, option === quiet];
+        const { tone } = looks[option];
+        const fill = isQuiet ? styles.quietChosen : { backgroundColor: colors[tone], borderColor: colors[tone] };
         return (
           <Touchable
             key={option}
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option)}
-            style={[styles.segment, index > 0 && styles.divided, chosen && fill]}
+            style={isQuiet ? styles.narrow : styles.wide}
           >
-            <Text kind="caption" tone={chosen ? 'onPrimary' : 'text'} style={styles.label}>
-              {labels[option]}
-            </Text>
+            <View style={[styles.face, isQuiet && styles.quiet, chosen && fill]}>
+              <Text
+                kind={isQuiet ? 'note' : 'label'}
+                tone={chosen && !isQuiet ? 'onPrimary' : tone}
+                style={styles.label}
+              >
+                {labels[option]}
+              </Text>
+            </View>
           </Touchable>
         );
       })}
@@ -46,15 +49,18 @@ export function SegmentedRadio<Option extends string>({
 }
 
 const styles = StyleSheet.create({
-  group: {
-    flexDirection: 'row',
-    maxWidth: '100%',
+  group: { flexDirection: 'row', maxWidth: '100%' },
+  wide: { minWidth: 74, paddingHorizontal: 2 },
+  narrow: { width: 62, paddingHorizontal: 2 },
+  face: {
+    justifyContent: 'center',
+    minHeight: 40,
     borderWidth: 1,
     borderColor: colors.outline,
     borderRadius: radius.control,
     backgroundColor: colors.card,
   },
-  segment: { flexShrink: 1, paddingHorizontal: 6 },
-  divided: { borderLeftWidth: 1, borderColor: colors.outline },
+  quiet: { borderColor: 'transparent', backgroundColor: 'transparent' },
+  quietChosen: { backgroundColor: colors.band },
   label: { textAlign: 'center' },
 });

@@ -2,14 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { copyFile } from 'node:fs/promises';
 
 import { changeStatus, type Database, openDatabase, saveJob, setUpShop } from '@parchi/records';
-import { blankDraft, type IntakeDraft, newShop, parseIntake, type Status } from '@parchi/rules';
+import { blankDraft, type IntakeDraft, type LabelledCheck, newShop, parseIntake, type Status } from '@parchi/rules';
 import { cachedSampleShop, openSqlite } from '@parchi/sample';
 
 export interface Seed {
   /** So many sample jobs come first, in a Premium shop. */
   sampleJobs?: number;
   /** Each is Ravi Kumar's iPhone 12 with a broken screen, 2000 estimated and 500 paid, unless it says otherwise. */
-  jobs?: (Partial<IntakeDraft> & { status?: Status; at?: number })[];
+  jobs?: (Partial<Omit<IntakeDraft, 'checklist'>> & { checklist?: LabelledCheck[]; status?: Status; at?: number })[];
   more?: (database: Database) => Promise<unknown>;
 }
 
@@ -24,11 +24,11 @@ export async function seedShop(file: string, { sampleJobs, jobs = [], more }: Se
   const database = await openDatabase(driver, { now: () => clock ?? Date.now(), newId: randomUUID });
   await setUpShop(database, { ...newShop(), name: 'Sharma Mobile Care', phone: '919812345678' });
 
-  for (const [index, { status, at, ...typed }] of jobs.entries()) {
+  for (const [index, { status, at, checklist, ...typed }] of jobs.entries()) {
     clock = at;
     const { intake, flaw } = parseIntake({ ...blankDraft(`job${index + 1}`), ...RAVI, ...REPAIR, ...typed });
     if (!intake) throw new Error(`The seed's ${flaw.field} cannot be read`);
-    await saveJob(database, intake);
+    await saveJob(database, { ...intake, checklist: checklist ?? intake.checklist });
     if (status) await changeStatus(database, { jobId: intake.jobId, to: status });
   }
   await more?.(database);

@@ -52,11 +52,6 @@ export const draftsSlice = createSlice({
       const draft = original(state)?.[payload.kind];
       if (draft) state[payload.kind] = changeDraft(draft, payload.changes);
     },
-    checked(state, { payload }: On<{ positions: number[]; entry: Partial<ChecklistEntry> }>) {
-      for (const position of payload.positions) {
-        Object.assign(state[payload.kind]?.checklist[position] ?? {}, payload.entry);
-      }
-    },
     /** Only damage holds several photos: elsewhere a new one takes the old one's place. */
     photoAdded(state, { payload: { kind, photo, replacing } }: On<{ photo: Photo; replacing?: string }>) {
       const photos = state[kind]?.photos ?? [];

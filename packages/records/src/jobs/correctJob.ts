@@ -8,6 +8,7 @@ import { rebuildSearchBlocks } from '../search/searchIndex';
 
 import { changingJob, logEvents } from './changeJob';
 import { moveIntakeDay } from './intakeDay';
+import { formKeyFor } from './intakeForm';
 import { intakeColumns, storeIntakeParts } from './intakeParts';
 import { customerKeyFor, followJobs, leaveCustomer, releaseName } from './jobCustomer';
 import { eraseLock, replaceLock } from './locks';
@@ -20,7 +21,8 @@ export const correctIntake = changingJob(async (session, job, intake: Intake) =>
   const customer = await customerKeyFor(session, intake.phone, intake.name);
   // A message that went to another number told this customer nothing.
   const told = Number(was.told && recipientOf(was) === recipientOf(intake));
-  await updateRow(session, 'jobs', key, { customer, told, ...intakeColumns(intake, 'correction') });
+  const form = await formKeyFor(session, was.terms, intake);
+  await updateRow(session, 'jobs', key, { customer, form, told, ...intakeColumns(intake, 'correction') });
   await countHabits(session, [was], -1);
   await storeIntakeParts(
     session,

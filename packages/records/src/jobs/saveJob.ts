@@ -6,31 +6,21 @@ import {
   jobFieldsOf,
   jobsLeft,
   Refusal,
-  type Shop,
   t,
 } from '@parchi/rules';
 
 import { writing } from '../database/operation';
-import { firstRow, insertRows, type Session, updateRow } from '../database/session';
+import { firstRow, insertRows, updateRow } from '../database/session';
 import { derivedColumns } from '../derived';
 import { selectEntitlement } from '../premium/entitlement';
 import { requireShop, SHOP_KEY } from '../shop';
 
 import { logEvents } from './changeJob';
 import { creationTime } from './intakeDay';
+import { formKeyFor } from './intakeForm';
 import { intakeColumns, storeIntakeParts } from './intakeParts';
 import { customerKeyFor, followJobs } from './jobCustomer';
 import { addLock } from './locks';
-
-async function currentFormKey(session: Session, shop: Shop) {
-  const form = [shop.terms, JSON.stringify(shop.checklistLabels)];
-  const keyFrom = async (sql: string) => (await firstRow<{ key: number }>(session, sql, form))?.key;
-  return (
-    (await keyFrom('SELECT key FROM intake_forms WHERE terms = ? AND checklistLabels = ?')) ??
-    (await keyFrom('INSERT INTO intake_forms (terms, checklistLabels) VALUES (?, ?) RETURNING key')) ??
-    null
-  );
-}
 
 /** Takes a device in. Saving the same intake again changes nothing. */
 export const saveJob = writing(async (session, intake: Intake) => {
@@ -54,7 +44,7 @@ export const saveJob = writing(async (session, intake: Intake) => {
       id: intake.jobId,
       jobNumber,
       customer,
-      form: await currentFormKey(session, shop),
+      form: await formKeyFor(session, shop.terms, intake),
       status,
       createdAt,
       updatedAt: now,

@@ -6,7 +6,7 @@ import {
   parseStoredEvent,
   Refusal,
   t,
-  withLabels,
+  withMarks,
 } from '@parchi/rules';
 
 import type { SqlValue } from '../database/driver';
@@ -16,7 +16,7 @@ import { firstRow, type Session } from '../database/session';
 export type KeyedSummary = JobSummary & { key: number };
 type Stored<Row> = Omit<Row, 'told'> & { told: number };
 type Part = 'checklist' | 'photos' | 'payments' | 'log';
-type JobRow = Omit<Job, Part> & Record<Part | 'checklistLabels' | 'fields', string> & { key: number };
+type JobRow = Omit<Job, Part> & Record<Part | 'checkItems' | 'fields', string> & { key: number };
 
 export const SIGNED_AMOUNT = `iif(kind = 'refund', -amount, amount)`;
 export const PAID = `(SELECT coalesce(sum(${SIGNED_AMOUNT}), 0) FROM payments WHERE payments.job = jobs.key)`;
@@ -50,7 +50,7 @@ const partsIn = (table: string, row: string, order: string) =>
   `(SELECT json_group_array(${row} ORDER BY ${order}) FROM ${table} WHERE job = jobs.key)`;
 
 /** One statement, since each costs three trips to SQLite's thread. */
-const WHOLE_JOB = `SELECT ${SUMMARY}, updatedAt, deliveredAt, warrantyDays, terms, checklistLabels,
+const WHOLE_JOB = `SELECT ${SUMMARY}, updatedAt, deliveredAt, warrantyDays, terms, deviceKind, checkItems,
     ${jsonObjectOf([], FIELD_VALUES)} AS fields, EXISTS (SELECT 1 FROM locks WHERE job = jobs.key) AS hasLock,
     ${partsIn('checklist_entries', jsonObjectOf(['state', 'note']), 'position')} AS checklist,
     ${partsIn('photos', jsonObjectOf(['id', 'slot', 'filePath', 'takenAt']), 'key')} AS photos,
@@ -62,13 +62,13 @@ const WHOLE_JOB = `SELECT ${SUMMARY}, updatedAt, deliveredAt, warrantyDays, term
 export async function selectJob(session: Session, id: string): Promise<Job> {
   const row = await firstRow<Stored<JobRow>>(session, WHOLE_JOB, [id]);
   if (!row) throw missingJob();
-  const { key, checklistLabels, fields, ...job } = row;
+  const { key, checkItems, fields, ...job } = row;
   return {
     ...job,
     ...JSON.parse(fields),
     hasLock: Boolean(job.hasLock),
     told: job.told === 1,
-    checklist: withLabels(JSON.parse(job.checklist), JSON.parse(checklistLabels)),
+    checklist: withMarks(JSON.parse(checkItems), JSON.parse(job.checklist)),
     photos: JSON.parse(job.photos),
     payments: JSON.parse(job.payments),
     log: JSON.parse(job.log).map(parseStoredEvent),

@@ -23,6 +23,7 @@ export const intakeOf = (jobId: string, changes: Partial<Intake> = {}): Intake =
   estimatedCost: 200000,
   advance: null,
   advanceMethod: 'cash',
+  deviceKind: 'phone',
   checklist: blankChecklist(),
   photos: [],
   lock: null,

@@ -1,9 +1,15 @@
+import { msg, translated } from '../i18n/translate';
 import { foldText } from '../input/text';
 import type { Device } from '../model';
 
 /** Tablets count as phones. */
 export const DEVICE_KINDS = ['phone', 'laptop'] as const;
 export type DeviceKind = (typeof DEVICE_KINDS)[number];
+
+export const CHECKLIST_NAMES = translated<DeviceKind>({
+  phone: msg('Phone checklist'),
+  laptop: msg('Laptop checklist'),
+});
 
 const anyWord = (patterns: string) => new RegExp(`\\b(?:${patterns.trim().split(/\s+/).join('|')})(?![a-z])`);
 

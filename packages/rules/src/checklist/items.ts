@@ -25,7 +25,6 @@ const WORDING = {
 };
 
 export type CheckId = keyof typeof WORDING;
-export const CHECK_IDS = Object.keys(WORDING) as CheckId[];
 
 /** A built-in item has no label of its own. One that the shop worded has an id if it still checks a built-in part. */
 export type CheckItem = { id: CheckId; label: null } | { id: CheckId | null; label: string };
@@ -50,5 +49,16 @@ export const BUILT_IN_CHECKLISTS: Checklists = {
   laptop: BUILT_IN_IDS.laptop.map(builtIn),
 };
 
-export const checkLabel = (item: CheckItem | { label: string }, locale: Locale = getLocale()) =>
+export const checkLabel = (item: CheckItem, locale: Locale = getLocale()) =>
   item.label === null ? translate(locale, WORDING[item.id]) : item.label;
+
+export const itemOf = ({ id, label }: CheckItem) => ({ id, label }) as CheckItem;
+
+/** Gives each item a key that follows from its label. Release 1.0 allowed equal labels, so those are counted. */
+export function keyed<Item extends CheckItem>(items: Item[]) {
+  const names = items.map(({ id, label }) => (label === null ? id : `"${label}"`));
+  return items.map((item, position) => {
+    const earlier = names.slice(0, position).filter((name) => name === names[position]);
+    return { ...item, key: `${names[position]}${earlier.length || ''}` };
+  });
+}

@@ -1,7 +1,8 @@
+import { type ChecklistChange, checklistChangeInWords, checklistChanges } from '../checklist/changes';
 import { t } from '../i18n/translate';
 import type { JobEvent } from '../job/events';
-import { CHECK_LABELS, SLOT_LABELS } from '../labels';
-import type { ChecklistEntry, Job, Photo, PhotoSlot } from '../model';
+import { SLOT_LABELS } from '../labels';
+import type { Job, Photo, PhotoSlot } from '../model';
 
 import {
   FIELD_LIST,
@@ -16,13 +17,12 @@ import type { Intake } from './parseIntake';
 /** One thing that an edit changed. Release 1.0 logged a finished sentence instead. */
 export type Correction =
   | { field: IntakeField; from: unknown; to: unknown }
-  | { field: 'check'; label: string; from: ChecklistEntry; to: ChecklistEntry }
+  | ChecklistChange
   | { field: 'photo'; from: PhotoSlot; to: null }
   | { field: 'photo'; from: null; to: PhotoSlot }
   | string;
 
 const differs = ({ from, to }: { from: unknown; to: unknown }) => !isSameValue(from, to);
-const markOf = ({ state, note }: ChecklistEntry) => ({ state, note });
 
 const slotsMissingFrom = (photos: Photo[], others: Photo[]) =>
   photos.filter(({ id }) => !others.some((other) => other.id === id)).map(({ slot }) => slot);
@@ -48,18 +48,12 @@ export const changesJob = (job: Job, intake: Intake) =>
 
 /** What an edit changes, for the job's log, since a job is evidence. */
 export function correctionsTo(job: Job, intake: Intake): JobEvent[] {
-  const checklist = job.checklist
-    .map((was, index) => {
-      const to = markOf(intake.checklist[index] ?? was);
-      return { field: 'check' as const, label: was.label, from: markOf(was), to };
-    })
-    .filter(differs);
   const photos: Correction[] = [
     ...slotsMissingFrom(job.photos, intake.photos).map((from) => ({ field: 'photo' as const, from, to: null })),
     ...slotsMissingFrom(intake.photos, job.photos).map((to) => ({ field: 'photo' as const, from: null, to })),
   ];
   const parts = [
-    { kind: 'checklist' as const, changes: checklist },
+    { kind: 'checklist' as const, changes: checklistChanges(job, intake) },
     { kind: 'photos' as const, changes: photos },
   ];
   return [...fieldCorrections(job, intake), ...parts.filter(({ changes }) => changes.length > 0)];
@@ -68,12 +62,10 @@ export function correctionsTo(job: Job, intake: Intake): JobEvent[] {
 const wordChange = (label: string, from: string, to: string) =>
   t('{label}: {from} to {to}', { label, from: from || t('none'), to: to || t('none') });
 
-const wordMark = ({ state, note }: ChecklistEntry) => CHECK_LABELS[state] + (note ? ` (${note})` : '');
-
 export function describeCorrection(correction: Correction) {
   if (typeof correction === 'string') return correction;
-  if (correction.field === 'check') {
-    return wordChange(correction.label, wordMark(correction.from), wordMark(correction.to));
+  if (correction.field === 'check' || correction.field === 'checklistSet') {
+    return wordChange(...checklistChangeInWords(correction));
   }
   if (correction.field === 'photo') {
     return correction.to === null

@@ -1,6 +1,6 @@
 import { array, boolean, type InferType, number, object, string } from 'yup';
 
-import { blankChecklist, checklistEntrySchema, inState } from '../job/checklist';
+import { checklistToCorrect, draftChecklistSchema, hasMarks } from '../checklist/draftChecklist';
 import { type Job, PHOTO_SLOTS } from '../model';
 import { withDefaults } from '../stored';
 
@@ -37,7 +37,7 @@ const draftStateSchema = object({
   prefill: ownerSchema.nullable().default(null),
   /** What Same IMEI filled in. */
   offeredImei: text(),
-  checklist: array(checklistEntrySchema).length(blankChecklist().length).default(blankChecklist),
+  checklist: draftChecklistSchema,
   photos: array(photoSchema).default([]),
   atCamera: photoTargetSchema.optional().default(undefined),
 });
@@ -62,7 +62,7 @@ export const draftOfJob = (job: Job): IntakeDraft => ({
   ...Object.fromEntries(CORRECTABLE.map(({ name, column, toDraft }) => [name, toDraft(job[column])])),
   editing: true,
   lock: job.hasLock ? 'kept' : null,
-  checklist: job.checklist.map(({ state, note }) => ({ state, note })),
+  checklist: checklistToCorrect(job),
   photos: job.photos,
 });
 
@@ -82,6 +82,6 @@ export function isBlankDraft(draft: IntakeDraft) {
   return (
     FIELD_LIST.every(({ name, drafted }) => isSameValue(shown[name] ?? '', drafted.getDefault() ?? '')) &&
     draft.photos.length === 0 &&
-    inState(draft.checklist, 'unchecked').length === draft.checklist.length
+    !hasMarks(draft.checklist)
   );
 }

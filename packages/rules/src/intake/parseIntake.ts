@@ -1,7 +1,10 @@
+import type { DeviceKind } from '../checklist/deviceKind';
+import { deviceKindOf, draftChecks } from '../checklist/draftChecks';
+import { itemOf } from '../checklist/items';
 import { defineForm, type ParsedForm } from '../input/form';
 import { parseOptionalAmount } from '../input/money';
 import { optionalText } from '../input/text';
-import type { ChecklistEntry, JobAmounts, Photo } from '../model';
+import type { JobAmounts, LabelledCheck, Photo } from '../model';
 
 import { draftFields, type IntakeDraft } from './draft';
 import type { IntakeStep } from './field';
@@ -10,7 +13,8 @@ import { byField, FIELD_LIST, type IntakeField, type IntakeValues, type ShownFie
 /** A finished intake, ready to store. */
 export interface Intake extends IntakeValues {
   jobId: string;
-  checklist: ChecklistEntry[];
+  deviceKind: DeviceKind;
+  checklist: LabelledCheck[];
   photos: Photo[];
 }
 
@@ -42,13 +46,23 @@ export function parseIntake(
     return { flaw: { step: flawed?.step ?? draft.step, field: flawed?.name } };
   }
 
-  const checklist: ChecklistEntry[] = [];
-  for (const { state, note } of draft.checklist) {
+  const checklist: LabelledCheck[] = [];
+  for (const check of draftChecks(draft)) {
+    const { state, note } = check;
     const { value } = parseFaultNote(state === 'faulty' ? note : '');
     if (value === undefined) return { flaw: { step: 'checklist', field: `note${checklist.length}` } };
-    checklist.push({ state, note: value });
+    checklist.push({ ...itemOf(check), state, note: value });
   }
-  return { intake: { ...values, ...imeisOf(values), jobId: draft.jobId, checklist, photos: draft.photos } };
+  return {
+    intake: {
+      ...values,
+      ...imeisOf(values),
+      jobId: draft.jobId,
+      deviceKind: deviceKindOf(draft),
+      checklist,
+      photos: draft.photos,
+    },
+  };
 }
 
 /** The amounts as typed so far, or null while one cannot be read. */

@@ -1,3 +1,6 @@
+import type { DeviceKind } from '../checklist/deviceKind';
+import { BUILT_IN_IDS } from '../checklist/items';
+import { partsNamedIn } from '../checklist/namedParts';
 import { getLocale, type Locale } from '../i18n/translate';
 import { compactKey, deviceKey } from '../job/device';
 import type { Device } from '../model';
@@ -8,7 +11,7 @@ import { uniqueBy } from './suggestions';
 const OWN_CHIPS = 4;
 const MAX_CHIP_LENGTH = 30;
 
-const splitProblems = (text: string) => text.split(/[,\n]/).filter((part) => compactKey(part) !== '');
+export const splitProblems = (text: string) => text.split(/[,\n]/).filter((part) => compactKey(part) !== '');
 
 export const builtInProblem = (problem: string) => problemWithKey(compactKey(problem));
 
@@ -43,10 +46,16 @@ export const chipWorthyProblems = (text: string) =>
     .map((part) => part.trim())
     .filter((part) => part.length <= MAX_CHIP_LENGTH);
 
+/** A phone is not offered "Hinge", nor a laptop "No network". */
+function suits(kind: DeviceKind, problem: string) {
+  const parts = partsNamedIn(problem);
+  return parts.length === 0 || parts.some((id) => BUILT_IN_IDS[kind].includes(id));
+}
+
 /** The common problems keep their places, so that the thumb learns them. The shop's own follow. */
-export function problemChips(mostFrequent: string[]) {
-  const common = COMMON_PROBLEMS.phone.map((id) => problemLabel(id, getLocale()));
-  const own = mostFrequent.map((problem) => problemIn(problem));
+export function problemChips(mostFrequent: string[], kind: DeviceKind) {
+  const common = COMMON_PROBLEMS[kind].map((id) => problemLabel(id, getLocale()));
+  const own = mostFrequent.filter((problem) => suits(kind, problem)).map((problem) => problemIn(problem));
   return uniqueBy([...common, ...own], problemKey).slice(0, common.length + OWN_CHIPS);
 }
 

@@ -1,6 +1,8 @@
+import { checkLabel } from '../checklist/items';
 import { formatDateTime } from '../dates';
 import { t } from '../i18n/translate';
 import { formatPhone } from '../input/phone';
+import { problemIn } from '../intake/problems';
 import { summariseChecklist } from '../job/checklist';
 import { deviceName } from '../job/device';
 import { lastChangeOf } from '../job/log';
@@ -59,15 +61,15 @@ export const customerAndDevice = (job: PrintedJob) =>
 export const problem = (job: PrintedJob) =>
   html`<section>
     ${heading(t('Problem'))}
-    <p class="typed">${job.problem}</p>
+    <p class="typed">${problemIn(job.problem)}</p>
   </section>`;
 
-const check = ({ label, state }: LabelledCheck, index: number) =>
-  html`<div class="row check ${state}">
-    <span>${index + 1}. ${label}</span><span class="state">${CHECK_LABELS[state]}</span>
+const check = (entry: LabelledCheck, index: number) =>
+  html`<div class="row check ${entry.state}">
+    <span>${index + 1}. ${checkLabel(entry)}</span><span class="state">${CHECK_LABELS[entry.state]}</span>
   </div>`;
 
-const faultNote = ({ label, note }: LabelledCheck) => html`<span><b>${label}:</b> ${note}</span> `;
+const faultNote = (entry: LabelledCheck) => html`<span><b>${checkLabel(entry)}:</b> ${entry.note}</span> `;
 
 /** The checklist is the proof of prior condition, so a later correction is dated on the card too. */
 export function condition({ checklist, log }: PrintedJob) {

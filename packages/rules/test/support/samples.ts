@@ -1,4 +1,4 @@
-import { DEFAULT_CHECKLIST_LABELS, type Job, newShop, type Shop } from '../../src';
+import { BUILT_IN_CHECKLISTS, type Job, newShop, type Shop } from '../../src';
 
 export const RECEIVED_AT = new Date(2027, 0, 6, 15, 45).getTime();
 
@@ -10,7 +10,7 @@ export const sampleShop = (changes: Partial<Shop> = {}): Shop => ({
   address: 'Shop 14, Gaffar Market, Karol Bagh\nNew Delhi 110005',
   nextJobSeq: 43,
   warrantyDays: 0,
-  checklistLabels: DEFAULT_CHECKLIST_LABELS,
+  checklists: BUILT_IN_CHECKLISTS,
   language: 'english',
   templates: {},
   ...changes,
@@ -18,7 +18,7 @@ export const sampleShop = (changes: Partial<Shop> = {}): Shop => ({
 
 /** All OK but for the items given, by index. */
 export const checklistWith = (changes = {}): Job['checklist'] =>
-  DEFAULT_CHECKLIST_LABELS.map((label, index) => ({ label, state: 'ok', note: '', ...changes[index] }));
+  BUILT_IN_CHECKLISTS.phone.map((item, index) => ({ ...item, state: 'ok', note: '', ...changes[index] }));
 
 export const samplePayment = (amount, kind) => ({
   id: kind,
@@ -52,6 +52,7 @@ export const sampleJob = (changes: Partial<Job> = {}): Job => ({
   createdAt: RECEIVED_AT,
   updatedAt: RECEIVED_AT,
   deliveredAt: null,
+  deviceKind: 'phone',
   checklist: checklistWith({ 2: { state: 'faulty', note: 'dead strip at the top' } }),
   photos: [],
   hasLock: false,

@@ -22,14 +22,7 @@ function Correction({ job }: { job: Job }) {
   });
   const leave = useLeaveGuard(changed, () => store.dispatch(closeDraft('edit')));
 
-  return (
-    <IntakeForm
-      title={t('Edit {jobNumber}', { jobNumber: job.jobNumber })}
-      opening={opening}
-      checklistLabels={job.checklist.map(({ label }) => label)}
-      onSaved={leave}
-    />
-  );
+  return <IntakeForm title={t('Edit {jobNumber}', { jobNumber: job.jobNumber })} opening={opening} onSaved={leave} />;
 }
 
 export function EditIntakeScreen({ route }: ScreenProps<'EditIntake'>) {

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
-import { type IntakeDraft, type IntakeStep, t } from '@parchi/rules';
+import { followChecklists, type IntakeDraft, type IntakeStep, t } from '@parchi/rules';
 import { Notice } from '@parchi/widgets';
 
 import { Screen } from '../../components/Screen';
 import { useAction } from '../../hooks/useAction';
+import { useShop } from '../../hooks/useShop';
 import { failureOf } from '../../store/failure';
 import { saveDraft } from '../../store/intake';
 import { useAppDispatch, useAppSelector } from '../../store/store';
@@ -23,16 +24,17 @@ import { useIntakeFlow } from './useIntakeFlow';
 interface Props {
   title: string;
   opening: IntakeDraft;
-  checklistLabels: string[];
   actions?: ReactNode;
   onSaved: () => void;
 }
 
 /** The four steps, for a new job and for a correction alike. */
-export function IntakeForm({ title, opening, checklistLabels, actions, onSaved }: Props) {
+export function IntakeForm({ title, opening, actions, onSaved }: Props) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const { controls, step, showsErrors, showFlaw } = useIntakeFlow(opening);
+  const { checklists } = useShop();
+  const [labelled] = useState(() => ({ ...opening, ...followChecklists(opening, checklists) }));
+  const { controls, step, showsErrors, showFlaw } = useIntakeFlow(labelled);
   const storageFailure = useAppSelector(({ drafts }) => drafts.storageFailure);
 
   const save = useAction(t('The job was not saved. What you typed is still here.'), async () => {
@@ -50,7 +52,7 @@ export function IntakeForm({ title, opening, checklistLabels, actions, onSaved }
     customer: <CustomerStep />,
     device: <DeviceStep />,
     photos: <PhotosStep />,
-    checklist: <ChecklistStep labels={checklistLabels} />,
+    checklist: <ChecklistStep />,
   };
 
   return (
@@ -66,7 +68,7 @@ export function IntakeForm({ title, opening, checklistLabels, actions, onSaved }
             </>
           }
           contentKey={step}
-          footer={<IntakeFooter step={step} checklistLabels={checklistLabels} onSave={save} />}
+          footer={<IntakeFooter step={step} onSave={save} />}
         >
           {storageFailure && (
             <Notice

@@ -4,7 +4,6 @@ import { blankDraft, t } from '@parchi/rules';
 import { IconButton, useAsk } from '@parchi/widgets';
 
 import { newId } from '../../device/ids';
-import { useShop } from '../../hooks/useShop';
 import type { ScreenProps } from '../../navigation/routes';
 import { begunDraft } from '../../store/drafts';
 import { closeDraft } from '../../store/intake';
@@ -16,7 +15,6 @@ import { IntakeForm } from './IntakeForm';
 export function NewJobScreen({ navigation }: ScreenProps<'NewJob'>) {
   const store = useAppStore();
   const ask = useAsk();
-  const { checklistLabels } = useShop();
   const [opening] = useState(() => begunDraft(store.getState()) ?? blankDraft(newId()));
 
   async function discard() {
@@ -39,7 +37,6 @@ export function NewJobScreen({ navigation }: ScreenProps<'NewJob'>) {
     <IntakeForm
       title={t('New job')}
       opening={opening}
-      checklistLabels={checklistLabels}
       actions={<IconButton label={t('Discard draft')} icon="trash-can-outline" onPress={discard} />}
       onSaved={openJob}
     />

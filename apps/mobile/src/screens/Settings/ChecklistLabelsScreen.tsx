@@ -1,5 +1,15 @@
-import { DEFAULT_CHECKLIST_LABELS, defineForm, parseChecklistLabel, t } from '@parchi/rules';
-import { Field, Text } from '@parchi/widgets';
+import { useState } from 'react';
+
+import {
+  CHECKLIST_NAMES,
+  checklistFields,
+  DEVICE_KINDS,
+  type DeviceKind,
+  parseChecklists,
+  t,
+  typedChecklists,
+} from '@parchi/rules';
+import { ChipChoice, Field, Text } from '@parchi/widgets';
 
 import { useForm } from '../../hooks/useForm';
 import { useShop } from '../../hooks/useShop';
@@ -7,31 +17,42 @@ import { recordsApi } from '../../store/recordsApi';
 
 import { SettingsForm } from './SettingsForm';
 
-const NAMES = DEFAULT_CHECKLIST_LABELS.map((_label, index) => `item${index + 1}`);
-const byName = <Value,>(valueAt: (index: number) => Value) =>
-  Object.fromEntries(NAMES.map((name, index) => [name, valueAt(index)]));
-const parseLabels = defineForm(byName(() => parseChecklistLabel));
-
 export function ChecklistLabelsScreen() {
-  const { checklistLabels } = useShop();
+  const { checklists } = useShop();
   const form = useForm(
-    parseLabels,
-    byName((index) => checklistLabels[index] ?? ''),
+    (typed: Record<string, string>) => parseChecklists(typed, checklists),
+    typedChecklists(checklists),
   );
+  const [kind, setKind] = useState<DeviceKind>('phone');
   const [updateShop] = recordsApi.useUpdateShopMutation();
+  const names = checklistFields(kind);
+
+  function submit() {
+    const flawed = [kind, ...DEVICE_KINDS].find((shown) => checklistFields(shown).some(form.errorOf));
+    if (flawed) setKind(flawed);
+    return form.submit();
+  }
+
   return (
     <SettingsForm
       title={t('Checklist')}
-      form={form}
-      store={(labels) => updateShop({ checklistLabels: Object.values(labels) })}
+      form={{ ...form, submit }}
+      store={(values) => updateShop({ checklists: values })}
     >
+      <ChipChoice
+        label={t('Kind of device')}
+        options={DEVICE_KINDS}
+        labels={CHECKLIST_NAMES}
+        value={kind}
+        onChange={setKind}
+      />
       <Text tone="secondary">{t('New jobs use these labels. Earlier jobs keep theirs.')}</Text>
-      {NAMES.map((name, index) => (
+      {names.map((name, index) => (
         <Field
           key={name}
           {...form.field(name)}
           label={t('Item {number}', { number: index + 1 })}
-          onSubmitEditing={() => form.focus(NAMES[index + 1])}
+          onSubmitEditing={() => form.focus(names[index + 1])}
         />
       ))}
     </SettingsForm>

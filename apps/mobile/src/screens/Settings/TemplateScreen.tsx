@@ -1,7 +1,6 @@
 import { useRef } from 'react';
 
 import {
-  blankChecklist,
   defaultTemplate,
   defineForm,
   formatJobNumber,
@@ -15,7 +14,6 @@ import {
   STAGE_LABELS,
   t,
   templateOf,
-  withLabels,
 } from '@parchi/rules';
 import { Button, Card, Chip, ChipGroup, Field, Text } from '@parchi/widgets';
 
@@ -37,10 +35,11 @@ const exampleJob = (shop: Shop, kind: MessageKind): MessageSubject => ({
   status: kind === 'cancelled' ? kind : 'in_repair',
   estimatedCost: 200_000,
   paid: 50_000,
-  checklist: withLabels(
-    blankChecklist().map((entry, position) => ({ ...entry, state: position === 2 ? 'faulty' : 'ok' })),
-    shop.checklistLabels,
-  ),
+  checklist: shop.checklists.phone.map((item, position) => ({
+    ...item,
+    state: position === 2 ? 'faulty' : 'ok',
+    note: '',
+  })),
 });
 
 export function TemplateScreen({ route }: ScreenProps<'Template'>) {

@@ -1,8 +1,9 @@
 import type { Migration } from '../migrations';
 
+import { CHECKLIST } from './checklist';
 import { INTAKE } from './intake';
 import { MONEY } from './money';
 import { REGISTER } from './register';
 
 /** One file for each part of the product, in the order in which they run. */
-export const SCHEMA_2: Migration[] = [INTAKE, REGISTER, MONEY];
+export const SCHEMA_2: Migration[] = [CHECKLIST, INTAKE, REGISTER, MONEY];

@@ -1,59 +1,37 @@
 import { StyleSheet, View } from 'react-native';
 
-import { CHECK_LABELS, CHECK_STATES, type ChecklistEntry, parseFaultNote, t } from '@parchi/rules';
-import { Field, HStack, SegmentedRadio, space, Text } from '@parchi/widgets';
+import { CHECKLIST_NAMES, chooseChecklist, DEVICE_KINDS, deviceKindOf, t } from '@parchi/rules';
+import { ChipChoice, colors, space } from '@parchi/widgets';
 
-import { CHECK_LOOK } from '../../../components/statusLook';
-import { draftActions } from '../../../store/drafts';
-import { useAppDispatch } from '../../../store/store';
-import { useDraft, useIntake } from '../draftContext';
+import { useDraft } from '../draftContext';
+import { checksOf, useDraftRule } from '../useChecklist';
 
-function ChecklistRow({ label, position }: { label: string; position: number }) {
-  const { kind } = useIntake();
-  const dispatch = useAppDispatch();
-  const entry = useDraft((draft) => draft.checklist[position]);
-  if (!entry) return null;
-  const change = (changes: Partial<ChecklistEntry>) =>
-    dispatch(draftActions.checked({ kind, positions: [position], entry: changes }));
+import { ChecklistRow } from './ChecklistRow';
 
-  return (
-    <>
-      <HStack>
-        <Text kind="label" style={styles.label}>
-          {label}
-        </Text>
-        <SegmentedRadio
-          label={label}
-          options={CHECK_STATES}
-          labels={CHECK_LABELS}
-          looks={CHECK_LOOK}
-          value={entry.state}
-          onChange={(state) => change({ state })}
-        />
-      </HStack>
-      {entry.state === 'faulty' && (
-        <Field
-          label={t('Note on {label}', { label })}
-          value={entry.note}
-          onChangeText={(note) => change({ note })}
-          error={parseFaultNote(entry.note).error}
-        />
-      )}
-    </>
-  );
-}
-
-export function ChecklistStep({ labels }: { labels: string[] }) {
+export function ChecklistStep() {
+  const apply = useDraftRule();
+  const kind = useDraft(deviceKindOf);
+  const keys = useDraft((draft) => checksOf(draft).map(({ key }) => key));
   return (
     <View style={styles.list}>
-      {labels.map((label, position) => (
-        <ChecklistRow key={position} label={label} position={position} />
+      <View style={styles.sets}>
+        <ChipChoice
+          label={t('Kind of device')}
+          options={DEVICE_KINDS}
+          labels={CHECKLIST_NAMES}
+          value={kind}
+          onChange={(chosen) => apply((draft) => chooseChecklist(draft, chosen))}
+        />
+      </View>
+      {keys.map((key, position) => (
+        <ChecklistRow key={key} position={position} />
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { gap: space.xs },
-  label: { flexGrow: 1, flexBasis: 80 },
+  // Out to the page's edges, since twelve rows need all the room there is.
+  list: { flexGrow: 1, margin: -space.m, backgroundColor: colors.card },
+  sets: { paddingHorizontal: space.m, backgroundColor: colors.page },
 });

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import type { View } from 'react-native';
 
 import { INTAKE_STEPS, type IntakeStep, t } from '@parchi/rules';
@@ -10,14 +10,12 @@ import { RestOk } from './RestOk';
 
 interface Props {
   step: IntakeStep;
-  checklistLabels: string[];
   onSave: () => void;
 }
 
-export function IntakeFooter({ step, checklistLabels, onSave }: Props) {
+export function IntakeFooter({ step, onSave }: Props) {
   const { kind, change, next } = useIntake();
   const previous = INTAKE_STEPS[INTAKE_STEPS.indexOf(step) - 1];
-  const [marked, setMarked] = useState<number[]>([]);
   const isLast = step === 'checklist';
   const canSave = isLast || kind === 'edit';
 
@@ -29,7 +27,7 @@ export function IntakeFooter({ step, checklistLabels, onSave }: Props) {
 
   return (
     <>
-      {isLast && <RestOk labels={checklistLabels} marked={marked} setMarked={setMarked} />}
+      {isLast && <RestOk />}
       <HStack>
         {previous && <Button label={t('Back')} onPress={() => change({ step: previous })} />}
         {!isLast && (

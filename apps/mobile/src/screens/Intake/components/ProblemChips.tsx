@@ -1,25 +1,46 @@
 import { useMemo } from 'react';
 
-import { hasProblem, problemChips, t, toggleProblem } from '@parchi/rules';
+import { deviceKindOf, problemChips, problemKey, problemKeys, t, tapProblem } from '@parchi/rules';
 import { Chip, ChipGroup } from '@parchi/widgets';
 
 import { recordsApi } from '../../../store/recordsApi';
-import { useAppStore } from '../../../store/store';
 import { useDraft, useIntake } from '../draftContext';
+import { useDraftRule } from '../useChecklist';
 
-export function ProblemChips() {
-  const { change, select } = useIntake();
-  const store = useAppStore();
+import { MarksAtOdds } from './MarksAtOdds';
+
+interface Props {
+  oneLine?: boolean;
+  /** Called after a chip is turned on. */
+  onChosen?: () => void;
+}
+
+export function ProblemChips({ oneLine, onChosen }: Props) {
+  const isCorrection = useIntake().kind === 'edit';
+  const apply = useDraftRule();
+  const kind = useDraft(deviceKindOf);
   const { data: frequent } = recordsApi.useFrequentProblemsQuery();
-  const chips = useMemo(() => problemChips(frequent ?? []), [frequent]);
-  const chosen = useDraft(({ problem }) => chips.filter((chip) => hasProblem(problem, chip)));
-  const toggle = (chip: string) => change({ problem: toggleProblem(select(store.getState()).problem, chip) });
+  const chips = useMemo(
+    () => problemChips(frequent ?? [], kind).map((label) => ({ label, key: problemKey(label) })),
+    [frequent, kind],
+  );
+  const chosen = useDraft(({ problem }) =>
+    problemKeys(problem).filter((key) => chips.some((chip) => chip.key === key)),
+  );
+
+  function tap({ label, key }: (typeof chips)[number]) {
+    apply((draft) => tapProblem(draft, label));
+    if (!chosen.includes(key)) onChosen?.();
+  }
 
   return (
-    <ChipGroup label={t('Common faults')}>
-      {chips.map((chip) => (
-        <Chip key={chip} label={chip} chosen={chosen.includes(chip)} onPress={() => toggle(chip)} />
-      ))}
-    </ChipGroup>
+    <>
+      <ChipGroup label={t('Common faults')} oneLine={oneLine}>
+        {chips.map((chip) => (
+          <Chip key={chip.key} label={chip.label} chosen={chosen.includes(chip.key)} onPress={() => tap(chip)} />
+        ))}
+      </ChipGroup>
+      {isCorrection && <MarksAtOdds />}
+    </>
   );
 }

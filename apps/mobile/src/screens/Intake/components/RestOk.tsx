@@ -1,48 +1,44 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, type View } from 'react-native';
 
-import { type CheckState, summariseChecklist, t, untestableReason, withLabels } from '@parchi/rules';
-import { Button, HStack, Text, useAsk } from '@parchi/widgets';
+import {
+  checkLabel,
+  leftByRestOk,
+  markRestOk,
+  restOf,
+  summariseChecklist,
+  t,
+  undoRestOk,
+  untestableReason,
+} from '@parchi/rules';
+import { Button, HStack, Notice, Text, useAsk } from '@parchi/widgets';
 
-import { draftActions } from '../../../store/drafts';
-import { useAppDispatch } from '../../../store/store';
-import { useDraft, useIntake } from '../draftContext';
+import { useDraft } from '../draftContext';
+import { checksOf, useDraftRule } from '../useChecklist';
 
-interface Props {
-  labels: string[];
-  /** The items that Rest OK has set, kept above so that Undo outlasts a visit to another step. */
-  marked: number[];
-  setMarked: (positions: number[]) => void;
-}
-
-export function RestOk({ labels, marked, setMarked }: Props) {
-  const { kind } = useIntake();
-  const dispatch = useAppDispatch();
+export function RestOk() {
+  const apply = useDraftRule();
   const ask = useAsk();
-  const checklist = useDraft((draft) => draft.checklist);
+  const checks = useDraft(checksOf);
   const problem = useDraft((draft) => draft.problem);
-
-  const positionsIn = (state: CheckState) =>
-    checklist.flatMap((entry, position) => (entry.state === state ? position : []));
-  const mark = (positions: number[], state: CheckState) =>
-    dispatch(draftActions.checked({ kind, positions, entry: { state } }));
-  const rest = positionsIn('unchecked');
-  const undoable = positionsIn('ok').filter((position) => marked.includes(position));
+  const canUndo = checks.some(({ by }) => by === 'rest');
+  const [tried, setTried] = useState(false);
+  const left = tried || canUndo ? leftByRestOk(checks).map((check) => checkLabel(check)) : [];
 
   async function markRest() {
-    const title = untestableReason(withLabels(checklist, labels), problem);
+    const title = restOf(checks).length > 0 && untestableReason(checks, problem);
     if (title) {
       const text = t('A dead device cannot be tested. Marking the rest OK says that they worked when it came in.');
       const question = { title, text, dismiss: t('Leave them not checked') };
       if (!(await ask({ ...question, choices: { mark: t('Mark the rest OK') } }))) return;
     }
-    setMarked([...undoable, ...rest]);
-    mark(rest, 'ok');
+    setTried(true);
+    apply(markRestOk);
   }
 
   function undo() {
-    mark(undoable, 'unchecked');
-    setMarked([]);
+    setTried(false);
+    apply(undoRestOk);
   }
 
   // A keyboard starts from the summary: Tab reaches Rest OK, and one Return too many claims nothing.
@@ -50,13 +46,21 @@ export function RestOk({ labels, marked, setMarked }: Props) {
   useEffect(() => summary.current?.focus(), []);
 
   return (
-    <HStack ref={summary} tabIndex={-1} style={styles.row}>
-      <Text role="status" kind="label" style={styles.summary}>
-        {summariseChecklist(checklist)}
-      </Text>
-      {undoable.length > 0 && <Button label={t('Undo')} look="plain" onPress={undo} />}
-      <Button label={t('Rest OK')} icon="check-all" tone="good" onPress={markRest} />
-    </HStack>
+    <>
+      {left.length > 0 && (
+        <Notice
+          tone="warning"
+          text={t('Check yourself, as the problem names it: {labels}', { labels: left.join(', ') })}
+        />
+      )}
+      <HStack ref={summary} tabIndex={-1} style={styles.row}>
+        <Text role="status" kind="label" style={styles.summary}>
+          {summariseChecklist(checks)}
+        </Text>
+        {canUndo && <Button label={t('Undo')} look="plain" onPress={undo} />}
+        <Button label={t('Rest OK')} icon="check-all" tone="good" onPress={markRest} />
+      </HStack>
+    </>
   );
 }
 

@@ -1,34 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import {
-  CHECK_LABELS,
-  type CheckState,
-  formatDateTime,
-  inState,
-  type Job,
-  lastChangeOf,
-  msg,
-  PHOTO_SLOTS,
-  SLOT_LABELS,
-  summariseChecklist,
-  t,
-} from '@parchi/rules';
-import { Card, HStack, Notice, space, Text, ThemedIcon } from '@parchi/widgets';
+import { formatDateTime, type Job, lastChangeOf, msg, PHOTO_SLOTS, SLOT_LABELS, t } from '@parchi/rules';
+import { Card, HStack, Notice, Text } from '@parchi/widgets';
 
 import { Thumbnail } from '../../../components/PhotoView';
-import { CHECK_LOOK } from '../../../components/statusLook';
 
-function CheckLine({ state, items }: { state: CheckState; items: string }) {
-  const look = CHECK_LOOK[state];
-  return (
-    <View style={styles.line}>
-      <ThemedIcon name={look.icon} tone={look.tone} size={20} />
-      <Text kind={state === 'faulty' ? 'label' : 'caption'} tone={state === 'faulty' ? 'danger' : 'text'}>
-        {items}
-      </Text>
-    </View>
-  );
-}
+import { ChecklistSummary } from './ChecklistSummary';
 
 const CHANGED_LATER = {
   checklist: msg('The checklist changed after intake, on {date}.'),
@@ -45,18 +22,7 @@ export function ConditionPanel({ job }: { job: Job }) {
   const photos = PHOTO_SLOTS.flatMap((slot) => job.photos.filter((photo) => photo.slot === slot));
   return (
     <Card title={t('Condition at intake')}>
-      <Text>{summariseChecklist(job.checklist)}</Text>
-      {inState(job.checklist, 'faulty').map(({ label, note }, index) => (
-        <CheckLine key={index} state="faulty" items={`${label}: ${CHECK_LABELS.faulty}${note ? ` (${note})` : ''}`} />
-      ))}
-      {(['unchecked', 'ok'] as const).map((state) => {
-        const labels = inState(job.checklist, state).map(({ label }) => label);
-        return (
-          labels.length > 0 && (
-            <CheckLine key={state} state={state} items={`${CHECK_LABELS[state]}: ${labels.join(', ')}`} />
-          )
-        );
-      })}
+      <ChecklistSummary checklist={job.checklist} />
       <LaterChange job={job} of="checklist" />
       <HStack>
         {photos.map((photo) => (
@@ -72,5 +38,3 @@ export function ConditionPanel({ job }: { job: Job }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ line: { flexDirection: 'row', gap: space.s } });

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  CHECK_LABELS,
+  checkLabel,
+  type CheckState,
+  inState,
+  type LabelledCheck,
+  summariseChecklist,
+  t,
+} from '@parchi/rules';
+import { space, Text, ThemedIcon, Touchable } from '@parchi/widgets';
+
+import { CHECK_LOOK } from '../../../components/statusLook';
+
+function CheckLine({ state, text }: { state: CheckState; text: string }) {
+  const look = CHECK_LOOK[state];
+  return (
+    <View style={styles.line}>
+      <ThemedIcon name={look.icon} tone={look.tone} size={20} />
+      <Text kind={state === 'faulty' ? 'label' : 'caption'} tone={state === 'faulty' ? 'danger' : 'text'}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+function ItemsIn({ state, checklist }: { state: CheckState; checklist: LabelledCheck[] }) {
+  const labels = inState(checklist, state).map((check) => checkLabel(check));
+  return labels.length > 0 && <CheckLine state={state} text={`${CHECK_LABELS[state]}: ${labels.join(', ')}`} />;
+}
+
+/** Faults and what was not checked stand out. The OK items are folded into their count, which opens them. */
+export function ChecklistSummary({ checklist }: { checklist: LabelledCheck[] }) {
+  const [open, setOpen] = useState(false);
+  const counts = <Text style={styles.counts}>{summariseChecklist(checklist)}</Text>;
+  return (
+    <>
+      {inState(checklist, 'ok').length === 0 ? (
+        counts
+      ) : (
+        <Touchable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.fold}>
+          {counts}
+          <Text kind="caption" tone="secondary">
+            {open ? t('Hide OK items') : t('Show OK items')}
+          </Text>
+          <ThemedIcon name={open ? 'chevron-up' : 'chevron-down'} tone="secondary" />
+        </Touchable>
+      )}
+      {inState(checklist, 'faulty').map((check, index) => (
+        <CheckLine
+          key={index}
+          state="faulty"
+          text={`${checkLabel(check)}: ${CHECK_LABELS.faulty}${check.note && ` (${check.note})`}`}
+        />
+      ))}
+      <ItemsIn state="unchecked" checklist={checklist} />
+      {open && <ItemsIn state="ok" checklist={checklist} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', gap: space.s },
+  fold: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginVertical: -6 },
+  counts: { flexGrow: 1 },
+});

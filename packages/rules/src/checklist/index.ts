@@ -1,0 +1,7 @@
+export * from './deviceKind';
+export * from './draftChecklist';
+export * from './draftChecks';
+export * from './items';
+export * from './labels';
+export * from './labelsForm';
+export * from './marking';

@@ -1,0 +1,63 @@
+// Each gives the changes that one action makes to a draft.
+import type { IntakeDraft } from '../intake/draft';
+import { builtInProblem, toggleProblem } from '../intake/problems';
+import type { ChecklistEntry } from '../model';
+
+import { DEVICE_KINDS, type DeviceKind } from './deviceKind';
+import { builtInProblemsIn, type DraftChecklist, type Mark } from './draftChecklist';
+import { draftChecks, restOf } from './draftChecks';
+import { type Checklists, itemOf } from './items';
+import { hasEqualLabels } from './labels';
+
+const changing = ({ checklist }: IntakeDraft, changes: Partial<DraftChecklist>) => ({
+  checklist: { ...checklist, ...changes },
+});
+
+function marking(draft: IntakeDraft, marks: Mark[]) {
+  const others = draft.checklist.marks.filter(({ key }) => !marks.some((mark) => mark.key === key));
+  return changing(draft, { marks: [...others, ...marks] });
+}
+
+/** A note on a chip's mark makes the mark the operator's own, so that taking the chip away loses no typing. */
+export const markItem = (draft: IntakeDraft, key: string, entry: Partial<ChecklistEntry>) =>
+  marking(
+    draft,
+    draftChecks(draft)
+      .filter((check) => check.key === key)
+      .map(({ state, note }) => ({ key, state, note, ...entry, by: 'operator' })),
+  );
+
+export const markRestOk = (draft: IntakeDraft) =>
+  marking(
+    draft,
+    restOf(draftChecks(draft)).map(({ key, note }) => ({ key, state: 'ok', note, by: 'rest' })),
+  );
+
+export const undoRestOk = (draft: IntakeDraft) =>
+  changing(draft, { marks: draft.checklist.marks.filter(({ by }) => by !== 'rest') });
+
+/** Marks stay with their items, so those that both sets have carry over, and the others return with their set. */
+export const chooseChecklist = (draft: IntakeDraft, kind: DeviceKind) => changing(draft, { kind });
+
+/** The shop's own chips are words that were once typed, and claim no more than those. */
+export function tapProblem(draft: IntakeDraft, chip: string) {
+  const problem = toggleProblem(draft.problem, chip);
+  const id = builtInProblem(chip);
+  const tapped = [...new Set([...draft.checklist.tapped, ...(id ? [id] : [])])];
+  // A correction remembers a chip that was taken away, to ask about the mark that it left.
+  const kept = draft.editing ? tapped : builtInProblemsIn(problem).filter((present) => tapped.includes(present));
+  return { problem, ...changing(draft, { tapped: kept }) };
+}
+
+/** Takes in the shop's present labels. A marked item keeps its own, and so do all where that would repeat a label. */
+export function followChecklists(draft: IntakeDraft, present: Checklists) {
+  const sets = { ...draft.checklist.sets };
+  for (const kind of DEVICE_KINDS) {
+    if (draft.editing && kind === draft.checklist.kind) continue;
+    const items = draftChecks(draft, kind).map((check, position) =>
+      check.by ? itemOf(check) : (present[kind][position] ?? check),
+    );
+    if (!hasEqualLabels(items) || hasEqualLabels(present[kind])) sets[kind] = items;
+  }
+  return changing(draft, { sets });
+}
