@@ -3,7 +3,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
 
 import { t } from '@parchi/rules';
-import { colors, IconButton, Page, radius, space, Text } from '@parchi/widgets';
+import { Button, colors, IconButton, Notice, Page, radius, space, Text } from '@parchi/widgets';
 
 import { prepareBarcodeDecoder } from '../device/barcodeDecoder';
 
@@ -15,7 +15,10 @@ interface Props {
   title: string;
   hint: string;
   barcodeTypes: BarcodeType[];
-  /** Called for every code in view, again and again. A browser keeps the first function given, so it must read no state. */
+  /**
+   * Called again and again for the codes in view, of which Android gives only one a frame. A browser keeps the first
+   * function given, so it must read no state.
+   */
   onCode: (code: string) => void;
   onClose: () => void;
   /** The way to type the code instead. */
@@ -26,23 +29,24 @@ interface Props {
 function useCamera() {
   const [permission, , recheck] = useCameraPermissions({ request: true, get: false });
   const [broken, setBroken] = useState(false);
-  const refused = permission !== null && (!permission.granted || broken);
+  const refused = permission?.granted === false;
+  const restart = () => setBroken(false);
 
   useEffect(() => {
-    if (!refused) return;
+    if (!refused && !broken) return;
     const listener = AppState.addEventListener('change', (state) => {
       if (state !== 'active') return;
       setBroken(false);
       void recheck();
     });
     return () => listener.remove();
-  }, [refused, recheck]);
+  }, [refused, broken, recheck]);
 
-  return { live: permission !== null && !refused, refused, onMountError: () => setBroken(true) };
+  return { live: permission?.granted && !broken, refused, broken, restart, onMountError: () => setBroken(true) };
 }
 
 export function Scanner({ title, hint, barcodeTypes, onCode, onClose, footer }: Props) {
-  const { live, refused, onMountError } = useCamera();
+  const { live, refused, broken, restart, onMountError } = useCamera();
   const [torch, setTorch] = useState(false);
 
   return (
@@ -77,7 +81,16 @@ export function Scanner({ title, hint, barcodeTypes, onCode, onClose, footer }: 
             </Text>
           </>
         )}
-        {refused && <CameraRefused meanwhile={t('You can also type the number.')} />}
+        {refused && <CameraRefused permission="camera" meanwhile={t('You can also type the number.')} />}
+        {broken && (
+          <Notice
+            tone="warning"
+            icon="camera-off-outline"
+            text={t('The camera is not available. Another app may be using it. You can also type the number.')}
+          >
+            <Button look="plain" label={t('Try again')} onPress={restart} />
+          </Notice>
+        )}
       </View>
     </Page>
   );

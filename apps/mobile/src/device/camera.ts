@@ -1,51 +1,38 @@
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
-  getPendingResultAsync,
-  type ImagePickerAsset,
   launchCameraAsync,
   requestCameraPermissionsAsync,
+  requestMediaLibraryPermissionsAsync,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { Refusal, t } from '@parchi/rules';
 
-import { discardCameraLeftovers, discardTemporary, keepFile } from './files';
+import { discardTemporary, keepFile } from './files';
+import { shrinkPicture } from './picture';
 
-export type Shot = Pick<ImagePickerAsset, 'uri' | 'width' | 'height'>;
+export type CameraPermission = 'camera' | 'storage';
 
-/** Enough to show a hairline crack, at about a tenth of the camera's file size. */
-const LONGEST_SIDE = 1600;
-const JPEG_QUALITY = 0.7;
+const ANDROID_10 = 29;
+const WRITE_ONLY = true;
 
-export const mayUseCamera = async () => (await requestCameraPermissionsAsync()).granted;
-
-export async function takeShot(): Promise<Shot | undefined> {
-  return (await launchCameraAsync({ mediaTypes: ['images'] })).assets?.[0];
+/** Asks for what a photo needs, and gives the permission that was refused, if any. */
+export async function askForCamera(): Promise<CameraPermission | undefined> {
+  if (!(await requestCameraPermissionsAsync()).granted) return 'camera';
+  const needsStorage = Platform.OS === 'android' && Platform.Version < ANDROID_10;
+  if (needsStorage && !(await requestMediaLibraryPermissionsAsync(WRITE_ONLY)).granted) return 'storage';
+  return undefined;
 }
 
-/** The picture taken while Android had killed the app behind the camera, if it kept one. */
-export async function recoverShot(): Promise<Shot | undefined> {
-  const result = await getPendingResultAsync();
-  const shot = result && 'assets' in result ? result.assets?.[0] : undefined;
-  discardCameraLeftovers(shot?.uri);
-  return shot;
-}
+/** Gives the picture's temporary address, or undefined if the operator backed out. */
+export const takeShot = async () => (await launchCameraAsync({ mediaTypes: ['images'] })).assets?.[0]?.uri;
 
 /** Shrinks and re-encodes, which also drops the location, and leaves no copy of the original behind. */
-export async function keepShot(shot: Shot, filePath: string) {
-  const editor = ImageManipulator.manipulate(shot.uri);
-  if (Math.max(shot.width, shot.height) > LONGEST_SIDE) {
-    editor.resize(shot.width > shot.height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE });
-  }
-  try {
-    const image = await editor.renderAsync().catch(() => {
-      throw new Refusal(t('It could not be read as a picture.'));
-    });
-    const { uri } = await image
-      .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
-      .finally(() => image.release());
-    await keepFile(uri, filePath).finally(() => discardTemporary(uri));
-  } finally {
-    editor.release();
-    discardTemporary(shot.uri);
-  }
+export async function keepShot(shotUri: string, filePath: string) {
+  const picture = await shrinkPicture(shotUri)
+    .catch((cause: unknown) => {
+      throw new Refusal(t('It could not be read as a picture.'), { cause });
+    })
+    .finally(() => discardTemporary(shotUri));
+  const uri = await picture.save();
+  await keepFile(uri, filePath).finally(() => discardTemporary(uri));
 }

@@ -1,4 +1,6 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
+
+import { isWholeJpeg } from './jpeg';
 
 const stored = (filePath: string) => new File(Paths.document, filePath);
 
@@ -6,14 +8,11 @@ function deleteIfThere(file: File) {
   if (file.exists) file.delete();
 }
 
-const JPEG_END = [0xff, 0xd9];
-
 /** Moves a JPEG that was just written into the document directory. */
 export async function keepFile(temporaryUri: string, filePath: string): Promise<void> {
   const source = new File(temporaryUri);
   // On a full disk, expo-image-manipulator on Android reports success and leaves the part that fitted.
-  const ending = (await source.bytes()).slice(-JPEG_END.length);
-  if (ending.join() !== JPEG_END.join()) throw new Error('No space was left for the whole photo');
+  if (!isWholeJpeg(await source.bytes())) throw new Error('No space was left for the whole photo');
   const target = stored(filePath);
   target.parentDirectory.create({ intermediates: true, idempotent: true });
   await source.move(target);
@@ -39,15 +38,6 @@ export async function deleteFile(filePath: string): Promise<void> {
 
 export function discardTemporary(uri: string): void {
   deleteIfThere(new File(uri));
-}
-
-/** Deletes what the camera's libraries had in the cache when the app was killed, apart from one picture. */
-export function discardCameraLeftovers(keptUri?: string): void {
-  for (const name of ['ImagePicker', 'ImageManipulator']) {
-    const folder = new Directory(Paths.cache, name);
-    const leftovers = folder.exists ? folder.list() : [];
-    for (const leftover of leftovers) if (!keptUri?.endsWith(`/${leftover.name}`)) leftover.delete();
-  }
 }
 
 /** An address that an image can show, until it is released. */

@@ -19,9 +19,6 @@ export const deleteFile = (filePath: string): Promise<void> => del(filePath, doc
 
 export const discardTemporary = (uri: string): void => URL.revokeObjectURL(uri);
 
-/** A picture's temporary address dies with its page. */
-export function discardCameraLeftovers(_keptUri?: string): void {}
-
 export async function showFile(filePath: string): Promise<{ uri: string; release(): void }> {
   const uri = URL.createObjectURL((await get<Blob>(filePath, documents)) ?? new Blob());
   return { uri, release: () => URL.revokeObjectURL(uri) };

@@ -1,7 +1,8 @@
 import { createQueue, reservePhoto, sweepLooseFiles } from '@parchi/records';
 import type { PhotoTarget } from '@parchi/rules';
 
-import { keepShot, recoverShot, type Shot, takeShot } from '../device/camera';
+import { keepShot, takeShot } from '../device/camera';
+import { clearCameraCache, findUnclaimedShot } from '../device/cameraCache';
 import { deleteFile } from '../device/files';
 
 import { draftActions, type DraftKind } from './drafts';
@@ -22,7 +23,7 @@ export const tidyFiles =
     }).catch(logError);
 
 const keepPhotoFor =
-  (kind: DraftKind, target: PhotoTarget, getShot: () => Promise<Shot | undefined>): Thunk =>
+  (kind: DraftKind, target: PhotoTarget, getShot: () => Promise<string | undefined>): Thunk =>
   async (dispatch, getState, { database }) => {
     const jobId = getState().drafts[kind]?.jobId;
     try {
@@ -45,10 +46,18 @@ export const takePhoto =
   (kind: DraftKind, target: PhotoTarget): Thunk =>
   (dispatch) => {
     dispatch(draftActions.changed({ kind, changes: { atCamera: target } }));
-    return dispatch(keepPhotoFor(kind, target, () => dispatch(flushDrafts()).then(takeShot)));
+    async function prepare() {
+      // Whatever is in the cache after a kill is then this picture.
+      clearCameraCache();
+      await dispatch(flushDrafts());
+    }
+    return dispatch(keepPhotoFor(kind, target, () => withFiles(prepare).then(takeShot)));
   };
 
-export const recoverPhoto = (kind: DraftKind, target: PhotoTarget) => keepPhotoFor(kind, target, recoverShot);
+export const recoverPhoto =
+  (kind: DraftKind, target: PhotoTarget): Thunk =>
+  (dispatch) =>
+    dispatch(keepPhotoFor(kind, target, findUnclaimedShot)).finally(clearCameraCache);
 
 export const removePhoto =
   (kind: DraftKind, photoId: string): Thunk =>

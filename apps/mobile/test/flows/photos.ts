@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { Directory, Paths } from 'expo-file-system';
 import { ActionSheetIOS, Linking, Platform } from 'react-native';
 
-import { camera, readPicture } from '../support/nativeCamera';
+import { bitmaps, camera, imagePicker, readPicture } from '../support/nativeCamera';
 import {
   beginIntake,
   expectHeading,
@@ -27,7 +27,7 @@ beforeEach(async () => {
   await beginIntake();
 });
 
-test('a photo is shrunk, loses its location, and leaves no copy in the cache', async () => {
+test('a photo is shrunk, loses its location, and leaves no copy in the cache or in memory', async () => {
   const sizes = { front: [3000, 4000, 1200, 1600], back: [4000, 2000, 1600, 800], screen: [640, 480, 640, 480] };
   for (const [slot, [width, height, keptWidth, keptHeight]] of Object.entries(sizes)) {
     camera.shoot = async () => ({ width, height });
@@ -36,6 +36,7 @@ test('a photo is shrunk, loses its location, and leaves no copy in the cache', a
     expect(kept).toEqual({ width: keptWidth, height: keptHeight, format: 'jpeg' });
   }
   expect(filesIn(Paths.cache)).toEqual([]);
+  expect(bitmaps.held).toBe(0);
 });
 
 test('a photo is found after an update has moved the document directory', async () => {
@@ -106,6 +107,25 @@ test('a refused camera links to the settings, and works once it is allowed', asy
   expect(allFiles()).toEqual([shown('Front photo')]);
 });
 
+onAndroid('only Android 8 and 9 are asked for storage, and a refusal is explained', async () => {
+  const askForStorage = imagePicker.requestMediaLibraryPermissionsAsync;
+  const version = jest.spyOn(Platform, 'Version', 'get').mockReturnValue(29);
+  camera.storageAllowed = false;
+  await tap('Take front photo');
+  expect(askForStorage).not.toHaveBeenCalled();
+
+  version.mockReturnValue(28);
+  await tap('Take back photo');
+  expectText(/opens the camera only if Parchi may use storage/);
+  expect(field('Open settings')).toBeOnTheScreen();
+
+  camera.storageAllowed = true;
+  await tap('Take back photo');
+  version.mockRestore();
+  expect(askForStorage).toHaveBeenLastCalledWith(true);
+  expect(allFiles()).toEqual([shown('Front photo'), shown('Back photo')]);
+});
+
 test('on a full disk the job is saved without the photo, and says so', async () => {
   await tap('Take front photo');
   camera.diskFull = true;
@@ -120,11 +140,13 @@ test('on a full disk the job is saved without the photo, and says so', async () 
 });
 
 /** Gives the draft as it was stored when the camera opened. */
-async function killBehindCamera(pending) {
+async function killBehindCamera(picture) {
   let stored;
-  camera.shoot = () => new Promise(() => (stored = JSON.parse(rows('SELECT draft FROM drafts')[0].draft)));
+  camera.shoot = async () => {
+    stored = JSON.parse(rows('SELECT draft FROM drafts')[0].draft);
+    return { ...picture, killsApp: true };
+  };
   await tap('Take screen photo');
-  camera.pending = pending;
   await restart();
   return stored;
 }
@@ -137,11 +159,15 @@ onAndroid('killed behind the camera, the app comes back with the picture in its 
   expect(allFiles()).toEqual([shown('Screen photo')]);
 });
 
-test('killed behind the camera with no picture kept, the app comes back with the slot empty', async () => {
-  await killBehindCamera(null);
+test('killed behind the camera with no whole picture, the app comes back with the slot empty', async () => {
+  // An earlier picture that was left in the cache must not be taken for this one.
+  await imagePicker.launchCameraAsync();
 
-  expect(field('Take screen photo')).toBeOnTheScreen();
-  expect(allFiles()).toEqual([]);
+  for (const picture of [null, { width: 4000, height: 3000, cutShort: true }]) {
+    await killBehindCamera(picture);
+    expect(field('Take screen photo')).toBeOnTheScreen();
+    expect(allFiles()).toEqual([]);
+  }
   await saveIntake();
   expectText('Asha Verma');
 });

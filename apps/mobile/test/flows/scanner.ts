@@ -47,6 +47,17 @@ test('the torch goes on and off, and a card’s code opens its job and frees the
   expect(screen.queryByTestId('viewfinder', { includeHiddenElements: true })).toBeNull();
 });
 
+test('a camera that stops is not blamed on the permission, and starts again with its torch', async () => {
+  await launchShop();
+  await tap('Scan');
+  await tap('Torch');
+  act(() => void viewfinder().props.onMountError({ nativeEvent: { message: 'Camera session was reset' } }));
+  expectText(/Another app may be using it/);
+
+  await tap('Try again');
+  expect(viewfinder()).toHaveProp('enableTorch', true);
+});
+
 test('with the camera refused, the number can be typed', async () => {
   camera.allowed = false;
   await launchShop({ jobs: [{}] });

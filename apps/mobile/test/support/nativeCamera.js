@@ -1,76 +1,92 @@
 // The native halves of expo-image-picker, expo-image-manipulator and expo-camera.
-// A picture is a JPEG's two markers around a description in JSON, so that a test can read what became of it.
+// A picture is a JPEG's markers around a description in JSON, so that a test can read what became of it.
 const { File, Paths } = require('expo-file-system');
 const { createElement } = require('react');
 const { Platform } = require('react-native');
 
-const START = [0xff, 0xd8];
-const END = [0xff, 0xd9];
+// The start, an EXIF block whose thumbnail has an end marker of its own, and the start of the scan.
+const HEAD = Buffer.from('ffd8 ffe10006ffd8ffd9 ffda0002'.replaceAll(' ', ''), 'hex');
+const END = Buffer.from('ffd9', 'hex');
+const CUT_SHORT = HEAD.length + 4;
 
 const camera = {};
 const resetCamera = () =>
   Object.assign(camera, {
     allowed: true,
+    storageAllowed: true,
     diskFull: false,
     viewfinderCrashes: false,
-    pending: null,
     /** What the operator does in the camera: gives the picture's size, or null to back out. */
     shoot: async () => ({ width: 3000, height: 4000 }),
   });
 
-const readPicture = (uri) => JSON.parse(Buffer.from(new File(uri).bytesSync().slice(START.length, -END.length)));
+function readPicture(uri) {
+  const bytes = Buffer.from(new File(uri).bytesSync());
+  return JSON.parse(bytes.subarray(HEAD.length, bytes.lastIndexOf(END)));
+}
+
+const jpeg = (picture) => Buffer.concat([HEAD, Buffer.from(JSON.stringify(picture)), END]);
+/** Samsung's camera, among others, writes notes of its own after the end marker. */
+const original = (size) => Buffer.concat([jpeg({ ...size, location: '28.65,77.19' }), Buffer.from('SEFT')]);
 
 let written = 0;
-function writeInCache(folder, picture, length) {
+function writeInCache(folder, bytes) {
   const file = new File(Paths.cache, folder, `${++written}.jpg`);
   file.create({ intermediates: true });
-  file.write(Uint8Array.from([...START, ...Buffer.from(JSON.stringify(picture)), ...END].slice(0, length)));
+  file.write(bytes);
   return file;
 }
 
-const permission = async () => ({ granted: camera.allowed, status: camera.allowed ? 'granted' : 'denied' });
+const answer = (granted) => ({ granted, status: granted ? 'granted' : 'denied' });
+const permission = async () => answer(camera.allowed);
 const permissions = { getCameraPermissionsAsync: permission, requestCameraPermissionsAsync: jest.fn(permission) };
-
-function pickerResult(size) {
-  if (!size) return { canceled: true, assets: null };
-  const { uri } = writeInCache('ImagePicker', { ...size, location: '28.65,77.19' });
-  return { canceled: false, assets: [{ uri, ...size }] };
-}
 
 const imagePicker = {
   ...permissions,
+  requestMediaLibraryPermissionsAsync: jest.fn(async () => answer(camera.storageAllowed)),
   async launchCameraAsync() {
-    // Android's camera writes to a file of its own, which the picker deletes only if the app lives.
-    const original = Platform.OS === 'android' ? writeInCache('ImagePicker', {}) : null;
-    const size = await camera.shoot();
-    original?.delete();
-    return pickerResult(size);
+    const isAndroid = Platform.OS === 'android';
+    if (isAndroid && Platform.Version < 29 && !camera.storageAllowed) throw new Error('User rejected permissions');
+    // Android's camera app fills an empty file, which the picker copies and deletes only if the app lives.
+    const target = isAndroid ? writeInCache('ImagePicker', '') : null;
+    const { killsApp, cutShort, ...size } = (await camera.shoot()) ?? {};
+    if (size.width) target?.write(original(size).subarray(0, cutShort ? CUT_SHORT : undefined));
+    if (killsApp) return new Promise(() => undefined);
+    target?.delete();
+    if (!size.width) return { canceled: true, assets: null };
+    return { canceled: false, assets: [{ uri: writeInCache('ImagePicker', original(size)).uri, ...size }] };
   },
-  ...(Platform.OS === 'android' && {
-    async getPendingResultAsync() {
-      const size = camera.pending;
-      camera.pending = null;
-      return size && pickerResult(size);
-    },
-  }),
+  // The result is kept only when the activity is destroyed in good order, which a kill for memory skips.
+  ...(Platform.OS === 'android' && { getPendingResultAsync: async () => null }),
 };
+
+/** How many native bitmaps are held. */
+const bitmaps = { held: 0 };
+function holding(object) {
+  bitmaps.held++;
+  return { ...object, release: () => void bitmaps.held-- };
+}
+
+async function savePicture(picture) {
+  if (camera.diskFull && Platform.OS === 'ios') throw new Error('The volume “User” is out of space.');
+  // On a full disk Android reports success, and leaves the part that fitted.
+  return {
+    uri: writeInCache('ImageManipulator', jpeg(picture).subarray(0, camera.diskFull ? CUT_SHORT : undefined)).uri,
+  };
+}
 
 const imageManipulator = {
   manipulate(uri) {
-    let { width, height } = readPicture(uri);
-    async function saveAsync({ format }) {
-      if (camera.diskFull && Platform.OS === 'ios') throw new Error('The volume “User” is out of space.');
-      // On a full disk Android reports success, and leaves the part that fitted.
-      return { uri: writeInCache('ImageManipulator', { width, height, format }, camera.diskFull ? 8 : undefined).uri };
-    }
-    return {
-      resize(to) {
-        const scale = to.width ? to.width / width : to.height / height;
-        [width, height] = [Math.round(width * scale), Math.round(height * scale)];
+    let wanted = {};
+    return holding({
+      resize: (to) => void (wanted = to),
+      async renderAsync() {
+        const { width, height } = readPicture(uri);
+        const scale = wanted.width / width || wanted.height / height || 1;
+        const size = { width: Math.round(width * scale), height: Math.round(height * scale) };
+        return holding({ ...size, saveAsync: ({ format }) => savePicture({ ...size, format }) });
       },
-      renderAsync: async () => ({ saveAsync, release() {} }),
-      release() {},
-    };
+    });
   },
 };
 
@@ -80,4 +96,4 @@ function Viewfinder(props) {
 }
 
 resetCamera();
-module.exports = { camera, resetCamera, readPicture, imagePicker, imageManipulator, permissions, Viewfinder };
+module.exports = { bitmaps, camera, resetCamera, readPicture, imagePicker, imageManipulator, permissions, Viewfinder };

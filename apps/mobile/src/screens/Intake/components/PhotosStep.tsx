@@ -6,7 +6,7 @@ import { colors, IconButton, radius, space, Spinner, Text, ThemedIcon, Touchable
 
 import { CameraRefused } from '../../../components/CameraRefused';
 import { Thumbnail, THUMBNAIL_SIZE } from '../../../components/PhotoView';
-import { mayUseCamera } from '../../../device/camera';
+import { askForCamera, type CameraPermission } from '../../../device/camera';
 import { useAction } from '../../../hooks/useAction';
 import { removePhoto, takePhoto } from '../../../store/photos';
 import { useAppDispatch } from '../../../store/store';
@@ -59,21 +59,21 @@ export function PhotosStep() {
   const { kind } = useIntake();
   const dispatch = useAppDispatch();
   const photos = useDraft((draft) => draft.photos);
-  const [refused, setRefused] = useState(false);
+  const [refused, setRefused] = useState<CameraPermission>();
 
   const take = useAction(
     t('This photo was not kept. The job can be saved without it.'),
     async (target: PhotoTarget) => {
-      const allowed = await mayUseCamera();
-      setRefused(!allowed);
-      if (allowed) await dispatch(takePhoto(kind, target));
+      const lacking = await askForCamera();
+      setRefused(lacking);
+      if (!lacking) await dispatch(takePhoto(kind, target));
     },
   );
 
   return (
     <>
       {refused ? (
-        <CameraRefused meanwhile={t('Photos are optional, so you can go on without them.')} />
+        <CameraRefused permission={refused} meanwhile={t('Photos are optional, so you can go on without them.')} />
       ) : (
         <Text kind="caption" tone="secondary">
           {t('Optional. Photos prove the condition that the device came in.')}
