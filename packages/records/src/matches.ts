@@ -12,7 +12,7 @@ export const matchCustomers = reading(async (session, typed: string) => {
   // ":" is the character after "9".
   const starts = fragment.starts.map(() => 'UNION SELECT key, latestJob FROM customers WHERE phone >= ? AND phone < ?');
   return session.all<CustomerListing>(
-    `SELECT id, phone, name, createdAt, jobCount FROM customers WHERE key IN (SELECT key FROM (
+    `SELECT id, phone, writtenPhone, name, createdAt, jobCount FROM customers WHERE key IN (SELECT key FROM (
        SELECT key, latestJob FROM customers WHERE substr(phone, -4) = substr(?, -4) AND phone GLOB '*' || ?
        ${starts.join(' ')} ORDER BY latestJob DESC LIMIT ${MAX_MATCHES}
      )) ORDER BY latestJob DESC`,

@@ -14,7 +14,17 @@ export type ShopChanges = Partial<ShopDetails & Pick<Shop, 'checklists' | 'langu
 
 export const SHOP_KEY = 1;
 
-const SETTINGS = ['name', 'phone', 'address', 'terms', 'jobPrefix', 'language', 'checklists', 'warrantyDays'] as const;
+const SETTINGS = [
+  'name',
+  'phone',
+  'upiId',
+  'address',
+  'terms',
+  'jobPrefix',
+  'language',
+  'checklists',
+  'warrantyDays',
+] as const;
 
 /** Takes only the settings, since a form may hand back a whole shop whose next job number is out of date. */
 function settingsIn(changes: ShopChanges) {
@@ -29,7 +39,7 @@ function settingsIn(changes: ShopChanges) {
 async function findShop(session: Session): Promise<Shop | null> {
   const row = await firstRow<ShopRow>(
     session,
-    'SELECT id, name, phone, address, terms, jobPrefix, nextJobSeq, checklists, language, templates, warrantyDays FROM shop',
+    'SELECT id, name, phone, upiId, address, terms, jobPrefix, nextJobSeq, checklists, language, templates, warrantyDays FROM shop',
   );
   return row
     ? {

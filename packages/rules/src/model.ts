@@ -29,7 +29,10 @@ export type MessageChannel = (typeof MESSAGE_CHANNELS)[number];
 
 export interface ShopDetails {
   name: string;
+  /** As the shop typed it. */
   phone: string;
+  /** Empty where the shop has given none. */
+  upiId: string;
   address: string;
   terms: string;
   jobPrefix: string;
@@ -46,9 +49,16 @@ export interface Shop extends ShopDetails {
   templates: Partial<Record<MessageKind, string>>;
 }
 
+/** How a job's numbers are shown, where their typing said more than their digits. */
+export interface WrittenPhones {
+  writtenPhone: string | null;
+  writtenMessagePhone: string | null;
+}
+
 export interface Customer {
   id: string;
   phone: string;
+  writtenPhone?: string | null;
   name: string;
   createdAt: Instant;
 }
@@ -109,7 +119,10 @@ export interface JobSummary extends JobAmounts, Device {
   approvalAskedAt: Instant | null;
 }
 
-export interface Job extends JobSummary, JobFields {
+export interface Job extends JobSummary, JobFields, WrittenPhones {
+  /** The language that the customer chose for messages. Null follows the shop. */
+  customerLanguage: Language | null;
+  noWhatsApp: boolean;
   hasLock: boolean;
   terms: string;
   updatedAt: Instant;

@@ -1,7 +1,8 @@
 import { msg, t } from './i18n/translate';
 import { defineForm } from './input/form';
-import { parsePhone } from './input/phone';
 import { optionalText, requiredText } from './input/text';
+import { parseUpiId } from './input/upiId';
+import { parseShopPhone } from './input/writtenPhone';
 import { parseJobPrefix } from './job/jobNumber';
 import type { ShopDetails } from './model';
 
@@ -9,6 +10,7 @@ import type { ShopDetails } from './model';
 export const newShop = (): ShopDetails => ({
   name: '',
   phone: '',
+  upiId: '',
   address: '',
   jobPrefix: 'JOB',
   terms: [
@@ -22,7 +24,8 @@ export const newShop = (): ShopDetails => ({
 
 export const parseShopDetails = defineForm({
   name: requiredText('shopName', msg('Enter the shop’s name.')),
-  phone: parsePhone,
+  phone: parseShopPhone,
+  upiId: parseUpiId,
   address: optionalText('address'),
   terms: optionalText('terms'),
   jobPrefix: parseJobPrefix,

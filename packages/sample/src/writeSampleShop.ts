@@ -20,7 +20,8 @@ export interface SampleOptions {
 const SHOP = {
   ...newShop(),
   name: 'Shree Ganesh Mobile Care',
-  phone: '918023456789',
+  phone: '080-2345 6789',
+  upiId: 'sample.shop@examplebank',
   address: 'Shop 14, Station Road, Bengaluru 560002',
 };
 

@@ -22,7 +22,7 @@ export async function seedShop(file: string, { sampleJobs, jobs = [], more }: Se
   const driver = openSqlite(file);
   let clock: number | undefined;
   const database = await openDatabase(driver, { now: () => clock ?? Date.now(), newId: randomUUID });
-  await setUpShop(database, { ...newShop(), name: 'Sharma Mobile Care', phone: '919812345678' });
+  await setUpShop(database, { ...newShop(), name: 'Sharma Mobile Care', phone: '98123 45678' });
 
   for (const [index, { status, at, checklist, ...typed }] of jobs.entries()) {
     clock = at;

@@ -1,4 +1,4 @@
-import { parsePhone, type ShopDetails, t } from '@parchi/rules';
+import { parseShopPhone, type ShopDetails, t } from '@parchi/rules';
 import { Field } from '@parchi/widgets';
 
 import type { Form } from '../hooks/useForm';
@@ -17,7 +17,7 @@ export function ShopFields({ form }: { form: Form<ShopDetails> }) {
         {...form.field('phone')}
         label={t('Shop phone')}
         inputMode="tel"
-        warning={parsePhone(form.typed.phone).warning}
+        warning={parseShopPhone(form.typed.phone).warning}
         onSubmitEditing={() => form.focus('address')}
       />
       <Field {...form.field('address')} label={t('Address')} multiline />

@@ -1,5 +1,5 @@
 import { openURL } from 'expo-linking';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 
 import { encodeMessage, Refusal, t } from '@parchi/rules';
 
@@ -13,6 +13,13 @@ export async function openChat(phone: string, text: string): Promise<'whatsapp' 
     const { action } = await Share.share({ message: text });
     return action === Share.sharedAction ? 'shared' : null;
   }
+}
+
+export async function openSms(phone: string, text: string): Promise<'sms'> {
+  await openURL(`sms:+${phone}${Platform.OS === 'ios' ? '&' : '?'}body=${encodeMessage(text)}`).catch((cause) => {
+    throw new Refusal(t('This device has no app for SMS.'), { cause });
+  });
+  return 'sms';
 }
 
 export async function openDialler(phone: string): Promise<void> {

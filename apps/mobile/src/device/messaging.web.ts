@@ -8,6 +8,11 @@ export async function openChat(phone: string, text: string): Promise<'whatsapp'>
   return 'whatsapp';
 }
 
+export async function openSms(phone: string, text: string): Promise<'sms'> {
+  window.open(`sms:+${phone}?body=${encodeMessage(text)}`, '_self');
+  return 'sms';
+}
+
 export async function openDialler(phone: string): Promise<void> {
   window.open(`tel:+${phone}`, '_self');
 }

@@ -2,7 +2,7 @@ import { type DrawerContentComponentProps, useDrawerStatus } from '@react-naviga
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { formatPhone, t } from '@parchi/rules';
+import { t } from '@parchi/rules';
 import { colors, radius, space, Text, ThemedIcon, Touchable } from '@parchi/widgets';
 
 import { LastBackup } from '../components/LastBackup';
@@ -22,7 +22,7 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
         <View style={styles.menu}>
           <Text kind="title">{shop.name}</Text>
           <Text kind="caption" tone="secondary">
-            {formatPhone(shop.phone)}
+            {shop.phone}
           </Text>
         </View>
       </View>

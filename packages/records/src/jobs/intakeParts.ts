@@ -7,6 +7,8 @@ import { countHabits } from '../habits';
 import { setJobPhotos } from '../photoFiles';
 import { indexForSearch } from '../search/searchIndex';
 
+import { storeWrittenPhones } from './reach';
+
 /** The columns of the jobs table that an intake fills. */
 export const intakeColumns = (values: Partial<IntakeValues>, as: 'new' | 'correction') =>
   Object.fromEntries(
@@ -23,6 +25,7 @@ export async function storeIntakeParts(session: Session, job: JobFacts, intake: 
     'checklist_entries',
     intake.checklist.map(({ state, note }, position) => ({ job: job.key, position, state, note })),
   );
+  await storeWrittenPhones(session, job.key, intake);
   await setJobPhotos(session, job.key, intake.photos);
   await indexForSearch(session, [job]);
   await countHabits(session, [job], 1);

@@ -51,6 +51,7 @@ const partsIn = (table: string, row: string, order: string) =>
 
 /** One statement, since each costs three trips to SQLite's thread. */
 const WHOLE_JOB = `SELECT ${SUMMARY}, updatedAt, deliveredAt, warrantyDays, terms, deviceKind, checkItems,
+    writtenPhone, writtenMessagePhone, customerLanguage, noWhatsApp,
     ${jsonObjectOf([], FIELD_VALUES)} AS fields, EXISTS (SELECT 1 FROM locks WHERE job = jobs.key) AS hasLock,
     ${partsIn('checklist_entries', jsonObjectOf(['state', 'note']), 'position')} AS checklist,
     ${partsIn('photos', jsonObjectOf(['id', 'slot', 'filePath', 'takenAt']), 'key')} AS photos,
@@ -67,6 +68,7 @@ export async function selectJob(session: Session, id: string): Promise<Job> {
     ...job,
     ...JSON.parse(fields),
     hasLock: Boolean(job.hasLock),
+    noWhatsApp: Boolean(job.noWhatsApp),
     told: job.told === 1,
     checklist: withMarks(JSON.parse(checkItems), JSON.parse(job.checklist)),
     photos: JSON.parse(job.photos),

@@ -100,12 +100,16 @@ function doubtAbout(_stored: string, typed: string) {
 export const parsePhone = parserOf(phoneSchema, doubtAbout);
 export const parseOptionalPhone = parserOf(unlessEmpty(phoneSchema), doubtAbout);
 
-/** Shows a stored number in a form that reads back as the same number. */
+const MOBILE_WITH_A_SLIP = /^[6-9]\d{10}$/;
+
+/** Shows a stored number, of which only the digits are known, in a form that reads back as the same number. */
 export function formatPhone(stored: string) {
-  const indian = /^91([1-9]\d{4})(\d{5})$/.exec(stored);
+  // No mobile number begins below 6, and an area code has no fixed length.
+  if (/^91[1-5]\d{9}$/.test(stored)) return `0${stored.slice(INDIA.length)}`;
+  const indian = /^91([6-9]\d{4})(\d{5})$/.exec(stored);
   if (indian) return `${indian[1]} ${indian[2]}`;
   // A number that was saved despite its warning may mean another one, or none, once it has a plus.
-  return parsePhone(`+${stored}`).value === stored ? `+${stored}` : stored;
+  return !MOBILE_WITH_A_SLIP.test(stored) && parsePhone(`+${stored}`).value === stored ? `+${stored}` : stored;
 }
 
 const MIN_PHONE_FRAGMENT = 4;

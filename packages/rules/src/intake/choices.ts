@@ -1,5 +1,5 @@
 // What a tap on an offer changes in a draft.
-import { formatPhone } from '../input/phone';
+import { phoneOf, secondPhoneOf } from '../input/writtenPhone';
 import { deviceKey } from '../job/device';
 import type { Device, Job } from '../model';
 
@@ -8,9 +8,13 @@ import { blankDraft, draftFields, type IntakeDraft } from './draft';
 import type { PastJob } from './people';
 import { isListedModel } from './suggestions';
 
-export const chooseCustomer = ({ phone, name }: { phone: string; name: string }): DraftChanges => ({
-  phone: formatPhone(phone),
-  name,
+export const chooseCustomer = (customer: {
+  phone: string;
+  writtenPhone?: string | null;
+  name: string;
+}): DraftChanges => ({
+  phone: phoneOf(customer),
+  name: customer.name,
 });
 
 /** The price goes back to pending, unless the operator has set one since. */
@@ -52,9 +56,9 @@ export function chooseBrand(draft: IntakeDraft, brand: string): DraftChanges {
 }
 
 /** The next handset of the same customer. */
-export const anotherDeviceOf = ({ phone, customerName, messagePhone }: Job): DraftChanges => ({
-  ...chooseCustomer({ phone, name: customerName }),
-  messagePhone: messagePhone ? formatPhone(messagePhone) : '',
+export const anotherDeviceOf = (job: Job): DraftChanges => ({
+  ...chooseCustomer({ ...job, name: job.customerName }),
+  messagePhone: secondPhoneOf(job) ?? '',
   brand: '',
   model: '',
 });

@@ -1,6 +1,7 @@
 import { array, boolean, type InferType, number, object, string } from 'yup';
 
 import { checklistToCorrect, draftChecklistSchema, hasMarks } from '../checklist/draftChecklist';
+import { phoneOf, secondPhoneOf } from '../input/writtenPhone';
 import { type Job, PHOTO_SLOTS } from '../model';
 import { withDefaults } from '../stored';
 
@@ -60,6 +61,8 @@ const CORRECTABLE = JOB_FIELDS.filter(({ newJobOnly }) => !newJobOnly);
 export const draftOfJob = (job: Job): IntakeDraft => ({
   ...blankDraft(job.id),
   ...Object.fromEntries(CORRECTABLE.map(({ name, column, toDraft }) => [name, toDraft(job[column])])),
+  phone: phoneOf(job),
+  messagePhone: secondPhoneOf(job) ?? '',
   editing: true,
   lock: job.hasLock ? 'kept' : null,
   checklist: checklistToCorrect(job),

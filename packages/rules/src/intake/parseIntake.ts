@@ -4,14 +4,15 @@ import { itemOf } from '../checklist/items';
 import { defineForm, type ParsedForm } from '../input/form';
 import { parseOptionalAmount } from '../input/money';
 import { optionalText } from '../input/text';
-import type { JobAmounts, LabelledCheck, Photo } from '../model';
+import { writtenPhoneIn } from '../input/writtenPhone';
+import type { JobAmounts, LabelledCheck, Photo, WrittenPhones } from '../model';
 
 import { draftFields, type IntakeDraft } from './draft';
 import type { IntakeStep } from './field';
 import { byField, FIELD_LIST, type IntakeField, type IntakeValues, type ShownFields } from './fieldValues';
 
 /** A finished intake, ready to store. */
-export interface Intake extends IntakeValues {
+export interface Intake extends IntakeValues, Partial<WrittenPhones> {
   jobId: string;
   deviceKind: DeviceKind;
   checklist: LabelledCheck[];
@@ -40,7 +41,8 @@ function imeisOf({ imei, imei2 }: IntakeValues) {
 export function parseIntake(
   draft: IntakeDraft,
 ): { intake: Intake; flaw?: never } | { intake?: never; flaw: IntakeFlaw } {
-  const { values, errors } = parseFields(draftFields(draft));
+  const typed = draftFields(draft);
+  const { values, errors } = parseFields(typed);
   if (errors) {
     const flawed = FIELD_LIST.find(({ name }) => errors[name]);
     return { flaw: { step: flawed?.step ?? draft.step, field: flawed?.name } };
@@ -57,6 +59,8 @@ export function parseIntake(
     intake: {
       ...values,
       ...imeisOf(values),
+      writtenPhone: writtenPhoneIn(typed.phone),
+      writtenMessagePhone: writtenPhoneIn(typed.messagePhone),
       jobId: draft.jobId,
       deviceKind: deviceKindOf(draft),
       checklist,

@@ -1,7 +1,7 @@
 import { checkLabel } from '../checklist/items';
 import { formatDateTime } from '../dates';
 import { t } from '../i18n/translate';
-import { formatPhone } from '../input/phone';
+import { phoneOf, secondPhoneOf } from '../input/writtenPhone';
 import { problemIn } from '../intake/problems';
 import { summariseChecklist } from '../job/checklist';
 import { deviceName } from '../job/device';
@@ -24,7 +24,7 @@ export const letterhead = ({ jobNumber }: PrintedJob, { name, address, phone }: 
     <div>
       <h1>${name}</h1>
       <p class="typed">${address}</p>
-      <p><b>${t('Phone {phone}', { phone: formatPhone(phone) })}</b></p>
+      <p><b>${t('Phone {phone}', { phone })}</b></p>
     </div>
     ${qrCode(jobNumber)}
   </header>`;
@@ -47,9 +47,7 @@ export const customerAndDevice = (job: PrintedJob) =>
     <div>
       ${heading(t('Customer'))}
       <p class="large"><b>${job.customerName}</b></p>
-      <p>
-        ${formatPhone(job.phone)}${job.messagePhone && `, ${t('also on {phone}', { phone: formatPhone(job.messagePhone) })}`}
-      </p>
+      <p>${phoneOf(job)}${job.messagePhone && `, ${t('also on {phone}', { phone: secondPhoneOf(job) ?? '' })}`}</p>
     </div>
     <div>
       ${heading(t('Device'))}

@@ -1,9 +1,10 @@
 import { object, string } from 'yup';
 
 import { msg, t } from '../i18n/translate';
+import { contained } from '../input/direction';
 import { parserOf, refusing } from '../input/form';
 import { requiredText } from '../input/text';
-import { MESSAGE_KINDS, type Shop } from '../model';
+import { type Language, MESSAGE_KINDS, type Shop } from '../model';
 import { withDefaults } from '../stored';
 
 export const PLACEHOLDERS = [
@@ -15,6 +16,12 @@ export const PLACEHOLDERS = [
   'estimate',
   'paid',
   'faults',
+  'leftItems',
+  'finding',
+  'promisedDay',
+  'waited',
+  'warrantyEnd',
+  'upiId',
   'shopName',
   'shopPhone',
 ] as const;
@@ -28,12 +35,41 @@ function placeholderNamed(written: string) {
   return PLACEHOLDERS.find((name) => name.toLowerCase() === wanted);
 }
 
-/** Fills in one pass, so that braces in a customer's name stay text. */
-export const fillTemplate = (template: string, values: Record<Placeholder, string>) =>
-  template.replace(BRACED, (written, inside: string) => {
-    const name = placeholderNamed(inside);
-    return name ? values[name] : written;
-  });
+/** A fact that is absent has nothing to say. */
+export type Facts = Partial<Record<Placeholder, string | null>>;
+
+/** "Balance: {balance}" is a label and a value. A sentence says something even without its value. */
+const LABELLED = /^[^{}.,!?।]*:\W*\{[^{}]*\}\W*$/;
+
+function saysNothing(line: string, facts: Facts, standIns: Facts) {
+  const names = [...line.matchAll(BRACED)].flatMap(([, inside = '']) => placeholderNamed(inside) ?? []);
+  if (names.length === 0 || names.some((name) => facts[name])) return false;
+  return LABELLED.test(line) || !names.some((name) => standIns[name]);
+}
+
+/** Leaves out each line that has nothing to say. Fills in one pass, so that braces in a customer's name stay text. */
+export const fillTemplate = (template: string, facts: Facts, standIns: Facts = {}) =>
+  template
+    .split('\n')
+    .filter((line) => !saysNothing(line, facts, standIns))
+    .join('\n')
+    .replace(BRACED, (written, inside: string) => {
+      const name = placeholderNamed(inside);
+      return name ? contained(facts[name] || standIns[name] || '') : written;
+    });
+
+const HINGLISH_WORDS =
+  /\b(hai|hain|aap|aapk[aeio]|apk[aeio]|apna|hum|humein|hamar[aei]|k[aeio]|mein|gay[ai]|kripya|karein|baaki|baki|taiyar|liye|nahin?)\b/gi;
+
+/** The language that a template is written in, and so is filled in. The word list is model-made. */
+export function languageOfTemplate(template: string): Language | null {
+  const text = template.replace(BRACED, ' ');
+  const count = (pattern: RegExp) => text.match(pattern)?.length ?? 0;
+  const [devanagari, latin] = [count(/[\u0900-\u0963]+/g), count(/[a-z]+/gi)];
+  if (devanagari + latin === 0) return null;
+  if (devanagari >= latin) return 'hindi';
+  return count(HINGLISH_WORDS) * 10 >= latin ? 'hinglish' : 'english';
+}
 
 function unknownPlaceholders(typed: string) {
   const unknown = [...typed.matchAll(BRACED)].filter(([, inside = '']) => !placeholderNamed(inside));

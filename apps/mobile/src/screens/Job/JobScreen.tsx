@@ -25,7 +25,7 @@ const LARGE_TEXT = 1.5;
 const JobDetail = memo(function JobDetail({ job }: { job: Job }) {
   const openMessage = useMessageSheet();
   const openPayment = usePaymentSheet();
-  const offered = offeredMessage(job);
+  const offered = offeredMessage(job, Date.now());
   const offer = offered && (
     <Notice tone="good" icon="whatsapp" text={t('Tell the customer: {status}', { status: STAGE_LABELS[offered] })}>
       <Button look="plain" label={t('Preview message')} onPress={() => openMessage(job.id, offered)} />
@@ -44,12 +44,7 @@ const JobDetail = memo(function JobDetail({ job }: { job: Job }) {
           {pins && <Totals amounts={job} />}
           <HStack>
             <Button label={t('Add payment')} grow onPress={() => openPayment(job)} />
-            <Button
-              label={t('WhatsApp update')}
-              look="filled"
-              grow
-              onPress={() => openMessage(job.id, offered ?? job.status)}
-            />
+            <Button label={t('WhatsApp update')} look="filled" grow onPress={() => openMessage(job.id)} />
           </HStack>
         </>
       }

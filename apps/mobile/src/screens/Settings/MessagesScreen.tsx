@@ -27,7 +27,10 @@ export function MessagesScreen({ navigation }: ScreenProps<'Messages'>) {
         onChange={choose}
       />
       <Text kind="caption" tone="secondary">
-        {t('A template that you have edited stays as you wrote it.')}
+        {t(
+          'A template that you have edited stays as you wrote it. A customer who has chosen another language gets the built-in text of that language.',
+        )}{' '}
+        {t('The built-in Hindi and Hinglish wording is model-made.')}
       </Text>
       <Heading>{t('Templates')}</Heading>
       <View>
@@ -39,7 +42,7 @@ export function MessagesScreen({ navigation }: ScreenProps<'Messages'>) {
             onPress={() => navigation.navigate('Template', { kind })}
           >
             <Text kind="caption" tone="secondary" numberOfLines={2}>
-              {templateOf(shop, kind)}
+              {templateOf(shop, kind).text}
             </Text>
           </ListRow>
         ))}

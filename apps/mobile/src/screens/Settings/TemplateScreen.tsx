@@ -3,17 +3,16 @@ import { useRef } from 'react';
 import {
   defaultTemplate,
   defineForm,
-  formatJobNumber,
+  exampleJob,
+  LANGUAGE_LABELS,
   MESSAGE_KINDS,
-  type MessageKind,
-  type MessageSubject,
   parseTemplate,
   PLACEHOLDERS,
   renderMessage,
-  type Shop,
   STAGE_LABELS,
   t,
   templateOf,
+  writtenTemplate,
 } from '@parchi/rules';
 import { Button, Card, Chip, ChipGroup, Field, Text } from '@parchi/widgets';
 
@@ -26,29 +25,15 @@ import { SettingsForm } from './SettingsForm';
 
 const parseForm = defineForm({ template: parseTemplate });
 
-const exampleJob = (shop: Shop, kind: MessageKind): MessageSubject => ({
-  jobNumber: formatJobNumber(shop.jobPrefix, 42),
-  customerName: t('Asha Verma'),
-  brand: 'Samsung',
-  model: 'Galaxy M31',
-  problem: t('Broken screen'),
-  status: kind === 'cancelled' ? kind : 'in_repair',
-  estimatedCost: 200_000,
-  paid: 50_000,
-  checklist: shop.checklists.phone.map((item, position) => ({
-    ...item,
-    state: position === 2 ? 'faulty' : 'ok',
-    note: '',
-  })),
-});
-
 export function TemplateScreen({ route }: ScreenProps<'Template'>) {
   const kind = MESSAGE_KINDS.find((known) => known === route.params.kind) ?? 'received';
   const shop = useShop();
-  const form = useForm(parseForm, { template: templateOf(shop, kind) });
+  const form = useForm(parseForm, { template: templateOf(shop, kind).text });
   const [setTemplate] = recordsApi.useSetTemplateMutation();
   const field = form.field('template');
-  const standard = defaultTemplate(shop, kind);
+  const standard = defaultTemplate(shop.language, kind);
+  const written = writtenTemplate(field.value, shop);
+  const now = Date.now();
   const cursor = useRef<number>(undefined);
 
   function insert(placeholder: string) {
@@ -67,6 +52,9 @@ export function TemplateScreen({ route }: ScreenProps<'Template'>) {
         {...field}
         label={t('Template')}
         multiline
+        hint={t('Filled in {language}. A line whose placeholders have nothing to say is left out.', {
+          language: LANGUAGE_LABELS[written.language],
+        })}
         onSelectionChange={({ nativeEvent }) => (cursor.current = nativeEvent.selection.end)}
       />
       <ChipGroup label={t('Placeholders')}>
@@ -75,7 +63,7 @@ export function TemplateScreen({ route }: ScreenProps<'Template'>) {
         ))}
       </ChipGroup>
       <Card title={t('Preview, with an example job')}>
-        <Text>{renderMessage(field.value, exampleJob(shop, kind), shop)}</Text>
+        <Text>{renderMessage(written, exampleJob(kind, shop, now), shop, now)}</Text>
       </Card>
       <Button label={t('Reset to default')} icon="restore" onPress={() => field.onChangeText(standard)} />
     </SettingsForm>

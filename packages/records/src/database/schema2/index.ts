@@ -2,8 +2,9 @@ import type { Migration } from '../migrations';
 
 import { CHECKLIST } from './checklist';
 import { INTAKE } from './intake';
+import { MESSAGES } from './messages';
 import { MONEY } from './money';
 import { REGISTER } from './register';
 
 /** One file for each part of the product, in the order in which they run. */
-export const SCHEMA_2: Migration[] = [CHECKLIST, INTAKE, REGISTER, MONEY];
+export const SCHEMA_2: Migration[] = [MESSAGES, CHECKLIST, INTAKE, REGISTER, MONEY];

@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { View } from 'react-native';
 
-import { chooseCustomer, formatPhone, parsePhone, phoneFragment, t } from '@parchi/rules';
+import { chooseCustomer, type Customer, parsePhone, phoneFragment, phoneOf, t } from '@parchi/rules';
 import { ListRow } from '@parchi/widgets';
 
 import { enterCustomer } from '../../../store/intake';
@@ -18,20 +18,20 @@ export function CustomerMatches() {
   const { data: matches } = recordsApi.useCustomerMatchesQuery(isPart ? typed : skipToken);
   if (!isPart || !matches?.length) return null;
 
-  async function choose(phone: string, name: string) {
-    await dispatch(enterCustomer(kind, chooseCustomer({ phone, name })));
+  async function choose(customer: Customer) {
+    await dispatch(enterCustomer(kind, chooseCustomer(customer)));
     if (kind === 'fresh') change({ step: 'device' });
   }
 
   return (
     <View role="group" aria-label={t('Matching customers')}>
-      {matches.map(({ id, name, phone }) => (
+      {matches.map((customer) => (
         <ListRow
-          key={id}
+          key={customer.id}
           icon="account-outline"
-          title={name}
-          detail={formatPhone(phone)}
-          onPress={() => choose(phone, name)}
+          title={customer.name}
+          detail={phoneOf(customer)}
+          onPress={() => choose(customer)}
         />
       ))}
     </View>

@@ -1,9 +1,10 @@
 import {
   canMove,
   formatDateTime,
-  formatPhone,
   isOpen,
   type Job,
+  phoneOf,
+  secondPhoneOf,
   STAGE_LABELS,
   STAGES,
   type Status,
@@ -47,8 +48,8 @@ export function StatusPanel({ job }: { job: Job }) {
         {job.customerName}
       </Text>
       <Text selectable>
-        {formatPhone(job.phone)}
-        {job.messagePhone ? ` · ${t('messages to {phone}', { phone: formatPhone(job.messagePhone) })}` : ''}
+        {phoneOf(job)}
+        {job.messagePhone ? ` · ${t('messages to {phone}', { phone: secondPhoneOf(job) ?? '' })}` : ''}
       </Text>
       <Text kind="caption" tone="secondary">
         {t('Taken in {date}', { date: formatDateTime(job.createdAt) })}

@@ -1,0 +1,30 @@
+import { describeStale, doubtAboutRecipient, isLate, t } from '@parchi/rules';
+import { Button, Notice } from '@parchi/widgets';
+
+import { useEstimateSheet } from '../money/EstimateSheet';
+
+import type { Message } from './useMessage';
+
+/** All that the operator should know before the message goes, each with its remedy. */
+export function Warnings({ message }: { message: Message }) {
+  const { job, kind, now, error, stale } = message;
+  const openEstimate = useEstimateSheet();
+  const doubt = doubtAboutRecipient(job);
+  return (
+    <>
+      {error && <Notice tone="danger" text={error} />}
+      {doubt && <Notice tone="warning" text={doubt} />}
+      {stale.length > 0 && (
+        <Notice tone="warning" text={describeStale(stale)}>
+          <Button look="plain" label={t('Update it')} onPress={() => message.write(message.corrected)} />
+        </Notice>
+      )}
+      {(kind === 'ready' || kind === 'collect') && job.estimatedCost === null && (
+        <Notice tone="warning" text={t('This job has no price yet.')}>
+          <Button look="plain" label={t('Price it first')} onPress={() => openEstimate(job)} />
+        </Notice>
+      )}
+      {kind === 'late' && isLate(job, now) && <Notice tone="warning" text={t('No new day is promised yet.')}></Notice>}
+    </>
+  );
+}

@@ -1,0 +1,100 @@
+// Which message a job calls for.
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+
+import { approvalOf } from '../job/approval';
+import { amountDue } from '../job/balance';
+import type { LogEntry } from '../job/events';
+import { lastChangeOf } from '../job/log';
+import { awaitsReturn, isOpen, UNCOLLECTED_AFTER_DAYS } from '../job/status';
+import { type Instant, type Job, type MessageKind, STAGES, type Status } from '../model';
+import { isLate, isUnfinished } from '../register/days';
+
+export const OWING_AFTER_DAYS = 7;
+export const REMINDER_REST_DAYS = 3;
+
+export const daysInStatus = ({ log }: Pick<Job, 'log'>, now: Instant) =>
+  differenceInCalendarDays(now, lastChangeOf(log, 'status') ?? now);
+
+const isContact = ({ kind }: LogEntry) => kind === 'message' || kind === 'call';
+const awaitsCollection = (job: Job) => job.status === 'ready' || awaitsReturn(job);
+const leftOwing = (job: Job) => job.status === 'delivered' && amountDue(job) > 0;
+
+const postpones = (entry: LogEntry) =>
+  entry.kind === 'promise' &&
+  entry.changes.some(
+    (change) => typeof change !== 'string' && change.from !== null && Number(change.to) > Number(change.from),
+  );
+
+/** The messages that make sense for a job as it is. A cancelled job has no stage to move to. */
+export function messageKindsFor(job: Job, now: Instant): MessageKind[] {
+  const cancelled = job.status === 'cancelled';
+  const fits = {
+    cancelled,
+    approval: isOpen(job.status) && Boolean(job.estimatedCost),
+    estimate: !cancelled && job.estimatedCost !== null && job.log.some(({ kind }) => kind === 'estimate'),
+    late: isLate(job, now) || (isUnfinished(job.status) && job.log.some(postpones)),
+    collect: awaitsCollection(job),
+    payment: leftOwing(job),
+  };
+  return [...(cancelled ? [] : STAGES), ...(Object.keys(fits) as (keyof typeof fits)[]).filter((kind) => fits[kind])];
+}
+
+/** What has happened since the customer last heard from the shop, or the status last changed. */
+function untoldEntries({ log }: Job) {
+  const settled = log.map((entry) => isContact(entry) || entry.kind === 'status' || entry.kind === 'approval');
+  return log.slice(settled.lastIndexOf(true) + 1);
+}
+
+function priceNews(job: Job): MessageKind | null {
+  const { estimatedCost: price, status } = job;
+  const first = untoldEntries(job).find((entry) => entry.kind === 'estimate');
+  if (!first || price === null || price === first.from) return null;
+  if (status === 'cancelled') return 'cancelled';
+  const approval = approvalOf(job);
+  const needsConsent = approval ? approval.state !== 'approved' : price > (first.from ?? 0);
+  return isOpen(status) && price > 0 && needsConsent ? 'approval' : 'estimate';
+}
+
+/** The chase that the passing of time calls for. A customer who was never told that it is ready hears that first. */
+function reminderFor(job: Job, now: Instant): MessageKind | null {
+  const days = daysInStatus(job, now);
+  if (awaitsCollection(job)) return job.told && days >= UNCOLLECTED_AFTER_DAYS ? 'collect' : null;
+  if (leftOwing(job)) return days >= OWING_AFTER_DAYS ? 'payment' : null;
+  const justTakenIn = job.status === 'received' && !job.told && days === 0;
+  return isLate(job, now) && !justTakenIn ? 'late' : null;
+}
+
+function isResting({ log }: Job, reminder: MessageKind, now: Instant) {
+  const last = log.filter((entry) => (entry.kind === 'message' ? entry.about === reminder : isContact(entry))).at(-1);
+  return last !== undefined && differenceInCalendarDays(now, last.at) < REMINDER_REST_DAYS;
+}
+
+/** The message that the job's banner asks for, until the customer has been contacted about it. */
+export function offeredMessage(job: Job, now: Instant): MessageKind | null {
+  const news = priceNews(job) ?? (isUnfinished(job.status) && untoldEntries(job).some(postpones) ? 'late' : null);
+  const reminder = reminderFor(job, now);
+  return news ?? (reminder && !isResting(job, reminder, now) ? reminder : null) ?? (job.told ? null : job.status);
+}
+
+/** What the sheet opens on: the banner's message, or else the one that is most likely to be wanted. */
+export const fittingMessage = (job: Job, now: Instant): MessageKind =>
+  offeredMessage(job, now) ??
+  (approvalOf(job)?.state === 'awaiting' ? 'approval' : null) ??
+  (leftOwing(job) ? 'payment' : null) ??
+  reminderFor(job, now) ??
+  job.status;
+
+/** Whether a job belongs in the message that goes out for another job of its customer. */
+export function callsFor(job: Job, kind: MessageKind, now: Instant) {
+  // One visit collects every device and settles every debt, however recent.
+  if (kind === 'collect' || kind === 'payment') return messageKindsFor(job, now).includes(kind);
+  if (kind === 'approval') return fittingMessage(job, now) === kind;
+  return offeredMessage(job, now) === kind;
+}
+
+/** Whether a message leaves the customer knowing the job's status. Any word about the work says that it came in. */
+export const tellsStatus = (kind: MessageKind, status: Status) =>
+  kind === status ||
+  kind === 'collect' ||
+  kind === 'payment' ||
+  (status === 'received' && (kind === 'approval' || kind === 'estimate' || kind === 'late'));
