@@ -2,17 +2,21 @@
 import { amountDue, type JobAmounts, type JobFields, repairKey } from '@parchi/rules';
 
 import type { SqlDriver } from './database/driver';
+import { jsonRows } from './database/jsonRows';
 import type { OnProgress } from './database/migrations';
 import { firstRow } from './database/session';
 import { countHabits } from './habits';
 import { storePaymentKinds } from './jobs/paymentKinds';
 import { FIELD_VALUES, jsonObjectOf, PAID } from './jobs/selectJob';
-import { indexForSearch } from './search/searchIndex';
+import { indexAllNames } from './search/nameIndex';
+import { indexSegment } from './search/searchIndex';
+import { SEGMENT } from './search/sieve';
 
 /** All that the derived data of a job follows from. */
 export type JobFacts = JobFields & JobAmounts & { key: number; jobNumber: string };
 
-const JOBS_AT_ONCE = 2048;
+/** The tables that a rebuild fills from nothing. */
+export const DERIVED_TABLES = ['job_search', 'search_sieve', 'customer_names', 'present_names', 'habits'];
 
 /** The derived columns of the jobs table. */
 export const derivedColumns = (job: Omit<JobFacts, 'key' | 'jobNumber'>) => ({
@@ -20,17 +24,13 @@ export const derivedColumns = (job: Omit<JobFacts, 'key' | 'jobNumber'>) => ({
   owing: Number(amountDue(job) > 0),
 });
 
-/** As one JSON text, which crosses from SQLite's thread far sooner than the same rows would. */
-export async function selectJobFacts(sql: SqlDriver, firstKey: number, lastKey: number): Promise<JobFacts[]> {
-  const facts = jsonObjectOf(['jobNumber', 'status'], { ...FIELD_VALUES, key: 'jobs.key', paid: PAID });
-  const row = await firstRow<{ json: string }>(
-    sql,
-    `SELECT json_group_array(${facts}) AS json FROM jobs JOIN customers ON customers.key = customer
-     WHERE jobs.key BETWEEN ? AND ?`,
-    [firstKey, lastKey],
-  );
-  return JSON.parse(row?.json ?? '[]');
-}
+const FACTS = jsonObjectOf(['jobNumber', 'status'], { ...FIELD_VALUES, key: 'jobs.key', paid: PAID });
+
+export const selectJobFacts = (sql: SqlDriver, firstKey: number, lastKey: number) =>
+  jsonRows<JobFacts>(sql, FACTS, 'jobs JOIN customers ON customers.key = customer WHERE jobs.key BETWEEN ? AND ?', [
+    firstKey,
+    lastKey,
+  ]);
 
 /** Writes only the rows that differ, since each write also moves the row's indexes. */
 export async function storeDerivedColumns(sql: SqlDriver, jobs: JobFacts[]) {
@@ -47,14 +47,15 @@ export async function storeDerivedColumns(sql: SqlDriver, jobs: JobFacts[]) {
 
 /** Runs after every migration and restore, so that a better rule never leaves old rows behind. */
 export async function rebuildDerived(sql: SqlDriver, onProgress?: OnProgress) {
-  await sql.exec('DELETE FROM job_search; DELETE FROM search_blocks; DELETE FROM habits');
+  await sql.exec(DERIVED_TABLES.map((table) => `DELETE FROM ${table}`).join('; '));
   const lastKey = (await firstRow<{ key: number | null }>(sql, 'SELECT max(key) AS key FROM jobs'))?.key ?? -1;
-  for (let first = 0; first <= lastKey; first += JOBS_AT_ONCE) {
-    const jobs = await selectJobFacts(sql, first, first + JOBS_AT_ONCE - 1);
+  await indexAllNames(sql);
+  for (let first = 0; first <= lastKey; first += SEGMENT) {
+    const jobs = await selectJobFacts(sql, first, first + SEGMENT - 1);
     await storeDerivedColumns(sql, jobs);
-    await storePaymentKinds(sql, first, first + JOBS_AT_ONCE - 1);
-    await indexForSearch(sql, jobs);
+    await storePaymentKinds(sql, first, first + SEGMENT - 1);
+    await indexSegment(sql, first / SEGMENT, jobs, lastKey);
     await countHabits(sql, jobs, 1);
-    onProgress?.(Math.min(1, (first + JOBS_AT_ONCE) / (lastKey + 1)));
+    onProgress?.(Math.min(1, (first + SEGMENT) / (lastKey + 1)));
   }
 }

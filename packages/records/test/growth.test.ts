@@ -95,7 +95,7 @@ async function pagesReadIn(jobs) {
   },
 );
 
-test('the only walks over a growing table stop at a page, or are over the dues or the search blocks', async () => {
+test('the only walks over a growing table stop at a page, or are over the dues or the few names that jobs lack', async () => {
   const { driver } = await openTestShop();
   const walks = new Set();
   async function all(sql, params) {
@@ -113,8 +113,8 @@ test('the only walks over a growing table stop at a page, or are over the dues o
   const small = /^SCAN (shop|entitlement|intake_forms|drafts|loose_files|reminders)$/;
   expect([...walks].filter((walk) => !small.test(walk)).sort()).toEqual([
     'SCAN jobs USING INDEX jobs_owing',
+    'SCAN present_names',
     'SEARCH customers USING INTEGER PRIMARY KEY (rowid<?)',
     'SEARCH jobs USING INTEGER PRIMARY KEY (rowid<?)',
-    'SEARCH search_blocks USING INTEGER PRIMARY KEY (rowid<?)',
   ]);
 });

@@ -69,7 +69,7 @@ test('an absent estimate is not zero, and an advance of zero is no payment', asy
   expect(await save('b', { estimatedCost: 0 })).toMatchObject({ estimatedCost: 0 });
 });
 
-test.each(['customers', 'jobs', 'checklist_entries', 'photos', 'search_blocks', 'habits', 'payments', 'job_events'])(
+test.each(['customers', 'jobs', 'checklist_entries', 'photos', 'job_search', 'habits', 'payments', 'job_events'])(
   'a save that fails at %s leaves nothing behind and uses no number',
   async (table) => {
     const { database, driver, save } = await openTestShop();

@@ -4,7 +4,7 @@ import { updateRow } from '../database/session';
 import { dropDraft } from '../drafts';
 import { countHabits } from '../habits';
 import { setJobPhotos } from '../photoFiles';
-import { rebuildSearchBlocks } from '../search/searchIndex';
+import { addName } from '../search/nameIndex';
 
 import { changingJob, logEvents } from './changeJob';
 import { moveIntakeDay } from './intakeDay';
@@ -35,6 +35,7 @@ export const correctIntake = changingJob(async (session, job, intake: Intake) =>
 
   if (was.phone === intake.phone) return releaseName(session, customer, was.customerName, intake.name);
   await followJobs(session, customer, 1);
+  await addName(session, customer, intake.name);
   await leaveCustomer(session, await customerKeyFor(session, was.phone, was.customerName), was.customerName);
   // A number that was only ever a typing mistake must not be suggested again.
   await session.all('DELETE FROM customers WHERE phone = ? AND jobCount = 0', [was.phone]);
@@ -50,5 +51,4 @@ export const deleteJob = changingJob<{ jobId: string }>(async (session, job) => 
     job.key,
   ]);
   for (const { customer } of deleted) await leaveCustomer(session, customer, job.customerName);
-  await rebuildSearchBlocks(session, [job.key]);
 });

@@ -1,6 +1,7 @@
 // The customer row that a job hangs on. A job keeps the name that it was taken in under, whatever the customer's is.
 import type { SqlValue } from '../database/driver';
 import { firstRow, type Session } from '../database/session';
+import { followNames } from '../search/nameIndex';
 
 /** A new number goes by the name on its first job. A relative's job on it renames nobody. */
 export async function customerKeyFor(session: Session, phone: string, name: string) {
@@ -34,6 +35,7 @@ export async function releaseName(session: Session, customer: number, name: stri
        AND NOT EXISTS (SELECT 1 FROM jobs WHERE customer = customers.key AND customerName = customers.name)`,
     [corrected, customer, name],
   );
+  await followNames(session, customer, [name, corrected ?? name]);
 }
 
 export async function leaveCustomer(session: Session, customer: number, name: string) {

@@ -1,57 +1,73 @@
-import { type JobFilter, parseSearch } from '@parchi/rules';
+import { type JobFilter, parseSearch, type SearchWord } from '@parchi/rules';
 
 import { reading } from '../database/operation';
-import { inMatchingBlocks, matchingJobs } from '../search/searchIndex';
+import type { Session } from '../database/session';
+import { allOf, clause, type Clause } from '../search/clause';
+import { searchAll, searchAmong, type Stretch } from '../search/findJobs';
 
 import { selectionOf } from './filters';
-import { selectSummaries } from './selectJob';
+import { type KeyedSummary, selectSummaries } from './selectJob';
 
 export interface JobQuery {
   filter: JobFilter;
   search: string;
+  /** Keeps to one customer's jobs. */
+  customerId?: string;
 }
 
 const PAGE_SIZE = 30;
 /** These hold the shop's whole past. The other filters leave few enough jobs to test each one. */
 const LONG_LISTS: JobFilter[] = ['all', 'delivered', 'cancelled'];
-/** One or two digits fill a page from the newest jobs, far sooner than all the IMEIs that they begin can be listed. */
-const COMMON_NEEDLE = /^\d\d?$/;
+/** A place in a list is one number: its stretch times this, plus the job's key. */
+const STRETCH = 2 ** 40;
 
-function pageSource(filter: JobFilter, table: string, needles: string[] | undefined, before: number) {
-  const newestFirst = 'jobs.key < ? ORDER BY jobs.key DESC';
-  if (!needles) return { sql: table, params: [], ending: newestFirst };
-  const jobs = matchingJobs(needles);
-  const byBlocks = LONG_LISTS.includes(filter) && !needles.some((needle) => COMMON_NEEDLE.test(needle));
-  if (!byBlocks) return { sql: `${table} ${jobs.sql}`, params: jobs.params, ending: newestFirst };
-  const blocks = inMatchingBlocks(table, needles, before);
-  return {
-    sql: `${blocks.sql} ${jobs.sql}`,
-    params: [...blocks.params, ...jobs.params],
-    // The plus keeps SQLite from taking this bound in place of the block's.
-    ending: '+jobs.key < ? ORDER BY block DESC, jobs.key DESC',
-  };
+/** Money to chase comes before money for work in progress. */
+const groupsOf = (filter: JobFilter) =>
+  filter === 'dues' ? [`status = 'delivered'`, `status != 'delivered'`] : ['true'];
+
+function stretchesOf(session: Session, filter: JobFilter, table: string, chosen: Clause, words?: SearchWord[]) {
+  if (words && LONG_LISTS.includes(filter)) return searchAll(session, chosen, words);
+  return groupsOf(filter).flatMap((group): Stretch[] => {
+    const test = allOf([chosen, clause(group)]);
+    if (words) return searchAmong(session, table, test, words);
+    const source = `${table} WHERE ${test.sql} AND jobs.key < ? ORDER BY jobs.key DESC LIMIT ?`;
+    return [(before, limit) => selectSummaries(session, source, [...test.params, before, limit])];
+  });
 }
 
-/** A page of jobs, newest first after an exact job number. Pass `next` as `before` for the following page. */
+async function pageOf(stretches: Stretch[], from: number) {
+  const jobs: KeyedSummary[] = [];
+  const first = Math.floor(from / STRETCH);
+  for (const [index, stretch] of stretches.entries()) {
+    if (index < first) continue;
+    jobs.push(...(await stretch(index === first ? from % STRETCH : STRETCH, PAGE_SIZE - jobs.length)));
+    const last = jobs[PAGE_SIZE - 1];
+    if (last) return { jobs, next: index * STRETCH + last.key };
+  }
+  return { jobs, next: null };
+}
+
+/**
+ * A page of jobs: an exact job number, then the closest matches before the looser ones, and each kind newest first.
+ * Pass `next` as `before` for the following page.
+ */
 export const listJobs = reading(async (session, query: JobQuery & { before: number | null }) => {
   const { table, condition, params } = selectionOf(query.filter, session.now);
+  const theirs = query.customerId
+    ? [clause('customer = (SELECT key FROM customers WHERE id = ?)', query.customerId)]
+    : [];
+  const chosen = allOf([clause(`(${condition})`, ...params), ...theirs]);
   const search = parseSearch(query.search);
   const exact = search?.exact
-    ? await selectSummaries(session, `jobs WHERE key = ? AND jobNumber = coalesce(?, jobNumber) AND ${condition}`, [
+    ? await selectSummaries(session, `jobs WHERE key = ? AND jobNumber = coalesce(?, jobNumber) AND ${chosen.sql}`, [
         search.exact.sequence,
         search.exact.jobNumber,
-        ...params,
+        ...chosen.params,
       ])
     : [];
 
-  const before = query.before ?? Number.MAX_SAFE_INTEGER;
-  const source = pageSource(query.filter, table, search?.needles, before);
-  const page = await selectSummaries(
-    session,
-    `${source.sql} WHERE ${condition} AND ${source.ending} LIMIT ${PAGE_SIZE}`,
-    [...source.params, ...params, before],
-  );
-
-  const rest = page.filter((job) => job.key !== exact[0]?.key);
-  return { jobs: query.before === null ? [...exact, ...rest] : rest, next: page[PAGE_SIZE - 1]?.key ?? null };
+  const stretches = stretchesOf(session, query.filter, table, chosen, search?.words);
+  const { jobs, next } = await pageOf(stretches, query.before ?? STRETCH - 1);
+  const rest = jobs.filter((job) => job.key !== exact[0]?.key);
+  return { jobs: query.before === null ? [...exact, ...rest] : rest, next };
 });

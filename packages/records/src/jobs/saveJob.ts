@@ -13,6 +13,7 @@ import { writing } from '../database/operation';
 import { firstRow, insertRows, updateRow } from '../database/session';
 import { derivedColumns } from '../derived';
 import { selectEntitlement } from '../premium/entitlement';
+import { addName } from '../search/nameIndex';
 import { requireShop, SHOP_KEY } from '../shop';
 
 import { logEvents } from './changeJob';
@@ -55,6 +56,7 @@ export const saveJob = writing(async (session, intake: Intake) => {
   await storeIntakeParts(session, facts, intake);
   await addLock(session, key, intake.lock);
   await followJobs(session, customer, 1);
+  await addName(session, customer, intake.name);
   if (paid > 0) {
     const advance = { amount: paid, method: intake.advanceMethod, kind: 'advance', paidAt: createdAt, note: '' };
     await insertRows(session, 'payments', [{ id: session.newId(), job: key, ...advance }]);

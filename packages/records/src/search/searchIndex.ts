@@ -1,60 +1,50 @@
-import { foldText, searchedTexts } from '@parchi/rules';
+import { type SearchEntry, searchEntry } from '@parchi/rules';
 
 import type { SqlDriver } from '../database/driver';
+import { jsonRows } from '../database/jsonRows';
 import type { JobFacts } from '../derived';
+import { jsonObjectOf } from '../jobs/selectJob';
 
-import { patternFor, storedForm } from './searchText';
+import { ENTRY_PARTS } from './grams';
+import { SEGMENT, storeSieve } from './sieve';
 
-/** Part of the stored format: a block holds the text of this many consecutive job numbers. */
-const BLOCK = 32;
-const LAST_CHARACTER = '\u{10ffff}';
+/** A new or changed job waits outside the sieve, where every search tests it, so that a save writes one short row. */
+export const SIEVE_EVERY = SEGMENT / 2;
 
-export async function rebuildSearchBlocks(sql: SqlDriver, jobKeys: number[]) {
+type Entry = SearchEntry & { job: number };
+
+const entriesOf = (jobs: JobFacts[]) => jobs.map((job): Entry => ({ ...searchEntry(job), job: job.key }));
+
+async function storeEntries(sql: SqlDriver, entries: Entry[], sieved: boolean) {
   await sql.all(
-    `INSERT OR REPLACE INTO search_blocks (block, blockText)
-     SELECT value, (SELECT coalesce(group_concat(text, char(10)), '') FROM job_search
-       WHERE job BETWEEN value * ${BLOCK} AND value * ${BLOCK} + ${BLOCK - 1}) FROM json_each(?)`,
-    [JSON.stringify([...new Set(jobKeys.map((key) => Math.floor(key / BLOCK)))])],
+    `INSERT OR REPLACE INTO job_search (sieved, job, ${ENTRY_PARTS.join(', ')})
+     SELECT ?, value ->> 0, ${ENTRY_PARTS.map((_, index) => `value ->> ${index + 1}`).join(', ')} FROM json_each(?)`,
+    [Number(sieved), JSON.stringify(entries.map((entry) => [entry.job, ...ENTRY_PARTS.map((part) => entry[part])]))],
   );
 }
 
-/** Folded text has no line break, so no query can match across two fields. */
-const searchTextOf = (job: JobFacts) => storedForm([job.jobNumber, ...searchedTexts(job)].map(foldText).join('\n'));
+/** The newest segment, and the one in which most corrections have gathered. */
+async function sieveWaitingJobs(sql: SqlDriver) {
+  const fullest = await sql.all<{ segment: number }>(
+    `SELECT job / ${SEGMENT} AS segment FROM job_search WHERE NOT sieved GROUP BY 1 ORDER BY count(*) DESC LIMIT 2`,
+  );
+  for (const { segment } of fullest) {
+    const range = [segment * SEGMENT, (segment + 1) * SEGMENT - 1];
+    const row = jsonObjectOf(['job', ...ENTRY_PARTS]);
+    await storeSieve(sql, segment, await jsonRows<Entry>(sql, row, 'job_search WHERE job BETWEEN ? AND ?', range));
+    await sql.all('UPDATE job_search SET sieved = 1 WHERE NOT sieved AND job BETWEEN ? AND ?', range);
+  }
+}
 
 export async function indexForSearch(sql: SqlDriver, jobs: JobFacts[]) {
-  await sql.all('INSERT OR REPLACE INTO job_search (job, text) SELECT value ->> 0, value ->> 1 FROM json_each(?)', [
-    JSON.stringify(jobs.map((job) => [job.key, searchTextOf(job)])),
-  ]);
-  await rebuildSearchBlocks(
-    sql,
-    jobs.map(({ key }) => key),
-  );
+  await storeEntries(sql, entriesOf(jobs), false);
+  if (jobs.some(({ key }) => (key + 1) % SIEVE_EVERY === 0)) await sieveWaitingJobs(sql);
 }
 
-function anyOf(needles: string[], test: string) {
-  const valuesOf = (needle: string) => [
-    patternFor(needle),
-    needle.toUpperCase(),
-    needle.toUpperCase() + LAST_CHARACTER,
-  ];
-  return { sql: `(${needles.map(() => test).join(' OR ')})`, params: needles.flatMap(valuesOf) };
-}
-
-/** Follows the jobs table in a query, and keeps the jobs whose text holds a needle or whose IMEI begins with one. */
-export function matchingJobs(needles: string[]) {
-  const { sql, params } = anyOf(needles, 'text GLOB ? OR +imei BETWEEN ? AND ?');
-  return { sql: `CROSS JOIN job_search ON job = jobs.key AND ${sql}`, params };
-}
-
-/** The jobs of only those blocks that hold a match. A block is far quicker to test than its jobs one by one. */
-export function inMatchingBlocks(table: string, needles: string[], before: number) {
-  const { sql, params } = anyOf(
-    needles,
-    `blockText GLOB ? OR +block IN (SELECT key / ${BLOCK} FROM jobs WHERE imei BETWEEN ? AND ?)`,
-  );
-  return {
-    sql: `search_blocks CROSS JOIN ${table}
-      ON block <= ? AND ${sql} AND jobs.key BETWEEN block * ${BLOCK} AND block * ${BLOCK} + ${BLOCK - 1}`,
-    params: [Math.floor(before / BLOCK), ...params],
-  };
+/** For a rebuild, which has all the jobs of a segment at hand. */
+export async function indexSegment(sql: SqlDriver, segment: number, jobs: JobFacts[], lastKey: number) {
+  const entries = entriesOf(jobs);
+  const sieved = lastKey + 1 >= SIEVE_EVERY;
+  await storeEntries(sql, entries, sieved);
+  if (sieved) await storeSieve(sql, segment, entries);
 }

@@ -35,7 +35,3 @@ export const jobFieldsOf = (intake: IntakeValues) =>
 
 export const isSameValue = (one: unknown, other: unknown) =>
   one === other || JSON.stringify(one) === JSON.stringify(other);
-
-/** The texts by which a job is found. */
-export const searchedTexts = (job: JobFields) =>
-  JOB_FIELDS.flatMap(({ searched, column }) => (searched && job[column] ? String(job[column]) : []));

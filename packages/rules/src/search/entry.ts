@@ -1,0 +1,82 @@
+// What is stored for a search to look in. Its lines are folded text, which has no line break to match across.
+
+import { foldText } from '../input/text';
+import { JOB_FIELDS, type JobFields } from '../intake/fieldValues';
+import { problemWordings } from '../intake/problems';
+
+import { soundOf } from './sound';
+
+export interface NameEntry {
+  text: string;
+  /** The sound of each word of the name, between spaces. */
+  sounds: string;
+}
+
+export interface SearchEntry extends NameEntry {
+  /** Between spaces, since only their beginnings and ends are searched. */
+  imeis: string;
+  /** What nearly every job has: the prefix and the country code, each with its number. */
+  common: string;
+}
+
+const MOST_REMEMBERED = 5000;
+
+/** Names, models and problems repeat, so most of a large shop's text is worked out once. */
+function remembering<Result>(work: (text: string) => Result) {
+  const known = new Map<string, Result>();
+  return (text: string) => {
+    if (known.size >= MOST_REMEMBERED) known.clear();
+    const result = known.get(text) ?? work(text);
+    known.set(text, result);
+    return result;
+  };
+}
+
+const soundOfWord = remembering(soundOf);
+const spaced = (words: string[]) => (words.length > 0 ? ` ${words.join(' ')} ` : '');
+
+export const nameEntry = remembering((name): NameEntry => {
+  const folded = foldText(name);
+  // "R.K. D'Souza" and "R K D Souza" are both also "rkdsouza".
+  const runTogether = folded.replace(/\b([a-z])\b[\s.,'-]*/g, '$1').replace(/[.,'-]/g, '');
+  const words = new Set([...folded.split(/[\s.,()/-]+/), ...runTogether.split(' ')]);
+  return {
+    text: [...new Set([folded, runTogether])].join('\n'),
+    sounds: spaced([...new Set([...words].map(soundOfWord))].filter(Boolean)),
+  };
+});
+
+/** As the app shows it, without India's code. */
+export const nationalNumber = (stored: string) => stored.replace(/^91(?=\d{10}$)/, '');
+
+type Parts = Partial<SearchEntry>;
+
+const asText = remembering((value): Parts => ({ text: foldText(value) }));
+const asPhone = (phone: string): Parts => ({ text: nationalNumber(phone), common: phone });
+const asImei = (imei: string): Parts => ({ imeis: spaced([/^\d+$/.test(imei) ? imei : foldText(imei)]) });
+
+/** The searched fields that are more than plain text. */
+const READ_AS: Partial<Record<keyof JobFields, (value: string) => Parts>> = {
+  customerName: nameEntry,
+  phone: asPhone,
+  messagePhone: asPhone,
+  imei: asImei,
+  imei2: asImei,
+  problem: remembering((problem) => ({ text: problemWordings(problem).map(foldText).join('\n') })),
+};
+
+const SEARCHED_COLUMNS = JOB_FIELDS.filter(({ searched }) => searched).map(({ column }) => column);
+
+export function searchEntry(job: JobFields & { jobNumber: string }): SearchEntry {
+  const number = job.jobNumber.toLowerCase();
+  const entry = { text: number.slice(number.lastIndexOf('-') + 1), sounds: '', imeis: '', common: number };
+  for (const column of SEARCHED_COLUMNS) {
+    if (!job[column]) continue;
+    const { text, common, sounds = '', imeis = '' } = (READ_AS[column] ?? asText)(String(job[column]));
+    if (text) entry.text += `\n${text}`;
+    if (common) entry.common += `\n${common}`;
+    entry.sounds += sounds;
+    entry.imeis += imeis;
+  }
+  return entry;
+}

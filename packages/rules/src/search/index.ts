@@ -1,0 +1,2 @@
+export { nameEntry, searchEntry, type SearchEntry } from './entry';
+export { isSearch, type Needle, parseSearch, type SearchWord } from './parseSearch';
