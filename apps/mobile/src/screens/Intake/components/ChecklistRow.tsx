@@ -12,10 +12,11 @@ import {
 import { colors, Field, HStack, SegmentedRadio, space, Text, tints } from '@parchi/widgets';
 
 import { CHECK_LOOK } from '../../../components/statusLook';
-import { useDraft } from '../draftContext';
+import { useDraft, useIntake } from '../draftContext';
 import { checksOf, useDraftRule } from '../useChecklist';
 
 export function ChecklistRow({ position }: { position: number }) {
+  const { inputs } = useIntake();
   const apply = useDraftRule();
   const check = useDraft((draft) => checksOf(draft)[position]);
   if (!check) return null;
@@ -53,6 +54,7 @@ export function ChecklistRow({ position }: { position: number }) {
       {state === 'faulty' && by !== 'chip' && (
         <View style={styles.note}>
           <Field
+            ref={(input) => void inputs.set(`note${position}`, input)}
             label={t('Note on {label}', { label })}
             value={note}
             onChangeText={(typed) => change({ note: typed })}
