@@ -51,7 +51,7 @@ test('models and brands are suggested, the shop’s own first, and free text wor
 });
 
 test('an IMEI is checked as it is typed, and brings up the device’s past', async ({ openShop }) => {
-  const checklist = blankChecklist().with(5, { state: 'faulty', note: '' });
+  const checklist = blankChecklist().with(5, { id: 'cameras', label: null, state: 'faulty', note: '' });
   const shop = await openShop({ jobs: [{ imei: IMEI, checklist }] });
   await shop.startJob();
   await shop.field('IMEI').fill('49015420');

@@ -36,7 +36,7 @@ test('corrections are dated in the log, and leave the number, the intake time an
   await save('a', { advance: 50000, photos: [await reservePhoto(database, 'front')] });
   clock.now += DAY;
   const photos = [await reservePhoto(database, 'back')];
-  const checklist = blankChecklist().with(2, { state: 'faulty', note: '' });
+  const checklist = blankChecklist().with(2, { id: 'touch', label: null, state: 'faulty', note: '' });
   const correction = intakeOf('a', {
     name: 'Ravi Nair',
     imei: '490154203237518',

@@ -96,7 +96,7 @@ describe('a database from release 1.0', () => {
       address: 'MG Road',
       language: 'hindi',
       templates: { ready: '{device} is ready' },
-      checklistLabels: expect.arrayContaining(['Boots']),
+      checklists: { phone: expect.arrayContaining([{ id: 'power', label: 'Boots' }]) },
     });
     expect(await records.getJobsLeft(database)).toBeNull();
     expect(await records.getPremium(database)).toMatchObject({

@@ -1,4 +1,4 @@
-import { blankChecklist, blankDraft, DEFAULT_CHECKLIST_LABELS } from '@parchi/rules';
+import { blankChecklist, blankDraft, BUILT_IN_CHECKLISTS, withMarks } from '@parchi/rules';
 
 import {
   addPayment,
@@ -28,7 +28,7 @@ test('acceptance check 3: a deleted job’s number is not given again', async ()
 test('a job reads back with its checklist, photos, advance and first status', async () => {
   const { database, save } = await openTestShop();
   const photos = [await reservePhoto(database, 'front'), await reservePhoto(database, 'damage')];
-  const checklist = blankChecklist().with(2, { state: 'faulty', note: 'Top edge' });
+  const checklist = blankChecklist().with(2, { id: 'touch', label: null, state: 'faulty', note: 'Top edge' });
   const details = { messagePhone: '6581234567', imei: '012345678901237', problem: `<b>"टूटा"</b> 🙏'); --` };
   const job = await save('a', { ...details, photos, checklist, advance: 50000, advanceMethod: 'upi' });
 
@@ -57,7 +57,8 @@ test('a job reads back with its checklist, photos, advance and first status', as
     promisedDay: null,
     takenInOn: null,
     photos,
-    checklist: checklist.map((entry, index) => ({ ...entry, label: DEFAULT_CHECKLIST_LABELS[index] })),
+    deviceKind: 'phone',
+    checklist,
     payments: [{ id: expect.any(String), amount: 50000, method: 'upi', kind: 'advance', paidAt: NOON, note: '' }],
     log: [{ id: expect.any(String), at: NOON, kind: 'status', from: null, to: 'received' }],
   });
@@ -100,9 +101,12 @@ describe('a job is evidence', () => {
   test('later settings change only later jobs', async () => {
     const { database, save } = await openTestShop();
     const old = await save('old');
-    const checklistLabels = DEFAULT_CHECKLIST_LABELS.with(0, 'Boots');
-    await updateShop(database, { terms: 'No warranty.', checklistLabels, jobPrefix: 'AM2' });
-    const recent = await save('recent');
+    const checklists = {
+      ...BUILT_IN_CHECKLISTS,
+      phone: BUILT_IN_CHECKLISTS.phone.with(0, { id: 'power', label: 'Boots' }),
+    };
+    await updateShop(database, { terms: 'No warranty.', checklists, jobPrefix: 'AM2' });
+    const recent = await save('recent', { checklist: withMarks(checklists.phone, []) });
 
     expect(await getJob(database, 'old')).toEqual(old);
     expect([recent.jobNumber, recent.terms, recent.checklist[0].label]).toEqual(['AM2-00002', 'No warranty.', 'Boots']);

@@ -1,4 +1,4 @@
-import { DEFAULT_CHECKLIST_LABELS } from '@parchi/rules';
+import { BUILT_IN_CHECKLISTS } from '@parchi/rules';
 
 import { getShop, setTemplate, setUpShop, updateShop } from '../src';
 
@@ -7,7 +7,7 @@ import { openTestShop, SHOP } from './support/testShop';
 test('a new shop has the defaults, and a second setup changes nothing', async () => {
   const { database } = await openTestShop();
   await setUpShop(database, { ...SHOP, name: 'Other' });
-  const defaults = { nextJobSeq: 1, checklistLabels: DEFAULT_CHECKLIST_LABELS, language: 'english', templates: {} };
+  const defaults = { nextJobSeq: 1, checklists: BUILT_IN_CHECKLISTS, language: 'english', templates: {} };
   expect(await getShop(database)).toEqual({ id: expect.any(String), ...SHOP, ...defaults, warrantyDays: 0 });
 });
 

@@ -1,6 +1,7 @@
 import {
   amountsOfDraft,
   blankDraft,
+  checklistToCorrect,
   correctionsTo,
   describeCorrection,
   draftFields,
@@ -13,6 +14,7 @@ import { checklistWith, sampleJob } from './support/samples';
 
 const draft = (changes) => ({ ...blankDraft('job'), ...changes });
 const filled = (changes) => draft({ phone: '98765 43210', name: 'Asha', problem: 'Dead', ...changes });
+const marked = (changes) => checklistToCorrect(sampleJob({ checklist: checklistWith(changes) }));
 const photo = (id, slot) => ({ id, slot, filePath: `${id}.jpg`, takenAt: 0 });
 
 describe('prefill', () => {
@@ -28,7 +30,7 @@ describe('prefill', () => {
 
 test('a draft is blank until anything is typed, photographed or checked', () => {
   expect(isBlankDraft(draft({ step: 'photos', name: '' }))).toBe(true);
-  const started = [{ advance: '5' }, { photos: [photo('a', 'front')] }, { checklist: checklistWith() }];
+  const started = [{ advance: '5' }, { photos: [photo('a', 'front')] }, { checklist: marked() }];
   expect(started.map(draft).filter(isBlankDraft)).toEqual([]);
 });
 
@@ -44,7 +46,7 @@ describe('reading an intake', () => {
   });
 
   test('saves a doubtful IMEI, and only the notes of faults', () => {
-    const checklist = checklistWith({ 0: { note: 'left over' }, 1: { state: 'faulty', note: ' cracked ' } });
+    const checklist = marked({ 0: { note: 'left over' }, 1: { state: 'faulty', note: ' cracked ' } });
     const { intake } = parseIntake(filled({ imei: '490154203237519', checklist }));
     expect(intake.imei).toBe('490154203237519');
     expect(intake.checklist.slice(0, 2).map(({ note }) => note)).toEqual(['', 'cracked']);
@@ -55,7 +57,7 @@ describe('reading an intake', () => {
     [{ messagePhone: '123' }, 'customer', 'messagePhone'],
     [{ problem: ' ', advance: 'x' }, 'device', 'problem'],
     [{ advance: '-5' }, 'device', 'advance'],
-    [{ checklist: checklistWith({ 4: { state: 'faulty', note: 'x'.repeat(501) } }) }, 'checklist', 'note4'],
+    [{ checklist: marked({ 4: { state: 'faulty', note: 'x'.repeat(501) } }) }, 'checklist', 'note4'],
   ])('points to the first flaw (%#)', (changes, step, field) => {
     expect(parseIntake(filled(changes))).toEqual({ flaw: { step, field } });
   });
@@ -78,7 +80,7 @@ describe('corrections', () => {
   test('each is written out, with the checklist and the photos apart', () => {
     const job = sampleJob({ photos: [photo('a', 'front'), photo('b', 'back')] });
     const photos = [photo('b', 'back'), photo('c', 'damage')];
-    const events = correct(job, { phone: '9876543210', imei: '', checklist: checklistWith(), photos });
+    const events = correct(job, { phone: '9876543210', imei: '', checklist: marked(), photos });
     expect(events[0].changes[0]).toEqual({ field: 'phone', from: '919123456780', to: '919876543210' });
     expect(events.map(({ kind, changes }) => ({ kind, changes: changes.map(describeCorrection) }))).toEqual([
       { kind: 'details', changes: ['Phone: 91234 56780 to 98765 43210', 'IMEI: 490154203237518 to none'] },

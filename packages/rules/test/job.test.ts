@@ -34,7 +34,9 @@ describe('the checklist', () => {
   test('knows a dead device, also when Power was renamed or moved', () => {
     expect(untestableReason(checklistWith({ 1: faulty }), '')).toBeNull();
     expect(untestableReason(checklistWith({ 0: { ...faulty, label: 'पावर' } }), '')).toBe('Power is faulty');
-    expect(untestableReason(checklistWith({ 0: { ...faulty, label: 'Hinge' }, 5: { label: 'power' } }), '')).toBeNull();
+    expect(
+      untestableReason(checklistWith({ 0: { ...faulty, id: null, label: 'Hinge' }, 5: { id: 'power' } }), ''),
+    ).toBeNull();
   });
 
   test('takes the problem "Dead" as a sign until Power is marked', () => {

@@ -71,7 +71,7 @@ test('Other offers the shop’s own brands first, and a quick brand only when it
 
 describe('problems', () => {
   test('the common chips keep their places, and the shop’s own follow', () => {
-    expect(problemChips(['dead', 'Hinge'])).toEqual([...problemChips([]), 'Hinge']);
+    expect(problemChips(['dead', 'Face ID'], 'phone')).toEqual([...problemChips([], 'phone'), 'Face ID']);
   });
 
   test('only short phrases become chips', () => {
@@ -90,10 +90,14 @@ describe('problems', () => {
 
   test('a chip tapped twice leaves the typed text as it was', () =>
     fc.assert(
-      fc.property(fc.stringMatching(/^[x-z][x-z ,.\n]*[x-z]$/), fc.constantFrom(...problemChips([])), (text, chip) => {
-        const added = toggleProblem(text, chip);
-        expect([hasProblem(added, chip), toggleProblem(added, chip)]).toEqual([true, text]);
-      }),
+      fc.property(
+        fc.stringMatching(/^[x-z][x-z ,.\n]*[x-z]$/),
+        fc.constantFrom(...problemChips([], 'phone')),
+        (text, chip) => {
+          const added = toggleProblem(text, chip);
+          expect([hasProblem(added, chip), toggleProblem(added, chip)]).toEqual([true, text]);
+        },
+      ),
     ));
 
   test('a repair is the same in any order or spelling, and needs a model and a problem', () => {
