@@ -1,21 +1,30 @@
-import { chipWorthyProblems, compactKey, type Device, deviceKey } from '@parchi/rules';
+import { chipWorthyProblems, COMMON_ITEMS, compactKey, type Device, deviceKey, lockInProblem } from '@parchi/rules';
 
 import type { SqlDriver } from './database/driver';
 import { reading } from './database/operation';
 
 const MAX_MODELS = 400;
 const MAX_LABELS = 40;
+const MAX_ITEMS = 5;
 
-type Repair = Device & { problem: string };
+type Repair = Device & { problem: string; leftItems: string[] };
 
-const habitsIn = ({ brand, model, problem }: Repair) =>
+const habitsIn = ({ brand, model, problem, leftItems }: Repair) =>
   [
     ['brand', '', compactKey(brand), '', brand],
     ['model', compactKey(brand), compactKey(model) && deviceKey({ brand, model }), brand, model],
-    ...chipWorthyProblems(problem).map((label) => ['problem', '', compactKey(label), '', label]),
+    // Somebody's PIN must never be offered as a chip.
+    ...chipWorthyProblems(lockInProblem(problem)?.rest ?? problem).map((label) => [
+      'problem',
+      '',
+      compactKey(label),
+      '',
+      label,
+    ]),
+    ...leftItems.filter((item) => !COMMON_ITEMS.includes(item)).map((item) => ['item', '', compactKey(item), '', item]),
   ].filter(([, , folded]) => folded);
 
-/** Counts the jobs' brands, models and problems in, or out again when they are corrected or deleted. */
+/** Counts the jobs' brands, models, problems and items in, or out again when they are corrected or deleted. */
 export async function countHabits(sql: SqlDriver, jobs: Repair[], by: 1 | -1) {
   const counts = new Map<string, { habit: string[]; uses: number }>();
   for (const habit of jobs.flatMap(habitsIn)) {
@@ -32,16 +41,17 @@ export async function countHabits(sql: SqlDriver, jobs: Repair[], by: 1 | -1) {
   );
 }
 
-const frequentLabels = (kind: 'brand' | 'problem', minUses: number) =>
+const frequentLabels = (kind: 'brand' | 'problem' | 'item', minUses: number, most = MAX_LABELS) =>
   reading(async (session) => {
     const rows = await session.all<{ label: string }>(
-      `SELECT label FROM habits WHERE kind = ? AND uses >= ? ORDER BY uses DESC LIMIT ${MAX_LABELS}`,
+      `SELECT label FROM habits WHERE kind = ? AND uses >= ? ORDER BY uses DESC LIMIT ${most}`,
       [kind, minUses],
     );
     return rows.map(({ label }) => label);
   });
 
 export const getFrequentBrands = frequentLabels('brand', 1);
+export const getFrequentItems = frequentLabels('item', 1, MAX_ITEMS);
 /** Free text that was typed only once is no habit. */
 export const getFrequentProblems = frequentLabels('problem', 2);
 

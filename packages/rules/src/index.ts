@@ -43,4 +43,5 @@ export * from './refusal';
 export * from './register/days';
 export * from './register/leftItems';
 export * from './register/lock';
+export * from './register/lockInProblem';
 export * from './shop';

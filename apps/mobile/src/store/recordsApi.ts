@@ -44,6 +44,7 @@ export const recordsApi = createApi({
     imeiHistory: build.query(reads(records.getImeiHistory, 'Jobs')),
     lastCharge: build.query(reads(records.getLastCharge, 'Jobs')),
     frequentBrands: build.query(reads(records.getFrequentBrands, 'Jobs')),
+    frequentItems: build.query(reads(records.getFrequentItems, 'Jobs')),
     frequentModels: build.query(reads(records.getFrequentModels, 'Jobs')),
     frequentProblems: build.query(reads(records.getFrequentProblems, 'Jobs')),
 
@@ -51,7 +52,7 @@ export const recordsApi = createApi({
       infiniteQueryOptions: newestFirst,
       queryFn: ({ queryArg, pageParam }, api) => perform(records.listJobs)({ ...queryArg, before: pageParam }, api),
       providesTags: (_pages, _error, { filter }) =>
-        ['today', 'uncollected'].includes(filter) ? ['Jobs', 'Clock'] : ['Jobs'],
+        ['today', 'late', 'uncollected'].includes(filter) ? ['Jobs', 'Clock'] : ['Jobs'],
     }),
     customers: build.infiniteQuery<CustomerPage, void, number | null>({
       infiniteQueryOptions: newestFirst,
@@ -64,6 +65,7 @@ export const recordsApi = createApi({
     setTemplate: build.mutation(writes(records.setTemplate, 'Shop')),
     saveJob: build.mutation(changesJob(records.saveJob)),
     correctIntake: build.mutation(changesJob(records.correctIntake)),
+    amendJob: build.mutation(changesJob(records.amendJob)),
     deleteJob: build.mutation(writes(records.deleteJob, 'Job', 'Jobs')),
     changeStatus: build.mutation(changesJob(records.changeStatus)),
     addPayment: build.mutation(changesJob(records.addPayment)),

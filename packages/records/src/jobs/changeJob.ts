@@ -4,6 +4,7 @@ import { writing } from '../database/operation';
 import { insertRows, type Session, updateRow } from '../database/session';
 import { selectJobFacts, storeDerivedColumns } from '../derived';
 
+import { eraseLockOnceLeft } from './locks';
 import { type KeyedSummary, missingJob, selectSummaries } from './selectJob';
 
 export const logEvents = (session: Session, job: number, events: JobEvent[]) =>
@@ -21,13 +22,14 @@ export const logEvents = (session: Session, job: number, events: JobEvent[]) =>
 
 type Outcome = Promise<'unchanged' | void>;
 
-/** Every change to a saved job passes here, so that its time and its derived columns always follow. */
+/** Every change to a saved job passes here, so that its time, its derived columns and its lock always follow. */
 export async function changeJob(session: Session, jobId: string, change: (job: KeyedSummary) => Outcome) {
   const [job] = await selectSummaries(session, 'jobs WHERE id = ?', [jobId]);
   if (!job) throw missingJob();
   if ((await change(job)) === 'unchanged') return;
   await updateRow(session, 'jobs', job.key, { updatedAt: session.now });
   await storeDerivedColumns(session, await selectJobFacts(session, job.key, job.key));
+  await eraseLockOnceLeft(session, job.key);
 }
 
 /** An operation that is one change to one job. */

@@ -1,6 +1,7 @@
 import { correctionsTo, type Intake, jobFieldsOf, recipientOf } from '@parchi/rules';
 
 import { updateRow } from '../database/session';
+import { selectJobFacts } from '../derived';
 import { dropDraft } from '../drafts';
 import { countHabits } from '../habits';
 import { setJobPhotos } from '../photoFiles';
@@ -11,6 +12,7 @@ import { moveIntakeDay } from './intakeDay';
 import { formKeyFor } from './intakeForm';
 import { intakeColumns, storeIntakeParts } from './intakeParts';
 import { customerKeyFor, followJobs, leaveCustomer, releaseName } from './jobCustomer';
+import { blotOutLock } from './lockInProblem';
 import { eraseLock, replaceLock } from './locks';
 import { selectJob } from './selectJob';
 
@@ -32,6 +34,7 @@ export const correctIntake = changingJob(async (session, job, intake: Intake) =>
   await replaceLock(session, key, intake.lock);
   await moveIntakeDay(session, key, was, intake.takenInOn);
   await logEvents(session, key, correctionsTo(was, intake));
+  await blotOutLock(session, key, was.problem, intake.problem);
 
   if (was.phone === intake.phone) return releaseName(session, customer, was.customerName, intake.name);
   await followJobs(session, customer, 1);
@@ -43,7 +46,7 @@ export const correctIntake = changingJob(async (session, job, intake: Intake) =>
 
 export const deleteJob = changingJob<{ jobId: string }>(async (session, job) => {
   await setJobPhotos(session, job.key, []);
-  await countHabits(session, [job], -1);
+  await countHabits(session, await selectJobFacts(session, job.key, job.key), -1);
   await dropDraft(session, job.id);
   await eraseLock(session, job.key);
   await session.notifier.cancel(job.id);

@@ -9,14 +9,18 @@ import type { Instant, JobSummary } from '../model';
 
 const [EARLIEST, LATEST] = [new Date(2000, 0, 1).getTime(), new Date(2100, 0, 1).getTime()];
 
+/** A date field gives NaN while it is incomplete. */
+export const dayParser = (latest = LATEST) =>
+  parserOf<Instant | null, Instant | null>(
+    picked<Instant | null>()
+      .schema.test(refusing((day: Instant) => !(day >= EARLIEST && day <= LATEST) && t('Enter the whole date.')))
+      .test(refusing((day: Instant) => day > latest && t('Choose {date} or earlier.', { date: formatDate(latest) }))),
+  );
+
 /** An optional day, held as its local midnight. */
 export const dayInput: FieldInput<Instant | null, Instant | null> = {
   drafted: number().nullable().default(null),
-  parse: parserOf<Instant | null, Instant | null>(
-    picked<Instant | null>().schema.test(
-      refusing((day: Instant) => !(day >= EARLIEST && day < LATEST) && t('Enter the whole date.')),
-    ),
-  ),
+  parse: dayParser(),
   toDraft: (day) => day,
   show: (day) => (day === null ? '' : formatDate(day)),
 };

@@ -1,7 +1,8 @@
 import { array, string } from 'yup';
 
 import { getLocale, type Message, msg, translate } from '../i18n/translate';
-import { picked } from '../input/form';
+import { defineForm, picked } from '../input/form';
+import { requiredText } from '../input/text';
 import type { FieldInput } from '../intake/field';
 import { compactKey } from '../job/device';
 
@@ -28,6 +29,8 @@ export const listItems = (items: string[], locale = getLocale()) =>
 export const itemNamed = (typed: string, chips: string[]) =>
   chips.find((item) => [itemLabel(item, 'en'), itemLabel(item, 'hi')].map(compactKey).includes(compactKey(typed))) ??
   typed;
+
+export const itemForm = defineForm({ item: requiredText('checklistLabel', msg('Name the item.')) });
 
 export const leftItemsInput: FieldInput<string[], string[]> = {
   drafted: array(string().required()).default([]),

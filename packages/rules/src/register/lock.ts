@@ -1,7 +1,7 @@
 import { mixed } from 'yup';
 
-import { parserOf, picked, refusing } from '../input/form';
-import { tooLong } from '../input/text';
+import { defineForm, parserOf, picked, refusing, typedAs } from '../input/form';
+import { tooLong, wellFormed } from '../input/text';
 import type { FieldInput } from '../intake/field';
 
 /** A pattern's secret is its dots in order, numbered as on a keypad. */
@@ -13,16 +13,40 @@ export interface Lock {
 /** Edit intake opens with "kept", so that a stored lock is not copied into a draft. */
 export type LockEntry = Lock | 'kept' | null;
 
-const MAX_LOCK = 100;
-
-/** Kept exactly as typed, since a space or a capital is part of a password. */
 export const lockInput: FieldInput<LockEntry, LockEntry> = {
   drafted: mixed<NonNullable<LockEntry>>().nullable().default(null),
-  parse: parserOf<LockEntry, LockEntry>(
-    picked<LockEntry>().schema.test(
-      refusing((lock: Lock | 'kept') => lock !== 'kept' && lock.secret.length > MAX_LOCK && tooLong(MAX_LOCK)),
-    ),
-  ),
+  parse: picked<LockEntry>(),
   toDraft: (lock) => lock,
   show: () => '',
 };
+
+const MAX_PASSWORD = 100;
+
+export const lockForm = defineForm({
+  kind: picked<Lock['kind']>(),
+  // Not trimmed, since a space is part of a password.
+  text: parserOf(typedAs(wellFormed).test(refusing((typed) => typed.length > MAX_PASSWORD && tooLong(MAX_PASSWORD)))),
+  pattern: picked<string>(),
+});
+
+export const typedLock = (lock: Lock | null) => ({
+  kind: lock?.kind ?? 'text',
+  text: lock?.kind === 'text' ? lock.secret : '',
+  pattern: lock?.kind === 'pattern' ? lock.secret : '',
+});
+
+/** A tap adds its dot, and a second tap on the last dot takes it back. */
+export function withDot(pattern: string, dot: number) {
+  if (pattern.endsWith(String(dot))) return pattern.slice(0, -1);
+  return pattern.includes(String(dot)) ? pattern : pattern + dot;
+}
+
+/** A stroke also takes a dot that it passes straight over, as it does on the device. */
+export function drawnTo(pattern: string, dot: number | undefined) {
+  if (dot === undefined) return pattern;
+  const last = Number(pattern.at(-1) ?? dot);
+  const columnOf = (place: number) => (place - 1) % 3;
+  const hasMiddle = (last + dot) % 2 === 0 && (columnOf(last) + columnOf(dot)) % 2 === 0;
+  if (pattern.includes(String(dot))) return pattern;
+  return [...new Set([...pattern, ...(hasMiddle ? [String((last + dot) / 2)] : []), String(dot)])].join('');
+}

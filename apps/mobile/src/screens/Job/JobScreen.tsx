@@ -17,6 +17,7 @@ import { DevicePanel } from './components/DevicePanel';
 import { HistoryPanel } from './components/HistoryPanel';
 import { JobMenu } from './components/JobMenu';
 import { MoneyPanel } from './components/MoneyPanel';
+import { RegisterPanel } from './components/RegisterPanel';
 import { StatusPanel } from './components/StatusPanel';
 import { Totals } from './components/Totals';
 
@@ -53,6 +54,7 @@ const JobDetail = memo(function JobDetail({ job }: { job: Job }) {
       {!pins && <Totals amounts={job} />}
       <StatusPanel job={job} />
       <DevicePanel job={job} />
+      <RegisterPanel job={job} />
       <ConditionPanel job={job} />
       <MoneyPanel job={job} />
       <HistoryPanel log={job.log} />

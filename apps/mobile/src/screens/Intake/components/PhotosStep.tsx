@@ -11,6 +11,7 @@ import { useAction } from '../../../hooks/useAction';
 import { removePhoto, takePhoto } from '../../../store/photos';
 import { useAppDispatch } from '../../../store/store';
 import { useDraft, useIntake } from '../draftContext';
+import { LeftItems } from '../extras/LeftItems';
 
 const MAX_DAMAGE_PHOTOS = 20;
 
@@ -72,6 +73,7 @@ export function PhotosStep() {
 
   return (
     <>
+      <LeftItems />
       {refused ? (
         <CameraRefused permission={refused} meanwhile={t('Photos are optional, so you can go on without them.')} />
       ) : (

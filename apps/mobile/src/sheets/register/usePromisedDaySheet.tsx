@@ -1,0 +1,31 @@
+import { formatDay, type Instant, type JobSummary, t } from '@parchi/rules';
+import { Button, Sheet, Text, usePresent } from '@parchi/widgets';
+
+import { recordsApi } from '../../store/recordsApi';
+import { useAppDispatch } from '../../store/store';
+
+import { PromisedDayChips } from './PromisedDayChips';
+
+/** Asks for a job's promised day and stores it. Gives true once it is moved. */
+export function usePromisedDaySheet() {
+  const present = usePresent();
+  const dispatch = useAppDispatch();
+
+  return async ({ id: jobId, promisedDay: was }: Pick<JobSummary, 'id' | 'promisedDay'>) => {
+    const promisedDay = await present<Instant | null>((close) => (
+      <Sheet
+        title={t('Promised day')}
+        onClose={() => close()}
+        footer={was !== null && <Button label={t('No promised day')} onPress={() => close(null)} />}
+      >
+        {was !== null && <Text>{t('Promised for {day}', { day: formatDay(was) })}</Text>}
+        <PromisedDayChips value={null} onChange={close} />
+      </Sheet>
+    ));
+    if (promisedDay === undefined || promisedDay === was) return false;
+    await dispatch(
+      recordsApi.endpoints.amendJob.initiate({ jobId, changes: { promisedDay } }, { track: false }),
+    ).unwrap();
+    return true;
+  };
+}
