@@ -39,6 +39,8 @@ const ACTIONS = [
   ['removePayment', { jobId: 'a', paymentId: 'p' }],
   ['setEstimate', { jobId: 'a', estimatedCost: 300000 }],
   ['changeStatus', { jobId: 'a', to: 'ready' }],
+  ['getCompanions', { jobId: 'a', kind: 'collect' }],
+  ['setReach', { jobId: 'a', noWhatsApp: true }],
   ['logContact', { jobIds: ['a'], contact: { kind: 'call' } }],
   ...['all', 'open', 'today', 'dues', 'uncollected', 'ready', 'delivered', 'cancelled'].map((filter) => list(filter)),
   list('all', 'ravi'),

@@ -5,20 +5,27 @@ import { parserOf, refusing, typedAs } from './form';
 import { formatPhone, INDIA, parsePhone } from './phone';
 import { digitsOf, plainText } from './text';
 
-/** An area code that stands apart, after a trunk zero or India's code. With neither, only one of two digits counts. */
-const LANDLINE =
-  /(?:(?:\+ ?91|0091)\W*0?|^\D*0|^\D*(?=\d\d\W+\d{4}\W?\d{4}\D*$))\W*([1-8]\d{1,3})([ ).-]+\d[\d .-]*\d)/;
+/** A trunk zero or none, an area code that stands apart, and the rest of the number. */
+const GROUPED = /^\D*(?:(?:\+ ?|00)91\W*)?(0?)\W*([1-8]\d{1,3})([ ).-]+)(\d[\d .-]*\d)/;
 const MOBILE = /\d{5}\W\d{5}\D*$/;
 const TOLL_FREE = /^18[06]0\d{4,9}$/;
+
+function landlineIn(text: string) {
+  const [, zero, code = '', gap = '', rest = ''] = GROUPED.exec(text) ?? [];
+  // Without the zero, a mobile is often grouped so too: 802 345 6789.
+  const shows = Boolean(zero) || (code.length === 2 && /^\d{4}\W?\d{4}$/.test(rest));
+  return shows ? `0${code}${gap.includes('-') ? '-' : ' '}${rest}` : null;
+}
 
 /** The form in which a typed number is to be shown, or null where the typing says no more than the digits. */
 export function writtenPhoneIn(typed: string) {
   const { value: stored, warning } = parsePhone(typed);
   if (!stored) return null;
-  if (!stored.startsWith(INDIA)) return warning ? stored : `+${stored}`;
+  if (warning) return stored;
+  if (!stored.startsWith(INDIA)) return `+${stored}`;
   const text = plainText(typed);
-  const [, code = '', rest = ''] = LANDLINE.exec(text) ?? [];
-  if (!warning && INDIA + digitsOf(code + rest) === stored) return `0${code}${rest.replace(/^\) ?/, ' ')}`;
+  const landline = landlineIn(text);
+  if (landline && INDIA + digitsOf(landline).slice(1) === stored) return landline;
   return MOBILE.test(text) ? formatPhone(stored) : null;
 }
 

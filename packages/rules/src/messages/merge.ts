@@ -9,8 +9,8 @@ function sharedStart(one: string, other: string) {
 }
 
 /**
- * What each old line has become, or undefined where it has gone. It is the new line that begins most like it. Where as
- * many lines are then left on both sides, as after a change of language, those pair up in order.
+ * What each old line has become, or undefined where it has gone. It is the new line that begins most like it. Failing
+ * that, as after a change of language, it is the line in the same place.
  */
 function successorsOf(before: string[], after: string[]) {
   const successors = new Map(before.filter((line) => after.includes(line)).map((line) => [line, line]));
@@ -25,8 +25,12 @@ function successorsOf(before: string[], after: string[]) {
   for (const { old, line } of pairs) {
     if (!successors.has(old) && ![...successors.values()].includes(line)) successors.set(old, line);
   }
-  const [gone, come] = [changed(), unclaimed()];
-  if (gone.length === come.length) gone.forEach((old, index) => successors.set(old, come[index] ?? old));
+  if (before.length !== after.length) return successors;
+  const left = unclaimed();
+  for (const old of changed()) {
+    const inItsPlace = left.find((line) => after.indexOf(line) === before.indexOf(old));
+    if (inItsPlace) successors.set(old, inItsPlace);
+  }
   return successors;
 }
 
@@ -49,7 +53,7 @@ export function mergeEdit(before: string, after: string, edited: string) {
     return text.trim() === '' ? [] : [{ text, from }];
   });
   // A text that is all the operator's own gains nothing.
-  if (merged.some(({ from }) => from !== undefined)) {
+  if (linesOf(edited).some((line) => originOf(line, old))) {
     const continued = new Set(successors.values());
     for (const [index, line] of fresh.entries()) {
       if (continued.has(line)) continue;

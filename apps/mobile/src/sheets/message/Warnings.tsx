@@ -1,7 +1,9 @@
 import { describeStale, doubtAboutRecipient, isLate, t } from '@parchi/rules';
 import { Button, Notice } from '@parchi/widgets';
 
+import { useAction } from '../../hooks/useAction';
 import { useEstimateSheet } from '../money/EstimateSheet';
+import { usePromisedDaySheet } from '../register/usePromisedDaySheet';
 
 import type { Message } from './useMessage';
 
@@ -9,6 +11,7 @@ import type { Message } from './useMessage';
 export function Warnings({ message }: { message: Message }) {
   const { job, kind, now, error, stale } = message;
   const openEstimate = useEstimateSheet();
+  const openPromisedDay = useAction(t('The promised day was not changed'), usePromisedDaySheet());
   const doubt = doubtAboutRecipient(job);
   return (
     <>
@@ -24,7 +27,11 @@ export function Warnings({ message }: { message: Message }) {
           <Button look="plain" label={t('Price it first')} onPress={() => openEstimate(job)} />
         </Notice>
       )}
-      {kind === 'late' && isLate(job, now) && <Notice tone="warning" text={t('No new day is promised yet.')}></Notice>}
+      {kind === 'late' && isLate(job, now) && (
+        <Notice tone="warning" text={t('No new day is promised yet.')}>
+          <Button look="plain" label={t('Set the new day')} onPress={() => openPromisedDay(job)} />
+        </Notice>
+      )}
     </>
   );
 }
