@@ -112,7 +112,7 @@ test('the only walks over a growing table stop at a page, or are over the dues o
   }
   const database = await records.openDatabase({ ...driver, all }, { now: () => NOON, newId: seededRandom(2).id });
   for (const [name, input] of ACTIONS) await records[name](database, input);
-  const small = /^SCAN (shop|entitlement|intake_forms|drafts|loose_files|reminders)$/;
+  const small = /^SCAN (shop|entitlement|intake_forms|drafts|locks|loose_files|reminders)$/;
   expect([...walks].filter((walk) => !small.test(walk)).sort()).toEqual([
     'SCAN jobs USING INDEX jobs_owing',
     'SCAN present_names',
