@@ -12,10 +12,10 @@ const nameOf = (photo: Photo) => t('{slot} photo', { slot: SLOT_LABELS[photo.slo
 function Picture({ photo, fit }: { photo: Photo; fit: 'cover' | 'contain' }) {
   const [uri, setUri] = useState<string>();
   useEffect(() => {
-    const shown = showFile(photo.filePath);
+    const shown = showFile(photo.filePath, fit === 'cover' ? THUMBNAIL_PIXELS : undefined);
     void shown.then((file) => setUri(file.uri));
     return () => void shown.then((file) => file.release());
-  }, [photo.filePath]);
+  }, [photo.filePath, fit]);
   return uri ? (
     <Image source={{ uri }} accessibilityLabel={nameOf(photo)} resizeMode={fit} style={styles.fill} />
   ) : null;
@@ -53,6 +53,8 @@ export function Thumbnail({ photo }: { photo: Photo }) {
 }
 
 export const THUMBNAIL_SIZE = 72;
+/** The longer side of a picture that fills a thumbnail on a dense screen. */
+const THUMBNAIL_PIXELS = THUMBNAIL_SIZE * 4;
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

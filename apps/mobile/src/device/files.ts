@@ -40,7 +40,7 @@ export function discardTemporary(uri: string): void {
   deleteIfThere(new File(uri));
 }
 
-/** An address that an image can show, until it is released. */
-export async function showFile(filePath: string): Promise<{ uri: string; release(): void }> {
+/** An address that an image can show, until it is released. A phone's image decodes only the size that it draws. */
+export async function showFile(filePath: string, _longestSide?: number): Promise<{ uri: string; release(): void }> {
   return { uri: stored(filePath).uri, release: () => undefined };
 }

@@ -1,5 +1,9 @@
 import { createStore, del, get, set } from 'idb-keyval';
 
+import { createQueue } from '@parchi/records';
+
+import { shrinkPicture } from './picture';
+
 const documents = createStore('parchi-documents', 'files');
 
 export async function keepFile(temporaryUri: string, filePath: string): Promise<void> {
@@ -19,7 +23,13 @@ export const deleteFile = (filePath: string): Promise<void> => del(filePath, doc
 
 export const discardTemporary = (uri: string): void => URL.revokeObjectURL(uri);
 
-export async function showFile(filePath: string): Promise<{ uri: string; release(): void }> {
-  const uri = URL.createObjectURL((await get<Blob>(filePath, documents)) ?? new Blob());
-  return { uri, release: () => URL.revokeObjectURL(uri) };
+const oneAtATime = createQueue();
+
+/** A browser holds every pixel of a picture, however small it is drawn, so a thumbnail gets a small copy. */
+export async function showFile(filePath: string, longestSide?: number): Promise<{ uri: string; release(): void }> {
+  const whole = URL.createObjectURL((await get<Blob>(filePath, documents)) ?? new Blob());
+  const smallCopy = async () => (await shrinkPicture(whole, longestSide)).save();
+  // A file that is missing or damaged is for the image to report.
+  const uri = longestSide ? await oneAtATime(smallCopy).catch(() => whole) : whole;
+  return { uri, release: () => [whole, uri].forEach(discardTemporary) };
 }

@@ -8,11 +8,11 @@ export interface ShrunkPicture {
 }
 
 /** Each bitmap is freed by hand, since the garbage collector cannot see its tens of megabytes. */
-export async function shrinkPicture(uri: string): Promise<ShrunkPicture> {
+export async function shrinkPicture(uri: string, longestSide?: number): Promise<ShrunkPicture> {
   const editor = ImageManipulator.manipulate(uri);
   try {
     const original = await editor.renderAsync();
-    editor.resize(keptSize(original));
+    editor.resize(keptSize(original, longestSide));
     original.release();
     const image = await editor.renderAsync();
     const options = { format: SaveFormat.JPEG, compress: JPEG_QUALITY };

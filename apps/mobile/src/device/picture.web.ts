@@ -2,9 +2,9 @@ import { JPEG_QUALITY, keptSize } from './photoQuality';
 import type { ShrunkPicture } from './picture';
 
 /** In a browser, expo-image-manipulator makes several full-size canvases and a PNG of each picture, and frees none. */
-export async function shrinkPicture(uri: string): Promise<ShrunkPicture> {
+export async function shrinkPicture(uri: string, longestSide?: number): Promise<ShrunkPicture> {
   const original = await createImageBitmap(await (await fetch(uri)).blob());
-  const { width, height } = keptSize(original);
+  const { width, height } = keptSize(original, longestSide);
   const shrunk = await createImageBitmap(original, {
     resizeWidth: width,
     resizeHeight: height,
