@@ -4,10 +4,8 @@ import {
   handsetKey,
   identifiesDevice,
   isOpen,
-  type Paise,
   PAST_JOB_COLUMNS,
   peopleOn,
-  repairKey,
   TYPE_CODE_DIGITS,
 } from '@parchi/rules';
 
@@ -20,15 +18,17 @@ const MAX_DEVICE_JOBS = 3;
 /** Worded as in the schema, or SQLite would not use the indexes on it. */
 const IS_OPEN = `status NOT IN ('delivered', 'cancelled')`;
 
+/** For a query on customers: these columns of each one's recent jobs, the latest first, as JSON. */
+export const recentJobsAs = (columns: string[]) =>
+  `(SELECT json_group_array(${jsonObjectOf(columns)} ORDER BY key DESC) FROM (
+     SELECT key, ${columns.join(', ')} FROM jobs WHERE customer = customers.key ORDER BY key DESC LIMIT ${MAX_RECENT_JOBS}))`;
+
 /** What the shop knows of a phone number: who has used it, with their recent jobs, and its open jobs and dues. */
 export const getCustomerHistory = reading(async (session, phone: string) => {
   const [customer, unsettled] = await Promise.all([
     firstRow<{ name: string; formerNames: string; jobs: string }>(
       session,
-      `SELECT name, formerNames, (
-         SELECT json_group_array(${jsonObjectOf([...PAST_JOB_COLUMNS])} ORDER BY key DESC)
-         FROM (SELECT * FROM jobs WHERE customer = customers.key ORDER BY key DESC LIMIT ${MAX_RECENT_JOBS})
-       ) AS jobs FROM customers WHERE phone = ?`,
+      `SELECT name, formerNames, ${recentJobsAs([...PAST_JOB_COLUMNS])} AS jobs FROM customers WHERE phone = ?`,
       [phone],
     ),
     selectSummaries(
@@ -40,7 +40,7 @@ export const getCustomerHistory = reading(async (session, phone: string) => {
   ]);
   if (!customer) return null;
   return {
-    people: peopleOn({ name: customer.name, formerNames: JSON.parse(customer.formerNames) }, JSON.parse(customer.jobs)),
+    people: peopleOn(customer.name, JSON.parse(customer.formerNames), JSON.parse(customer.jobs)),
     openJobs: unsettled.filter(({ status }) => isOpen(status)),
     dues: unsettled.reduce((sum, job) => sum + amountDue(job), 0),
   };
@@ -74,14 +74,4 @@ export const getImeiHistory = reading(async (session, typed: { imeis: string[]; 
   ]);
   const jobs = await Promise.all(ids.map(({ id }) => selectJob(session, id)));
   return { jobs, sameType: sameType ?? null };
-});
-
-export const getLastCharge = reading(async (session, repair: Device & { problem: string }) => {
-  const row = await firstRow<{ estimatedCost: Paise }>(
-    session,
-    `SELECT estimatedCost FROM jobs WHERE repairKey = ? AND estimatedCost > 0 AND status != 'cancelled'
-     ORDER BY key DESC LIMIT 1`,
-    [repairKey(repair)],
-  );
-  return row?.estimatedCost ?? null;
 });

@@ -9,7 +9,7 @@ export type { SqlDriver, SqlValue } from './database/driver';
 export type { Operation } from './database/operation';
 export { getDrafts, storeDrafts } from './drafts';
 export { getFrequentBrands, getFrequentItems, getFrequentModels, getFrequentProblems } from './habits';
-export { getCustomerHistory, getImeiHistory, getLastCharge } from './history';
+export { getCustomerHistory, getImeiHistory } from './history';
 export { getCompanions } from './jobs/companions';
 export { type Contact, logContact } from './jobs/contact';
 export { amendJob, type Amendment } from './jobs/amendJob';
@@ -24,7 +24,7 @@ export { type Reach, setReach } from './jobs/reach';
 export { findJobByNumber, getJob } from './jobs/selectJob';
 export { saveJob } from './jobs/saveJob';
 export { changeStatus } from './jobs/status';
-export { matchCustomers } from './matches';
+export { matchCustomers, matchPeopleByName, matchPeopleByNumber, type PersonMatch } from './matches';
 export { getMessageEdits, storeMessageEdits } from './messageEdits';
 export { reservePhoto, sweepLooseFiles } from './photoFiles';
 export { getJobsLeft } from './premium/entitlement';
@@ -38,6 +38,7 @@ export {
   settlePurchases,
 } from './premium/purchases';
 export { adoptRecoveryCode, ensureRecoveryCode, getRecoveryCodes } from './premium/recoveryCodes';
+export { getLastPrice, getUsualAdvances } from './prices';
 export { createQueue } from './queue';
 export type { Notifier } from './reminders';
 export { getShop, setTemplate, setUpShop, updateShop } from './shop';

@@ -87,7 +87,7 @@ describe('a database from release 1.0', () => {
     });
     expect(await records.matchCustomers(database, '6780')).toMatchObject([{ name: 'Asha Verma', jobCount: 3 }]);
     expect(await records.getFrequentModels(database, 'Samsung')).toEqual([{ brand: 'Samsung', model: 'Galaxy M31' }]);
-    expect(await records.getLastCharge(database, intakeOf('new'))).toBe(250050);
+    expect(await records.getLastPrice(database, intakeOf('new'))).toMatchObject({ amount: 250050 });
   });
 
   test('keeps its settings, Premium and last backup', async () => {

@@ -6,7 +6,7 @@ import {
   getFrequentModels,
   getFrequentProblems,
   getImeiHistory,
-  getLastCharge,
+  getLastPrice,
   setEstimate,
 } from '../src';
 
@@ -83,9 +83,9 @@ test('the last charge is for the same model and problems, and never a cancelled,
   await save('no model', { ...repair, model: '' });
 
   expect(
-    await getLastCharge(database, { brand: 'samsung', model: 'galaxy m 31', problem: 'camera,broken screen' }),
-  ).toBe(250);
+    await getLastPrice(database, { brand: 'samsung', model: 'galaxy m 31', problem: 'camera,broken screen' }),
+  ).toMatchObject({ amount: 250 });
   for (const other of [{ problem: 'Camera' }, { model: 'Galaxy M31s' }, { model: '' }]) {
-    expect(await getLastCharge(database, { ...repair, ...other })).toBeNull();
+    expect(await getLastPrice(database, { ...repair, ...other })).toBeNull();
   }
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Text } from './Text';
@@ -8,17 +8,19 @@ import { Touchable } from './Touchable';
 
 interface ChipProps {
   label: string;
+  /** Its name, where the label leans on what stands beside it. */
+  spoken?: string;
   /** Left out for a pill that acts rather than holds a choice. */
   chosen?: boolean;
   icon?: IconName;
   onPress: () => void;
 }
 
-export function Chip({ label, chosen, icon, onPress }: ChipProps) {
+export function Chip({ label, spoken = label, chosen, icon, onPress }: ChipProps) {
   const ink = chosen ? 'onPrimary' : 'primary';
   return (
     <Touchable
-      aria-label={label}
+      aria-label={spoken}
       aria-pressed={chosen}
       accessibilityState={{ selected: chosen }}
       onPress={onPress}
@@ -34,14 +36,32 @@ export function Chip({ label, chosen, icon, onPress }: ChipProps) {
   );
 }
 
-/** A named set of pills, wrapped over lines or on one line that scrolls. */
-export function ChipGroup({ label, oneLine, children }: { label: string; oneLine?: boolean; children: ReactNode }) {
+interface GroupProps {
+  label: string;
+  oneLine?: boolean;
+  /** Keeps to so many rows, which fill column by column. */
+  rows?: number;
+  children: ReactNode;
+}
+
+function inColumns(children: ReactNode, rows: number) {
+  const pills = Children.toArray(children);
+  return Array.from({ length: Math.ceil(pills.length / rows) }, (_, column) => (
+    <View key={column} style={styles.column}>
+      {pills.slice(column * rows, (column + 1) * rows)}
+    </View>
+  ));
+}
+
+/** A named set of pills, which wraps over lines or else scrolls sideways. */
+export function ChipGroup({ label, oneLine, rows, children }: GroupProps) {
+  const wraps = !oneLine && !rows;
   const group = (
-    <View role="group" aria-label={label} style={[styles.row, !oneLine && styles.wrapped]}>
-      {children}
+    <View role="group" aria-label={label} style={[styles.row, wraps && styles.wrapped]}>
+      {rows ? inColumns(children, rows) : children}
     </View>
   );
-  if (!oneLine) return group;
+  if (wraps) return group;
   return (
     <ScrollView
       horizontal
@@ -89,6 +109,7 @@ const styles = StyleSheet.create({
   },
   chosen: { backgroundColor: colors.primary, borderColor: colors.primary },
   row: { flexDirection: 'row', columnGap: 6 },
+  column: { alignItems: 'flex-start' },
   wrapped: { flexWrap: 'wrap' },
   line: { flexGrow: 0, flexShrink: 0 },
 });

@@ -17,6 +17,7 @@ import { t } from '@parchi/rules';
 import { IconButton } from './Button';
 import { Text } from './Text';
 import { colors, radius, space, TOUCH_TARGET } from './theme';
+import { RoomContext } from './useFieldRoom';
 
 export interface Focusable {
   focus(): void;
@@ -36,12 +37,16 @@ export interface FieldProps extends Omit<TextInputProps, 'error' | 'label' | 're
   beside?: ReactNode;
   /** Off for a long text, which one stray tap must not wipe. */
   clearable?: boolean;
+  /** The height that stays in view under the field while it has the focus. */
+  roomBelow?: number;
 }
 
 /** Lets a sheet supply the input that keeps it above the keyboard. */
 export const InputContext = createContext<ComponentType<NativeInputProps>>(NativeInput);
 
-export function Field({ ref, label, error, warning, confirmation, hint, beside, clearable, ...input }: FieldProps) {
+export function Field(props: FieldProps) {
+  const { ref, label, error, warning, confirmation, hint, beside, clearable, roomBelow, ...input } = props;
+  const askForRoom = useContext(RoomContext);
   const box = useRef<NativeInput>(null);
   useImperativeHandle(ref, () => ({ focus: () => box.current?.focus() }), []);
   const Input = useContext(InputContext);
@@ -86,11 +91,12 @@ export function Field({ ref, label, error, warning, confirmation, hint, beside, 
               blurOnSubmit: !!input.multiline,
             })}
             // Paper shows a placeholder only after a delay.
-            render={(props) => <Input {...props} placeholderTextColor={colors.secondary} />}
+            render={(native) => <Input {...native} placeholderTextColor={colors.secondary} />}
             {...input}
             placeholder={floats ? input.placeholder : label}
             onFocus={(event) => {
               setFocused(true);
+              askForRoom(roomBelow);
               input.onFocus?.(event);
             }}
             onBlur={(event) => {

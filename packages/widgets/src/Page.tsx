@@ -10,9 +10,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from './Text';
 import { colors, readableColumn, space, TOUCH_TARGET } from './theme';
+import { RoomContext, useFieldRoom } from './useFieldRoom';
 
 export interface PageProps {
   title: string;
+  /** Stands in the title's place, which is then only read out. */
+  subject?: ReactNode;
   leading?: ReactNode;
   /** Icon buttons at the right of the app bar. */
   actions?: ReactNode;
@@ -27,29 +30,33 @@ export interface PageProps {
   children: ReactNode;
 }
 
-/** Room under the focused field for its error or a line of suggestions. */
-const BELOW_FIELD = 80;
-
-export function Page({ title, leading, actions, pinned, footer, list, contentKey, children }: PageProps) {
+export function Page({ title, subject, leading, actions, pinned, footer, list, contentKey, children }: PageProps) {
   const { top, bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   // One scroll view for every key: a new one would not know of a keyboard that is open already.
   const scroller = useRef<KeyboardAwareScrollViewRef>(null);
   useLayoutEffect(() => void scroller.current?.scrollTo({ y: 0, animated: false }), [contentKey]);
+  const { room, askForRoom, reveal } = useFieldRoom(scroller);
   return (
     <View style={[styles.page, !footer && { paddingBottom: bottom }]}>
       <View style={[styles.top, { paddingTop: top }]}>
-        <Appbar style={[styles.column, styles.bar]}>
+        <Appbar style={[styles.column, styles.bar, Boolean(subject) && styles.low]}>
           {leading}
-          <Text
-            role="heading"
-            aria-level={1}
-            kind="title"
-            numberOfLines={2}
-            style={[styles.fill, !leading && styles.indented]}
-          >
-            {title}
-          </Text>
+          {subject ? (
+            <View role="heading" aria-level={1} aria-label={title} style={styles.fill}>
+              {subject}
+            </View>
+          ) : (
+            <Text
+              role="heading"
+              aria-level={1}
+              kind="title"
+              numberOfLines={2}
+              style={[styles.fill, !leading && styles.indented]}
+            >
+              {title}
+            </Text>
+          )}
           {actions}
         </Appbar>
         {pinned && <View style={styles.column}>{pinned}</View>}
@@ -59,11 +66,13 @@ export function Page({ title, leading, actions, pinned, footer, list, contentKey
       ) : (
         <KeyboardAwareScrollView
           ref={scroller}
-          bottomOffset={footerHeight + BELOW_FIELD}
+          bottomOffset={footerHeight + room}
+          onLayout={reveal}
+          onContentSizeChange={reveal}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.column, styles.content]}
         >
-          {children}
+          <RoomContext value={askForRoom}>{children}</RoomContext>
         </KeyboardAwareScrollView>
       )}
       {footer && (
@@ -86,6 +95,7 @@ const styles = StyleSheet.create({
   column: readableColumn,
   top: { borderBottomWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
   bar: { height: 'auto', minHeight: TOUCH_TARGET + space.s },
+  low: { minHeight: TOUCH_TARGET },
   indented: { paddingLeft: space.m },
   content: { flexGrow: 1, gap: space.s, padding: space.m },
   foot: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.card },

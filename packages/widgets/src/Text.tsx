@@ -14,7 +14,9 @@ export function Text({ kind = 'body', tone = 'text', style, ...text }: Props) {
 // Declared styles become classes in a browser, where an inline one is compiled at every draw.
 const inks = StyleSheet.create(Object.fromEntries(Object.entries(colors).map(([tone, color]) => [tone, { color }])));
 
-const sized = (fontFamily: string, fontSize: number) => ({ fontFamily, fontSize, flexShrink: 1 });
+// A browser would otherwise make room for the whole of a long unbroken word.
+const fits = { flexShrink: 1, minWidth: 0, maxWidth: '100%' } as const;
+const sized = (fontFamily: string, fontSize: number) => ({ fontFamily, fontSize, ...fits });
 
 const styles = StyleSheet.create({
   figure: sized(fonts.bold, 24),

@@ -1,4 +1,4 @@
-import { type EventArg, type NavigationAction, useNavigation } from '@react-navigation/native';
+import { CommonActions, type EventArg, type NavigationAction, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useAskToDiscard } from '@parchi/widgets';
@@ -23,8 +23,8 @@ export function useLeaveGuard(changed: boolean, onLeft?: () => unknown) {
   });
   useEffect(() => navigation.addListener('beforeRemove', (event) => void guard(event)), [navigation]);
 
-  return () => {
+  return (way: NavigationAction = CommonActions.goBack()) => {
     leaving.current = true;
-    navigation.goBack();
+    navigation.dispatch(way);
   };
 }

@@ -1,22 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { draftFields, t } from '@parchi/rules';
+import { type DraftChanges, draftFields, t } from '@parchi/rules';
 import { useAsk } from '@parchi/widgets';
 
 import { begunDraft } from '../store/drafts';
-import { closeDraft } from '../store/intake';
+import { beginFor, closeDraft } from '../store/intake';
 import { FRESH, recordsApi } from '../store/recordsApi';
 import { useAppStore } from '../store/store';
 
 import { useAction } from './useAction';
 
-/** Opens the intake, or the paywall once the free job cards are used. */
+/** Opens the intake, or the paywall once the free job cards are used. With a customer, it opens on the Device step. */
 export function useNewJob() {
   const navigation = useNavigation();
   const { dispatch, getState } = useAppStore();
   const ask = useAsk();
 
-  return useAction(t('A new job could not be started'), async () => {
+  return useAction(t('A new job could not be started'), async (customer?: DraftChanges) => {
     const left = await dispatch(recordsApi.endpoints.jobsLeft.initiate(undefined, FRESH)).unwrap();
     if (left === 0) return navigation.navigate('Premium');
 
@@ -31,8 +31,10 @@ export function useNewJob() {
         dismiss: t('Not now'),
       });
       if (!answer) return;
-      if (answer === 'discard') void dispatch(closeDraft('fresh'));
+      if (answer === 'resume') return navigation.navigate('NewJob');
+      void dispatch(closeDraft('fresh'));
     }
+    if (customer) await dispatch(beginFor(customer));
     navigation.navigate('NewJob');
   });
 }

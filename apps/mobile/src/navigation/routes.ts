@@ -19,6 +19,7 @@ export type StackParams = {
   Scan: undefined;
   ShopDetails: undefined;
   ChecklistLabels: undefined;
+  Warranty: undefined;
   Messages: undefined;
   Template: { kind: MessageKind };
   Premium: undefined;

@@ -18,6 +18,7 @@ import { MessagesScreen } from '../screens/Settings/MessagesScreen';
 import { SettingsMenuScreen } from '../screens/Settings/SettingsMenuScreen';
 import { ShopDetailsScreen } from '../screens/Settings/ShopDetailsScreen';
 import { TemplateScreen } from '../screens/Settings/TemplateScreen';
+import { WarrantyScreen } from '../screens/Settings/WarrantyScreen';
 import { SetupScreen } from '../screens/Setup/SetupScreen';
 
 import type { DrawerParams, ScreenProps, StackParams } from './routes';
@@ -53,6 +54,7 @@ export const STACK_SCREENS: { [Name in Exclude<keyof StackParams, 'Home'>]: Stac
   Scan: { path: 'scan', component: ScanScreen },
   ShopDetails: { path: 'settings/shop', component: ShopDetailsScreen },
   ChecklistLabels: { path: 'settings/checklist', component: ChecklistLabelsScreen },
+  Warranty: { path: 'settings/warranty', component: WarrantyScreen },
   Messages: { path: 'settings/messages', component: MessagesScreen },
   Template: { path: 'settings/messages/:kind', component: TemplateScreen },
   Premium: { path: 'premium', component: PremiumScreen },

@@ -76,7 +76,5 @@ export function imeisInCode(scanned: string) {
 /** The serial number in a scanned code. A product code has digits alone, and a part number has signs in it. */
 export const serialsInCode = (scanned: string) => /^(?=.*[A-Z])(?=.*\d)[A-Z\d]{7,24}$/.exec(toImei(scanned)) ?? [];
 
-export const isSerialNumber = (stored: string) => /\D/.test(stored) && !ROUNDED.test(stored);
-
 /** Many cheap or repaired phones show the same row of zeros, which identifies none of them. */
 export const identifiesDevice = (imei: string | null) => /[^0]/.test(imei ?? '');

@@ -9,6 +9,7 @@ export const PAST_JOB_COLUMNS = [
   'jobNumber',
   'customerName',
   'messagePhone',
+  'writtenMessagePhone',
   'brand',
   'model',
   'imei',
@@ -24,9 +25,9 @@ export const PAST_JOB_COLUMNS = [
 export type PastJob = Pick<Job, (typeof PAST_JOB_COLUMNS)[number]>;
 
 /** One of the people who use a number, with their recent jobs, the latest first. */
-export interface Person {
+export interface Person<Past = PastJob> {
   name: string;
-  jobs: PastJob[];
+  jobs: Past[];
 }
 
 const MAX_DEVICES = 5;
@@ -37,13 +38,17 @@ export function personNamed<Named extends { name: string }>(people: Named[], nam
 }
 
 /** The latest visitor first. Jobs under a name that the operator has since corrected are the customer's own. */
-export function peopleOn(customer: { name: string; formerNames: string[] }, jobs: PastJob[]): Person[] {
-  const own = [customer.name, ...customer.formerNames].map(compactKey);
+export function peopleOn<Past extends Pick<Job, 'customerName'> = PastJob>(
+  ownName: string,
+  formerNames: string[],
+  jobs: Past[],
+): Person<Past>[] {
+  const own = [ownName, ...formerNames].map(compactKey);
   const named = jobs.map((job) => {
-    const name = own.includes(compactKey(job.customerName)) ? customer.name : job.customerName;
+    const name = own.includes(compactKey(job.customerName)) ? ownName : job.customerName;
     return { name, key: compactKey(name), job };
   });
-  const first = uniqueBy([...named, { name: customer.name, key: compactKey(customer.name) }], ({ key }) => key);
+  const first = uniqueBy([...named, { name: ownName, key: compactKey(ownName) }], ({ key }) => key);
   return first.map(({ name, key }) => ({ name, jobs: named.filter((one) => one.key === key).map(({ job }) => job) }));
 }
 

@@ -1,4 +1,4 @@
-import { daysAfter, lastMidnight } from '../dates';
+import { daysAfter, formatDate, lastMidnight } from '../dates';
 import { t } from '../i18n/translate';
 import { defineForm, parserOf, refusing, typedAs } from '../input/form';
 import { plainText } from '../input/text';
@@ -15,6 +15,15 @@ export const warrantyEnd = ({ deliveredAt, warrantyDays }: Covered): Instant | n
 export function isUnderWarranty(job: Covered, now: Instant) {
   const end = warrantyEnd(job);
   return end !== null && lastMidnight(now) <= end;
+}
+
+export function describeWarranty(job: Covered, now: Instant) {
+  const end = warrantyEnd(job);
+  if (end === null) return '';
+  const date = formatDate(end);
+  return isUnderWarranty(job, now)
+    ? t('Under warranty until {date}.', { date })
+    : t('Warranty ended on {date}.', { date });
 }
 
 const daysIn = (typed: string) => Number(/^(\d*) ?(?:days?|din|दिन)?$/i.exec(plainText(typed))?.[1]);

@@ -1,6 +1,7 @@
+import { StackActions } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { correctionsTo, draftOfJob, type Job, parseIntake, t } from '@parchi/rules';
+import { changesJob, draftOfJob, type Job, parseIntake, t } from '@parchi/rules';
 
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
@@ -18,11 +19,13 @@ function Correction({ job }: { job: Job }) {
   const [opening] = useState(() => unsavedEditOf(store.getState(), job.id) ?? draftOfJob(job));
   const changed = useAppSelector(({ drafts }) => {
     const { intake } = parseIntake(drafts.edit ?? opening);
-    return !intake || correctionsTo(job, intake).length > 0;
+    return !intake || changesJob(job, intake);
   });
   const leave = useLeaveGuard(changed, () => store.dispatch(closeDraft('edit')));
+  // After a reload in a browser, the job's screen is not under this one.
+  const openJob = () => leave(StackActions.popTo('Job', { jobId: job.id }));
 
-  return <IntakeForm title={t('Edit {jobNumber}', { jobNumber: job.jobNumber })} opening={opening} onSaved={leave} />;
+  return <IntakeForm title={t('Edit {jobNumber}', { jobNumber: job.jobNumber })} opening={opening} onSaved={openJob} />;
 }
 
 export function EditIntakeScreen({ route }: ScreenProps<'EditIntake'>) {

@@ -7,13 +7,15 @@ import { Notice } from '@parchi/widgets';
 import { Screen } from '../../components/Screen';
 import { useAction } from '../../hooks/useAction';
 import { useShop } from '../../hooks/useShop';
+import { useShortWindow } from '../../hooks/useShortWindow';
 import { failureOf } from '../../store/failure';
 import { saveDraft } from '../../store/intake';
 import { useAppDispatch, useAppSelector } from '../../store/store';
 
 import { ChecklistStep } from './components/ChecklistStep';
-import { PinnedStanding } from './components/CustomerStanding';
+import { CustomerStanding } from './components/CustomerStanding';
 import { CustomerStep } from './components/CustomerStep';
+import { DeviceLine } from './components/DeviceLine';
 import { DeviceStep } from './components/DeviceStep';
 import { IntakeFooter } from './components/IntakeFooter';
 import { PhotosStep } from './components/PhotosStep';
@@ -34,7 +36,8 @@ export function IntakeForm({ title, opening, actions, onSaved }: Props) {
   const dispatch = useAppDispatch();
   const { checklists } = useShop();
   const [labelled] = useState(() => ({ ...opening, ...followChecklists(opening, checklists) }));
-  const { controls, step, showsErrors, showFlaw } = useIntakeFlow(labelled);
+  const { controls, step, showsErrors, choosingDevice, showFlaw } = useIntakeFlow(labelled);
+  const isShort = useShortWindow();
   const storageFailure = useAppSelector(({ drafts }) => drafts.storageFailure);
 
   const save = useAction(t('The job was not saved. What you typed is still here.'), async () => {
@@ -50,7 +53,7 @@ export function IntakeForm({ title, opening, actions, onSaved }: Props) {
 
   const steps: Record<IntakeStep, ReactNode> = {
     customer: <CustomerStep />,
-    device: <DeviceStep />,
+    device: <DeviceStep choosing={choosingDevice} />,
     photos: <PhotosStep />,
     checklist: <ChecklistStep />,
   };
@@ -60,11 +63,12 @@ export function IntakeForm({ title, opening, actions, onSaved }: Props) {
       <ShowErrorsContext value={showsErrors}>
         <Screen
           title={title}
+          subject={isShort && step !== 'customer' && <DeviceLine />}
           actions={actions}
           pinned={
             <>
               <StepBar step={step} />
-              {step === 'device' && !opening.editing && <PinnedStanding />}
+              {step === 'device' && !opening.editing && !isShort && <CustomerStanding />}
             </>
           }
           contentKey={step}

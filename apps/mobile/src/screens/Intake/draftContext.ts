@@ -15,8 +15,9 @@ export interface IntakeControls {
   change(changes: Partial<IntakeDraft>): void;
   inputs: Map<IntakeInput, Focusable | null>;
   focus(field: IntakeInput): void;
-  /** The field that the step opens on. */
-  openingField(): IntakeInput | undefined;
+  /** Whether this field is to take the focus as it appears. */
+  awaits(field: IntakeInput): boolean;
+  noteFocus(field: IntakeInput): void;
   next(): void;
 }
 

@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useLayoutEffect, useMemo, useState } from 'react';
 
 import {
   draftFields,
@@ -25,21 +25,36 @@ function firstField(draft: IntakeDraft): IntakeInput | undefined {
 export function useIntakeFlow(opening: IntakeDraft) {
   const store = useAppStore();
   const [showsErrors, setShowsErrors] = useState(false);
-  const flawedField = useRef<IntakeInput>(undefined);
+  const [choosingDevice, setChoosingDevice] = useState(false);
 
   const { controls, showFlaw } = useMemo(() => {
     const kind = kindOfDraft(opening);
     // A saved draft is closed while its screen is still sliding away.
     let lastSeen = opening;
+    // The field that is to take the focus when it appears.
+    let awaited = firstField(opening);
+    const noteFocus = (field?: IntakeInput) => setChoosingDevice(field === 'brand' || field === 'model');
 
     const controls: IntakeControls = {
       kind,
       inputs: new Map(),
       select: ({ drafts }) => (lastSeen = drafts[kind]?.jobId === opening.jobId ? drafts[kind] : lastSeen),
       current: () => controls.select(store.getState()),
-      change: (changes) => store.dispatch(draftActions.changed({ kind, changes })),
-      focus: (field) => controls.inputs.get(field)?.focus(),
-      openingField: () => flawedField.current ?? firstField(controls.current()),
+      change(changes) {
+        const { step } = controls.current();
+        store.dispatch(draftActions.changed({ kind, changes }));
+        if (controls.current().step === step) return;
+        awaited = firstField(controls.current());
+        noteFocus(awaited);
+      },
+      focus(field) {
+        const input = controls.inputs.get(field);
+        awaited = input ? undefined : field;
+        noteFocus(field);
+        input?.focus();
+      },
+      awaits: (field) => awaited === field,
+      noteFocus,
       async next() {
         // A returning customer's name may still be on its way.
         const typed = controls.current();
@@ -54,9 +69,8 @@ export function useIntakeFlow(opening: IntakeDraft) {
 
     function showFlaw({ step, field }: IntakeFlaw) {
       setShowsErrors(true);
-      if (step !== controls.current().step) flawedField.current = field;
-      else if (field) controls.focus(field);
       controls.change({ step });
+      if (field) controls.focus(field);
     }
     return { controls, showFlaw };
   }, [opening, store]);
@@ -64,11 +78,5 @@ export function useIntakeFlow(opening: IntakeDraft) {
   useLayoutEffect(() => void store.dispatch(draftActions.opened(opening)), [opening, store]);
 
   const step = useAppSelector((state) => controls.select(state).step);
-  useEffect(() => {
-    const field = controls.openingField();
-    flawedField.current = undefined;
-    if (field) controls.focus(field);
-  }, [step, controls]);
-
-  return { controls, step, showsErrors, showFlaw };
+  return { controls, step, showsErrors, choosingDevice, showFlaw };
 }

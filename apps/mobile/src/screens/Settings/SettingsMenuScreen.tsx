@@ -29,6 +29,14 @@ export function SettingsMenuScreen() {
       title: t('Messages'),
       detail: t('Language and templates: {language}', { language: LANGUAGE_LABELS[shop.language] }),
     },
+    {
+      to: 'Warranty',
+      icon: 'shield-check-outline',
+      title: t('Warranty'),
+      detail: t('{days, plural, =0 {None} one {# day from delivery} other {# days from delivery}}', {
+        days: shop.warrantyDays,
+      }),
+    },
     { to: 'Premium', icon: 'star-outline', title: t('Premium'), detail: t('Unlimited job cards and backup') },
     {
       to: 'Backup',

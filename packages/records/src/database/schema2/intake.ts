@@ -13,5 +13,8 @@ CREATE INDEX jobs_by_handset ON jobs (substr(imei, 1, 14), status NOT IN ('deliv
   WHERE imei IS NOT NULL;
 CREATE INDEX jobs_by_second_handset ON jobs (substr(imei2, 1, 14), status NOT IN ('delivered', 'cancelled'))
   WHERE imei2 IS NOT NULL;
-CREATE INDEX jobs_by_charge ON jobs (repairKey) WHERE estimatedCost > 0 AND status = 'delivered';
+CREATE INDEX jobs_by_charge ON jobs (repairKey)
+  WHERE estimatedCost > 0 AND status != 'cancelled' AND (status = 'delivered' OR NOT owing);
+CREATE INDEX jobs_by_priced_model ON jobs (substr(repairKey, 1, instr(repairKey, ',')))
+  WHERE estimatedCost > 0 AND status != 'cancelled';
 `;

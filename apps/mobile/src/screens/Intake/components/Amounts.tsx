@@ -1,46 +1,25 @@
-import { skipToken } from '@reduxjs/toolkit/query';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import {
-  amountAsTyped,
   amountsOfDraft,
   balanceOf,
-  draftFields,
   formatBalance,
   formatMoney,
   METHOD_LABELS,
-  type PaymentMethod,
-  repairKey,
+  PAYMENT_METHODS,
   t,
 } from '@parchi/rules';
-import { Chip, ChipChoice, ChipGroup, LabelledValue, Notice } from '@parchi/widgets';
+import { ChipChoice, LabelledValue, Notice, space, TOUCH_TARGET } from '@parchi/widgets';
 
 import { BALANCE_TONES } from '../../../components/statusLook';
-import { recordsApi } from '../../../store/recordsApi';
 import { useDraft, useIntake } from '../draftContext';
 
+import { AmountOffers } from './AmountOffers';
 import { DraftField } from './DraftField';
 
-const ADVANCE_METHODS: PaymentMethod[] = ['cash', 'upi', 'card'];
-
-function LastCharge() {
-  const { change, focus } = useIntake();
-  const repair = useDraft((draft) => {
-    const { brand, model, problem } = draftFields(draft);
-    return { brand, model, problem };
-  });
-  const { currentData: amount } = recordsApi.useLastChargeQuery(repairKey(repair) ? repair : skipToken);
-  if (!amount) return null;
-
-  const use = () => {
-    change({ estimatedCost: amountAsTyped(amount) });
-    focus('advance');
-  };
-  return (
-    <ChipGroup label={t('From an earlier job')}>
-      <Chip icon="history" label={t('Last charged {amount}', { amount: formatMoney(amount) })} onPress={use} />
-    </ChipGroup>
-  );
-}
+const NARROWEST_AMOUNT = 140;
+/** The offers, the methods and the balance. */
+const BELOW_ADVANCE = 3 * (TOUCH_TARGET + space.xs);
 
 function LiveBalance() {
   const amounts = useDraft(amountsOfDraft);
@@ -62,14 +41,22 @@ function LiveBalance() {
 export function Amounts() {
   const { change } = useIntake();
   const method = useDraft((draft) => draft.advanceMethod);
+  // With large text the two no longer fit side by side.
+  const half = { flexGrow: 1, flexBasis: NARROWEST_AMOUNT * useWindowDimensions().fontScale };
   return (
     <>
-      <LastCharge />
-      <DraftField name="estimatedCost" then="advance" inputMode="decimal" placeholder={t('Empty until diagnosis')} />
-      <DraftField name="advance" inputMode="decimal" />
+      <View style={styles.pair}>
+        <View style={half}>
+          <DraftField name="estimatedCost" then="advance" inputMode="decimal" placeholder={t('If known')} />
+        </View>
+        <View style={half}>
+          <DraftField name="advance" inputMode="decimal" roomBelow={BELOW_ADVANCE} />
+        </View>
+      </View>
+      <AmountOffers />
       <ChipChoice
         label={t('Paid by')}
-        options={ADVANCE_METHODS}
+        options={PAYMENT_METHODS}
         labels={METHOD_LABELS}
         value={method}
         onChange={(advanceMethod) => change({ advanceMethod })}
@@ -78,3 +65,5 @@ export function Amounts() {
     </>
   );
 }
+
+const styles = StyleSheet.create({ pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s } });

@@ -12,11 +12,12 @@ import {
 import { colors, Field, HStack, SegmentedRadio, space, Text, tints } from '@parchi/widgets';
 
 import { CHECK_LOOK } from '../../../components/statusLook';
-import { useDraft, useIntake } from '../draftContext';
+import { useDraft } from '../draftContext';
 import { checksOf, useDraftRule } from '../useChecklist';
+import { useIntakeInput } from '../useIntakeInput';
 
 export function ChecklistRow({ position }: { position: number }) {
-  const { inputs } = useIntake();
+  const noteInput = useIntakeInput(`note${position}`);
   const apply = useDraftRule();
   const check = useDraft((draft) => checksOf(draft)[position]);
   if (!check) return null;
@@ -54,7 +55,7 @@ export function ChecklistRow({ position }: { position: number }) {
       {state === 'faulty' && by !== 'chip' && (
         <View style={styles.note}>
           <Field
-            ref={(input) => void inputs.set(`note${position}`, input)}
+            {...noteInput}
             label={t('Note on {label}', { label })}
             value={note}
             onChangeText={(typed) => change({ note: typed })}

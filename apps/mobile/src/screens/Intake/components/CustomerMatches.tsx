@@ -1,39 +1,62 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { View } from 'react-native';
 
-import { chooseCustomer, type Customer, parsePhone, phoneFragment, phoneOf, t } from '@parchi/rules';
-import { ListRow } from '@parchi/widgets';
+import type { PersonMatch } from '@parchi/records';
+import { chooseCustomer, parsePhone, phoneFragment, phoneOf, t, TEXT_LIMITS } from '@parchi/rules';
+import { ListRow, Text } from '@parchi/widgets';
 
 import { enterCustomer } from '../../../store/intake';
 import { recordsApi } from '../../../store/recordsApi';
 import { useAppDispatch } from '../../../store/store';
-import { useDraftText, useIntake } from '../draftContext';
+import { useDraft, useDraftText, useIntake } from '../draftContext';
 
-/** The customers that part of a number could belong to. A tap fills them in and moves on. */
-export function CustomerMatches() {
+const SHORTEST_NAME = 2;
+
+/** A tap chooses both number and name, and a new job moves on. */
+function Matches({ label, matches, more }: { label: string; matches: PersonMatch[]; more: boolean }) {
   const { kind, change } = useIntake();
   const dispatch = useAppDispatch();
-  const typed = useDraftText('phone');
-  const isPart = phoneFragment(typed) !== null && parsePhone(typed).value === undefined;
-  const { data: matches } = recordsApi.useCustomerMatchesQuery(isPart ? typed : skipToken);
-  if (!isPart || !matches?.length) return null;
+  if (matches.length === 0) return null;
 
-  async function choose(customer: Customer) {
-    await dispatch(enterCustomer(kind, chooseCustomer(customer)));
+  async function choose(match: PersonMatch) {
+    await dispatch(enterCustomer(kind, chooseCustomer(match)));
     if (kind === 'fresh') change({ step: 'device' });
   }
 
   return (
-    <View role="group" aria-label={t('Matching customers')}>
-      {matches.map((customer) => (
+    <View role="group" aria-label={label}>
+      {matches.map((match) => (
         <ListRow
-          key={customer.id}
+          key={match.phone + match.name}
           icon="account-outline"
-          title={customer.name}
-          detail={phoneOf(customer)}
-          onPress={() => choose(customer)}
+          title={match.name}
+          detail={phoneOf(match)}
+          onPress={() => choose(match)}
         />
       ))}
+      {more && (
+        <Text kind="caption" tone="secondary">
+          {t('More customers match. Keep typing to see them.')}
+        </Text>
+      )}
     </View>
   );
+}
+
+export function PhoneMatches() {
+  const typed = useDraftText('phone');
+  const isPart = phoneFragment(typed) !== null && parsePhone(typed).value === undefined;
+  const { data } = recordsApi.usePeopleByNumberQuery(isPart ? typed : skipToken);
+  return isPart && data ? <Matches label={t('Matching customers')} {...data} /> : null;
+}
+
+/** A whole number names the customer already, unless it is a correction's and the operator types another name. */
+export function NameMatches({ retyped }: { retyped: boolean }) {
+  const { kind } = useIntake();
+  const typed = useDraft(({ name }) => name?.trim() ?? '');
+  const hasNumber = useDraft(({ phone }) => parsePhone(phone).value !== undefined);
+  const isName = typed.length >= SHORTEST_NAME && typed.length <= TEXT_LIMITS.name;
+  const asks = isName && (!hasNumber || (kind === 'edit' && retyped));
+  const { data } = recordsApi.usePeopleByNameQuery(asks ? typed : skipToken);
+  return asks && data ? <Matches label={t('Customers of this name')} {...data} /> : null;
 }

@@ -1,12 +1,34 @@
+import { useState } from 'react';
+
 import { t } from '@parchi/rules';
 
 import { enterCustomer } from '../../../store/intake';
 import { useAppDispatch } from '../../../store/store';
-import { useIntake } from '../draftContext';
+import { useDraftText, useIntake } from '../draftContext';
 
-import { CustomerMatches } from './CustomerMatches';
+import { NameMatches, PhoneMatches } from './CustomerMatches';
+import { LastSecondNumber, NamesOnNumber } from './CustomerOffers';
 import { CustomerStanding } from './CustomerStanding';
 import { DraftField } from './DraftField';
+
+function NameField() {
+  const { change } = useIntake();
+  const [typed, setTyped] = useState<string>();
+  const name = useDraftText('name');
+
+  function type(text: string) {
+    setTyped(text);
+    change({ name: text });
+  }
+
+  return (
+    <>
+      <DraftField name="name" autoCapitalize="words" onChangeText={type} />
+      <NamesOnNumber />
+      <NameMatches retyped={name === typed} />
+    </>
+  );
+}
 
 export function CustomerStep() {
   const { kind } = useIntake();
@@ -18,16 +40,17 @@ export function CustomerStep() {
         then="name"
         inputMode="tel"
         hint={t('The full number, or its first or last 4 digits.')}
-        onChangeText={(typed) => dispatch(enterCustomer(kind, { phone: typed }))}
+        onChangeText={(phone) => dispatch(enterCustomer(kind, { phone }))}
       />
-      <CustomerMatches />
-      <DraftField name="name" autoCapitalize="words" />
+      <PhoneMatches />
+      <NameField />
+      {kind === 'fresh' && <CustomerStanding listsJobs />}
       <DraftField
         name="messagePhone"
         inputMode="tel"
         hint={t('Optional. WhatsApp messages go here, for when their WhatsApp is on the device that they leave.')}
       />
-      {kind === 'fresh' && <CustomerStanding />}
+      <LastSecondNumber />
     </>
   );
 }

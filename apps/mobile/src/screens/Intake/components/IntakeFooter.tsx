@@ -28,7 +28,8 @@ export function IntakeFooter({ step, onSave }: Props) {
   return (
     <>
       {isLast && <RestOk />}
-      <HStack>
+      {/* Each step has buttons of its own, so that a double tap on Next moves one step. */}
+      <HStack key={step}>
         {previous && <Button label={t('Back')} onPress={() => change({ step: previous })} />}
         {!isLast && (
           <Button ref={nextButton} label={t('Next')} look={canSave ? 'outlined' : 'filled'} grow onPress={next} />

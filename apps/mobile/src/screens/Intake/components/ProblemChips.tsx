@@ -10,12 +10,12 @@ import { useDraftRule } from '../useChecklist';
 import { MarksAtOdds } from './MarksAtOdds';
 
 interface Props {
-  oneLine?: boolean;
+  rows?: number;
   /** Called after a chip is turned on. */
   onChosen?: () => void;
 }
 
-export function ProblemChips({ oneLine, onChosen }: Props) {
+export function ProblemChips({ rows, onChosen }: Props) {
   const isCorrection = useIntake().kind === 'edit';
   const apply = useDraftRule();
   const kind = useDraft(deviceKindOf);
@@ -35,7 +35,7 @@ export function ProblemChips({ oneLine, onChosen }: Props) {
 
   return (
     <>
-      <ChipGroup label={t('Common faults')} oneLine={oneLine}>
+      <ChipGroup label={t('Common faults')} rows={rows}>
         {chips.map((chip) => (
           <Chip key={chip.key} label={chip.label} chosen={chosen.includes(chip.key)} onPress={() => tap(chip)} />
         ))}

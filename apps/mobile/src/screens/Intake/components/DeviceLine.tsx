@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+
+import { deviceName, draftFields, formatMoney, t } from '@parchi/rules';
+import { space, Text, ThemedIcon, Touchable } from '@parchi/widgets';
+
+import { useDraft, useDraftText, useIntake } from '../draftContext';
+import { useCustomerHistory } from '../useCustomerHistory';
+
+/** Whose device is being taken in, for the app bar of a short window. A tap goes back to its brand and model. */
+export function DeviceLine() {
+  const { kind, change, focus } = useIntake();
+  const device = useDraft((draft) => deviceName(draftFields(draft))) || t('No device chosen');
+  const name = useDraftText('name');
+  const dues = useCustomerHistory()?.dues ?? 0;
+  const owes = kind === 'fresh' && dues > 0;
+
+  function unfold() {
+    change({ step: 'device' });
+    focus('model');
+  }
+
+  return (
+    <Touchable aria-label={t('Change device: {device}', { device })} onPress={unfold}>
+      <View style={styles.line}>
+        <Text kind="strong" numberOfLines={1}>
+          {device}
+        </Text>
+        <ThemedIcon name="pencil-outline" tone="secondary" size={18} />
+      </View>
+      <View style={styles.line}>
+        <Text kind="note" tone="secondary" numberOfLines={1}>
+          {name}
+        </Text>
+        {owes && (
+          <Text kind="note" tone="warning" style={styles.dues}>
+            {t('{amount} due', { amount: formatMoney(dues) })}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+  dues: { flexShrink: 0 },
+});

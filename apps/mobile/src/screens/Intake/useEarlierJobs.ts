@@ -1,0 +1,28 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+
+import { draftFields, jobsOnDevice, parseImei } from '@parchi/rules';
+
+import { recordsApi } from '../../store/recordsApi';
+
+import { useDraft } from './draftContext';
+import { usePerson } from './useCustomerHistory';
+
+/** Dell’s service tags have seven characters. */
+const SHORTEST_SERIAL = 7;
+
+const lookedUp = (typed: string) => (typed.length < SHORTEST_SERIAL ? null : (parseImei(typed).value ?? null));
+
+/** This person's other jobs on the chosen model, the latest first. */
+export function useJobsOnModel() {
+  const { jobId, ...device } = useDraft((draft) => {
+    const { brand, model } = draftFields(draft);
+    return { jobId: draft.jobId, brand, model, imei: lookedUp(draft.imei), imei2: lookedUp(draft.imei2) };
+  });
+  return jobsOnDevice(usePerson()?.jobs ?? [], device).filter(({ id }) => id !== jobId);
+}
+
+export function useImeiHistory() {
+  const imeis = useDraft(({ imei, imei2 }) => [imei, imei2].flatMap((typed) => lookedUp(typed) ?? []));
+  const exceptJobId = useDraft(({ jobId }) => jobId);
+  return recordsApi.useImeiHistoryQuery(imeis.length > 0 ? { imeis, exceptJobId } : skipToken).currentData;
+}

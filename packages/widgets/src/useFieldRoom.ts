@@ -1,0 +1,23 @@
+import { createContext, type RefObject, useCallback, useState } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+
+import { revealField } from './revealField';
+
+/** Enough for an error, or for one line of chips. */
+const BELOW_FIELD = 60;
+
+/** How a field that takes the focus asks its page for room below it. */
+export const RoomContext = createContext<(room?: number) => void>(() => undefined);
+
+/** Keeps the focused field in view with what is offered under it, also when the content around it changes. */
+export function useFieldRoom(scroller: RefObject<KeyboardAwareScrollViewRef | null>) {
+  const [room, setRoom] = useState(BELOW_FIELD);
+  const askForRoom = useCallback(
+    (wanted = BELOW_FIELD) => {
+      setRoom(wanted);
+      if (scroller.current) revealField(scroller.current, wanted);
+    },
+    [scroller],
+  );
+  return { room, askForRoom, reveal: () => askForRoom(room) };
+}
