@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 
 import { test as base, expect } from '@playwright/test';
 
-import { CARD_PAGE, MAX_AMOUNT, MAX_PREFIX_LENGTH, newShop, TEXT_LIMITS } from '../../packages/rules/src';
+import { CARD_PAGE, checkLabel, MAX_AMOUNT, MAX_PREFIX_LENGTH, newShop, TEXT_LIMITS } from '../../packages/rules/src';
 import {
   checklistWith,
   RECEIVED_AT,
@@ -37,7 +37,7 @@ test('an ordinary job is one A5 page with all that a job card must show', async 
     ...['Sharma Mobile Care', 'Shop 14, Gaffar Market, Karol Bagh New Delhi 110005', '98100 12345'],
     ...['JOB-00042', '6 Jan 2027, 3:45 pm', 'Asha Verma', '91234 56780', 'Samsung Galaxy M31', 'IMEI 490154203237518'],
     ...['Broken screen', '11 OK, 1 faulty', '3. Touch Faulty', 'Touch: dead strip at the top', '12. Liquid check OK'],
-    ...checklistWith().map(({ label }, index) => `${index + 1}. ${label}`),
+    ...checklistWith().map((item, index) => `${index + 1}. ${checkLabel(item)}`),
     ...['ESTIMATE ₹2,000.00', 'ADVANCE ₹500.00', 'BALANCE ₹1,500.00', 'Customer’s signature'],
     ...newShop().terms.split('\n'),
   ]);

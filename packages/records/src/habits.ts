@@ -1,4 +1,12 @@
-import { chipWorthyProblems, COMMON_ITEMS, compactKey, type Device, deviceKey, lockInProblem } from '@parchi/rules';
+import {
+  chipWorthyProblems,
+  COMMON_ITEMS,
+  compactKey,
+  type Device,
+  deviceKey,
+  lockInProblem,
+  problemKey,
+} from '@parchi/rules';
 
 import type { SqlDriver } from './database/driver';
 import { reading } from './database/operation';
@@ -17,7 +25,7 @@ const habitsIn = ({ brand, model, problem, leftItems }: Repair) =>
     ...chipWorthyProblems(lockInProblem(problem)?.rest ?? problem).map((label) => [
       'problem',
       '',
-      compactKey(label),
+      problemKey(label),
       '',
       label,
     ]),

@@ -9,7 +9,7 @@ import {
   draftOfJob,
   followChecklists,
   itemsLabelled,
-  markItem,
+  markItems,
   markRestOk,
   marksAtOdds,
   parseIntake,
@@ -137,6 +137,10 @@ describe('a correction', () => {
     expect(marksAtOdds(counter.draft).map(({ id }) => id)).toEqual(['cameras', 'speaker', 'liquid']);
   });
 
+  test('raises nothing that was at odds on the job already', () => {
+    expect(marksAtOdds(draftOfJob(sampleJob({ problem: 'Broken screen', checklist: checklistWith() })))).toEqual([]);
+  });
+
   test('of the set logs each mark that goes', () => {
     const log = logOf(new Counter(draftOfJob(job)).apply(chooseChecklist, 'laptop').mark('Keyboard', 'faulty'));
     expect(log).toEqual(
@@ -165,7 +169,7 @@ test('whatever is tapped, only the operator calls a named item OK, and the draft
     fc.tuple(fc.nat(11), fc.constantFrom('ok', 'faulty', 'unchecked')).map(([position, state]) => (counter, own) => {
       const { key } = draftChecks(counter.draft)[position];
       own.set(key, state);
-      counter.apply(markItem, key, { state });
+      counter.apply(markItems, [key], { state });
     }),
   );
   fc.assert(

@@ -9,7 +9,7 @@ interface Props<Option extends string> {
   options: readonly Option[];
   labels: Record<Option, string>;
   looks: Record<Option, { tone: Tone }>;
-  /** The option that claims nothing, drawn narrow and without a frame. */
+  /** The option that claims nothing, drawn narrow, on two lines and without a frame. */
   quiet?: Option;
   value: Option;
   onChange: (option: Option) => void;
@@ -28,6 +28,7 @@ export function SegmentedRadio<Option extends string>(props: Props<Option>) {
           <Touchable
             key={option}
             role="radio"
+            aria-label={labels[option]}
             aria-checked={chosen}
             onPress={() => onChange(option)}
             style={isQuiet ? styles.narrow : styles.wide}
@@ -38,7 +39,7 @@ export function SegmentedRadio<Option extends string>(props: Props<Option>) {
                 tone={chosen && !isQuiet ? 'onPrimary' : tone}
                 style={styles.label}
               >
-                {labels[option]}
+                {isQuiet ? labels[option].replace(' ', '\n') : labels[option]}
               </Text>
             </View>
           </Touchable>
@@ -49,12 +50,13 @@ export function SegmentedRadio<Option extends string>(props: Props<Option>) {
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', maxWidth: '100%' },
-  wide: { minWidth: 74, paddingHorizontal: 2 },
-  narrow: { width: 62, paddingHorizontal: 2 },
+  group: { flexDirection: 'row', flexGrow: 1, maxWidth: '100%' },
+  wide: { flexGrow: 1, minWidth: 74, paddingHorizontal: 2 },
+  narrow: { flexShrink: 1, paddingHorizontal: 2 },
   face: {
     justifyContent: 'center',
     minHeight: 40,
+    paddingHorizontal: 3,
     borderWidth: 1,
     borderColor: colors.outline,
     borderRadius: radius.control,

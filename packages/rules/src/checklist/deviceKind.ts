@@ -15,7 +15,7 @@ const anyWord = (patterns: string) => new RegExp(`\\b(?:${patterns.trim().split(
 
 // The lists are model-made. Lenovo and Asus make both kinds, so their phones and tablets are named.
 const HANDHELD = anyWord(`tab tablet [a-z]*phone mobile zenfone zenpad iconia moto vibe phab zuk note lumia duo
-  legion.duel lenovo.[akpz]\\d{1,4} asus.max rog.\\d`);
+  legion.duel lenovo.(?:[akp]\\d{1,4}|z\\d(?!\\d)) asus.max rog.\\d`);
 const LAPTOP = anyWord(`laptop [a-z]*book(?:air|pro)? mac thinkpad ideapad yoga legion loq inspiron vostro latitude xps
   alienware pavilion victus omen envy spectre aspire extensa travelmate predator tuf strix zephyrus surface vaio
   lg.gram hp dell lenovo asus acer msi toshiba compaq fujitsu avita chuwi gigabyte`);

@@ -1,7 +1,6 @@
 import { array, type InferType, mixed, object, string } from 'yup';
 
-import { builtInProblem, splitProblems } from '../intake/problems';
-import { itemFailedBy, PROBLEM_IDS } from '../intake/builtInProblems';
+import { PROBLEM_IDS } from '../intake/builtInProblems';
 import { CHECK_STATES, type Job } from '../model';
 
 import { DEVICE_KINDS } from './deviceKind';
@@ -28,21 +27,20 @@ export const draftChecklistSchema = object({
   kind: string().oneOf(DEVICE_KINDS).nullable().default(null),
   sets: mixed(isChecklists).default(BUILT_IN_CHECKLISTS),
   marks: array(markSchema).default([]),
-  /** The same words, when typed, claim nothing. */
+  /** The chips that were tapped. The same words, when typed, claim nothing. */
   tapped: array(string().oneOf(PROBLEM_IDS).required()).default([]),
+  /** In a correction, the problem as the job has it. */
+  recordedProblem: string().default(''),
 });
 export type DraftChecklist = InferType<typeof draftChecklistSchema>;
-
-export const builtInProblemsIn = (text: string) => splitProblems(text).flatMap((part) => builtInProblem(part) ?? []);
-
-export const partsFailedBy = (problems: DraftChecklist['tapped']) => problems.flatMap((id) => itemFailedBy(id) ?? []);
 
 /** A saved job's checklist, to correct. Every row counts as marked, so that nothing changes one but the operator. */
 export const checklistToCorrect = (job: Pick<Job, 'deviceKind' | 'checklist' | 'problem'>): DraftChecklist => ({
   kind: job.deviceKind,
   sets: { ...BUILT_IN_CHECKLISTS, [job.deviceKind]: job.checklist.map(itemOf) },
   marks: keyed(job.checklist).map(({ key, state, note }) => ({ key, state, note, by: 'record' })),
-  tapped: builtInProblemsIn(job.problem),
+  tapped: [],
+  recordedProblem: job.problem,
 });
 
 export const hasMarks = ({ marks }: DraftChecklist) => marks.some(({ state }) => state !== 'unchecked');

@@ -1,8 +1,10 @@
+import { failsItem } from '../intake/builtInProblems';
 import { draftFields, type IntakeDraft } from '../intake/draft';
+import { builtInProblemsIn } from '../intake/problems';
 import type { LabelledCheck } from '../model';
 
 import { type DeviceKind, kindOfDevice } from './deviceKind';
-import { builtInProblemsIn, type Mark, partsFailedBy } from './draftChecklist';
+import type { Mark } from './draftChecklist';
 import { keyed } from './items';
 import { namedBy } from './namedParts';
 
@@ -20,12 +22,11 @@ export const deviceKindOf = (draft: IntakeDraft) => draft.checklist.kind ?? kind
 export function draftChecks(draft: IntakeDraft, kind: DeviceKind = deviceKindOf(draft)): DraftCheck[] {
   const { sets, marks, tapped } = draft.checklist;
   const chips = builtInProblemsIn(draft.problem).filter((id) => tapped.includes(id));
-  const failed = partsFailedBy(chips);
   const isNamed = namedBy(draft.problem);
 
   return keyed(sets[kind]).map((item) => {
     const mark = marks.find(({ key }) => key === item.key);
-    const fails = failed.some((id) => id === item.id);
+    const fails = failsItem(chips, item);
     const named = fails || isNamed(item);
     if (mark && !(mark.by === 'rest' && named)) return { ...item, ...mark, named };
     const claims = fails && !draft.editing;
@@ -36,18 +37,17 @@ export function draftChecks(draft: IntakeDraft, kind: DeviceKind = deviceKindOf(
 /** The items that Rest OK would mark. */
 export const restOf = (checks: DraftCheck[]) => checks.filter(({ state, named }) => state === 'unchecked' && !named);
 
-/** The items that Rest OK leaves to the operator. */
+/** The items that Rest OK leaves, and that the operator has not yet answered for. */
 export const leftByRestOk = (checks: DraftCheck[]) =>
-  checks.filter(({ state, named }) => state === 'unchecked' && named);
+  checks.filter(({ state, named, by }) => state === 'unchecked' && named && by !== 'operator');
 
-/** In a correction, the recorded marks that the chips now speak against: a fault added, or one taken away. */
+/** The recorded marks that a corrected problem speaks against, by a fault that was added or one that was taken away. */
 export function marksAtOdds(draft: IntakeDraft) {
-  const failed = partsFailedBy(builtInProblemsIn(draft.problem));
-  const everFailed = partsFailedBy(draft.checklist.tapped);
-  return draftChecks(draft).filter(({ id, state, by, named }) => {
-    if (by !== 'record') return false;
-    const isIn = (parts: typeof failed) => parts.some((part) => part === id);
-    if (state === 'faulty') return !named && isIn(everFailed);
-    return state === 'ok' ? named : isIn(failed);
+  const { recordedProblem } = draft.checklist;
+  const wasNamed = namedBy(recordedProblem);
+  return draftChecks(draft).filter((check) => {
+    if (check.by !== 'record') return false;
+    if (check.state !== 'faulty') return check.named && !wasNamed(check);
+    return !check.named && failsItem(builtInProblemsIn(recordedProblem), check);
   });
 }

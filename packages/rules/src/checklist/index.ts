@@ -5,3 +5,4 @@ export * from './items';
 export * from './labels';
 export * from './labelsForm';
 export * from './marking';
+export * from './namedParts';

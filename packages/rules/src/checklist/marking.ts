@@ -1,10 +1,10 @@
 // Each gives the changes that one action makes to a draft.
 import type { IntakeDraft } from '../intake/draft';
-import { builtInProblem, toggleProblem } from '../intake/problems';
+import { builtInProblem, builtInProblemsIn, toggleProblem } from '../intake/problems';
 import type { ChecklistEntry } from '../model';
 
 import { DEVICE_KINDS, type DeviceKind } from './deviceKind';
-import { builtInProblemsIn, type DraftChecklist, type Mark } from './draftChecklist';
+import type { DraftChecklist, Mark } from './draftChecklist';
 import { draftChecks, restOf } from './draftChecks';
 import { type Checklists, itemOf } from './items';
 import { hasEqualLabels } from './labels';
@@ -19,12 +19,12 @@ function marking(draft: IntakeDraft, marks: Mark[]) {
 }
 
 /** A note on a chip's mark makes the mark the operator's own, so that taking the chip away loses no typing. */
-export const markItem = (draft: IntakeDraft, key: string, entry: Partial<ChecklistEntry>) =>
+export const markItems = (draft: IntakeDraft, keys: string[], entry: Partial<ChecklistEntry>) =>
   marking(
     draft,
     draftChecks(draft)
-      .filter((check) => check.key === key)
-      .map(({ state, note }) => ({ key, state, note, ...entry, by: 'operator' })),
+      .filter(({ key }) => keys.includes(key))
+      .map(({ key, state, note }) => ({ key, state, note, ...entry, by: 'operator' })),
   );
 
 export const markRestOk = (draft: IntakeDraft) =>
@@ -42,11 +42,10 @@ export const chooseChecklist = (draft: IntakeDraft, kind: DeviceKind) => changin
 /** The shop's own chips are words that were once typed, and claim no more than those. */
 export function tapProblem(draft: IntakeDraft, chip: string) {
   const problem = toggleProblem(draft.problem, chip);
-  const id = builtInProblem(chip);
-  const tapped = [...new Set([...draft.checklist.tapped, ...(id ? [id] : [])])];
-  // A correction remembers a chip that was taken away, to ask about the mark that it left.
-  const kept = draft.editing ? tapped : builtInProblemsIn(problem).filter((present) => tapped.includes(present));
-  return { problem, ...changing(draft, { tapped: kept }) };
+  const tapped = builtInProblemsIn(problem).filter(
+    (id) => id === builtInProblem(chip) || draft.checklist.tapped.includes(id),
+  );
+  return { problem, ...changing(draft, { tapped }) };
 }
 
 /** Takes in the shop's present labels. A marked item keeps its own, and so do all where that would repeat a label. */

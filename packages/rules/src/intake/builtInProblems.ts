@@ -1,5 +1,5 @@
 import type { DeviceKind } from '../checklist/deviceKind';
-import type { CheckId } from '../checklist/items';
+import type { CheckId, CheckItem } from '../checklist/items';
 import { type Locale, type Message, msg, translate } from '../i18n/translate';
 import { compactKey } from '../job/device';
 
@@ -32,7 +32,9 @@ export const COMMON_PROBLEMS: Record<DeviceKind, ProblemId[]> = {
 };
 
 export const problemLabel = (id: ProblemId, locale: Locale) => translate(locale, PROBLEMS[id].words);
-export const itemFailedBy = (id: ProblemId): CheckId | null => PROBLEMS[id].fails;
+
+export const failsItem = (problems: ProblemId[], { id }: CheckItem) =>
+  id !== null && problems.some((problem) => PROBLEMS[problem].fails === id);
 
 export const problemLabels = (id: ProblemId) => [problemLabel(id, 'en'), problemLabel(id, 'hi')];
 

@@ -11,9 +11,11 @@ import { uniqueBy } from './suggestions';
 const OWN_CHIPS = 4;
 const MAX_CHIP_LENGTH = 30;
 
-export const splitProblems = (text: string) => text.split(/[,\n]/).filter((part) => compactKey(part) !== '');
+const splitProblems = (text: string) => text.split(/[,\n]/).filter((part) => compactKey(part) !== '');
 
 export const builtInProblem = (problem: string) => problemWithKey(compactKey(problem));
+
+export const builtInProblemsIn = (text: string) => splitProblems(text).flatMap((part) => builtInProblem(part) ?? []);
 
 /** Equal for one problem in any spelling, and for a built-in one in either language. */
 export function problemKey(problem: string) {

@@ -1,7 +1,7 @@
 import type { DeviceKind } from '../checklist/deviceKind';
-import { builtInProblemsIn } from '../checklist/draftChecklist';
 import { BUILT_IN_CHECKLISTS, type CheckItem, checkLabel } from '../checklist/items';
 import { type Locale, msg, t } from '../i18n/translate';
+import { builtInProblemsIn } from '../intake/problems';
 import { CHECK_STATES, type ChecklistEntry, type CheckState, type LabelledCheck } from '../model';
 
 export const withMarks = (items: CheckItem[], marks: ChecklistEntry[]): LabelledCheck[] =>

@@ -1,4 +1,4 @@
-import { blankDraft, checkLabel, draftChecks, inState, markItem, tapProblem } from '../../src';
+import { blankDraft, checkLabel, draftChecks, inState, markItems, tapProblem } from '../../src';
 
 /** A draft that is worked on as the screens do it. */
 export class Counter {
@@ -12,6 +12,6 @@ export class Counter {
   apply = (rule, ...details) => this.set(rule(this.draft, ...details));
   tap = (...chips: string[]) => chips.reduce((counter, chip) => counter.apply(tapProblem, chip), this);
   row = (label: string) => draftChecks(this.draft).find((check) => checkLabel(check) === label);
-  mark = (label: string, state: string, note = '') => this.apply(markItem, this.row(label).key, { state, note });
+  mark = (label: string, state: string, note = '') => this.apply(markItems, [this.row(label).key], { state, note });
   labelsIn = (state) => inState(draftChecks(this.draft), state).map((check) => checkLabel(check));
 }

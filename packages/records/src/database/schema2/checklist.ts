@@ -21,10 +21,10 @@ async function giveIds(sql: SqlDriver) {
 
 /** A draft held only its marks, which stood under the labels of its job or else of the shop. */
 async function labelDrafts(sql: SqlDriver) {
-  const rows = await sql.all<{ jobId: string; draft: string; labels: string }>(
-    `SELECT jobId, draft, coalesce(
-       (SELECT checkItems FROM jobs JOIN intake_forms ON intake_forms.key = form WHERE id = jobId), checklists) AS labels
-     FROM drafts, shop WHERE json_array_length(draft, '$.checklist') > 0`,
+  const rows = await sql.all<{ jobId: string; draft: string; labels: string; problem: string }>(
+    `SELECT jobId, draft, coalesce(checkItems, checklists) AS labels, coalesce(problem, '') AS problem
+     FROM shop, drafts LEFT JOIN jobs ON jobs.id = jobId LEFT JOIN intake_forms ON intake_forms.key = form
+     WHERE json_array_length(draft, '$.checklist') > 0`,
   );
   for (const row of rows) {
     const draft: { editing?: boolean; checklist: ChecklistEntry[] } = JSON.parse(row.draft);
@@ -36,6 +36,7 @@ async function labelDrafts(sql: SqlDriver) {
       kind: marks.length > 0 ? 'phone' : null,
       sets: { ...BUILT_IN_CHECKLISTS, phone: items },
       marks,
+      recordedProblem: row.problem,
     };
     await sql.all('UPDATE drafts SET draft = ? WHERE jobId = ?', [JSON.stringify({ ...draft, checklist }), row.jobId]);
   }

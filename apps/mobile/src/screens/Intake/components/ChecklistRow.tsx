@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -5,11 +6,11 @@ import {
   CHECK_STATES,
   checkLabel,
   type ChecklistEntry,
-  markItem,
+  markItems,
   parseFaultNote,
   t,
 } from '@parchi/rules';
-import { colors, Field, HStack, SegmentedRadio, space, Text, tints } from '@parchi/widgets';
+import { colors, Field, HStack, SegmentedRadio, space, Text, ThemedIcon, tints, Touchable } from '@parchi/widgets';
 
 import { CHECK_LOOK } from '../../../components/statusLook';
 import { useDraft } from '../draftContext';
@@ -20,28 +21,45 @@ export function ChecklistRow({ position }: { position: number }) {
   const noteInput = useIntakeInput(`note${position}`);
   const apply = useDraftRule();
   const check = useDraft((draft) => checksOf(draft)[position]);
+  const [wantsNote, setWantsNote] = useState(false);
   if (!check) return null;
   const { key, state, note, by, named } = check;
   const label = checkLabel(check);
-  const change = (entry: Partial<ChecklistEntry>) => apply((draft) => markItem(draft, key, entry));
+  const change = (entry: Partial<ChecklistEntry>) => apply((draft) => markItems(draft, [key], entry));
   const awaited = named && state === 'unchecked';
+
+  function addNote() {
+    setWantsNote(true);
+    change({ state });
+  }
 
   return (
     <View style={[styles.item, awaited && styles.awaited]}>
       <HStack style={styles.row}>
-        <View style={styles.words}>
-          <Text kind="label">{label}</Text>
-          {by === 'chip' && (
-            <Text kind="note" tone="danger">
-              {t('From the problem')}
-            </Text>
-          )}
-          {awaited && (
-            <Text kind="note" tone="warning">
-              {t('Named in the problem')}
-            </Text>
-          )}
-        </View>
+        {by === 'chip' ? (
+          <Touchable
+            aria-label={t('{label}: from the problem. Add a note', { label })}
+            onPress={addNote}
+            style={styles.words}
+          >
+            <Text kind="label">{label}</Text>
+            <View style={styles.remark}>
+              <Text kind="note" tone="danger">
+                {t('From the problem')}
+              </Text>
+              <ThemedIcon name="pencil-outline" tone="secondary" size={14} />
+            </View>
+          </Touchable>
+        ) : (
+          <View style={styles.words}>
+            <Text kind="label">{label}</Text>
+            {awaited && (
+              <Text kind="note" tone="warning">
+                {t('In the problem')}
+              </Text>
+            )}
+          </View>
+        )}
         <SegmentedRadio
           label={label}
           options={CHECK_STATES}
@@ -57,6 +75,8 @@ export function ChecklistRow({ position }: { position: number }) {
           <Field
             {...noteInput}
             label={t('Note on {label}', { label })}
+            autoFocus={wantsNote}
+            onBlur={() => setWantsNote(false)}
             value={note}
             onChangeText={(typed) => change({ note: typed })}
             error={parseFaultNote(note).error}
@@ -71,6 +91,8 @@ const styles = StyleSheet.create({
   item: { paddingLeft: space.m, paddingRight: space.xs, borderTopWidth: 1, borderColor: colors.band },
   awaited: { backgroundColor: tints.warning },
   row: { columnGap: space.xs, rowGap: 0 },
-  words: { flexGrow: 1, flexBasis: 120 },
+  // It takes all the spare width, so the buttons spread only when they have a line to themselves.
+  words: { flexGrow: 1000, flexBasis: 84, paddingVertical: space.xs },
+  remark: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   note: { paddingRight: space.s, paddingBottom: space.s },
 });

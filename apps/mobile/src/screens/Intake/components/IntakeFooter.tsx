@@ -6,6 +6,7 @@ import { Button, HStack } from '@parchi/widgets';
 
 import { useIntake } from '../draftContext';
 
+import { MarkAtOdds } from './MarkAtOdds';
 import { RestOk } from './RestOk';
 
 interface Props {
@@ -27,6 +28,7 @@ export function IntakeFooter({ step, onSave }: Props) {
 
   return (
     <>
+      {kind === 'edit' && <MarkAtOdds />}
       {isLast && <RestOk />}
       {/* Each step has buttons of its own, so that a double tap on Next moves one step. */}
       <HStack key={step}>

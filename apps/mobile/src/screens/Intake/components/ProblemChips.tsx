@@ -4,10 +4,8 @@ import { deviceKindOf, problemChips, problemKey, problemKeys, t, tapProblem } fr
 import { Chip, ChipGroup } from '@parchi/widgets';
 
 import { recordsApi } from '../../../store/recordsApi';
-import { useDraft, useIntake } from '../draftContext';
+import { useDraft } from '../draftContext';
 import { useDraftRule } from '../useChecklist';
-
-import { MarksAtOdds } from './MarksAtOdds';
 
 interface Props {
   rows?: number;
@@ -16,7 +14,6 @@ interface Props {
 }
 
 export function ProblemChips({ rows, onChosen }: Props) {
-  const isCorrection = useIntake().kind === 'edit';
   const apply = useDraftRule();
   const kind = useDraft(deviceKindOf);
   const { data: frequent } = recordsApi.useFrequentProblemsQuery();
@@ -34,13 +31,10 @@ export function ProblemChips({ rows, onChosen }: Props) {
   }
 
   return (
-    <>
-      <ChipGroup label={t('Common faults')} rows={rows}>
-        {chips.map((chip) => (
-          <Chip key={chip.key} label={chip.label} chosen={chosen.includes(chip.key)} onPress={() => tap(chip)} />
-        ))}
-      </ChipGroup>
-      {isCorrection && <MarksAtOdds />}
-    </>
+    <ChipGroup label={t('Common faults')} rows={rows}>
+      {chips.map((chip) => (
+        <Chip key={chip.key} label={chip.label} chosen={chosen.includes(chip.key)} onPress={() => tap(chip)} />
+      ))}
+    </ChipGroup>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, type View } from 'react-native';
 import {
   checkLabel,
   leftByRestOk,
+  markItems,
   markRestOk,
   restOf,
   summariseChecklist,
@@ -23,7 +24,7 @@ export function RestOk() {
   const problem = useDraft((draft) => draft.problem);
   const canUndo = checks.some(({ by }) => by === 'rest');
   const [tried, setTried] = useState(false);
-  const left = tried || canUndo ? leftByRestOk(checks).map((check) => checkLabel(check)) : [];
+  const left = tried || canUndo ? leftByRestOk(checks) : [];
 
   async function markRest() {
     const title = restOf(checks).length > 0 && untestableReason(checks, problem);
@@ -34,6 +35,11 @@ export function RestOk() {
     }
     setTried(true);
     apply(markRestOk);
+  }
+
+  function markLeftFaulty() {
+    const keys = left.map(({ key }) => key);
+    apply((draft) => markItems(draft, keys, { state: 'faulty' }));
   }
 
   function undo() {
@@ -50,8 +56,10 @@ export function RestOk() {
       {left.length > 0 && (
         <Notice
           tone="warning"
-          text={t('Check yourself, as the problem names it: {labels}', { labels: left.join(', ') })}
-        />
+          text={t('Still to check: {labels}', { labels: left.map((check) => checkLabel(check)).join(', ') })}
+        >
+          <Button label={t('Mark faulty')} look="plain" tone="danger" onPress={markLeftFaulty} />
+        </Notice>
       )}
       <HStack ref={summary} tabIndex={-1} style={styles.row}>
         <Text role="status" kind="label" style={styles.summary}>

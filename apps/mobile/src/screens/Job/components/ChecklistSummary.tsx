@@ -34,17 +34,20 @@ function ItemsIn({ state, checklist }: { state: CheckState; checklist: LabelledC
 /** Faults and what was not checked stand out. The OK items are folded into their count, which opens them. */
 export function ChecklistSummary({ checklist }: { checklist: LabelledCheck[] }) {
   const [open, setOpen] = useState(false);
-  const counts = <Text style={styles.counts}>{summariseChecklist(checklist)}</Text>;
+  const summary = summariseChecklist(checklist);
+  const counts = <Text>{summary}</Text>;
   return (
     <>
       {inState(checklist, 'ok').length === 0 ? (
         counts
       ) : (
-        <Touchable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.fold}>
+        <Touchable
+          aria-label={t('{summary}. Show OK items', { summary })}
+          aria-expanded={open}
+          onPress={() => setOpen(!open)}
+          style={styles.fold}
+        >
           {counts}
-          <Text kind="caption" tone="secondary">
-            {open ? t('Hide OK items') : t('Show OK items')}
-          </Text>
           <ThemedIcon name={open ? 'chevron-up' : 'chevron-down'} tone="secondary" />
         </Touchable>
       )}
@@ -63,6 +66,5 @@ export function ChecklistSummary({ checklist }: { checklist: LabelledCheck[] }) 
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: space.s },
-  fold: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginVertical: -6 },
-  counts: { flexGrow: 1 },
+  fold: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', marginVertical: -space.s },
 });
