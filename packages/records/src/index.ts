@@ -7,6 +7,7 @@ export { getDashboard } from './dashboard';
 export { type Database, openDatabase } from './database/database';
 export type { SqlDriver, SqlValue } from './database/driver';
 export type { Operation } from './database/operation';
+export { type DayRow, getDayMoney, getTakenToday } from './dayMoney';
 export { getDrafts, storeDrafts } from './drafts';
 export { getFrequentBrands, getFrequentItems, getFrequentModels, getFrequentProblems } from './habits';
 export { getCustomerHistory, getImeiHistory } from './history';

@@ -26,6 +26,7 @@ export * from './intake/suggestions';
 export * from './job/approval';
 export * from './job/balance';
 export * from './job/checklist';
+export * from './job/dayMoney';
 export * from './job/device';
 export * from './job/events';
 export * from './job/jobNumber';

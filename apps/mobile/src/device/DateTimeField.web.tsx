@@ -1,32 +1,50 @@
 import { format } from 'date-fns/format';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { colors, fonts, HStack, radius, space, Text, TOUCH_TARGET } from '@parchi/widgets';
+import { formatDateTime, t } from '@parchi/rules';
+import { colors, fonts, HStack, radius, space, Text, ThemedIcon, TOUCH_TARGET } from '@parchi/widgets';
 
 import type { DateTimeFieldProps } from './DateTimeField';
 
+/**
+ * A browser writes dates in its own order, often the month first. So its input lies unseen over the date in words,
+ * and shows beside them only for someone who types.
+ */
 export function DateTimeField({ label, value, onChange }: DateTimeFieldProps) {
+  const [use, setUse] = useState<'none' | 'focused' | 'typing'>('none');
+  const whole = !Number.isNaN(value);
   return (
     <HStack spread>
       <Text tone="secondary">{label}</Text>
-      <input
-        type="datetime-local"
-        aria-label={label}
-        defaultValue={Number.isNaN(value) ? '' : format(value, "yyyy-MM-dd'T'HH:mm")}
-        onChange={(event) => onChange(new Date(event.target.value).getTime())}
-        style={inputStyle}
-      />
+      <View style={[styles.box, use === 'focused' && styles.focused]}>
+        <HStack style={styles.words}>
+          <ThemedIcon name="calendar-outline" tone="primary" size={20} />
+          <Text kind="label" tone="primary">
+            {whole ? formatDateTime(value) : t('Pick a date')}
+          </Text>
+        </HStack>
+        <input
+          type="datetime-local"
+          aria-label={label}
+          defaultValue={whole ? format(value, "yyyy-MM-dd'T'HH:mm") : ''}
+          onChange={(event) => onChange(new Date(event.target.value).getTime())}
+          onClick={(event) => use !== 'typing' && event.currentTarget.showPicker()}
+          onFocus={() => setUse('focused')}
+          onKeyDown={({ key }) => /^(\d|Arrow|Backspace)/.test(key) && setUse('typing')}
+          onBlur={() => setUse('none')}
+          style={use === 'typing' ? SHOWN : UNSEEN}
+        />
+      </View>
     </HStack>
   );
 }
 
-const inputStyle = {
-  boxSizing: 'border-box',
-  minHeight: TOUCH_TARGET,
-  maxWidth: '100%',
-  padding: space.s,
-  border: `1px solid ${colors.outline}`,
-  borderRadius: radius.control,
-  color: colors.text,
-  fontFamily: fonts.regular,
-  fontSize: 16,
-} as const;
+const UNSEEN = { position: 'absolute', inset: 0, width: '100%', opacity: 0, cursor: 'pointer' } as const;
+const SHOWN = { minHeight: TOUCH_TARGET, color: colors.text, fontFamily: fonts.regular, fontSize: 16 } as const;
+
+const styles = StyleSheet.create({
+  box: { maxWidth: '100%', borderWidth: 2, borderColor: 'transparent', borderRadius: radius.control },
+  focused: { borderColor: colors.primary },
+  words: { minHeight: TOUCH_TARGET, paddingHorizontal: space.s },
+});

@@ -11,6 +11,7 @@ import { EditIntakeScreen } from '../screens/Intake/EditIntakeScreen';
 import { NewJobScreen } from '../screens/Intake/NewJobScreen';
 import { JobScreen } from '../screens/Job/JobScreen';
 import { JobsScreen } from '../screens/Jobs/JobsScreen';
+import { DayMoneyScreen } from '../screens/Money/DayMoneyScreen';
 import { PremiumScreen } from '../screens/Premium/PremiumScreen';
 import { ScanScreen } from '../screens/Scan/ScanScreen';
 import { ChecklistLabelsScreen } from '../screens/Settings/ChecklistLabelsScreen';
@@ -52,6 +53,7 @@ export const STACK_SCREENS: { [Name in Exclude<keyof StackParams, 'Home'>]: Stac
   Job: { path: 'jobs/:jobId', component: JobScreen },
   EditIntake: { path: 'jobs/:jobId/edit', component: EditIntakeScreen },
   Scan: { path: 'scan', component: ScanScreen },
+  DayMoney: { path: 'money', component: DayMoneyScreen },
   ShopDetails: { path: 'settings/shop', component: ShopDetailsScreen },
   ChecklistLabels: { path: 'settings/checklist', component: ChecklistLabelsScreen },
   Warranty: { path: 'settings/warranty', component: WarrantyScreen },

@@ -36,6 +36,8 @@ export const recordsApi = createApi({
     premium: build.query(reads(records.getPremium, 'Entitlement', 'Clock')),
     lastBackup: build.query(reads(records.getLastBackup, 'Backups')),
     dashboard: build.query(reads(records.getDashboard, 'Jobs', 'Clock')),
+    takenToday: build.query(reads(records.getTakenToday, 'Jobs', 'Clock')),
+    dayMoney: build.query(reads(records.getDayMoney, 'Jobs', 'Clock')),
     job: build.query(reads(records.getJob, 'Job')),
     companions: build.query(reads(records.getCompanions, 'Jobs')),
     jobByNumber: build.query(reads(records.findJobByNumber, 'Jobs')),

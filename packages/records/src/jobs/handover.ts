@@ -10,19 +10,19 @@ import { moveJob } from './status';
 interface Handover {
   jobId: string;
   /** The final price of a job that had none. */
-  estimatedCost?: Paise;
+  price?: Paise;
   /** What changes hands with the device. */
   money?: Pick<NewPayment, 'id' | 'amount' | 'method'> & { direction: Direction };
   collectedBy: string;
 }
 
 /** Delivers a job, or returns a cancelled job's device, together with its money. Doing it again changes nothing. */
-export const handOver = changingJob(async (session, job, { estimatedCost, money, collectedBy }: Handover) => {
+export const handOver = changingJob(async (session, job, { price, money, collectedBy }: Handover) => {
   if (deviceHasLeft(job)) {
     if (money && !(await isStored(session, money))) throw new Refusal(t('This device was already handed over.'));
     return 'unchanged';
   }
-  if (estimatedCost !== undefined) await storeEstimate(session, job, estimatedCost);
+  if (price !== undefined) await storeEstimate(session, job, price);
   if (money) await storePayment(session, job, { ...money, paidAt: session.now, note: '' });
   if (job.status !== 'cancelled') return moveJob(session, job, 'delivered', collectedBy);
   await updateRow(session, 'jobs', job.key, { returnedAt: session.now });

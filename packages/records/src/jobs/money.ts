@@ -16,7 +16,11 @@ import { storeEstimate } from './estimate';
 import { storePaymentKinds } from './paymentKinds';
 import type { KeyedSummary } from './selectJob';
 
-type PaymentInput = NewPayment & { jobId: string };
+interface PaymentInput extends NewPayment {
+  jobId: string;
+  /** A new price that goes with the money, such as a fee on a cancelled job. */
+  price?: Paise;
+}
 
 export const isStored = async (session: Session, { id }: Pick<NewPayment, 'id'>) =>
   (await firstRow(session, 'SELECT 1 FROM payments WHERE id = ?', [id])) !== undefined;
@@ -45,17 +49,17 @@ export async function storePayment(
   await storePaymentKinds(session, job.key, job.key);
 }
 
-/** Adding the same payment again changes nothing. `charge` raises a cancelled job's price to take in a late fee. */
-export const addPayment = changingJob(async (session, job, { charge, ...input }: PaymentInput & { charge?: Paise }) => {
-  if (await isStored(session, input)) return 'unchanged';
-  if (charge !== undefined) await storeEstimate(session, job, charge);
-  await storePayment(session, job, { ...input, direction: 'payment' }, await wasReceivedAt(session, job, input.paidAt));
-});
+/** Storing the same row again changes nothing. */
+const storing = (direction: Direction) =>
+  changingJob(async (session, job, { price, ...row }: PaymentInput) => {
+    if (await isStored(session, row)) return 'unchanged';
+    if (price !== undefined) await storeEstimate(session, job, price);
+    const whileReceived = direction === 'payment' && (await wasReceivedAt(session, job, row.paidAt));
+    await storePayment(session, job, { ...row, direction }, whileReceived);
+  });
 
-export const giveRefund = changingJob(async (session, job, input: PaymentInput) => {
-  if (await isStored(session, input)) return 'unchanged';
-  await storePayment(session, job, { ...input, direction: 'refund' });
-});
+export const addPayment = storing('payment');
+export const giveRefund = storing('refund');
 
 /** Undoes a payment or a refund. */
 export const removePayment = changingJob(async (session, job, input: { jobId: string; paymentId: string }) => {

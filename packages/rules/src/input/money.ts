@@ -71,9 +71,11 @@ const amountSchema = typedAs(toPaise)
 export const parseAmount = parserOf(amountSchema);
 export const parseOptionalAmount = parserOf(unlessEmpty(amountSchema));
 
-export const parsePaymentAmount = parserOf(
-  amountSchema.test(refusing((typed) => toPaise(typed) === 0 && t('A payment must be more than zero.'))),
-);
+const aboveZero = (objection: () => string) =>
+  parserOf(amountSchema.test(refusing((typed) => toPaise(typed) === 0 && objection())));
+
+export const parsePaymentAmount = aboveZero(() => t('A payment must be more than zero.'));
+export const parseRefundAmount = aboveZero(() => t('A refund must be more than zero.'));
 
 /** An amount that may not pass a bound, such as what was paid. */
 export const amountUpTo = (parser: typeof parseAmount, most: Paise, objection: () => string) =>

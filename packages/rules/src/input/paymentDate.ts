@@ -1,3 +1,6 @@
+import { startOfMinute } from 'date-fns/startOfMinute';
+
+import { formatDateTime } from '../dates';
 import { t } from '../i18n/translate';
 import type { Instant } from '../model';
 
@@ -12,3 +15,9 @@ export const paymentDateParser = (now: Instant) =>
       .schema.test(refusing((at: Instant) => !(at >= EARLIEST) && t('Enter the whole date and time of the payment.')))
       .test(refusing((at: Instant) => at > now && t('A payment cannot be dated in the future.'))),
   );
+
+/** A date field counts in minutes, so the minute of the intake is not before it. */
+export const paymentDateWarning = (paidAt: Instant, takenInAt: Instant) =>
+  paidAt < startOfMinute(takenInAt).getTime()
+    ? t('This is before the job was taken in, on {date}.', { date: formatDateTime(takenInAt) })
+    : undefined;

@@ -45,5 +45,3 @@ export const afterPayment = (amounts: JobAmounts, amount: Paise): JobAmounts => 
   ...amounts,
   paid: amounts.paid + amount,
 });
-
-export const afterRefund = (amounts: JobAmounts, amount: Paise) => afterPayment(amounts, -amount);

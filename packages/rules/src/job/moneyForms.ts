@@ -1,19 +1,17 @@
-import { defineForm, picked } from '../input/form';
-import { amountUpTo, parseAmount, parseOptionalAmount, parsePaymentAmount } from '../input/money';
+import { defineForm, parserOf, picked } from '../input/form';
+import { amountUpTo, parseAmount, parseOptionalAmount, parsePaymentAmount, parseRefundAmount } from '../input/money';
 import { paymentDateParser } from '../input/paymentDate';
-import { optionalText } from '../input/text';
+import { optionalText, unlessEmpty } from '../input/text';
 import type { Instant, JobAmounts, PaymentMethod } from '../model';
 
-import { refundObjection } from './payments';
+import { balanceOf } from './balance';
+import { type Direction, refundObjection } from './payments';
 import { isOpen } from './status';
-
-/** Money that comes in, or that is handed back. */
-export type Direction = 'payment' | 'refund';
 
 export const amountParser = (direction: Direction, amounts: JobAmounts) =>
   direction === 'payment'
     ? parsePaymentAmount
-    : amountUpTo(parsePaymentAmount, amounts.paid, () => refundObjection(amounts));
+    : amountUpTo(parseRefundAmount, amounts.paid, () => refundObjection(amounts));
 
 export const paymentForm = (direction: Direction, amounts: JobAmounts, now: Instant) =>
   defineForm({
@@ -26,3 +24,28 @@ export const paymentForm = (direction: Direction, amounts: JobAmounts, now: Inst
 /** Only an open job can wait for its price. */
 export const estimateForm = ({ status }: JobAmounts) =>
   defineForm({ estimatedCost: isOpen(status) ? parseOptionalAmount : parseAmount, found: optionalText('note') });
+
+export const cancellingForm = defineForm({ charge: parseAmount });
+
+export interface TypedHandover {
+  price: string;
+  /** Empty where no money changes hands. */
+  amount: string;
+  method: PaymentMethod;
+  collectedBy: string;
+}
+
+/** The job at the price that is typed, and which way its money has to go. */
+export function standingAt(job: JobAmounts, typedPrice: string) {
+  const amounts = { status: job.status, paid: job.paid, estimatedCost: parseAmount(typedPrice).value ?? null };
+  const direction: Direction = balanceOf(amounts).state === 'refund' ? 'refund' : 'payment';
+  return { amounts, direction };
+}
+
+export const handoverForm = (job: JobAmounts) => (typed: TypedHandover) =>
+  defineForm({
+    price: parseAmount,
+    amount: parserOf(unlessEmpty(amountParser(standingAt(job, typed.price).direction, job).schema)),
+    method: picked<PaymentMethod>(),
+    collectedBy: optionalText('name'),
+  })(typed);

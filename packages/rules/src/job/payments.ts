@@ -1,6 +1,13 @@
 import { t } from '../i18n/translate';
-import { formatMoney } from '../input/money';
+import { formatMoney, MAX_AMOUNT } from '../input/money';
+import { METHOD_LABELS, PAYMENT_KIND_LABELS } from '../labels';
 import type { JobAmounts, Paise, Payment, PaymentKind } from '../model';
+
+import { afterPayment, amountToCollect, amountToRefund } from './balance';
+import { isOpen } from './status';
+
+/** Money that comes in, or that is handed back. */
+export type Direction = 'payment' | 'refund';
 
 type Row = Pick<Payment, 'amount' | 'kind'>;
 
@@ -13,6 +20,9 @@ export const isRefund = ({ kind }: Pick<Payment, 'kind'>) => kind === 'refund';
 
 /** Every row's amount is positive, so a refund gets its sign here. */
 export const signedAmount = (row: Row): Paise => (isRefund(row) ? -row.amount : row.amount);
+
+export const describePayment = ({ kind, method }: Pick<Payment, 'kind' | 'method'>) =>
+  `${PAYMENT_KIND_LABELS[kind]}, ${METHOD_LABELS[method]}`;
 
 export const totalOf = (rows: Pick<Payment, 'amount'>[]): Paise => rows.reduce((sum, { amount }) => sum + amount, 0);
 
@@ -47,3 +57,22 @@ export const removalObjection = ({ paid }: JobAmounts, row: Row) =>
   signedAmount(row) > paid
     ? t('More would then be refunded than was paid. Add the right payment, or remove the refund, first.')
     : undefined;
+
+/** What would settle the job, of money that goes this way. */
+export const amountToSettle = (direction: Direction, amounts: JobAmounts) =>
+  direction === 'payment' ? amountToCollect(amounts) : amountToRefund(amounts);
+
+export const afterMoney = (direction: Direction, amounts: JobAmounts, amount: Paise) =>
+  afterPayment(amounts, direction === 'payment' ? amount : -amount);
+
+/**
+ * The price at which this money would open no new balance, or null where the price is not in question.
+ * A fee paid on a cancelled job is not owed back, and money returned on a closed job is seldom owed again.
+ */
+export function priceToMatch(direction: Direction, amounts: JobAmounts, amount: Paise): Paise | null {
+  const { status, estimatedCost } = amounts;
+  const excess = amount - amountToSettle(direction, amounts);
+  if (estimatedCost === null || excess <= 0 || isOpen(status)) return null;
+  if (direction === 'refund') return estimatedCost - excess;
+  return status === 'cancelled' && estimatedCost + excess <= MAX_AMOUNT ? estimatedCost + excess : null;
+}

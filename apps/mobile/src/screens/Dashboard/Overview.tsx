@@ -10,6 +10,7 @@ import { recordsApi } from '../../store/recordsApi';
 import { useAppSelector } from '../../store/store';
 
 import { Tile } from './Tile';
+import { TodaysMoney } from './TodaysMoney';
 
 const TILES = [
   { filter: 'open', label: msg('Open jobs'), icon: 'wrench-outline', color: tileColors[0] },
@@ -71,6 +72,7 @@ export function Overview() {
           </View>
         )}
       </Loaded>
+      <TodaysMoney />
       <UnfinishedIntake />
       {uncollected > 0 && (
         <Notice

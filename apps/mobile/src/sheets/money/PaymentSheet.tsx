@@ -1,19 +1,19 @@
 import { useState } from 'react';
 
 import {
-  afterPayment,
-  amountAsTyped,
-  amountDue,
+  afterMoney,
+  amountParser,
+  type Direction,
   formatBalance,
   formatMoney,
   type Job,
-  METHOD_LABELS,
-  parsePaymentAmount,
-  PAYMENT_METHODS,
+  msg,
+  paymentDateWarning,
   paymentForm,
+  priceToMatch,
   t,
 } from '@parchi/rules';
-import { Button, Chip, ChipChoice, ChipGroup, Field, LabelledValue, Notice, Sheet, usePresent } from '@parchi/widgets';
+import { Button, CheckboxRow, Field, LabelledValue, Notice, Sheet, usePresent } from '@parchi/widgets';
 
 import { DateTimeField } from '../../device/DateTimeField';
 import { newId } from '../../device/ids';
@@ -21,69 +21,80 @@ import { useAction } from '../../hooks/useAction';
 import { useForm } from '../../hooks/useForm';
 import { recordsApi } from '../../store/recordsApi';
 
-function PaymentSheet({ job, close }: { job: Job; close: (saved?: true) => void }) {
-  const form = useForm(paymentForm('payment', job, Date.now()), {
-    amount: '',
-    method: 'cash',
-    note: '',
-    paidAt: Date.now(),
-  });
-  const [id] = useState(() => newId());
-  const [addPayment] = recordsApi.useAddPaymentMutation();
-  const due = amountDue(job);
-  const dateError = form.errorOf('paidAt');
-  const amount = form.field('amount');
+import { AmountFields } from './AmountFields';
 
-  const save = useAction(t('The payment was not saved'), async () => {
+const WORDS = {
+  payment: {
+    title: msg('Add payment'),
+    save: msg('Save payment'),
+    failure: msg('The payment was not saved'),
+    reprice: msg('Raise the charge to {price}'),
+  },
+  refund: {
+    title: msg('Give refund'),
+    save: msg('Save refund'),
+    failure: msg('The refund was not saved'),
+    reprice: msg('Lower the price to {price}'),
+  },
+};
+
+function PaymentSheet({ job, direction, close }: { job: Job; direction: Direction; close: () => void }) {
+  const words = WORDS[direction];
+  const blank = { amount: '', method: 'cash', note: '', paidAt: Date.now() } as const;
+  const form = useForm(paymentForm(direction, job, Date.now()), blank);
+  const [id] = useState(() => newId());
+  const [reprices, setReprices] = useState(direction === 'payment');
+  const [store] = recordsApi.endpoints[direction === 'payment' ? 'addPayment' : 'giveRefund'].useMutation();
+
+  const amount = amountParser(direction, job)(form.typed.amount).value ?? 0;
+  const matchingPrice = priceToMatch(direction, job, amount);
+  const price = (reprices ? matchingPrice : null) ?? undefined;
+  const after = afterMoney(direction, { ...job, estimatedCost: price ?? job.estimatedCost }, amount);
+  const dateError = form.errorOf('paidAt');
+  const dateRemark = dateError ?? paymentDateWarning(form.typed.paidAt, job.createdAt);
+
+  const save = useAction(t(words.failure), async () => {
     const values = form.submit();
     if (!values) return;
-    await addPayment({ ...values, id, jobId: job.id }).unwrap();
-    close(true);
+    await store({ ...values, id, jobId: job.id, price }).unwrap();
+    close();
   });
 
   return (
     <Sheet
-      title={t('Add payment')}
+      title={t(words.title)}
       holdsInput={form.changed}
-      onClose={() => close()}
-      footer={<Button label={t('Save payment')} look="filled" onPress={save} />}
+      onClose={close}
+      footer={
+        <>
+          {dateRemark && <Notice tone={dateError ? 'danger' : 'warning'} text={dateRemark} />}
+          {matchingPrice !== null && (
+            <CheckboxRow
+              label={t(words.reprice, { price: formatMoney(matchingPrice) })}
+              ticked={reprices}
+              onChange={setReprices}
+            />
+          )}
+          <LabelledValue label={t('Balance after this')} value={formatBalance(after)} />
+          <Button label={t(words.save)} look="filled" onPress={save} />
+        </>
+      }
     >
-      <Field
-        {...amount}
-        label={t('Amount')}
-        inputMode="decimal"
-        autoFocus
-        returnKeyType="done"
-        onSubmitEditing={save}
-      />
-      {due > 0 && (
-        <ChipGroup label={t('Suggestions')}>
-          <Chip
-            label={t('Full balance {amount}', { amount: formatMoney(due) })}
-            onPress={() => amount.onChangeText(amountAsTyped(due))}
-          />
-        </ChipGroup>
-      )}
-      <ChipChoice
-        label={t('Paid by')}
-        options={PAYMENT_METHODS}
-        labels={METHOD_LABELS}
-        value={form.typed.method}
-        onChange={(method) => form.set('method', method)}
+      <AmountFields
+        direction={direction}
+        amounts={job}
+        amount={{ ...form.field('amount'), onSubmitEditing: save }}
+        method={form.typed.method}
+        onMethod={(method) => form.set('method', method)}
       />
       <Field {...form.field('note')} label={t('Note')} returnKeyType="done" onSubmitEditing={save} />
       <DateTimeField label={t('Date')} value={form.typed.paidAt} onChange={(paidAt) => form.set('paidAt', paidAt)} />
-      {dateError && <Notice tone="danger" text={dateError} />}
-      <LabelledValue
-        label={t('Balance after this')}
-        value={formatBalance(afterPayment(job, parsePaymentAmount(amount.value).value ?? 0))}
-      />
     </Sheet>
   );
 }
 
-/** Gives true once a payment is stored. */
 export function usePaymentSheet() {
   const present = usePresent();
-  return (job: Job) => present<true>((close) => <PaymentSheet job={job} close={close} />);
+  return (job: Job, direction: Direction = 'payment') =>
+    present((close) => <PaymentSheet job={job} direction={direction} close={() => close()} />);
 }

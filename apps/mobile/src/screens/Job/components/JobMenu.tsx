@@ -2,7 +2,7 @@ import { useActionSheet } from '@expo/react-native-action-sheet';
 import { useNavigation } from '@react-navigation/native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { canMove, type Job, t } from '@parchi/rules';
+import { canMove, formatMoney, type Job, t } from '@parchi/rules';
 import { colors, fonts, IconButton, useAsk } from '@parchi/widgets';
 
 import { printJobCard, shareJobCard } from '../../../device/jobCard';
@@ -28,7 +28,15 @@ export function JobMenu({ job }: { job: Job }) {
   const share = useAction(t('The PDF was not shared'), () => shareJobCard(job, shop));
   const cancel = useAction(t('The job was not cancelled'), () => changeStatus(job, 'cancelled'));
   const remove = useAction(t('The job was not deleted'), async () => {
-    const text = t('Its photos, payments and log go with it, for good. Its number is never used again.');
+    const text = [
+      job.payments.length > 0 &&
+        t('Its payments and refunds, {amount} in all, leave the totals of their days.', {
+          amount: formatMoney(job.paid),
+        }),
+      t('Its photos, payments and log go with it, for good. Its number is never used again.'),
+    ]
+      .filter(Boolean)
+      .join('\n\n');
     const question = { title: t('Delete {jobNumber}?', { jobNumber: job.jobNumber }), text, dismiss: t('Keep job') };
     if (!(await ask({ ...question, choices: { delete: t('Delete job') }, destructive: true }))) return;
     await deleteJob({ jobId: job.id }).unwrap();

@@ -1,87 +1,55 @@
-import { StyleSheet, View } from 'react-native';
-
 import {
-  formatDateTime,
+  findingOf,
   formatEstimate,
   formatMoney,
-  isOpen,
+  isRefund,
   type Job,
-  METHOD_LABELS,
-  parseAmount,
-  parseOptionalAmount,
   type Payment,
-  PAYMENT_KIND_LABELS,
+  removalObjection,
   t,
 } from '@parchi/rules';
-import { Button, Card, colors, IconButton, LabelledValue, space, Text, useAsk } from '@parchi/widgets';
+import { Button, Card, LabelledValue, Text, useAsk } from '@parchi/widgets';
 
 import { useAction } from '../../../hooks/useAction';
+import { estimateWords, useEstimateSheet } from '../../../sheets/money/EstimateSheet';
+import { usePaymentSheet } from '../../../sheets/money/PaymentSheet';
 import { recordsApi } from '../../../store/recordsApi';
 
-import { useEstimateSheet } from '../../../sheets/money/AmountSheet';
+import { LatestRows } from './LatestRows';
+import { PaymentRow } from './PaymentRow';
+
+function removalQuestion(payment: Payment) {
+  const amount = formatMoney(payment.amount);
+  return isRefund(payment)
+    ? { title: t('Remove this refund of {amount}?', { amount }), choices: { remove: t('Remove refund') } }
+    : { title: t('Remove this payment of {amount}?', { amount }), choices: { remove: t('Remove payment') } };
+}
 
 export function MoneyPanel({ job }: { job: Job }) {
   const ask = useAsk();
-  const askEstimate = useEstimateSheet();
-  // Only an open job can wait for its price.
-  const parse = isOpen(job.status) ? parseOptionalAmount : parseAmount;
-  const wording = { title: t('Edit estimate'), label: t('Estimated cost'), button: t('Save estimate') };
+  const openEstimate = useEstimateSheet();
+  const openPayment = usePaymentSheet();
   const [removePayment] = recordsApi.useRemovePaymentMutation();
+  const { title, label } = estimateWords(job);
+  const found = findingOf(job);
 
-  const remove = useAction(t('The payment was not removed'), async ({ id, amount }: Payment) => {
-    const question = {
-      title: t('Remove this payment of {amount}?', { amount: formatMoney(amount) }),
-      text: t('The job’s log will say so.'),
-    };
-    if (
-      await ask({ ...question, choices: { remove: t('Remove payment') }, destructive: true, dismiss: t('Keep it') })
-    ) {
-      await removePayment({ jobId: job.id, paymentId: id }).unwrap();
-    }
+  const remove = useAction(t('Nothing was removed'), async (payment: Payment) => {
+    const objection = removalObjection(job, payment);
+    if (objection) return ask({ title: t('Nothing was removed'), text: objection, dismiss: t('OK') });
+    const question = { ...removalQuestion(payment), text: t('The job’s log will say so.'), dismiss: t('Keep it') };
+    if (!(await ask({ ...question, destructive: true }))) return;
+    await removePayment({ jobId: job.id, paymentId: payment.id }).unwrap();
   });
 
   return (
-    <Card
-      title={t('Payments')}
-      action={
-        <Button look="plain" label={t('Edit estimate')} onPress={() => askEstimate(job, { ...wording, parse })} />
-      }
-    >
-      <LabelledValue label={t('Estimated cost')} value={formatEstimate(job.estimatedCost)} />
+    <Card title={t('Payments')} action={<Button look="plain" label={title} onPress={() => openEstimate(job)} />}>
+      <LabelledValue label={label} value={formatEstimate(job.estimatedCost)} />
+      {found ? <Text kind="caption">{t('Found: {found}', { found })}</Text> : null}
       {job.payments.length === 0 && <Text tone="secondary">{t('Nothing paid yet.')}</Text>}
-      <View role="list" aria-label={t('Payments')}>
-        {job.payments.map((payment) => (
-          <View key={payment.id} role="listitem" style={styles.payment}>
-            <View style={styles.lines}>
-              <LabelledValue
-                label={`${PAYMENT_KIND_LABELS[payment.kind]}, ${METHOD_LABELS[payment.method]}`}
-                value={formatMoney(payment.amount)}
-              />
-              <Text kind="caption" tone="muted">
-                {formatDateTime(payment.paidAt)}
-                {payment.note ? ` · ${payment.note}` : ''}
-              </Text>
-            </View>
-            <IconButton
-              label={t('Remove {amount}', { amount: formatMoney(payment.amount) })}
-              icon="trash-can-outline"
-              tone="danger"
-              onPress={() => remove(payment)}
-            />
-          </View>
-        ))}
-      </View>
+      <LatestRows label={t('Payments')} rows={job.payments}>
+        {(payment) => <PaymentRow payment={payment} onRemove={() => remove(payment)} />}
+      </LatestRows>
+      {job.paid > 0 && <Button label={t('Give refund')} onPress={() => openPayment(job, 'refund')} />}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  payment: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingVertical: space.xs,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-  },
-  lines: { flex: 1 },
-});

@@ -1,4 +1,5 @@
 import {
+  awaitsReturn,
   canMove,
   formatDateTime,
   isOpen,
@@ -10,11 +11,13 @@ import {
   type Status,
   t,
 } from '@parchi/rules';
-import { Button, Card, HStack, ListRow, Sheet, Text, ThemedIcon, usePresent } from '@parchi/widgets';
+import { Button, Card, HStack, ListRow, Notice, Sheet, Text, ThemedIcon, usePresent } from '@parchi/widgets';
 
 import { STATUS_LOOK } from '../../../components/statusLook';
 import { useAction } from '../../../hooks/useAction';
 import { useStatusChange } from '../../../sheets/money/useStatusChange';
+
+import { ApprovalNotice } from './ApprovalNotice';
 
 export function StatusPanel({ job }: { job: Job }) {
   const present = usePresent();
@@ -31,7 +34,7 @@ export function StatusPanel({ job }: { job: Job }) {
       </Sheet>
     ));
 
-  const move = useAction(t('The status was not changed'), async (known?: Status) => {
+  const move = useAction(t('The status was not changed'), async (known?: Status | 'returned') => {
     const to = known ?? (await chooseStatus());
     if (to) await changeStatus(job, to);
   });
@@ -54,6 +57,17 @@ export function StatusPanel({ job }: { job: Job }) {
       <Text kind="caption" tone="secondary">
         {t('Taken in {date}', { date: formatDateTime(job.createdAt) })}
       </Text>
+      {job.returnedAt !== null && (
+        <Text kind="caption" tone="secondary">
+          {t('Returned {date}', { date: formatDateTime(job.returnedAt) })}
+        </Text>
+      )}
+      <ApprovalNotice job={job} />
+      {awaitsReturn(job) && (
+        <Notice tone="warning" icon="store-outline" text={t('Still in the shop')}>
+          <Button look="plain" label={t('Device returned')} onPress={() => move('returned')} />
+        </Notice>
+      )}
       <HStack>
         {choices.length > 0 && <Button label={t('Change status')} grow onPress={move} />}
         {isOpen(job.status) && <Button label={t('Mark delivered')} grow onPress={() => move('delivered')} />}

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { balanceOf, formatBalance, formatEstimate, formatMoney, type JobAmounts, t } from '@parchi/rules';
+import { balanceOf, formatBalance, formatEstimate, formatMoney, type JobAmounts, priceLabel, t } from '@parchi/rules';
 import { HStack, Text, type Tone } from '@parchi/widgets';
 
 import { BALANCE_TONES } from '../../../components/statusLook';
@@ -21,7 +21,7 @@ function Total({ label, value, tone }: { label: string; value: string; tone?: To
 export function Totals({ amounts }: { amounts: JobAmounts }) {
   return (
     <HStack spread>
-      <Total label={t('Estimate')} value={formatEstimate(amounts.estimatedCost)} />
+      <Total label={priceLabel(amounts)} value={formatEstimate(amounts.estimatedCost)} />
       <Total label={t('Paid')} value={formatMoney(amounts.paid)} />
       <Total label={t('Balance')} value={formatBalance(amounts)} tone={BALANCE_TONES[balanceOf(amounts).state]} />
     </HStack>

@@ -1,0 +1,44 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { t } from '@parchi/rules';
+import { Button, colors } from '@parchi/widgets';
+
+const AT_FIRST = 10;
+const MORE = 50;
+
+interface Props<Row> {
+  label: string;
+  /** Oldest first. */
+  rows: Row[];
+  newestOnTop?: boolean;
+  children: (row: Row) => ReactNode;
+}
+
+/** Draws only the latest rows, so that a long history does not slow its job. */
+export function LatestRows<Row extends { id: string }>({ label, rows, newestOnTop, children }: Props<Row>) {
+  const [count, setCount] = useState(AT_FIRST);
+  const shown = rows.slice(-count);
+  const earlier = rows.length > count && (
+    <Button
+      look="plain"
+      label={t('Show earlier ({count})', { count: rows.length - count })}
+      onPress={() => setCount(count + MORE)}
+    />
+  );
+  return (
+    <>
+      {!newestOnTop && earlier}
+      <View role="list" aria-label={label}>
+        {(newestOnTop ? shown.reverse() : shown).map((row) => (
+          <View key={row.id} role="listitem" style={styles.row}>
+            {children(row)}
+          </View>
+        ))}
+      </View>
+      {newestOnTop && earlier}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ row: { borderTopWidth: 1, borderColor: colors.border } });

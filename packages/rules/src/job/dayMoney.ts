@@ -1,0 +1,18 @@
+import { type Paise, type Payment, PAYMENT_METHODS, type PaymentMethod } from '../model';
+
+import { isRefund, signedAmount, totalOf } from './payments';
+
+type Row = Pick<Payment, 'amount' | 'method' | 'kind'>;
+
+const netOf = (rows: Row[]): Paise => rows.reduce((sum, row) => sum + signedAmount(row), 0);
+
+/** What was taken by each method and in all, less refunds. */
+export const takingsOf = (rows: Row[]) => ({
+  byMethod: Object.fromEntries(
+    PAYMENT_METHODS.map((method) => [method, netOf(rows.filter((row) => row.method === method))]),
+  ) as Record<PaymentMethod, Paise>,
+  refunded: totalOf(rows.filter(isRefund)),
+  total: netOf(rows),
+});
+
+export type Takings = ReturnType<typeof takingsOf>;
