@@ -3,7 +3,15 @@ import type { PrintedJob, ShopDetails } from '../model';
 
 import { amounts } from './amounts';
 import { html } from './markup';
-import { condition, customerAndDevice, letterhead, numberBox, problem, termsAndSignatures } from './sections';
+import {
+  condition,
+  customerAndDevice,
+  leftItems,
+  letterhead,
+  numberBox,
+  problem,
+  termsAndSignatures,
+} from './sections';
 import { type CardFonts, cardStyles } from './styles';
 
 export { CARD_PAGE } from './styles';
@@ -20,7 +28,7 @@ export const jobCardHtml = (job: PrintedJob, shop: ShopDetails, fonts: CardFonts
         </style>
       </head>
       <body>
-        ${letterhead(job, shop)} ${numberBox(job)} ${customerAndDevice(job)} ${problem(job)} ${condition(job)}
-        ${amounts(job)} ${termsAndSignatures(job)}
+        ${letterhead(job, shop)} ${numberBox(job)} ${customerAndDevice(job)} ${problem(job)} ${leftItems(job)}
+        ${condition(job)} ${amounts(job)} ${termsAndSignatures(job)}
       </body>
     </html>`.source;

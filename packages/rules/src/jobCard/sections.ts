@@ -1,5 +1,5 @@
 import { checkLabel } from '../checklist/items';
-import { formatDateTime } from '../dates';
+import { formatDateTime, formatDay } from '../dates';
 import { t } from '../i18n/translate';
 import { phoneOf, secondPhoneOf } from '../input/writtenPhone';
 import { problemIn } from '../intake/problems';
@@ -9,6 +9,7 @@ import { lastChangeOf } from '../job/log';
 import { isOpen } from '../job/status';
 import { CHECK_LABELS, STAGE_LABELS } from '../labels';
 import type { LabelledCheck, PrintedJob, ShopDetails } from '../model';
+import { listItems } from '../register/leftItems';
 
 import { barcode, qrCode } from './codes';
 import { html } from './markup';
@@ -29,13 +30,14 @@ export const letterhead = ({ jobNumber }: PrintedJob, { name, address, phone }: 
     ${qrCode(jobNumber)}
   </header>`;
 
-export function numberBox({ jobNumber, createdAt, status, log }: PrintedJob) {
+export function numberBox({ jobNumber, createdAt, status, log, promisedDay }: PrintedJob) {
   const closedAt = isOpen(status) ? undefined : lastChangeOf(log, 'status');
   return html`<div class="row number">
     <div>
       <h2>${t('Job card')}</h2>
       <p><b>${jobNumber}</b></p>
       <p class="small">${STAGE_LABELS.received} ${formatDateTime(createdAt)}</p>
+      ${isOpen(status) && promisedDay !== null && html`<p class="small"><b>${t('Promised for {day}', { day: formatDay(promisedDay) })}</b></p>`}
       ${closedAt !== undefined && html`<p class="small">${STAGE_LABELS[status]} ${formatDateTime(closedAt)}</p>`}
     </div>
     ${barcode(jobNumber)}
@@ -52,15 +54,28 @@ export const customerAndDevice = (job: PrintedJob) =>
     <div>
       ${heading(t('Device'))}
       <p class="large"><b>${deviceName(job) || t('Model not recorded')}</b></p>
-      <p>${job.imei && /\D/.test(job.imei) ? t('Serial number') : t('IMEI')} ${job.imei ?? t('not recorded')}</p>
+      <p>
+        ${job.imei && /\D/.test(job.imei) ? t('Serial number') : t('IMEI')}
+        ${job.imei ?? t('not recorded')}${job.imei2 && `, ${job.imei2}`}
+      </p>
     </div>
   </section>`;
 
 export const problem = (job: PrintedJob) =>
   html`<section>
-    ${heading(t('Problem'))}
+    ${heading(t('Problem'), job.warrantyOf ? t('Warranty return of {jobNumber}', { jobNumber: job.warrantyOf }) : '')}
     <p class="typed">${problemIn(job.problem)}</p>
   </section>`;
+
+/** The customer signs for these, so a later change is dated. */
+export function leftItems({ leftItems: items, log }: PrintedJob) {
+  const changedAt = lastChangeOf(log, 'items');
+  if (items.length === 0 && changedAt === undefined) return null;
+  return html`<p class="items">
+    <b>${t('Left with the device')}:</b> ${listItems(items) || t('nothing')}
+    ${changedAt !== undefined && html`<span class="small">(${t('changed {date}', { date: formatDateTime(changedAt) })})</span>`}
+  </p>`;
+}
 
 const check = (entry: LabelledCheck, index: number) =>
   html`<div class="row check ${entry.state}">

@@ -49,7 +49,7 @@ header.row { align-items: center; padding: 0 1mm 3.5mm 0; }
 .check.faulty { font-weight: 600; }
 .check.faulty > .state { padding: 0 1.5mm; border-radius: 0.8mm; color: #fff; background: #000; }
 .check.unchecked > .state { font-size: 7.5pt; }
-.notes { margin-top: 0.8mm; }
+.notes, .items { margin-top: 0.8mm; }
 .notes > * { margin-right: 3mm; }
 
 .amounts { display: flex; border: 0.3mm solid; border-radius: 1.5mm; break-inside: avoid; }

@@ -1,0 +1,25 @@
+import { composeMessage, JOB_FIELDS, jobCardHtml, lastMidnight, MESSAGE_KINDS } from '../src';
+
+import { RECEIVED_AT, sampleJob, sampleShop } from './support/samples';
+
+const day = lastMidnight(RECEIVED_AT);
+const job = sampleJob({
+  messagePhone: '919876543210',
+  imei2: '868932036356090',
+  warrantyOf: 'JOB-00007',
+  promisedDay: day + 3 * 86_400_000,
+  takenInOn: day - 9 * 86_400_000,
+  leftItems: ['sim', 'Stylus'],
+  privateNote: 'Tray 9',
+});
+const card = jobCardHtml(job, sampleShop(), { regular: '', semiBold: '' });
+const messages = MESSAGE_KINDS.map((kind) => composeMessage(kind, job, sampleShop(), RECEIVED_AT)).join();
+
+test.each(JOB_FIELDS.map((field) => [field.name, field]))(
+  '%s goes out exactly if it is declared printed',
+  (_, field) => {
+    const shown = field.show(job[field.column]);
+    if (field.printed) expect(card.replaceAll(/(?<=\d),(?=\d)/g, '')).toContain(shown);
+    else if (shown) expect(card + messages).not.toContain(shown);
+  },
+);
