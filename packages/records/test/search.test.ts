@@ -62,7 +62,11 @@ test('a name is found first by the texts that it holds', async () => {
   const text = (maxLength) => fc.string({ unit: fc.constantFrom(...'xX2678*?[]^रामü😀'), minLength: 1, maxLength });
   const names = fc.sample(text(12), { seed: 1, numRuns: 70 }).map((name) => `x${name}`);
   for (const [index, name] of names.entries())
-    await save(`${index}`, { name, phone: `915${index.toString(2).padStart(9, '0').replaceAll('1', '5')}` });
+    await save(`${index}`, {
+      name,
+      problem: '-',
+      phone: `915${index.toString(2).padStart(9, '0').replaceAll('1', '5')}`,
+    });
   await fc.assert(
     fc.asyncProperty(
       text(4).filter((typed) => !/^[xü]*\d+$/i.test(typed) || typed.length > 2),

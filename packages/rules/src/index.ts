@@ -47,4 +47,5 @@ export * from './register/days';
 export * from './register/leftItems';
 export * from './register/lock';
 export * from './register/lockInProblem';
+export * from './search';
 export * from './shop';

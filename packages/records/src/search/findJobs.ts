@@ -4,7 +4,8 @@ import type { Session } from '../database/session';
 import { type KeyedSummary, selectSummaries } from '../jobs/selectJob';
 
 import { allOf, anyOf, clause, type Clause, holdsAny, not, within } from './clause';
-import { openSieve } from './sieve';
+import { openSieve } from './openSieve';
+import { walkCandidates } from './walkCandidates';
 
 /** Gives the newest jobs below `before`, of one stretch of a list. */
 export type Stretch = (before: number, limit: number) => Promise<KeyedSummary[]>;
@@ -15,7 +16,8 @@ const RANKS: { parts: (keyof SearchEntry)[]; presentName: boolean }[] = [
   { parts: ['text', 'imeis', 'sounds'], presentName: true },
   { parts: ['text', 'imeis', 'sounds', 'common'], presentName: true },
 ];
-const FIRST_CANDIDATES = 128;
+/** The first letters of a word fill a page from this many jobs, with no need for the sieve. */
+const NEWEST = 'jobs.key > (SELECT max(key) FROM jobs) - 256';
 
 function customersNamed(needles: SearchWord) {
   const { sql, params } = holdsAny(within(needles, ['text', 'sounds']));
@@ -41,29 +43,34 @@ export const searchAmong = (session: Session, table: string, filter: Clause, wor
     return selectSummaries(session, source, [...params, limit]);
   });
 
-/** Tests what the sieve lets through, and what it does not know: changed jobs, and names that are not the job's own. */
+/** Tests only the jobs that may match by their own text, and those of customers whose present name does. */
 export function searchAll(session: Session, filter: Clause, words: SearchWord[]) {
-  const candidates = openSieve(session);
-  return rankedTests(words).map(({ parts, presentName, test }): Stretch => {
-    const needles = words.map((word) => within(word, parts));
+  const sieve = openSieve(session);
+  const [closestAmongNewest] = searchAmong(session, 'jobs', allOf([filter, clause(NEWEST)]), words);
+  return rankedTests(words).map(({ parts, presentName, test }, rank): Stretch => {
+    // What this rank adds to the one before has to match some word.
+    const added = rank === 0 ? [] : [within(words.flat(), parts.slice(-1))];
+    const needles = [...words.map((word) => within(word, parts)), ...added];
     const named = presentName ? customersNamed(words.flat()) : clause('false');
     const { sql, params } = allOf([test, filter]);
-    const source = `job_search CROSS JOIN jobs ON jobs.key = job WHERE job IN (
-        SELECT value FROM json_each(?)
-        UNION ALL SELECT job FROM job_search WHERE NOT sieved AND job >= ? AND job < ?
-        UNION ALL SELECT key FROM jobs WHERE ${named.sql} AND key >= ? AND key < ?
-      ) AND ${sql} ORDER BY job DESC LIMIT ?`;
 
     return async (before, limit) => {
-      const jobs: KeyedSummary[] = [];
-      for (let [to, count] = [before, FIRST_CANDIDATES]; to > 0 && jobs.length < limit; count *= 8) {
-        const keys = await candidates(needles, to, count);
-        const from = keys[count - 1] ?? 0;
-        const values = [JSON.stringify(keys), from, to, ...named.params, from, to, ...params, limit - jobs.length];
-        jobs.push(...(await selectSummaries(session, source, values)));
-        to = from;
-      }
-      return jobs;
+      const newest = rank === 0 ? await closestAmongNewest?.(before, limit) : undefined;
+      if (newest?.length === limit) return newest;
+      return walkCandidates({
+        sieve,
+        words: needles,
+        before,
+        limit,
+        test: (keys, range, wanted) =>
+          selectSummaries(
+            session,
+            `job_search CROSS JOIN jobs ON jobs.key = job
+             WHERE job IN (${keys.sql} UNION ALL SELECT key FROM jobs WHERE ${named.sql} AND key >= ? AND key < ?)
+               AND ${sql} ORDER BY job DESC LIMIT ?`,
+            [...keys.params, ...named.params, ...range, ...params, wanted],
+          ),
+      });
     };
   });
 }

@@ -1,49 +1,51 @@
 // A gram is a number for one, two or three characters in a row, in one part of an entry. Several may share a number.
 import type { Needle, SearchEntry } from '@parchi/rules';
 
-const CLASSES = 144;
-const TRIPLES = 512;
-const PER_PART = CLASSES + CLASSES * CLASSES;
-const MOST_PER_NEEDLE = 5;
+const CLASSES = 136;
+const FIRST_PAIR = CLASSES;
+const FIRST_TRIPLE = FIRST_PAIR + CLASSES * CLASSES;
+const PER_PART = FIRST_TRIPLE + 512;
+const MOST_PER_NEEDLE = 6;
+const MOST_TRIPLES = 4;
 
-/** In the order of their numbers. `shortest` is the least length of a needle for that part. */
+/** `shortest` is the least length of a needle for that part. Its triples share 2 ** `hashBits` numbers. */
 const PARTS = {
-  text: { index: 0, shortest: 1 },
-  common: { index: 1, shortest: 1 },
-  imeis: { index: 2, shortest: 2 },
-  sounds: { index: 3, shortest: 3 },
+  text: { base: 0, shortest: 1, hashBits: 9 },
+  common: { base: PER_PART, shortest: 1, hashBits: 6 },
+  imeis: { base: 2 * PER_PART, shortest: 2, hashBits: 6 },
+  sounds: { base: 3 * PER_PART, shortest: 3, hashBits: 8 },
 } satisfies Record<keyof SearchEntry, unknown>;
 
 export const ENTRY_PARTS = Object.keys(PARTS) as (keyof SearchEntry)[];
-export const GRAM_COUNT = TRIPLES + ENTRY_PARTS.length * PER_PART;
-
-const classOf = (code: number) => (code < 128 ? code : 128 + (code & 15));
+export const GRAM_COUNT = ENTRY_PARTS.length * PER_PART;
 
 export function forEachGram(part: keyof SearchEntry, text: string, visit: (gram: number) => void) {
-  const { index, shortest } = PARTS[part];
-  const base = TRIPLES + index * PER_PART;
-  let first = 0;
-  let second = 0;
+  const { base, shortest, hashBits } = PARTS[part];
+  let triple = 0;
+  let previous = 0;
   for (let at = 0; at < text.length; at++) {
     const code = text.charCodeAt(at);
-    if (shortest <= 1) visit(base + classOf(code));
-    if (shortest <= 2 && at >= 1) visit(base + CLASSES * (1 + classOf(second)) + classOf(code));
-    if (at >= 2) visit((Math.imul(((index * 131 + first) * 131 + second) * 131 + code, 0x9e3779b1) >>> 23) % TRIPLES);
-    first = second;
-    second = code;
+    const kind = code < 128 ? code : 128 + (code & 7);
+    triple = ((triple & 0xfffff) << 10) | (code & 0x3ff);
+    if (shortest <= 1) visit(base + kind);
+    if (shortest <= 2 && at >= 1) visit(base + FIRST_PAIR + previous * CLASSES + kind);
+    if (at >= 2) visit(base + FIRST_TRIPLE + (Math.imul(triple, 0x9e3779b1) >>> (32 - hashBits)));
+    previous = kind;
   }
 }
 
 function spreadOver(grams: number[], most: number) {
-  if (grams.length <= most) return grams;
-  return grams.filter((_, at) => Math.floor(((at + 1) * most) / grams.length) > Math.floor((at * most) / grams.length));
+  const step = Math.max(1, (grams.length - 1) / (most - 1));
+  return grams.filter((_, at) => Math.round(Math.round(at / step) * step) === at);
 }
 
-/** A few of the grams that an entry with this needle must have. Triples rule out the most. */
+/** A few of the grams that an entry with this needle must have. */
 export function gramsOf({ part, text }: Needle) {
   const grams = new Set<number>();
   forEachGram(part, text, (gram) => grams.add(gram));
-  const triples = [...grams].filter((gram) => gram < TRIPLES);
-  const shorter = [...grams].filter((gram) => gram >= TRIPLES).sort((one, other) => other - one);
-  return [...spreadOver(triples, MOST_PER_NEEDLE), ...shorter].slice(0, MOST_PER_NEEDLE);
+  const between = (from: number, to: number) =>
+    [...grams].filter((gram) => gram % PER_PART >= from && gram % PER_PART < to);
+  const triples = spreadOver(between(FIRST_TRIPLE, PER_PART), MOST_TRIPLES);
+  const pairs = spreadOver(between(FIRST_PAIR, FIRST_TRIPLE), MOST_PER_NEEDLE - triples.length);
+  return [...pairs, ...triples, ...between(0, FIRST_PAIR)].slice(0, MOST_PER_NEEDLE);
 }

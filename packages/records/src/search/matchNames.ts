@@ -3,6 +3,8 @@ import { parseSearch, type SearchEntry, type SearchWord } from '@parchi/rules';
 import type { Session } from '../database/session';
 
 import { allOf, anyOf, clause, holdsAny, not, within } from './clause';
+import { openSieve } from './openSieve';
+import { walkCandidates } from './walkCandidates';
 
 export interface NameMatch {
   /** The customer's. */
@@ -11,6 +13,8 @@ export interface NameMatch {
   /** The one that matched, which may be a relative's on the same number. */
   name: string;
 }
+
+const RANKS: (keyof SearchEntry)[][] = [['text'], ['text', 'sounds']];
 
 /** Digits beside a name may be part of the number, as in "ravi 3210". */
 function holdsWord(word: SearchWord, parts: (keyof SearchEntry)[]) {
@@ -25,23 +29,32 @@ function holdsWord(word: SearchWord, parts: (keyof SearchEntry)[]) {
  * visitor first. A spelling that the operator has corrected still matches, and gives the corrected name.
  */
 export async function matchNames(session: Session, typed: string, limit: number) {
-  const words = parseSearch(typed)?.words.sort((one, other) => one.length - other.length);
+  const words = parseSearch(typed)?.words;
   if (!words) return [];
-  const asTyped = allOf(words.map((word) => holdsWord(word, ['text'])));
-  const bySound = allOf([allOf(words.map((word) => holdsWord(word, ['text', 'sounds']))), not(asTyped)]);
-  const sounded = words.flat().some(({ part }) => part === 'sounds');
-
+  const sieve = openSieve(session);
   const matches = new Map<string, NameMatch>();
-  for (const { sql, params } of sounded ? [asTyped, bySound] : [asTyped]) {
+  let closer = clause('false');
+  for (const parts of RANKS) {
     if (matches.size >= limit) break;
-    const rows = await session.all<NameMatch>(
-      `SELECT DISTINCT customers.id, phone,
-         iif(used.name IN (SELECT value FROM json_each(formerNames)), customers.name, used.name) AS name
-       FROM customer_names used INDEXED BY customer_names_by_use CROSS JOIN customers ON key = customer
-       WHERE ${sql} ORDER BY lastUsed DESC LIMIT ?`,
-      [...params, limit],
-    );
+    const holdsAll = allOf(words.map((word) => holdsWord(word, parts)));
+    const { sql, params } = allOf([holdsAll, not(closer)]);
+    // A name is in the text of the job that last used it. One that no job has is under 0.
+    const rows = await walkCandidates({
+      sieve,
+      words: words.map((word) => within(word, parts)),
+      before: Number.MAX_SAFE_INTEGER,
+      limit,
+      test: (keys, [from], wanted) =>
+        session.all<NameMatch>(
+          `SELECT DISTINCT customers.id, phone,
+             iif(used.name IN (SELECT value FROM json_each(formerNames)), customers.name, used.name) AS name
+           FROM customer_names used CROSS JOIN customers ON key = customer
+           WHERE lastUsed IN (${keys.sql} UNION ALL SELECT 0 WHERE ? = 0) AND ${sql} ORDER BY lastUsed DESC LIMIT ?`,
+          [...keys.params, from, ...params, wanted],
+        ),
+    });
     for (const row of rows) matches.set(`${row.phone} ${row.name}`, row);
+    closer = holdsAll;
   }
   return [...matches.values()].slice(0, limit);
 }

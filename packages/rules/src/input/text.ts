@@ -51,13 +51,18 @@ export const plainText = (typed: string) =>
     .replace(/\s+/g, ' ')
     .trim();
 
+/** Most text is like this, and a rebuild folds a million pieces of it. */
+const ONLY_CASE_TO_FOLD = /^(?! )(?!.* ( |$))[ -_a-~]*$/;
+
 /** The form in which text is compared: case, Latin accents and the style of apostrophe do not count. */
 export const foldText = (typed: string) =>
-  plainText(wellFormed(typed))
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[‘’ʼ`]/g, "'");
+  ONLY_CASE_TO_FOLD.test(typed)
+    ? typed.toLowerCase()
+    : plainText(wellFormed(typed))
+        .toLowerCase()
+        .normalize('NFD')
+        .replace(/[\u0300-\u036f]/g, '')
+        .replace(/[‘’ʼ`]/g, "'");
 
 export const tooLong = (limit: number) => t('Too long: the limit is {limit} characters.', { limit });
 

@@ -1,5 +1,3 @@
 import type { Status } from '../model';
 
-export * from '../search';
-
 export type JobFilter = 'all' | 'open' | 'today' | 'dues' | 'late' | 'uncollected' | 'not_returned' | Status;

@@ -22,7 +22,7 @@ CREATE TABLE search_sieve (
   PRIMARY KEY (gram, segment)
 ) STRICT, WITHOUT ROWID;
 
--- A customer's own name, and every other that their jobs were taken in under.
+-- A customer's own name, and every other that their jobs were taken in under, with the key of its latest job.
 CREATE TABLE customer_names (
   customer INTEGER NOT NULL REFERENCES customers ON DELETE CASCADE,
   name TEXT NOT NULL,
@@ -31,7 +31,7 @@ CREATE TABLE customer_names (
   sounds TEXT NOT NULL,
   PRIMARY KEY (customer, name)
 ) STRICT, WITHOUT ROWID;
-CREATE INDEX customer_names_by_use ON customer_names (lastUsed, text, sounds);
+CREATE INDEX customer_names_by_use ON customer_names (lastUsed);
 CREATE INDEX jobs_by_name ON jobs (customer, customerName);
 
 -- The own name again, of only those customers who have a job under another.
