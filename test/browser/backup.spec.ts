@@ -91,7 +91,7 @@ test('check 12: after a reinstall, the code and passphrase bring back jobs, phot
 
   const page = await app.reinstall();
   await findBackups(page, code.toLowerCase().replaceAll('-', ' ').replaceAll('0', 'o'));
-  await expect(page.getByText('Premium is active on this phone.')).toBeVisible();
+  await expect(page.getByText('This phone does not use this code yet.')).toBeVisible();
   await startRestore(page, 'not the passphrase');
   await expect(page.getByText('Cannot decrypt', { exact: true })).toBeVisible();
   await startRestore(page);
@@ -150,6 +150,8 @@ test('a second phone asks before it replaces a backup, and keeps its pending pay
   const txnId = await payByQr(page);
   await page.goto('/backup');
   await findBackups(page, code);
+  await button(page, 'Use this code on this phone').click();
+  await page.getByRole('button', { name: /^Change to code/ }).click();
   await expect(page.getByText('Premium is active on this phone.')).toBeVisible();
   await button(page, 'Go back').click();
 

@@ -29,16 +29,21 @@ export { matchCustomers, matchPeopleByName, matchPeopleByNumber, type PersonMatc
 export { getMessageEdits, storeMessageEdits } from './messageEdits';
 export { reservePhoto, sweepLooseFiles } from './photoFiles';
 export { getJobsLeft } from './premium/entitlement';
+export { getPremium, type HeldCode, type Premium, type Purchase } from './premium/getPremium';
 export {
   addPurchase,
-  getFirstPurchases,
-  getPremium,
+  getUnsettledPurchases,
   movePurchase,
-  type Premium,
-  type Purchase,
+  putAwayPurchase,
   settlePurchases,
 } from './premium/purchases';
-export { adoptRecoveryCode, ensureRecoveryCode, getRecoveryCodes } from './premium/recoveryCodes';
+export {
+  adoptRecoveryCode,
+  ensureRecoveryCode,
+  forgetRecoveryCode,
+  getRecoveryCodes,
+  type Standing,
+} from './premium/recoveryCodes';
 export { getLastPrice, getUsualAdvances } from './prices';
 export { createQueue } from './queue';
 export type { Notifier } from './reminders';

@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
 import { parseRecoveryCode } from '@parchi/backend';
@@ -7,8 +8,10 @@ import { Button, Card, Field, Notice } from '@parchi/widgets';
 import { useForm } from '../hooks/useForm';
 import { useServerTask } from '../hooks/useServerTask';
 import { type FoundCode, lookUpCode } from '../store/recoveryCode';
-import { useAppDispatch } from '../store/store';
+import { isUnderWay } from '../store/serverTasks';
+import { useAppDispatch, useAppSelector } from '../store/store';
 
+import { CodeStanding } from './CodeStanding';
 import { ServerTaskStatus } from './ServerTaskStatus';
 
 const parseCodeForm = defineForm({ code: parseRecoveryCode });
@@ -18,7 +21,12 @@ export function CodeLookup({ children }: { children: (found: FoundCode) => React
   const dispatch = useAppDispatch();
   const form = useForm(parseCodeForm, { code: '' });
   const looking = useServerTask('lookup');
+  const navigation = useNavigation();
+  const restoring = useAppSelector(({ serverTasks }) => isUnderWay(serverTasks.restore));
   const [found, setFound] = useState<FoundCode>();
+
+  // The first route is the dashboard or, on a new phone, the shop's setup.
+  const leave = () => navigation.dispatch(StackActions.popToTop());
 
   async function lookUp() {
     const code = form.submit()?.code;
@@ -27,12 +35,15 @@ export function CodeLookup({ children }: { children: (found: FoundCode) => React
 
   return found ? (
     <>
-      {found.premium && <Notice tone="good" text={t('Premium is active on this phone.')} />}
+      <CodeStanding found={found} />
       {found.backups.length > 0 ? (
         children(found)
       ) : (
-        <Notice text={t('No backup has been made with this recovery code.')} />
+        <Notice text={t('No backup has been made with this recovery code.')}>
+          <Button label={t('Done')} look="plain" onPress={leave} />
+        </Notice>
       )}
+      <Button label={t('Enter another code')} look="plain" disabled={restoring} onPress={() => setFound(undefined)} />
     </>
   ) : (
     <Card>

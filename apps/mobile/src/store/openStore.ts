@@ -11,9 +11,9 @@ import { followClock } from './clock';
 import { draftActions, kindOfDraft } from './drafts';
 import { markDraftsStored } from './draftStorage';
 import { logError } from './errorLog';
+import { followPremium } from './followPremium';
 import { messageEditsLoaded } from './messageEdits';
 import { recoverPhoto, tidyFiles } from './photos';
-import { followPremium } from './premium';
 import { recordsApi } from './recordsApi';
 import { type AppStore, createStore } from './store';
 

@@ -2,23 +2,36 @@ import type { Account } from '@parchi/backend';
 import * as records from '@parchi/records';
 import { Refusal, t } from '@parchi/rules';
 
-import { movePaymentsTo, premiumChanged } from './premium';
+import { checkPremiumNow } from './followPremium';
+import { premiumChanged } from './paymentGateway';
 import { backupStore } from './server';
 import { runServerTask } from './serverTasks';
 import type { Thunk } from './store';
 
 export type FoundCode = Account & { code: string };
 
-export const lookUpCode =
-  (code: string): Thunk<Promise<FoundCode | undefined>> =>
-  (dispatch, _getState, { database }) =>
-    dispatch(
-      runServerTask('lookup', async () => {
-        const account = await backupStore.account(code);
-        if (!account.grant) throw new Refusal(t('No purchase or backup is stored under this recovery code.'));
-        await records.adoptRecoveryCode(database, { code, grant: account.grant });
-        dispatch(premiumChanged());
-        await dispatch(movePaymentsTo(code));
-        return { ...account, code };
-      }),
+/** Changes nothing, on this phone or on the server. */
+export const lookUpCode = (code: string): Thunk<Promise<FoundCode | undefined>> =>
+  runServerTask('lookup', async () => {
+    const account = await backupStore.account(code);
+    if (account.grant || account.pending || account.backups.length > 0) return { ...account, code };
+    throw new Refusal(
+      t('No purchase or backup is stored under this recovery code. If you have written down another, try that one.'),
     );
+  });
+
+/** Needs no connection: a payment that goes along with the change is moved at the next check. */
+export const switchToCode =
+  ({ code, grant, premium }: records.Standing): Thunk =>
+  async (dispatch, _getState, { database }) => {
+    await records.adoptRecoveryCode(database, { code, grant, premium });
+    dispatch(premiumChanged());
+    checkPremiumNow();
+  };
+
+export const forgetCode =
+  (code: string): Thunk =>
+  async (dispatch, _getState, { database }) => {
+    await records.forgetRecoveryCode(database, code);
+    dispatch(premiumChanged());
+  };

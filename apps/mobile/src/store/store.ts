@@ -11,10 +11,11 @@ import { draftsSlice } from './drafts';
 import { createDraftListener } from './draftStorage';
 import type { Services } from './endpoints';
 import { messageEditsSlice } from './messageEdits';
+import { premiumCheckSlice } from './premiumCheck';
 import { recordsApi } from './recordsApi';
 import { serverTasksSlice } from './serverTasks';
 
-const reducer = combineSlices(recordsApi, draftsSlice, serverTasksSlice, messageEditsSlice);
+const reducer = combineSlices(recordsApi, draftsSlice, serverTasksSlice, messageEditsSlice, premiumCheckSlice);
 
 export const createStore = (services: Services) =>
   configureStore({

@@ -9,7 +9,8 @@ import { freshServer, openPhone, reconnect } from './standIns';
 import { intakeOf, listIds } from '../../../../packages/records/test/support/testShop';
 import { readFile, writeFile } from '../../src/device/files';
 import { backUp } from '../../src/store/backup';
-import { lookUpCode, restore } from '../../src/store/restore';
+import { lookUpCode, switchToCode } from '../../src/store/recoveryCode';
+import { restore } from '../../src/store/restore';
 import { backupStore } from '../../src/store/server';
 import { dropServerTask } from '../../src/store/serverTasks';
 
@@ -20,7 +21,7 @@ let blobs, phone;
 beforeEach(async () => {
   ({ blobs } = freshServer());
   phone = await openPhone();
-  await phone.dispatch(lookUpCode(secrets.code));
+  await phone.dispatch(switchToCode(await phone.dispatch(lookUpCode(secrets.code))));
   const photo = await reservePhoto(phone.database, 'front');
   await writeFile(photo.filePath, PHOTO);
   await saveJob(phone.database, intakeOf('job', { photos: [photo], advance: 50000 }));
@@ -32,8 +33,9 @@ const untilOffline = (name) =>
   waitFor(() => expect(phone.task(name)?.message).toBe('Needs internet'), { timeout: 20_000 });
 
 async function restoreOn(other, confirm = async () => 0) {
-  const { backups } = await other.dispatch(lookUpCode(secrets.code));
-  return other.dispatch(restore(secrets, backups[0], confirm));
+  const found = await other.dispatch(lookUpCode(secrets.code));
+  await other.dispatch(switchToCode(found));
+  return other.dispatch(restore(secrets, found.backups[0], confirm));
 }
 
 test('a backup made through the phone’s files comes back on another phone', async () => {

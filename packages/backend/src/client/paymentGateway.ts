@@ -1,3 +1,5 @@
+import { parsePaymentAmount } from '@parchi/rules';
+
 import {
   type Order,
   orderSchema,
@@ -52,6 +54,12 @@ export const createPaymentGateway = (server: ServerAddress, payer: Payer, signal
     (await request(server, `/payments/${encodeURIComponent(txnId)}`, statusSchema, { signal })).status,
   move: (txnId, codes) =>
     request(server, `/payments/${encodeURIComponent(txnId)}/move`, statusSchema, { json: codes, signal }),
+});
+
+/** What a link asks for, as a UPI app will read it. */
+export const readUpiLink = (link: string) => ({
+  amount: parsePaymentAmount(/[?&]am=([\d.]+)/.exec(link)?.[1] ?? '').value,
+  autoPay: link.startsWith('upi://mandate'),
 });
 
 /** Only the sandbox server has this route; its price list says `sandbox`. */

@@ -1,70 +1,76 @@
-import type { Grant, PaidPlan, PurchaseStatus } from '@parchi/backend';
-import { hasPremium, type Instant } from '@parchi/rules';
+import type { PaidPlan, PurchaseStatus } from '@parchi/backend';
+import type { Instant } from '@parchi/rules';
 
 import { reading, writing } from '../database/operation';
-import { insertRows } from '../database/session';
+import { insertRows, type Session } from '../database/session';
 
-import { selectEntitlement } from './entitlement';
-import { selectCodeInUse, storeGrant, updateEntitlement } from './recoveryCodes';
+import { type Standing, storeStanding, updateEntitlement } from './recoveryCodes';
 
-export interface Purchase {
+export interface StoredPurchase {
   txnId: string;
+  /** The code that the server has it under. */
   code: string;
+  begunUnder: string;
+  /** The code that it is to pay for. Until it is paid, a first payment follows the code in use. */
+  meantFor: string;
   plan: PaidPlan;
   link: string;
   status: PurchaseStatus;
   startedAt: Instant;
+  /** The bank's, once it is paid. */
+  reference: string | null;
+  putAway: number;
 }
 
-export interface Premium {
-  code: string | null;
-  grant: Grant | null;
-  active: boolean;
-  /** The newest payment, and every other that is still pending. Newest first. */
-  purchases: Purchase[];
-}
+type NewPurchase = Pick<StoredPurchase, 'txnId' | 'code' | 'plan' | 'link'>;
 
-interface ServerNews {
-  code: string;
-  grant: Grant | null;
+interface ServerNews extends Standing {
   statuses: { txnId: string; status: PurchaseStatus }[];
+  receipts?: { txnId: string; reference: string }[];
 }
 
-export const getPremium = reading(async (session): Promise<Premium> => {
-  const { code, grant } = await selectCodeInUse(session);
-  const purchases = await session.all<Purchase>(
-    `SELECT txnId, code, plan, link, status, startedAt FROM purchases
-     WHERE status = 'pending' OR key = (SELECT max(key) FROM purchases) ORDER BY key DESC`,
-  );
-  return {
-    code,
-    grant,
-    active: grant !== null && hasPremium(await selectEntitlement(session), session.now),
-    purchases,
-  };
-});
+/** An older payment that is paid late still counts, since the code's account tells of it. */
+const MOST_ASKED_AFTER = 10;
 
-export const addPurchase = writing(async (session, purchase: Omit<Purchase, 'status' | 'startedAt'>) => {
-  await insertRows(session, 'purchases', [{ ...purchase, status: 'pending', startedAt: session.now }]);
+/** Newest first. */
+export const selectPurchases = (session: Session) =>
+  session.all<StoredPurchase>(
+    `SELECT txnId, purchases.code, begunUnder, purchases.plan, link, status, startedAt, reference, putAway,
+       CASE WHEN status = 'success' THEN purchases.code
+            WHEN origin.plan IS NULL THEN (SELECT code FROM recovery_codes WHERE inUse)
+            ELSE begunUnder END AS meantFor
+     FROM purchases LEFT JOIN recovery_codes origin ON origin.code = begunUnder ORDER BY purchases.key DESC`,
+  );
+
+/** Those that were put away or have failed are among them, since their money may yet arrive. */
+export const getUnsettledPurchases = reading(async (session) =>
+  (await selectPurchases(session)).filter(({ status }) => status !== 'success').slice(0, MOST_ASKED_AFTER),
+);
+
+export const addPurchase = writing(async (session, purchase: NewPurchase) => {
+  const row = { ...purchase, begunUnder: purchase.code, status: 'pending', startedAt: session.now };
+  await insertRows(session, 'purchases', [row]);
   await updateEntitlement(session);
 });
 
-/** Unsettled payments under a code that has bought nothing yet, and so has nothing else to keep it. */
-export const getFirstPurchases = reading((session) =>
-  session.all<Pick<Purchase, 'txnId' | 'code'>>(
-    "SELECT txnId, code FROM purchases JOIN recovery_codes USING (code) WHERE status != 'success' AND recovery_codes.plan IS NULL",
-  ),
-);
+export const putAwayPurchase = writing(async (session, txnId: string) => {
+  await session.all('UPDATE purchases SET putAway = 1 WHERE txnId = ?', [txnId]);
+  await updateEntitlement(session);
+});
 
-export const movePurchase = writing(async (session, { txnId, code }: Pick<Purchase, 'txnId' | 'code'>) => {
+export const movePurchase = writing(async (session, { txnId, code }: Pick<StoredPurchase, 'txnId' | 'code'>) => {
   await session.all('UPDATE purchases SET code = ? WHERE txnId = ?', [code, txnId]);
 });
 
-/** Stores a payment's success and what it bought together. A server that knows no purchase takes nothing away. */
-export const settlePurchases = writing(async (session, { code, grant, statuses }: ServerNews) => {
+/** Stores a payment's success and what it bought together. */
+export const settlePurchases = writing(async (session, { statuses, receipts = [], ...standing }: ServerNews) => {
   for (const { txnId, status } of statuses) {
     await session.all("UPDATE purchases SET status = ? WHERE txnId = ? AND status != 'success'", [status, txnId]);
   }
-  if (grant) await storeGrant(session, code, grant);
-  await updateEntitlement(session);
+  await session.all(
+    `UPDATE purchases SET status = 'success', code = ?, reference = value ->> 'reference'
+     FROM json_each(?) WHERE txnId = value ->> 'txnId'`,
+    [standing.code, JSON.stringify(receipts)],
+  );
+  await storeStanding(session, standing);
 });

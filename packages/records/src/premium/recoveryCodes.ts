@@ -1,59 +1,87 @@
 import type { Grant } from '@parchi/backend';
 
 import { reading, writing } from '../database/operation';
-import { firstRow, type Session } from '../database/session';
+import type { Session } from '../database/session';
 
-type CodeRow = { code: string; plan: Grant['plan'] | null; validUntil: number | null; renews: number };
-
-/** A phone that has restored with another code keeps its own too, and uses the one that is paid furthest ahead. */
-export async function selectCodeInUse(session: Session): Promise<{ code: string | null; grant: Grant | null }> {
-  const row = await firstRow<CodeRow>(
-    session,
-    `SELECT code, plan, validUntil, max(renews) OVER () AS renews FROM recovery_codes
-     ORDER BY plan IS NULL, validUntil IS NOT NULL, validUntil DESC, key DESC`,
-  );
-  const grant = row?.plan ? { plan: row.plan, validUntil: row.validUntil, renews: row.renews === 1 } : null;
-  return { code: row?.code ?? null, grant };
+/** What the server says of a code. */
+export interface Standing {
+  code: string;
+  grant: Grant | null;
+  /** False once the plan is over by the server's clock. */
+  premium?: boolean;
 }
 
-/** Brings the entitlement, which the free limit reads, into line with the codes and purchases. */
+type CodeRow = Record<'renews' | 'ended', number> & {
+  code: string;
+  plan: Grant['plan'] | null;
+  validUntil: number | null;
+};
+
+/** The code in use comes first. The others were in use before it, and can be gone back to. */
+export async function selectCodes(session: Session) {
+  const rows = await session.all<CodeRow>(
+    'SELECT code, plan, validUntil, renews, ended FROM recovery_codes ORDER BY inUse DESC, key DESC',
+  );
+  return rows.map(({ code, plan, validUntil, renews, ended }) => ({
+    code,
+    grant: plan && { plan, validUntil, renews: renews === 1 },
+    ended: ended === 1,
+  }));
+}
+
+/**
+ * Brings the entitlement, which the free limit reads, into line with the code in use. Nothing stored here comes from
+ * this phone's clock, so a wrong one does no harm once it is put right.
+ */
 export async function updateEntitlement(session: Session) {
-  const { grant } = await selectCodeInUse(session);
+  const [inUse] = await selectCodes(session);
+  const grant = inUse?.grant;
   if (grant) await session.all('UPDATE entitlement SET plan = ?, validUntil = ?', [grant.plan, grant.validUntil]);
   await session.all(
     `UPDATE entitlement SET
        lastTxnId = (SELECT txnId FROM purchases ORDER BY key DESC LIMIT 1),
-       state = CASE WHEN plan != 'free' AND coalesce(validUntil > ?, true) THEN 'active'
-                    WHEN EXISTS (SELECT 1 FROM purchases WHERE status = 'pending') THEN 'pending'
+       state = CASE WHEN plan != 'free' AND NOT ? THEN 'active'
+                    WHEN EXISTS (SELECT 1 FROM purchases WHERE status = 'pending' AND NOT putAway) THEN 'pending'
                     WHEN plan = 'free' THEN 'active' ELSE 'expired' END`,
-    [session.now],
+    [Number(inUse?.ended ?? false)],
   );
 }
 
-export async function storeGrant(session: Session, code: string, { plan, validUntil, renews }: Grant) {
-  await session.all('UPDATE recovery_codes SET plan = ?, validUntil = ?, renews = ? WHERE code = ?', [
-    plan,
-    validUntil,
-    Number(renews),
-    code,
-  ]);
+/** A server that knows no purchase takes nothing away. */
+export async function storeStanding(session: Session, { code, grant, premium = true }: Standing) {
+  if (grant) {
+    await session.all('UPDATE recovery_codes SET plan = ?, validUntil = ?, renews = ?, ended = ? WHERE code = ?', [
+      grant.plan,
+      grant.validUntil,
+      Number(grant.renews),
+      Number(!premium),
+      code,
+    ]);
+  }
+  await updateEntitlement(session);
 }
 
 /** Gives the code in use. The spare becomes that code if the phone has none. */
 export const ensureRecoveryCode = writing(async (session, spare: string) => {
-  const { code } = await selectCodeInUse(session);
-  if (!code) await session.all('INSERT INTO recovery_codes (code) VALUES (?)', [spare]);
-  return code ?? spare;
+  const [inUse] = await selectCodes(session);
+  if (!inUse) await session.all('INSERT INTO recovery_codes (code, inUse) VALUES (?, 1)', [spare]);
+  return inUse?.code ?? spare;
 });
 
-/** Takes in a code from another phone, with what the server says it has paid for. */
-export const adoptRecoveryCode = writing(async (session, { code, grant }: { code: string; grant: Grant }) => {
-  await session.all('INSERT OR REPLACE INTO recovery_codes (code) VALUES (?)', [code]);
-  await storeGrant(session, code, grant);
+/** Makes a code this phone's: one from another phone, or an earlier one of its own. */
+export const adoptRecoveryCode = writing(async (session, standing: Standing) => {
+  await session.all('INSERT OR IGNORE INTO recovery_codes (code) VALUES (?)', [standing.code]);
+  await session.all('UPDATE recovery_codes SET inUse = code = ?', [standing.code]);
+  await session.all("UPDATE entitlement SET plan = 'free', validUntil = NULL");
+  await storeStanding(session, standing);
+});
+
+/** Drops an earlier code and its payments from this phone. The server keeps all that the code has. */
+export const forgetRecoveryCode = writing(async (session, code: string) => {
+  const dropped = await session.all('DELETE FROM recovery_codes WHERE code = ? AND NOT inUse RETURNING key', [code]);
+  if (dropped.length > 0) await session.all('DELETE FROM purchases WHERE code = ?', [code]);
   await updateEntitlement(session);
 });
 
 /** The codes that the server may have news of. */
-export const getRecoveryCodes = reading(async (session) =>
-  (await session.all<{ code: string }>('SELECT code FROM recovery_codes')).map(({ code }) => code),
-);
+export const getRecoveryCodes = reading(async (session) => (await selectCodes(session)).map(({ code }) => code));

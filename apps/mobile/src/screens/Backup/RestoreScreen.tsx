@@ -8,7 +8,7 @@ import { RestoreForm } from './components/RestoreForm';
 export function RestoreScreen() {
   return (
     <Screen title={t('Restore a backup')}>
-      <CodeLookup>{(found) => <RestoreForm code={found.code} backups={found.backups} />}</CodeLookup>
+      <CodeLookup>{(found) => <RestoreForm found={found} />}</CodeLookup>
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { draftFields, FEW_JOBS_LEFT, formatMoney, type JobFilter, msg, t, UNCOLL
 import { Button, Notice, space, tileColors } from '@parchi/widgets';
 
 import { Loaded } from '../../components/Loaded';
+import { PlanEnding } from '../../components/PlanEnding';
 import { begunDraft } from '../../store/drafts';
 import { recordsApi } from '../../store/recordsApi';
 import { useAppSelector } from '../../store/store';
@@ -87,6 +88,7 @@ export function Overview() {
         </Notice>
       )}
       <FreeJobsLeft />
+      <PlanEnding linked />
     </View>
   );
 }

@@ -2,14 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatSize, parsePassphrase, type StoredBackup } from '@parchi/backend';
+import { formatSize, parsePassphrase } from '@parchi/backend';
 import { defineForm, formatDateTime, t } from '@parchi/rules';
 import { Button, Card, Heading, space, useAsk, usePresent } from '@parchi/widgets';
 
 import { Choice } from '../../../components/Choice';
 import { ServerTaskStatus } from '../../../components/ServerTaskStatus';
+import { useCodeChoice } from '../../../hooks/useCodeChoice';
 import { useForm } from '../../../hooks/useForm';
 import { useServerTask } from '../../../hooks/useServerTask';
+import type { FoundCode } from '../../../store/recoveryCode';
 import { type Manifest, restore } from '../../../store/restore';
 import { useAppDispatch } from '../../../store/store';
 
@@ -18,7 +20,9 @@ import { PassphraseField } from './PassphraseField';
 
 const parseForm = defineForm({ passphrase: parsePassphrase });
 
-export function RestoreForm({ code, backups }: { code: string; backups: StoredBackup[] }) {
+export function RestoreForm({ found }: { found: FoundCode }) {
+  const { code, backups } = found;
+  const chooseCode = useCodeChoice();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const [ask, present] = [useAsk(), usePresent()];
@@ -26,8 +30,11 @@ export function RestoreForm({ code, backups }: { code: string; backups: StoredBa
   const form = useForm(parseForm, { passphrase: '' });
   const [chosen, setChosen] = useState(backups[0]);
 
-  const confirm = (manifest: Manifest) =>
-    present<number>((close) => <ConfirmRestore manifest={manifest} close={close} />);
+  async function confirm(manifest: Manifest) {
+    const lastSeqGiven = await present<number>((close) => <ConfirmRestore manifest={manifest} close={close} />);
+    if (lastSeqGiven !== undefined) await chooseCode(found);
+    return lastSeqGiven;
+  }
 
   async function start() {
     const values = form.submit();

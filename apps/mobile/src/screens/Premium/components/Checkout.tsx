@@ -7,20 +7,12 @@ import { formatMoney, t } from '@parchi/rules';
 import { Button, Heading, space, useAsk } from '@parchi/widgets';
 
 import { Choice } from '../../../components/Choice';
+import { PLAN_NAMES } from '../../../components/planWords';
 import { ServerTaskStatus } from '../../../components/ServerTaskStatus';
 import { useServerTask } from '../../../hooks/useServerTask';
-import { type PlanOffers, startPayment } from '../../../store/premium';
+import { checkBeforeSale, type PlanOffers, startPayment } from '../../../store/premium';
 import { useAppDispatch } from '../../../store/store';
-import { PLAN_NAMES, termsOf } from '../plans';
-
-function doubtAbout({ purchases: [newest], grant, active }: Premium) {
-  if (newest?.status === 'pending') {
-    return t(
-      'Your last payment is still pending. If money has left your account, wait for it instead of paying twice.',
-    );
-  }
-  if (active && grant?.renews) return t('Your AutoPay goes on as well, until you cancel it in your UPI app.');
-}
+import { doubtsAbout, termsOf } from '../plans';
 
 export function Checkout({ planOffers: { offers, apps }, premium }: { planOffers: PlanOffers; premium: Premium }) {
   const dispatch = useAppDispatch();
@@ -30,7 +22,9 @@ export function Checkout({ planOffers: { offers, apps }, premium }: { planOffers
   const needsMandate = offers.some((offer) => offer.plan === plan && offer.autoPay);
 
   async function pay(method: PayMethod) {
-    const text = doubtAbout(premium);
+    const current = await dispatch(checkBeforeSale());
+    if (!current || current.grant?.plan === 'lifetime') return;
+    const text = doubtsAbout(current, premium);
     if (
       text &&
       !(await ask({ title: t('Start another payment?'), text, choices: { pay: t('Pay') }, dismiss: t('Not now') }))

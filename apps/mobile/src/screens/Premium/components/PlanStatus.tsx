@@ -1,21 +1,21 @@
 import type { Premium } from '@parchi/records';
 import { formatDate, FREE_JOB_LIMIT, t } from '@parchi/rules';
-import { Card, Text } from '@parchi/widgets';
+import { Card, Notice, Text } from '@parchi/widgets';
 
+import { describePlan } from '../../../components/planWords';
 import { recordsApi } from '../../../store/recordsApi';
-import { PLAN_NAMES } from '../plans';
+import { useAppSelector } from '../../../store/store';
 
 export function PlanStatus({ premium: { grant, active } }: { premium: Premium }) {
   const { data: jobsLeft } = recordsApi.useJobsLeftQuery();
+  const { unanswered, clockIsAhead } = useAppSelector(({ premiumCheck }) => premiumCheck);
   const end = grant?.validUntil && formatDate(grant.validUntil);
 
   if (grant && active) {
-    const plan = PLAN_NAMES[grant.plan];
     return (
       <Card title={t('Premium active')} stripe="good">
         <Text>
-          {end ? t('{plan} plan, until {end}.', { plan, end }) : t('{plan} plan.', { plan })}{' '}
-          {t('Unlimited job cards and encrypted backup.')}
+          {describePlan({ grant, active })} {t('Unlimited job cards and encrypted backup.')}
         </Text>
         {grant.renews && (
           <Text kind="caption" tone="secondary">
@@ -27,11 +27,28 @@ export function PlanStatus({ premium: { grant, active } }: { premium: Premium })
       </Card>
     );
   }
+  if (end && clockIsAhead) {
+    return (
+      <Card title={t('Check this phone’s date')} stripe="warning">
+        <Text>
+          {t('Premium is paid until {end}, but this phone’s date is later. Correct it in the phone’s settings.', {
+            end,
+          })}
+        </Text>
+      </Card>
+    );
+  }
+  const lapsed = grant?.renews
+    ? t('AutoPay renewal not confirmed yet')
+    : t('Premium ended on {end}', { end: end || '' });
   return (
-    <Card
-      title={end ? t('Premium ended on {end}', { end }) : t('Free plan')}
-      stripe={jobsLeft === 0 ? 'warning' : 'info'}
-    >
+    <Card title={end ? lapsed : t('Free plan')} stripe={jobsLeft === 0 ? 'warning' : 'info'}>
+      {grant?.renews && end ? (
+        <Text>{t('Premium was paid until {end}. It comes back when the bank confirms the renewal.', { end })}</Text>
+      ) : null}
+      {grant && unanswered ? (
+        <Notice tone="warning" icon="wifi-off" text={t('The server could not be asked about a newer payment.')} />
+      ) : null}
       {typeof jobsLeft === 'number' && (
         <Text>
           {jobsLeft === 0

@@ -1,19 +1,16 @@
-import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
-
 import type { Purchase } from '@parchi/records';
 import { formatDateTime, msg, t, translated } from '@parchi/rules';
-import { Button, Card, HStack, Notice, Text } from '@parchi/widgets';
+import { Button, Card, Notice, Text, useAsk } from '@parchi/widgets';
 
+import { PLAN_NAMES } from '../../../components/planWords';
 import { useAction } from '../../../hooks/useAction';
-import { answerAsSandboxBank, syncPremium } from '../../../store/premium';
-import { useAppDispatch } from '../../../store/store';
-import { PLAN_NAMES } from '../plans';
+import { putAwayPayment } from '../../../store/premium';
+import { useAppDispatch, useAppSelector } from '../../../store/store';
 
-const POLL_MS = 3000;
-/** Each QR that was never paid stays pending, and they must not bury the plans. */
-const MAX_SHOWN = 2;
+import { PayCode } from './PayCode';
+
+/** Payments that were never made must not bury the plans. */
+const MOST_UNPAID_SHOWN = 2;
 
 const TITLES = translated({
   pending: msg('Payment pending'),
@@ -22,73 +19,69 @@ const TITLES = translated({
 });
 const STRIPES = { pending: 'warning', success: 'good', failed: 'danger' } as const;
 
-function usePolling(waiting: boolean) {
+function PurchaseCard({ purchase, sandbox }: { purchase: Purchase; sandbox: boolean }) {
+  const { txnId, status, plan, startedAt, reference, payable } = purchase;
   const dispatch = useAppDispatch();
-  useEffect(() => {
-    let open = waiting;
-    let timer: ReturnType<typeof setTimeout>;
-    function wait() {
-      if (open) timer = setTimeout(() => void dispatch(syncPremium('payments')).finally(wait), POLL_MS);
-    }
-    wait();
-    return () => {
-      open = false;
-      clearTimeout(timer);
+  const ask = useAsk();
+  const check = useAppSelector(({ premiumCheck }) => premiumCheck);
+  const isUnknown = status === 'pending' && check.unknown?.includes(txnId);
+  const putAway = useAction(t('Not put away'), async () => {
+    const question = {
+      title: t('Put this payment away?'),
+      text: t('It leaves this screen. If you have paid it, it still counts when the bank confirms.'),
+      choices: { away: t('Put it away') },
+      dismiss: t('Keep it'),
     };
-  }, [waiting, dispatch]);
-}
+    if (status === 'failed' || (await ask(question))) await dispatch(putAwayPayment(txnId));
+  });
 
-function PayCode({ purchase: { link, txnId }, sandbox }: { purchase: Purchase; sandbox: boolean }) {
-  const dispatch = useAppDispatch();
-  const answer = useAction(t('The sandbox bank did not answer'), (event: 'paid' | 'failed') =>
-    dispatch(answerAsSandboxBank(txnId, event)),
-  );
   return (
-    <>
-      <View accessible role="img" aria-label={t('UPI QR code')} style={styles.code}>
-        <QRCode value={link} size={240} quietZone={12} />
-      </View>
-      <Text kind="caption">
-        {t(
-          'Scan this with a UPI app, unless you have paid. You can close Parchi: Premium starts when the bank confirms.',
-        )}
-      </Text>
-      {sandbox && (
-        <Notice tone="warning" icon="flask-outline" text={t('Sandbox bank: no money moves.')}>
-          <HStack>
-            <Button label={t('Approve')} look="plain" onPress={() => answer('paid')} />
-            <Button label={t('Decline')} look="plain" onPress={() => answer('failed')} />
-          </HStack>
-        </Notice>
+    <Card
+      title={TITLES[status]}
+      stripe={STRIPES[status]}
+      action={status !== 'success' && <Button label={t('Put away')} look="plain" onPress={putAway} />}
+    >
+      {status === 'pending' && check.unanswered ? (
+        <Notice
+          tone="warning"
+          icon="wifi-off"
+          text={t('This payment cannot be checked just now, as the server is out of reach. Parchi keeps trying.')}
+        />
+      ) : null}
+      {isUnknown && (
+        <Notice
+          tone="danger"
+          text={t(
+            'The server has no record of this payment, so do not pay it. If you have, give the seller the number below.',
+          )}
+        />
       )}
-    </>
+      {payable && !isUnknown && <PayCode purchase={purchase} sandbox={sandbox} />}
+      {reference ? <Text selectable>{t('Bank reference: {reference}', { reference })}</Text> : null}
+      <Text selectable kind="caption" tone="secondary">
+        {`${PLAN_NAMES[plan]}, ${formatDateTime(startedAt)}\n${txnId}`}
+      </Text>
+    </Card>
   );
 }
 
 export function Purchases({ purchases, sandbox }: { purchases: Purchase[]; sandbox: boolean }) {
-  usePolling(purchases.some(({ status }) => status === 'pending'));
-  const older = purchases.length - MAX_SHOWN;
-  const panels = purchases.slice(0, MAX_SHOWN).map((purchase, index) => (
-    <Card key={purchase.txnId} title={TITLES[purchase.status]} stripe={STRIPES[purchase.status]}>
-      {index === 0 && purchase.status === 'pending' && <PayCode purchase={purchase} sandbox={sandbox} />}
-      <Text selectable kind="caption" tone="secondary">
-        {`${PLAN_NAMES[purchase.plan]}, ${formatDateTime(purchase.startedAt)}\n${purchase.txnId}`}
-      </Text>
-    </Card>
-  ));
+  const older = purchases.filter(({ status }) => status !== 'success').slice(MOST_UNPAID_SHOWN);
   return (
     <>
-      {panels}
-      {older > 0 && (
+      {purchases
+        .filter((purchase) => !older.includes(purchase))
+        .map((purchase) => (
+          <PurchaseCard key={purchase.txnId} purchase={purchase} sandbox={sandbox} />
+        ))}
+      {older.length > 0 && (
         <Notice
           text={t(
             'Also pending: {count, plural, one {# older payment} other {# older payments}}, which will count if the bank confirms.',
-            { count: older },
+            { count: older.length },
           )}
         />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({ code: { alignSelf: 'center' } });

@@ -2,8 +2,8 @@ import { PAID_PLANS } from '@parchi/backend';
 import { msg, t, translated } from '@parchi/rules';
 import { Card, LabelledValue } from '@parchi/widgets';
 
+import { PLAN_NAMES } from '../../../components/planWords';
 import { ServerTaskStatus } from '../../../components/ServerTaskStatus';
-import { PLAN_NAMES } from '../plans';
 
 const SPANS = translated({ monthly: msg('One month'), yearly: msg('One year'), lifetime: msg('For good') });
 

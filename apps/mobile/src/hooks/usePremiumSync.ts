@@ -1,0 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
+
+import { checkPremiumNow } from '../store/followPremium';
+
+/** Asks the server for the shop's account each time the screen comes into view. */
+export const usePremiumSync = () => useFocusEffect(checkPremiumNow);
