@@ -1,15 +1,5 @@
-import {
-  type ComponentType,
-  createContext,
-  type ReactNode,
-  type Ref,
-  useContext,
-  useId,
-  useImperativeHandle,
-  useRef,
-  useState,
-} from 'react';
-import { TextInput as NativeInput, type TextInputProps as NativeInputProps, StyleSheet, View } from 'react-native';
+import { type ReactNode, type Ref, useContext, useId, useImperativeHandle, useRef, useState } from 'react';
+import { TextInput as NativeInput, StyleSheet, View } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 
 import { t } from '@parchi/rules';
@@ -41,15 +31,11 @@ export interface FieldProps extends Omit<TextInputProps, 'error' | 'label' | 're
   roomBelow?: number;
 }
 
-/** Lets a sheet supply the input that keeps it above the keyboard. */
-export const InputContext = createContext<ComponentType<NativeInputProps>>(NativeInput);
-
 export function Field(props: FieldProps) {
   const { ref, label, error, warning, confirmation, hint, beside, clearable, roomBelow, ...input } = props;
   const askForRoom = useContext(RoomContext);
   const box = useRef<NativeInput>(null);
   useImperativeHandle(ref, () => ({ focus: () => box.current?.focus() }), []);
-  const Input = useContext(InputContext);
   const remarkId = useId();
   const remark = error ?? warning ?? confirmation ?? hint;
   const tone = error ? 'danger' : warning ? 'warning' : confirmation ? 'good' : 'secondary';
@@ -91,7 +77,7 @@ export function Field(props: FieldProps) {
               blurOnSubmit: !!input.multiline,
             })}
             // Paper shows a placeholder only after a delay.
-            render={(native) => <Input {...native} placeholderTextColor={colors.secondary} />}
+            render={(native) => <NativeInput {...native} placeholderTextColor={colors.secondary} />}
             {...input}
             placeholder={floats ? input.placeholder : label}
             onFocus={(event) => {

@@ -7,7 +7,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@parchi/rules';
 
 import { IconButton } from '../Button';
-import { InputContext } from '../Field';
 import { Text } from '../Text';
 import { colors, radius, readableColumn, space } from '../theme';
 
@@ -15,7 +14,6 @@ import { Overlay } from './Overlay';
 import { useOnDismiss } from './Presenter';
 import { useAskToDiscard } from './Question';
 import { Scrim } from './Scrim';
-import { SheetInput } from './SheetInput';
 
 interface Props {
   title: string;
@@ -42,8 +40,9 @@ export function Sheet({ title, footer, holdsInput, onClose, children }: Props) {
   const keyboardHeight = useKeyboardState(({ height }) => height);
   const room = {
     // Always short of the top: the library never moves a sheet to position 0, and would leave it out of sight.
-    maxHeight: useWindowDimensions().height - top - space.l - keyboardHeight,
-    paddingBottom: space.m + (keyboardHeight > 0 ? 0 : bottom),
+    maxHeight: useWindowDimensions().height - top - space.l,
+    // The library's own way knows nothing of a keyboard that was open before the sheet, and would stay under it.
+    paddingBottom: space.m + Math.max(keyboardHeight, bottom),
   };
   return (
     <Overlay label={title} onClose={dismiss}>
@@ -55,7 +54,6 @@ export function Sheet({ title, footer, holdsInput, onClose, children }: Props) {
         handleComponent={null}
         backgroundComponent={null}
         enableContentPanningGesture={false}
-        keyboardBlurBehavior="restore"
         overDragResistanceFactor={0}
         {...(Platform.OS === 'web' && NO_SLIDE)}
         topInset={top}
@@ -69,7 +67,7 @@ export function Sheet({ title, footer, holdsInput, onClose, children }: Props) {
               <IconButton label={t('Close')} icon="close" onPress={dismiss} />
             </View>
             <ScrollView keyboardShouldPersistTaps="handled" style={styles.body} contentContainerStyle={styles.content}>
-              <InputContext value={SheetInput}>{children}</InputContext>
+              {children}
             </ScrollView>
             <View style={styles.footer}>{footer}</View>
           </View>
