@@ -57,7 +57,7 @@ async function launch(id: string, link: string) {
 }
 
 export async function openUpiApp({ id, name }: UpiApp, link: string): Promise<void> {
-  await launch(id, link).catch(() => {
-    throw new Refusal(t('{name} could not be opened. Choose another app, or pay by QR.', { name }));
+  await launch(id, link).catch((cause: unknown) => {
+    throw new Refusal(t('{name} could not be opened. Choose another app, or pay by QR.', { name }), { cause });
   });
 }
