@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import { installDependencies } from './lib/dependencies.mjs';
 import { root, succeeds } from './lib/shell.mjs';
-import { installBrowser, installPoppler } from './lib/systemTools.mjs';
+import { installBrowser, installIndianFonts, installPoppler } from './lib/systemTools.mjs';
 
 const reportFile = join(root, '.cache/test-report.json');
 
@@ -18,6 +18,7 @@ function runAndCount(command, args, count) {
 await installDependencies();
 installBrowser();
 installPoppler();
+installIndianFonts();
 
 const jest = runAndCount('jest', ['--json', `--outputFile=${reportFile}`], (report) => [
   report.numPassedTests,

@@ -1,3 +1,5 @@
+import { execFileSync } from 'node:child_process';
+
 import { findBrowser, findOnPath } from './findPrograms.cjs';
 import { stop, succeeds } from './shell.mjs';
 
@@ -19,4 +21,12 @@ export function installBrowser() {
 export function installPoppler() {
   if (findOnPath('pdftoppm') || aptInstall('poppler-utils') || succeeds('brew', ['install', 'poppler'])) return;
   stop('pdftoppm could not be installed. Install Poppler (poppler-utils) and try again.');
+}
+
+/** One test prints names in scripts that the card leaves to the system. Without these fonts it is skipped. */
+export function installIndianFonts() {
+  if (!findOnPath('fc-list')) return;
+  for (const [language, name] of Object.entries({ ta: 'fonts-lohit-taml', pa: 'fonts-lohit-guru' })) {
+    if (!execFileSync('fc-list', [`:lang=${language}`]).length) aptInstall(name);
+  }
 }

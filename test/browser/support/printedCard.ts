@@ -21,11 +21,11 @@ export const cardHtml = (job: Job, shop: ShopDetails) =>
 const poppler = (tool, ...args) => execFileSync(tool, args, { encoding: 'utf8' });
 
 /** Prints a page to PDF as a print dialog would, and reads the file back with Poppler. */
-export async function printToPdf(context: BrowserContext, html: string, name = 'card') {
+export async function printToPdf(context: BrowserContext, html: string, name = 'card', scale = 1) {
   const path = test.info().outputPath(name, 'card.pdf');
   const page = await context.newPage();
   await page.setContent(html);
-  await page.pdf({ path, preferCSSPageSize: true });
+  await page.pdf({ path, preferCSSPageSize: true, scale });
   await page.close();
 
   const folder = dirname(path);
