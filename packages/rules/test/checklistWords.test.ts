@@ -160,8 +160,8 @@ describe('laptops', () => {
 
   test('get only those of the shop’s chips that suit them', () => {
     const own = (kind) =>
-      problemChips(['No network', 'HDMI port', 'Fan noise'], kind).slice(problemChips([], kind).length);
-    expect(own('laptop')).toEqual(['HDMI port', 'Fan noise']);
-    expect(own('phone')).toContain('No network');
+      problemChips(['No network', 'Lid loose', 'Stuck on logo'], kind).slice(problemChips([], kind).length);
+    expect(own('laptop')).toEqual(['Lid loose', 'Stuck on logo']);
+    expect(own('phone')).toEqual(['No network', 'Stuck on logo']);
   });
 });

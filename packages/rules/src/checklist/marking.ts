@@ -53,10 +53,9 @@ export function followChecklists(draft: IntakeDraft, present: Checklists) {
   const sets = { ...draft.checklist.sets };
   for (const kind of DEVICE_KINDS) {
     if (draft.editing && kind === draft.checklist.kind) continue;
-    const items = draftChecks(draft, kind).map((check, position) =>
-      check.by ? itemOf(check) : (present[kind][position] ?? check),
-    );
-    if (!hasEqualLabels(items) || hasEqualLabels(present[kind])) sets[kind] = items;
+    const checks = draftChecks(draft, kind);
+    const items = present[kind].map((item, position) => (checks[position]?.by ? itemOf(checks[position]) : item));
+    if (!checks.some(({ by }) => by) || !hasEqualLabels(items)) sets[kind] = items;
   }
   return changing(draft, { sets });
 }

@@ -11,12 +11,12 @@ const TELLING_LENGTH = 4;
 const FILLERS = ['check', 'test', 'working', 'condition', 'with', 'phone', 'laptop', 'जांच'];
 
 /** Without the nukta and the moon on a nasal, which Hindi typists use or leave as they please. */
-const wordsOf = (text: string) =>
+const spelledPlainly = (text: string) =>
   foldText(text)
     .replace(/['\u093c]/g, '')
-    .replace(/\u0901/g, '\u0902')
-    .split(BETWEEN_WORDS)
-    .filter(Boolean);
+    .replace(/\u0901/g, '\u0902');
+
+const wordsOf = (text: string) => spelledPlainly(text).split(BETWEEN_WORDS).filter(Boolean);
 
 const phrasesOf = (text: string) =>
   text
@@ -28,7 +28,11 @@ let partsByPhrase: Map<string, CheckId[]> | undefined;
 
 function partsCalled(words: string[]) {
   partsByPhrase ??= new Map(
-    PART_WORDS.flatMap(([ids, list]) => list.split(',').map((phrase) => [wordsOf(phrase).join(' '), ids] as const)),
+    PART_WORDS.flatMap(([ids, list]) =>
+      spelledPlainly(list)
+        .split(', ')
+        .map((phrase) => [phrase, ids] as const),
+    ),
   );
   const phrase = words.join(' ');
   return partsByPhrase.get(phrase) ?? partsByPhrase.get(phrase.replace(/s$/, ''));

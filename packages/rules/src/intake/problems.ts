@@ -48,10 +48,10 @@ export const chipWorthyProblems = (text: string) =>
     .map((part) => part.trim())
     .filter((part) => part.length <= MAX_CHIP_LENGTH);
 
-/** A phone is not offered "Hinge", nor a laptop "No network". */
+/** A phone is not offered "Hinge", nor a laptop "No network". Trouble in starting up suits both. */
 function suits(kind: DeviceKind, problem: string) {
   const parts = partsNamedIn(problem);
-  return parts.length === 0 || parts.some((id) => BUILT_IN_IDS[kind].includes(id));
+  return parts.length === 0 || parts.some((id) => id === 'storage' || BUILT_IN_IDS[kind].includes(id));
 }
 
 /** The common problems keep their places, so that the thumb learns them. The shop's own follow. */

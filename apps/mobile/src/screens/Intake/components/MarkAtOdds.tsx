@@ -1,5 +1,5 @@
 import { checkLabel, type CheckState, markItems, marksAtOdds, msg, t } from '@parchi/rules';
-import { Button, Notice } from '@parchi/widgets';
+import { Button, HStack, Notice } from '@parchi/widgets';
 
 import { useDraft } from '../draftContext';
 import { useDraftRule } from '../useChecklist';
@@ -18,12 +18,14 @@ export function MarkAtOdds() {
   const mark = (state: CheckState) => apply((draft) => markItems(draft, [check.key], { state }));
   return (
     <Notice tone="warning" text={t(REMARKS[check.state], { label: checkLabel(check) })}>
-      <Button label={t('Keep it')} look="plain" onPress={() => mark(check.state)} />
-      {check.state === 'faulty' ? (
-        <Button label={t('Mark not checked')} look="plain" onPress={() => mark('unchecked')} />
-      ) : (
-        <Button label={t('Mark faulty')} look="plain" tone="danger" onPress={() => mark('faulty')} />
-      )}
+      <HStack>
+        <Button label={t('Keep it')} look="plain" onPress={() => mark(check.state)} />
+        {check.state === 'faulty' ? (
+          <Button label={t('Mark not checked')} look="plain" onPress={() => mark('unchecked')} />
+        ) : (
+          <Button label={t('Mark faulty')} look="plain" tone="danger" onPress={() => mark('faulty')} />
+        )}
+      </HStack>
     </Notice>
   );
 }

@@ -1,21 +1,13 @@
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, type View } from 'react-native';
 
-import {
-  checkLabel,
-  leftByRestOk,
-  markItems,
-  markRestOk,
-  restOf,
-  summariseChecklist,
-  t,
-  undoRestOk,
-  untestableReason,
-} from '@parchi/rules';
-import { Button, HStack, Notice, Text, useAsk } from '@parchi/widgets';
+import { leftByRestOk, markRestOk, restOf, summariseChecklist, t, undoRestOk, untestableReason } from '@parchi/rules';
+import { Button, HStack, Text, useAsk } from '@parchi/widgets';
 
 import { useDraft } from '../draftContext';
 import { checksOf, useDraftRule } from '../useChecklist';
+
+import { StillToCheck } from './StillToCheck';
 
 export function RestOk() {
   const apply = useDraftRule();
@@ -24,7 +16,6 @@ export function RestOk() {
   const problem = useDraft((draft) => draft.problem);
   const canUndo = checks.some(({ by }) => by === 'rest');
   const [tried, setTried] = useState(false);
-  const left = tried || canUndo ? leftByRestOk(checks) : [];
 
   async function markRest() {
     const title = restOf(checks).length > 0 && untestableReason(checks, problem);
@@ -35,11 +26,6 @@ export function RestOk() {
     }
     setTried(true);
     apply(markRestOk);
-  }
-
-  function markLeftFaulty() {
-    const keys = left.map(({ key }) => key);
-    apply((draft) => markItems(draft, keys, { state: 'faulty' }));
   }
 
   function undo() {
@@ -53,14 +39,7 @@ export function RestOk() {
 
   return (
     <>
-      {left.length > 0 && (
-        <Notice
-          tone="warning"
-          text={t('Still to check: {labels}', { labels: left.map((check) => checkLabel(check)).join(', ') })}
-        >
-          <Button label={t('Mark faulty')} look="plain" tone="danger" onPress={markLeftFaulty} />
-        </Notice>
-      )}
+      {(tried || canUndo) && <StillToCheck checks={leftByRestOk(checks)} />}
       <HStack ref={summary} tabIndex={-1} style={styles.row}>
         <Text role="status" kind="label" style={styles.summary}>
           {summariseChecklist(checks)}
