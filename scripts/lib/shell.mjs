@@ -25,10 +25,10 @@ export function run(command, args, options) {
   if (!succeeds(command, args, options)) stop(`Failed: ${command} ${args.join(' ')}`);
 }
 
-/** Expo's command, kept from calling Expo's servers. */
-export function expo(args) {
+/** Expo's command, kept from calling Expo's servers unless it must say who is signed in. */
+export function expo(args, { signedIn = false } = {}) {
   run('expo', args, {
     cwd: 'apps/mobile',
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_TYPESCRIPT_SETUP: '1' },
+    env: { EXPO_OFFLINE: signedIn ? '0' : '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_TYPESCRIPT_SETUP: '1' },
   });
 }
