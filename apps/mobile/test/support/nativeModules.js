@@ -21,6 +21,13 @@ jest.mock('expo-image-manipulator/src/NativeImageManipulatorModule', () =>
 jest.mock('expo-camera/build/ExpoCameraManager', () => mockDefault(require('./nativeCamera').permissions));
 jest.mock('expo-camera/build/ExpoCamera', () => mockDefault(require('./nativeCamera').Viewfinder));
 jest.mock('expo-intent-launcher/build/ExpoIntentLauncher', () => mockDefault({ startActivity: jest.fn() }));
+jest.mock('expo', () => {
+  const expo = jest.requireActual('expo');
+  const parchiDevice = { activitiesFor: jest.fn(async () => []) };
+  const requireOptionalNativeModule = (name) =>
+    name === 'ParchiDevice' ? parchiDevice : expo.requireOptionalNativeModule(name);
+  return { ...expo, __esModule: true, requireOptionalNativeModule };
+});
 for (const dialog of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
   jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${dialog}`, () =>
     mockDefault({ open: jest.fn() }),

@@ -1,4 +1,5 @@
 // Drives the whole app as its operator would. Importing this gives each test a phone that has never run it.
+import { StackActions } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Directory, Paths } from 'expo-file-system';
 import { AppState, DeviceEventEmitter, Linking, Platform, Share } from 'react-native';
@@ -9,6 +10,7 @@ import { intakeOf, NOON, SHOP } from '../../../../packages/records/test/support/
 import { App } from '../../src/App';
 import { newId } from '../../src/device/ids';
 import { openSqlite } from '../../src/device/sqlite';
+import { HomeDrawer } from '../../src/navigation/HomeDrawer';
 
 import { resetCamera } from './nativeCamera';
 import { shopDatabase, wipeDatabases } from './nativeSqlite';
@@ -89,6 +91,18 @@ export async function pressAndroidBack() {
   act(() => DeviceEventEmitter.emit('hardwareBackPress'));
   await settle();
 }
+
+/** The stack's own navigation, from the screen at its bottom. */
+export const stack = () => screen.UNSAFE_getByType(HomeDrawer).props.navigation;
+
+/** Sends what the stack sends at the end of a swipe from an iPhone's left edge. */
+export async function swipeBack() {
+  const { key: target, routes } = stack().getState();
+  act(() => stack().dispatch({ ...StackActions.pop(), source: routes.at(-1).key, target }));
+  await settle();
+}
+
+export const goBack = Platform.OS === 'ios' ? swipeBack : pressAndroidBack;
 
 export async function returnToApp() {
   const { calls } = jest.mocked(AppState.addEventListener).mock;
