@@ -22,7 +22,7 @@ test('the second half of a double tap presses nothing else', async ({ openShop }
   await doubleTap(shop, 'Remove damage photo', () => expect(shop.button('Remove damage photo')).toHaveCount(1));
   await doubleTap(shop, 'Next', () => shop.button('Save job').waitFor());
   await shop.tap('Rest OK', 'Save job');
-  await expect(shop.text('12 OK')).toBeVisible();
+  await expect(shop.text('11 OK, 1 not checked')).toBeVisible();
   await expect(shop.button('View damage photo')).toHaveCount(1);
 
   await doubleTap(shop, 'WhatsApp update', () => expect(shop.button('Send on WhatsApp')).toBeInViewport());

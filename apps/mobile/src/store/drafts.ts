@@ -1,13 +1,6 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 
-import {
-  changeDraft,
-  type ChecklistEntry,
-  type DraftChanges,
-  type IntakeDraft,
-  isBlankDraft,
-  type Photo,
-} from '@parchi/rules';
+import { changeDraft, type DraftChanges, type IntakeDraft, isBlankDraft, type Photo } from '@parchi/rules';
 
 /** A new job's draft waits while another job is corrected, so there can be one of each. */
 export type DraftKind = 'fresh' | 'edit';

@@ -3,7 +3,8 @@ import { foldText, TEXT_LIMITS } from '../input/text';
 import type { CheckId, CheckItem } from './items';
 import { PART_WORDS } from './partWords';
 
-const BETWEEN_WORDS = /[\s!-/:-@[-`{-~\u0964\u0965\u2010-\u2bff\ud800-\udfff\ufe0f]+/;
+/** Spaces, punctuation and emoji. All else is a letter, in whatever script. */
+const BETWEEN_WORDS = /(?:[\s!-/:-@[-`{-~\u0964\u0965\u2010-\u2bff\ud800-\udfff]|\ufe0f)+/;
 const BETWEEN_PHRASES = /[,;&/+\n\u0964]|\.\s|\s(?:and|or|aur|और|या)\s/i;
 const LONGEST_PHRASE = 3;
 /** Shorter words of a shop's label, such as the "ID" of Face ID, count only with their neighbours. */
@@ -13,7 +14,7 @@ const FILLERS = ['check', 'test', 'working', 'condition', 'with', 'phone', 'lapt
 /** Without the nukta and the moon on a nasal, which Hindi typists use or leave as they please. */
 const spelledPlainly = (text: string) =>
   foldText(text)
-    .replace(/['\u093c]/g, '')
+    .replace(/'|\u093c/g, '')
     .replace(/\u0901/g, '\u0902');
 
 const wordsOf = (text: string) => spelledPlainly(text).split(BETWEEN_WORDS).filter(Boolean);
