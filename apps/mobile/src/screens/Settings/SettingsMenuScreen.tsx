@@ -7,6 +7,8 @@ import { ListRow } from '@parchi/widgets';
 import { Screen } from '../../components/Screen';
 import { useShop } from '../../hooks/useShop';
 
+import { ErrorLogRow } from './ErrorLogRow';
+
 export function SettingsMenuScreen() {
   const navigation = useNavigation();
   const shop = useShop();
@@ -52,6 +54,7 @@ export function SettingsMenuScreen() {
         {sections.map(({ to, ...row }) => (
           <ListRow key={to} {...row} onPress={() => navigation.navigate(to)} />
         ))}
+        <ErrorLogRow />
       </View>
     </Screen>
   );
