@@ -65,7 +65,7 @@ export class Operator {
     await this.saveJob();
   }
 
-  async photograph(button: string, file: string) {
+  async photograph(button: string, file: Parameters<Locator['setInputFiles']>[0]) {
     const chooser = this.page.waitForEvent('filechooser');
     await this.button(button).first().click();
     await (await chooser).setFiles(file);
