@@ -35,6 +35,8 @@ function CloseOverlayOnBack() {
       }),
     [navigation, dismissTop],
   );
+  // From one of the drawer's screens to another nothing is removed, and so nothing can be prevented.
+  useEffect(() => navigation.addListener('blur', dismissTop), [navigation, dismissTop]);
   return null;
 }
 
