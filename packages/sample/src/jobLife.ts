@@ -1,4 +1,4 @@
-import { addPayment, changeStatus, type Database, logContact, setEstimate } from '@parchi/records';
+import { addPayment, changeStatus, type Database, logContact, setEstimate, setReach } from '@parchi/records';
 import { deviceTitle, type Paise, type Status } from '@parchi/rules';
 
 import type { Random } from './random';
@@ -22,7 +22,10 @@ export function drawLife({ intake, price }: Visit, random: Random): Step[] {
   const tell = (about: Status, news: string) => {
     const text = `Hello ${intake.name}, ${news} your ${deviceTitle(intake)}.`;
     const contact = { kind: 'message', about, channel: 'whatsapp', text } as const;
-    within(0.1, (database) => logContact(database, { jobIds: [jobId], contact }));
+    within(0.1, async (database) => {
+      if (intake.phone.endsWith('77')) await setReach(database, { jobId, customerLanguage: 'hindi' });
+      await logContact(database, { jobIds: [jobId], contact });
+    });
   };
   let due = price - (intake.advance ?? 0);
   const pay = (hours: number, amount: Paise) => {

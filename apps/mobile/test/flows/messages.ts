@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import NativeClipboard from 'expo-clipboard/build/ExpoClipboard';
-import { Linking, Share } from 'react-native';
+import { Linking, Platform, Share } from 'react-native';
 
 import typedInput from '../../../../packages/rules/test/typedInput.json';
 import { shopDatabase } from '../support/nativeSqlite';
@@ -107,4 +107,39 @@ test('a call that does not start is explained, and not logged', async () => {
 
   expectText('It was cancelled, or this device cannot make calls.');
   expect(contacts()).toEqual([]);
+});
+
+test('a customer with no WhatsApp gets the same text as an SMS', async () => {
+  await launchOnJob();
+  shopDatabase().exec('UPDATE customers SET noWhatsApp = 1');
+  await restart();
+  await tap(/JOB-00001/);
+  await tap('Preview message');
+  await fill({ Message: 'A & B?' });
+  await tap('Send SMS');
+
+  expect(openURL.mock.calls).toEqual([[`sms:+919876543210${Platform.OS === 'ios' ? '&' : '?'}body=A%20%26%20B%3F`]]);
+  expect(contacts()).toEqual([{ kind: 'message', channel: 'sms' }]);
+});
+
+test('a log that fails after WhatsApp opened says so, and is saved without a second send', async () => {
+  await launchOnJob();
+  shopDatabase().exec("CREATE TRIGGER broken BEFORE INSERT ON job_events BEGIN SELECT raise(ABORT, 'broken'); END");
+  await send();
+  expectText('WhatsApp opened, but the log was not saved');
+
+  shopDatabase().exec('DROP TRIGGER broken');
+  await tap('Save the log');
+  expect(openURL).toHaveBeenCalledTimes(1);
+  expect(contacts()).toEqual([{ kind: 'message', channel: 'whatsapp' }]);
+});
+
+test('Call sets no status, whatever is ticked', async () => {
+  await launchOnJob();
+  await tap('WhatsApp update');
+  await tap('Ready for pickup');
+  await tap('Call');
+
+  expect(contacts()).toEqual([{ kind: 'call', channel: null }]);
+  expect(rows('SELECT status FROM jobs')).toEqual([{ status: 'received' }]);
 });

@@ -58,6 +58,8 @@ interface MessageText {
   text: string;
   composed: string;
   isEdited: boolean;
+  /** The app's lines have changed since the operator last wrote. */
+  isRefreshed: boolean;
   /** Amounts in the operator's own words that are no longer true. Only the operator may change those. */
   stale: StaleAmount[];
   /** The text with those amounts put right. */
@@ -67,7 +69,7 @@ interface MessageText {
 /** A message as it stands now: the app's lines are up to date, and the operator's are as they wrote them. */
 export function messageText(occasion: Occasion<Job>, edit?: MessageEdit): MessageText {
   const composed = composeFor(occasion);
-  if (!edit) return { text: composed, composed, isEdited: false, stale: [], corrected: composed };
+  if (!edit) return { text: composed, composed, isEdited: false, isRefreshed: false, stale: [], corrected: composed };
   const text = mergeEdit(edit.composed, composed, edit.text);
   const current = figuresOf(occasion);
   const changed = edit.figures.flatMap((was) => {
@@ -83,7 +85,8 @@ export function messageText(occasion: Occasion<Job>, edit?: MessageEdit): Messag
       return change ? lead + formatMoney(change.now) : whole;
     }),
   );
-  return { text, composed, isEdited: text.trim() !== composed.trim(), stale: [...stale], corrected };
+  const isEdited = text.trim() !== composed.trim();
+  return { text, composed, isEdited, isRefreshed: edit.composed !== composed, stale: [...stale], corrected };
 }
 
 /** The edit after the operator has typed, or null where the text is the app's own again. */

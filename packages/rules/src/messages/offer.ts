@@ -97,4 +97,5 @@ export const tellsStatus = (kind: MessageKind, status: Status) =>
   kind === status ||
   kind === 'collect' ||
   kind === 'payment' ||
-  (status === 'received' && (kind === 'approval' || kind === 'estimate' || kind === 'late'));
+  (kind === 'late' && isUnfinished(status)) ||
+  (status === 'received' && (kind === 'approval' || kind === 'estimate'));

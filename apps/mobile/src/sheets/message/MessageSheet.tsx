@@ -57,7 +57,13 @@ function Composer({ job, opensOn, onClose }: Props & { job: Job }) {
       )}
       <Field label={t('Message')} multiline value={message.text} onChangeText={(text) => message.write(text)} />
       {message.isEdited && (
-        <Notice text={t('You have edited this text.')}>
+        <Notice
+          text={
+            message.isRefreshed
+              ? t('Brought up to date. Check your own words, which are unchanged.')
+              : t('You have edited this text.')
+          }
+        >
           <Button look="plain" label={t('Write it anew')} onPress={message.writeAnew} />
         </Notice>
       )}

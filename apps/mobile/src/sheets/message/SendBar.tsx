@@ -12,7 +12,7 @@ import type { Message } from './useMessage';
 import { Warnings } from './Warnings';
 
 /** With large text, the warnings scroll rather than push Send off the screen. */
-const SHARE_OF_WINDOW = 0.4;
+const SHARE_OF_WINDOW = 0.3;
 
 interface Props {
   message: Message;
@@ -31,18 +31,18 @@ export function SendBar({ message, contact }: Props) {
     <>
       <ScrollView keyboardShouldPersistTaps="handled" style={{ maxHeight }} contentContainerStyle={styles.remarks}>
         <Warnings message={message} />
-        {first && (
-          <CheckboxRow
-            label={
-              then
-                ? t('Also set the status to {first} and then {then}', { first, then })
-                : t('Also set the status to {status}', { status: first })
-            }
-            ticked={message.setsStatus}
-            onChange={(setsStatus) => message.tick({ setsStatus })}
-          />
-        )}
       </ScrollView>
+      {first && (
+        <CheckboxRow
+          label={
+            then
+              ? t('Also set the status to {first} and then {then}', { first, then })
+              : t('Also set the status to {status}', { status: first })
+          }
+          ticked={message.setsStatus}
+          onChange={(setsStatus) => message.tick({ setsStatus })}
+        />
+      )}
       {job.noWhatsApp ? (
         <HStack>
           <Button label={t('Send SMS')} icon="message-text-outline" look="filled" grow onPress={contact.sms} />

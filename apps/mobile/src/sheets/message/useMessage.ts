@@ -35,13 +35,16 @@ export function useMessage(job: Job, opensOn?: MessageKind) {
 
   const stage = STAGES.find((known) => known === kind);
   const route = stage ? statusRoute(job.status, stage) : [];
+  const newStatus = setsStatus ? route.at(-1) : undefined;
+  // The preview shows the warranty that the delivery is about to begin.
+  const delivery = newStatus === 'delivered' && { deliveredAt: now, warrantyDays: shop.warrantyDays };
   const occasionOf = (current: Job): Occasion<Job> => ({
     kind,
     jobs: [current, ...(joins ? companions : [])],
     shop,
     now,
   });
-  const occasion = occasionOf(job);
+  const occasion = occasionOf({ ...job, ...delivery });
   const shown = messageText(occasion, edit);
   const writeAnew = () => dispatch(messageEditDropped(subject));
 
@@ -56,10 +59,10 @@ export function useMessage(job: Job, opensOn?: MessageKind) {
     kinds: [...new Set([...messageKindsFor(job, now), kind])],
     language: languageOf(occasion),
     error: parseMessage(shown.text).error,
-    newStatus: setsStatus ? route.at(-1) : undefined,
+    newStatus,
     textFor: (current: Job) => messageText(occasionOf(current), edit),
     writeAnew,
-    write(text: string, current = job) {
+    write(text: string, current = occasion.jobs[0]) {
       const next = editTo(text, occasionOf(current), edit);
       return next ? dispatch(messageEdited(next)) : writeAnew();
     },
