@@ -3,7 +3,7 @@ import { type Instant, type Intake, kindOfDevice, lastMidnight, type Paise, type
 import { deviceSource, type OwnedDevice } from './devices';
 import { drawName, drawPhone } from './people';
 import type { Random } from './random';
-import { drawRepair, roundedRupees } from './repairs';
+import { drawRepair } from './repairs';
 
 export interface Visit {
   at: Instant;
@@ -18,6 +18,10 @@ const MIN_JOBS_A_DAY = 8;
 const MAX_DAYS = 5 * 365;
 
 export const drawMethod = ({ pick }: Random) => pick<PaymentMethod>(['cash', 'cash', 'upi', 'upi', 'upi', 'card']);
+
+/** A round sum where the repair costs more than that, and else all of it. */
+const drawAdvance = (price: Paise, { pick }: Random) =>
+  Math.min(price, pick([20_000, 20_000, 50_000, 50_000, 50_000, 50_000, 100_000, 100_000]));
 
 /** Earlier days fill the hours from ten to eight. Today has half a day's jobs, all before now. */
 function arrivalTimes(jobs: number, now: Instant, { fraction }: Random) {
@@ -34,7 +38,7 @@ function arrivalTimes(jobs: number, now: Instant, { fraction }: Random) {
 
 /** The shop's intakes, oldest first. About a third are by customers who came before. */
 export function* drawVisits(jobs: number, now: Instant, random: Random): Generator<Visit> {
-  const { chance, fraction, pick } = random;
+  const { chance, pick } = random;
   const drawDevice = deviceSource(random);
   const customers: { phone: string; name: string; device: OwnedDevice }[] = [];
 
@@ -56,7 +60,7 @@ export function* drawVisits(jobs: number, now: Instant, random: Random): Generat
       warrantyOf: null,
       ...repair,
       estimatedCost: chance(0.1) ? null : price,
-      advance: chance(0.55) ? roundedRupees((price / 100) * (0.1 + 0.4 * fraction())) : null,
+      advance: chance(0.55) ? drawAdvance(price, random) : null,
       advanceMethod: drawMethod(random),
       photos: [],
       lock: null,

@@ -1,13 +1,14 @@
 import { mkdir, rename, rm } from 'node:fs/promises';
 import { dirname } from 'node:path';
 
-import { type Database, openDatabase, saveJob, setUpShop, type SqlDriver } from '@parchi/records';
+import { type Database, openDatabase, saveJob, setUpShop, type SqlDriver, updateShop } from '@parchi/records';
 import { type Instant, newShop } from '@parchi/rules';
 
 import { drawLife } from './jobLife';
 import { seededRandom } from './random';
 import { openSqlite } from './sqlite';
 import { drawVisits } from './visits';
+import { WARRANTY_DAYS, withWarrantyReturn } from './warrantyReturns';
 
 export interface SampleOptions {
   jobs: number;
@@ -34,9 +35,11 @@ async function fillShop(driver: SqlDriver, { jobs, seed, premium, now = Date.now
   await driver.exec(`PRAGMA journal_mode = OFF; PRAGMA foreign_keys = OFF; PRAGMA ignore_check_constraints = ON;
     PRAGMA cache_size = -400000; BEGIN`);
   await setUpShop(database, SHOP);
+  await updateShop(database, { warrantyDays: WARRANTY_DAYS });
   await driver.exec(`UPDATE entitlement SET plan = 'lifetime'`);
 
-  for (const visit of drawVisits(jobs, now, random)) {
+  for (const drawn of drawVisits(jobs, now, random)) {
+    const visit = await withWarrantyReturn(database, drawn, now);
     clock = visit.at;
     await saveJob(database, visit.intake);
     for (const { after, run } of drawLife(visit, random)) {

@@ -35,7 +35,9 @@ export function Field(props: FieldProps) {
   const { ref, label, error, warning, confirmation, hint, beside, clearable, roomBelow, ...input } = props;
   const askForRoom = useContext(RoomContext);
   const box = useRef<NativeInput>(null);
-  useImperativeHandle(ref, () => ({ focus: () => box.current?.focus() }), []);
+  // Where a page makes room for the field, a browser must not first put it in the middle.
+  const focus = () => (box.current as Pick<HTMLElement, 'focus'> | null)?.focus({ preventScroll: askForRoom !== null });
+  useImperativeHandle(ref, () => ({ focus }));
   const remarkId = useId();
   const remark = error ?? warning ?? confirmation ?? hint;
   const tone = error ? 'danger' : warning ? 'warning' : confirmation ? 'good' : 'secondary';
@@ -45,7 +47,7 @@ export function Field(props: FieldProps) {
 
   const clear = () => {
     input.onChangeText('');
-    box.current?.focus();
+    focus();
   };
 
   return (
@@ -62,7 +64,6 @@ export function Field(props: FieldProps) {
       <View style={styles.row}>
         <View style={styles.box}>
           <TextInput
-            ref={box}
             mode="outlined"
             aria-label={label}
             aria-invalid={Boolean(error)}
@@ -77,12 +78,12 @@ export function Field(props: FieldProps) {
               blurOnSubmit: !!input.multiline,
             })}
             // Paper shows a placeholder only after a delay.
-            render={(native) => <NativeInput {...native} placeholderTextColor={colors.secondary} />}
+            render={(native) => <NativeInput {...native} ref={box} placeholderTextColor={colors.secondary} />}
             {...input}
             placeholder={floats ? input.placeholder : label}
             onFocus={(event) => {
               setFocused(true);
-              askForRoom(roomBelow);
+              askForRoom?.(roomBelow);
               input.onFocus?.(event);
             }}
             onBlur={(event) => {
@@ -139,7 +140,8 @@ const styles = StyleSheet.create({
   input: { backgroundColor: colors.card },
   // Tall enough for Devanagari's marks above and below.
   lines: { lineHeight: 23 },
-  besideClear: { paddingRight: TOUCH_TARGET - space.xs },
+  // A margin, since Paper's own padding wins in a browser.
+  besideClear: { marginRight: TOUCH_TARGET - space.l - space.xs },
   clear: { position: 'absolute', right: 0, top: 4 },
   remark: { paddingHorizontal: space.xs, paddingTop: 2 },
 });

@@ -7,7 +7,7 @@ import { revealField } from './revealField';
 const BELOW_FIELD = 60;
 
 /** How a field that takes the focus asks its page for room below it. */
-export const RoomContext = createContext<(room?: number) => void>(() => undefined);
+export const RoomContext = createContext<((room?: number) => void) | null>(null);
 
 /** Keeps the focused field in view with what is offered under it, also when the content around it changes. */
 export function useFieldRoom(scroller: RefObject<KeyboardAwareScrollViewRef | null>) {

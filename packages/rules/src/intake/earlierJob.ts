@@ -2,9 +2,8 @@ import { formatDate } from '../dates';
 import { t } from '../i18n/translate';
 import { listFaults } from '../job/checklist';
 import { isOpen } from '../job/status';
-import { describeWarranty } from '../job/warranty';
 import { STAGE_LABELS } from '../labels';
-import type { Instant, Job } from '../model';
+import type { Job } from '../model';
 
 import type { PastJob } from './people';
 import { problemIn } from './problems';
@@ -39,6 +38,6 @@ function linesAbout(job: PastJob & Partial<Pick<Job, 'checklist'>>, isCertain: b
   ];
 }
 
-/** What, when, and whether it is under warranty. Only an IMEI makes it certain that the handset is the same. */
-export const describeEarlierJob = (job: PastJob, { isCertain, now }: { isCertain: boolean; now: Instant }) =>
-  [...linesAbout(job, isCertain), job.status === 'delivered' && describeWarranty(job, now)].filter(Boolean).join('\n');
+/** What was done and when. Only an IMEI makes it certain that the handset is the same. */
+export const describeEarlierJob = (job: PastJob, isCertain: boolean) =>
+  linesAbout(job, isCertain).filter(Boolean).join('\n');

@@ -11,7 +11,9 @@ export function DeviceLine() {
   const { kind, change, focus } = useIntake();
   const device = useDraft((draft) => deviceName(draftFields(draft))) || t('No device chosen');
   const name = useDraftText('name');
-  const dues = useCustomerHistory()?.dues ?? 0;
+  const { dues = 0, people = [] } = useCustomerHistory() ?? {};
+  const amount = formatMoney(dues);
+  const isShared = people.some((person) => person.name !== name);
   const owes = kind === 'fresh' && dues > 0;
 
   function unfold() {
@@ -33,7 +35,7 @@ export function DeviceLine() {
         </Text>
         {owes && (
           <Text kind="note" tone="warning" style={styles.dues}>
-            {t('{amount} due', { amount: formatMoney(dues) })}
+            {isShared ? t('Number owes {amount}', { amount }) : t('{amount} due', { amount })}
           </Text>
         )}
       </View>

@@ -14,7 +14,6 @@ export function EarlierJobs() {
   const byModel = useJobsOnModel().filter(({ status }) => kind === 'fresh' && status !== 'cancelled');
   const isChosen = useDraft((draft) => !sameType || deviceKey(sameType) === deviceKey(draftFields(draft)));
   const isShort = useShortWindow();
-  const now = Date.now();
   const isCertain = byImei.length > 0;
   const jobs: PastJob[] = isCertain ? byImei : byModel;
 
@@ -34,10 +33,10 @@ export function EarlierJobs() {
           key={job.id}
           tone={isOpen(job.status) ? 'warning' : 'info'}
           icon="history"
-          text={describeEarlierJob(job, { isCertain, now })}
+          text={describeEarlierJob(job, isCertain)}
         />
       ))}
-      <WarrantyReturn earlier={jobs} now={now} />
+      <WarrantyReturn earlier={jobs} />
     </>
   );
 }

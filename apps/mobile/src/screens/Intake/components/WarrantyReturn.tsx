@@ -1,23 +1,40 @@
-import { chooseWarranty, dropWarranty, type Instant, isUnderWarranty, type PastJob, t } from '@parchi/rules';
-import { Chip, ChipGroup } from '@parchi/widgets';
+import { StyleSheet } from 'react-native';
+
+import { chooseWarranty, describeWarranty, dropWarranty, isUnderWarranty, type PastJob, t } from '@parchi/rules';
+import { Chip, HStack, space, Text } from '@parchi/widgets';
 
 import { useDraft, useIntake } from '../draftContext';
 
 /** One tap takes the device in at no charge, and another takes that back. Edit intake can only undo the link. */
-export function WarrantyReturn({ earlier, now }: { earlier: PastJob[]; now: Instant }) {
+export function WarrantyReturn({ earlier }: { earlier: PastJob[] }) {
   const { kind, change, current } = useIntake();
   const linked = useDraft(({ warrantyOf }) => warrantyOf);
-  const covering = kind === 'fresh' ? earlier.find((job) => isUnderWarranty(job, now)) : undefined;
+  const now = Date.now();
+  const delivered = earlier.filter(({ status }) => status === 'delivered');
+  const covering = kind === 'fresh' ? delivered.find((job) => isUnderWarranty(job, now)) : undefined;
+  const described = covering ?? delivered[0];
+  const warranty = described ? describeWarranty(described, now) : '';
   const jobNumber = linked || covering?.jobNumber;
-  if (!jobNumber) return null;
+  if (!jobNumber && !warranty) return null;
+
   return (
-    <ChipGroup label={t('Warranty')}>
-      <Chip
-        icon="shield-check-outline"
-        label={t('Warranty return of {jobNumber}', { jobNumber })}
-        chosen={linked !== ''}
-        onPress={() => change(covering && !linked ? chooseWarranty(current(), covering) : dropWarranty(current()))}
-      />
-    </ChipGroup>
+    <HStack style={styles.row}>
+      <Text kind="caption" tone={jobNumber ? 'good' : 'secondary'} style={styles.words}>
+        {linked ? t('Under the warranty of {jobNumber}', { jobNumber: linked }) : warranty}
+      </Text>
+      {jobNumber && (
+        <Chip
+          label={t('Warranty return')}
+          chosen={linked !== ''}
+          onPress={() => change(covering && !linked ? chooseWarranty(current(), covering) : dropWarranty(current()))}
+        />
+      )}
+    </HStack>
   );
 }
+
+const styles = StyleSheet.create({
+  // Close under the job that it speaks of.
+  row: { marginVertical: -space.xs, paddingLeft: space.xs },
+  words: { flexGrow: 1, flexBasis: 140 },
+});
