@@ -1,2 +1,5 @@
+import type { GestureResponderEvent } from 'react-native';
+
 /** A browser counts the clicks of a double tap itself. */
-export const repeatsLastTap = (event?: { nativeEvent?: { detail?: number } }) => (event?.nativeEvent?.detail ?? 0) > 1;
+export const repeatsLastTap = (event?: GestureResponderEvent) =>
+  ((event?.nativeEvent as Partial<UIEvent> | undefined)?.detail ?? 0) > 1;
