@@ -1,5 +1,7 @@
 import { array, boolean, type InferType, number, object, string } from 'yup';
 
+import { storedBackupSchema } from './backupContract';
+
 export const PAID_PLANS = ['monthly', 'yearly', 'lifetime'] as const;
 export type PaidPlan = (typeof PAID_PLANS)[number];
 
@@ -28,15 +30,6 @@ export const statusSchema = object({
 });
 export type PurchaseStatus = InferType<typeof statusSchema>['status'];
 
-/** `opening` is the backup's first bytes in hex: enough to test a passphrase before downloading gigabytes. */
-export const storedBackupSchema = object({
-  id: string().required(),
-  createdAt: whole,
-  sizeBytes: whole,
-  opening: string().required(),
-});
-export type StoredBackup = InferType<typeof storedBackupSchema>;
-
 /** `validUntil` is null for a lifetime purchase. Times are milliseconds since 1970. */
 const grantSchema = object({ plan, validUntil: whole.nullable(), renews: boolean().required() });
 export type Grant = InferType<typeof grantSchema>;
@@ -53,8 +46,3 @@ export const accountSchema = object({
   backupLimitBytes: whole,
 });
 export type Account = InferType<typeof accountSchema>;
-
-export const BACKUP_ID_HEADER = 'Backup-Id';
-/** Names the newest backup that the phone knows of, or NO_BACKUP. The upload is refused if there is a newer one. */
-export const REPLACES_HEADER = 'Backup-Replaces';
-export const NO_BACKUP = 'none';

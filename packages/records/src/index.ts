@@ -1,6 +1,11 @@
-export { beginBackup, completeBackup, getLastBackup, knowsBackup } from './backup/backupRecords';
+export { countAbsentPhotos, getPhotoAbsence, receivePhotos } from './backup/absentPhotos';
+export { abandonBackup, type Attempt, beginBackup, knowsBackup } from './backup/backupRecords';
+export { type BackupState, isBackupDue, isBackupOld, roomOf } from './backup/backupRules';
+export { countJobs, getBackupState, markRoomSeen, setDailyBackup } from './backup/backupState';
+export { backUpShop, type ShopTools } from './backup/backUpShop';
+export { watchForChanges } from './backup/changes';
 export type { Manifest } from './backup/contents';
-export { exportShop } from './backup/exportShop';
+export { openBackup } from './backup/readBackup';
 export { type StagedRestore, stageRestore } from './backup/stageRestore';
 export { type CustomerListing, deleteCustomer, listCustomers } from './customers';
 export { getDashboard } from './dashboard';

@@ -1,10 +1,10 @@
 import { formatDateTime, t } from '@parchi/rules';
 import { Text } from '@parchi/widgets';
 
-import { recordsApi } from '../store/recordsApi';
+import { backupApi } from '../store/backupApi';
 
 export function LastBackup() {
-  const { data: backup } = recordsApi.useLastBackupQuery();
+  const backup = backupApi.useBackupStateQuery().data?.last;
   if (backup === undefined) return null;
   return (
     <Text tone="secondary" kind="caption">

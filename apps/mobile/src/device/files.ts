@@ -19,14 +19,19 @@ export async function keepFile(temporaryUri: string, filePath: string): Promise<
 }
 
 /** Gives null when the file is gone. */
-export async function readFile(filePath: string): Promise<Uint8Array | null> {
+export async function readFile(filePath: string): Promise<Uint8Array<ArrayBuffer> | null> {
   const file = stored(filePath);
   return file.exists ? file.bytes() : null;
 }
 
+export async function fileSize(filePath: string): Promise<number | null> {
+  const file = stored(filePath);
+  return file.exists ? file.size : null;
+}
+
 export async function writeFile(filePath: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
   const file = stored(filePath);
-  file.create({ intermediates: true });
+  file.create({ intermediates: true, overwrite: true });
   file.write(bytes);
   // Android writes once and ignores the count, which on a full disk falls short with no error.
   if (file.size !== bytes.length) throw new Error('No space left for a photo');

@@ -11,10 +11,13 @@ export async function keepFile(temporaryUri: string, filePath: string): Promise<
   await set(filePath, await response.blob(), documents);
 }
 
-export async function readFile(filePath: string): Promise<Uint8Array | null> {
+export async function readFile(filePath: string): Promise<Uint8Array<ArrayBuffer> | null> {
   const blob = await get<Blob>(filePath, documents);
   return blob ? new Uint8Array(await blob.arrayBuffer()) : null;
 }
+
+export const fileSize = async (filePath: string): Promise<number | null> =>
+  (await get<Blob>(filePath, documents))?.size ?? null;
 
 export const writeFile = (filePath: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> =>
   set(filePath, new Blob([bytes], { type: 'image/jpeg' }), documents);

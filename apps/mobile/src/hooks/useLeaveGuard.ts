@@ -6,7 +6,7 @@ import { useAskToDiscard } from '@parchi/widgets';
 type Removal = EventArg<'beforeRemove', true, { action: NavigationAction }>;
 
 /** Asks before unsaved changes are left behind. Gives the way to leave without the question, once they are saved. */
-export function useLeaveGuard(changed: boolean, onLeft?: () => unknown) {
+export function useLeaveGuard(changed: boolean, onLeft?: () => unknown, askToLeave?: () => Promise<unknown>) {
   const navigation = useNavigation();
   const askToDiscard = useAskToDiscard();
   const leaving = useRef(false);
@@ -16,7 +16,7 @@ export function useLeaveGuard(changed: boolean, onLeft?: () => unknown) {
     if (event.defaultPrevented) return;
     if (changed && !leaving.current) {
       event.preventDefault();
-      if (!(await askToDiscard())) return;
+      if (!(await (askToLeave ?? askToDiscard)())) return;
       navigation.dispatch(event.data.action);
     }
     onLeft?.();

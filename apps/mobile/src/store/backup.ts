@@ -1,55 +1,68 @@
-import { BackendError, type BackupTools, type Outgoing, sendBackup, type StoredBackup } from '@parchi/backend';
+import { BackendError } from '@parchi/backend';
 import * as records from '@parchi/records';
 import { Refusal, t } from '@parchi/rules';
 
-import { loadBackupCrypto } from '../device/backupCrypto';
-import { readFile } from '../device/files';
-import { createSpool, freeBytes } from '../device/spool';
+import { forgetBackupKey, loadBackupKey } from '../device/backupKey';
 
-import { recordsApi } from './recordsApi';
-import { backupStore } from './server';
-import { isUnderWay, runServerTask, type ServerTask } from './serverTasks';
+import { backupsChanged } from './backupApi';
+import { type BackupQuestion, type BackupRequest, questionBefore } from './backupQuestions';
+import { adoptPassphrase, toolsFor, withShop } from './backupTools';
+import { failureOf } from './failure';
+import { tidyFiles } from './photos';
+import { runServerTask, type ServerTask } from './serverTasks';
 import type { Thunk } from './store';
 
-/** A backup and a restore would share one spool, and each would change what the other reads. */
-export const toolsFor =
-  (task: ServerTask): Thunk<BackupTools> =>
-  (_dispatch, getState) => {
-    const { backup, restore } = getState().serverTasks;
-    if (isUnderWay(backup) && isUnderWay(restore))
-      throw new Refusal(t('Finish or cancel the backup in progress first.'));
-    return { ...task, store: backupStore, crypto: loadBackupCrypto(), createSpool, freeBytes };
-  };
+/** Asks the server first, so that a backup which would be refused costs no time and no data. */
+async function send(database: records.Database, task: ServerTask, attempt: records.Attempt, request: BackupRequest) {
+  const tools = toolsFor(task);
+  const { code } = attempt;
+  const { passphrase } = request;
+  // A first key is kept at once, so that a backup which waits for the internet outlasts a restart.
+  const isFirst = (await records.getBackupState(database)).last === null;
+  if (passphrase && isFirst) await adoptPassphrase({ code, passphrase });
 
-interface BackupOutcome {
-  /** Set once the backup is on the server. */
-  missingPhotos?: number;
-  /** The server's newest backup, if this phone neither made nor restored it. */
-  otherPhoneBackup?: StoredBackup;
+  const { premium, backups, backupLimitBytes } = await task.retrying(() => tools.store.account(code, task.signal));
+  if (!premium) throw new BackendError('premium_needed');
+  const [newest] = backups;
+  const question = newest && (await questionBefore(database, tools, { code, newest }, request));
+  if (question && passphrase) await forgetBackupKey(code);
+  if (question) return question;
+
+  if (passphrase && !isFirst) await adoptPassphrase({ code, passphrase });
+  const key = await loadBackupKey(code);
+  if (!key) throw new Refusal(t('Enter your passphrase to back up.'));
+  await records.backUpShop(database, tools, { ...attempt, key, replaces: newest?.id, limitBytes: backupLimitBytes });
 }
 
-/** Goes on while the operator works elsewhere. To replace another phone’s backup, give its id as `replacing`. */
+/** Goes on while the operator works elsewhere, and leaves its outcome on record. Gives the question that stopped it. */
 export const backUp =
-  (passphrase: string, replacing?: string): Thunk<Promise<BackupOutcome>> =>
+  (request: BackupRequest | 'unattended' = {}): Thunk<Promise<BackupQuestion | undefined>> =>
   async (dispatch, _getState, { database }) => {
-    let otherPhoneBackup: StoredBackup | undefined;
-
-    async function mayReplace(newest: StoredBackup) {
-      if (newest.id !== replacing && !(await records.knowsBackup(database, newest.id))) otherPhoneBackup = newest;
-      return !otherPhoneBackup;
-    }
-    async function attempt(task: ServerTask) {
+    async function run(task: ServerTask) {
       const { code } = await records.getPremium(database);
       if (!code) throw new BackendError('premium_needed');
-      const id = await records.beginBackup(database);
-      let missing = 0;
-      const fill: Outgoing['fill'] = async (add, onProgress) => {
-        missing = await records.exportShop(database, readFile, add, onProgress);
-      };
-      const stored = await sendBackup(dispatch(toolsFor(task)), { code, passphrase }, { id, mayReplace, fill });
-      await records.completeBackup(database, stored);
-      dispatch(recordsApi.util.invalidateTags(['Backups']));
-      return missing;
+      const attempt = await records.beginBackup(database, code);
+      try {
+        const question = await send(database, task, attempt, request === 'unattended' ? {} : request);
+        if (question && request === 'unattended') throw new BackendError('other_backup');
+        if (question) await records.abandonBackup(database, attempt);
+        return question;
+      } catch (error) {
+        const failure = task.signal.aborted ? undefined : failureOf(error);
+        await records.abandonBackup(database, { ...attempt, failure: failure?.message });
+        throw failure ?? error;
+      } finally {
+        dispatch(backupsChanged());
+        void dispatch(tidyFiles());
+      }
     }
-    return { missingPhotos: await dispatch(runServerTask('backup', attempt)), otherPhoneBackup };
+    return dispatch(runServerTask('backup', (task) => withShop(() => run(task))));
+  };
+
+/** Photos have keys of their own, so only the records are sent again. */
+export const changePassphrase =
+  (code: string, passphrase: string): Thunk =>
+  async (dispatch) => {
+    await adoptPassphrase({ code, passphrase });
+    dispatch(backupsChanged());
   };

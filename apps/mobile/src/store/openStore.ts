@@ -1,10 +1,10 @@
-import { getDrafts, getMessageEdits, openDatabase } from '@parchi/records';
+import { getDrafts, getMessageEdits, openDatabase, watchForChanges } from '@parchi/records';
 
 import { hostSettings } from '../device/hostSettings';
 import { newId } from '../device/ids';
+import { discardOldSpool } from '../device/oldSpool';
 import { seedDatabase } from '../device/seedDatabase';
 import { claimSoleInstance } from '../device/soleInstance';
-import { discardSpool } from '../device/spool';
 import { openSqlite } from '../device/sqlite';
 
 import { followClock } from './clock';
@@ -12,6 +12,7 @@ import { draftActions, kindOfDraft } from './drafts';
 import { markDraftsStored } from './draftStorage';
 import { logError } from './errorLog';
 import { followPremium } from './followPremium';
+import { followBackups } from './followBackups';
 import { messageEditsLoaded } from './messageEdits';
 import { recoverPhoto, tidyFiles } from './photos';
 import { recordsApi } from './recordsApi';
@@ -33,6 +34,7 @@ export async function openStore(onUpgradeProgress?: (fraction: number) => void) 
     getDrafts(database),
     getMessageEdits(database),
     store.dispatch(recordsApi.endpoints.shop.initiate()).unwrap(),
+    watchForChanges(database),
   ]);
   for (const draft of drafts) store.dispatch(draftActions.opened(draft));
   store.dispatch(messageEditsLoaded(messageEdits));
@@ -43,12 +45,12 @@ export async function openStore(onUpgradeProgress?: (fraction: number) => void) 
     if (draft.atCamera) store.dispatch(recoverPhoto(kindOfDraft(draft), draft.atCamera)).catch(logError);
   }
   void store.dispatch(tidyFiles());
-  discardSpool().catch(logError);
+  discardOldSpool().catch(logError);
   return store;
 }
 
 /** Starts what runs beside the screens, and gives the way to stop it. */
 export function runBackgroundWork(store: AppStore) {
-  const stops = [followClock, followPremium].map((start) => start(store));
+  const stops = [followClock, followPremium, followBackups].map((start) => start(store));
   return () => stops.forEach((stop) => stop());
 }

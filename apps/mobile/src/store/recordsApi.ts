@@ -34,7 +34,6 @@ export const recordsApi = createApi({
     shop: build.query(reads(records.getShop, 'Shop')),
     jobsLeft: build.query(reads(records.getJobsLeft, 'Jobs', 'Entitlement', 'Clock')),
     premium: build.query(reads(records.getPremium, 'Entitlement', 'Clock')),
-    lastBackup: build.query(reads(records.getLastBackup, 'Backups')),
     dashboard: build.query(reads(records.getDashboard, 'Jobs', 'Clock')),
     takenToday: build.query(reads(records.getTakenToday, 'Jobs', 'Clock')),
     dayMoney: build.query(reads(records.getDayMoney, 'Jobs', 'Clock')),

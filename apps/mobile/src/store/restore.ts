@@ -1,47 +1,82 @@
-import { fetchBackup, type Secrets, type StoredBackup } from '@parchi/backend';
+import type { Secrets, StoredBackup } from '@parchi/backend';
 import * as records from '@parchi/records';
 
-import { writeFile } from '../device/files';
+import { loadBackupKey } from '../device/backupKey';
 
-import { toolsFor } from './backup';
+import { backupsChanged } from './backupApi';
+import { adoptPassphrase, toolsFor, withShop } from './backupTools';
 import { draftActions } from './drafts';
 import { TAGS } from './endpoints';
+import { logError } from './errorLog';
 import { messageEditsLoaded } from './messageEdits';
 import { tidyFiles } from './photos';
 import { FRESH, recordsApi } from './recordsApi';
-import { runServerTask, type ServerTask } from './serverTasks';
+import { dropServerTask, runServerTask, type ServerTask } from './serverTasks';
 import type { Thunk } from './store';
 
-export type { Manifest } from '@parchi/records';
+export type RestorePreview = Pick<records.StagedRestore, 'manifest' | 'jobsLost'>;
 
-/** Shows what a backup holds. Gives the last job number given out, or undefined to leave the shop as it is. */
-type Confirm = (manifest: records.Manifest) => Promise<number | undefined>;
+interface RestoreRequest {
+  secrets: Secrets;
+  backup: StoredBackup;
+  /** An older backup may have a passphrase that has since been changed. */
+  isNewest: boolean;
+  /** Shows what a backup holds. Gives the last job number given out, or undefined to leave the shop as it is. */
+  confirm(preview: RestorePreview): Promise<number | undefined>;
+}
 
-/** Gives what was restored, or undefined if the shop is as it was. */
+/** No photo of an earlier restore may be written while its shop is replaced. */
+const withArrivals = records.createQueue();
+
+/** Fetches the photos that a restore left to come, if there are any. */
+export const receivePhotos =
+  (): Thunk =>
+  async (dispatch, _getState, { database }) => {
+    if ((await records.countAbsentPhotos(database)).coming === 0) return;
+    const receive = (task: ServerTask) =>
+      records.receivePhotos(database, toolsFor(task), () => dispatch(backupsChanged()));
+    await dispatch(runServerTask('photos', (task) => withArrivals(() => receive(task))));
+    await dispatch(tidyFiles());
+  };
+
+const showRestoredShop =
+  (): Thunk =>
+  async (dispatch, _getState, { database }) => {
+    dispatch(draftActions.closed('edit'));
+    dispatch(messageEditsLoaded(await records.getMessageEdits(database)));
+    await dispatch(recordsApi.endpoints.shop.initiate(undefined, FRESH));
+    dispatch(recordsApi.util.invalidateTags([...TAGS]));
+  };
+
+async function keepPassphraseOf({ secrets, isNewest }: RestoreRequest) {
+  if (isNewest || !(await loadBackupKey(secrets.code))) await adoptPassphrase(secrets);
+}
+
+/** Ends once the records are in place, while the photos go on coming. Gives undefined if the shop is as it was. */
 export const restore =
-  (secrets: Secrets, backup: StoredBackup, confirm: Confirm): Thunk<Promise<records.Manifest | undefined>> =>
-  (dispatch, _getState, { database }) => {
-    async function attempt(task: ServerTask) {
-      const { entries, discard } = await fetchBackup(dispatch(toolsFor(task)), secrets, backup);
+  (request: RestoreRequest): Thunk<Promise<records.Manifest | undefined>> =>
+  async (dispatch, _getState, { database }) => {
+    async function run(task: ServerTask) {
       let staged: records.StagedRestore | undefined;
       try {
-        const source = { backup, entries, onProgress: task.onProgress };
-        staged = await records.stageRestore(database, writeFile, source);
         const cancelled = new Promise<undefined>((end) => task.signal.addEventListener('abort', () => end(undefined)));
-        const lastSeqGiven = await Promise.race([confirm(staged.manifest), cancelled]);
+        staged = await records.stageRestore(database, toolsFor(task), request);
+        const { commit, manifest } = staged;
+        const lastSeqGiven = await Promise.race([cancelled, request.confirm(staged)]);
         if (lastSeqGiven === undefined) return;
-        await staged.commit(lastSeqGiven);
-        dispatch(draftActions.editsDropped());
-        dispatch(messageEditsLoaded(await records.getMessageEdits(database)));
-        await dispatch(recordsApi.endpoints.shop.initiate(undefined, FRESH));
-        dispatch(recordsApi.util.invalidateTags([...TAGS]));
-        return staged.manifest;
+        dispatch(dropServerTask('photos'));
+        await withArrivals(() => commit(lastSeqGiven));
+        // Without a key, the next backup asks for the passphrase.
+        await keepPassphraseOf(request).catch(logError);
+        await dispatch(showRestoredShop());
+        return manifest;
       } finally {
         staged?.release();
-        // The spool goes first: on a full disk, the sweep needs that room to update its list.
-        await discard().catch(() => undefined);
         void dispatch(tidyFiles());
       }
     }
-    return dispatch(runServerTask('restore', attempt));
+    dispatch(dropServerTask('backup'));
+    const restored = await dispatch(runServerTask('restore', (task) => withShop(() => run(task))));
+    dispatch(receivePhotos()).catch(logError);
+    return restored;
   };

@@ -1,32 +1,55 @@
-import { randomUUID } from 'node:crypto';
+import type { IncomingMessage } from 'node:http';
+import { Readable } from 'node:stream';
 
 import { Router } from '@koa/router';
 
-import { BACKUP_ID_HEADER, REPLACES_HEADER } from '@parchi/backend';
-
 import { ApiError } from '../apiError';
 import { limitRate } from '../middleware/limitRate';
+import { limitUploads } from '../middleware/limitUploads';
 import type { Services } from '../services';
 import { accountOf } from '../validation/account';
-import { backupIdSchema, valid } from '../validation/requests';
+import { valid } from '../validation/requests';
+import { backupIdSchema, parseDeclaredPhotos, parseRecordsPiece, parseWantedPhotos } from '../validation/uploads';
 
-const idFrom = (text: unknown) => valid(backupIdSchema, text || undefined);
+const BLOCK_BYTES = 256 * 1024;
 
-export const backupRoutes = ({ backups }: Services) =>
-  new Router()
+/** A refusal in mid-body must leave the connection open for its answer. */
+const bodyOf = (request: IncomingMessage): AsyncIterable<Buffer> => request.iterator({ destroyOnReturn: false });
+
+export function backupRoutes({ backups, photos }: Services) {
+  const uploads = limitUploads();
+  return new Router()
     .get('/accounts/:recoveryCode', limitRate(600), (ctx) => {
       ctx.body = backups.describe(accountOf(ctx.params.recoveryCode));
     })
-    .put('/backup/:recoveryCode', limitRate(60), async (ctx) => {
-      const account = accountOf(ctx.params.recoveryCode);
-      const sizeBytes = Number(ctx.get('Content-Length'));
-      if (!sizeBytes) throw new ApiError('length_needed', 'A backup needs a body and its Content-Length.');
-      const id = idFrom(ctx.get(BACKUP_ID_HEADER)) ?? randomUUID();
-      ctx.body = await backups.store(account, { id, sizeBytes, replaces: idFrom(ctx.get(REPLACES_HEADER)) }, ctx.req);
-      ctx.status = 201;
+    .put('/backup/:recoveryCode', uploads, async (ctx) => {
+      const stored = await backups.store(accountOf(ctx.params.recoveryCode), parseRecordsPiece(ctx), bodyOf(ctx.req));
+      [ctx.status, ctx.body] = typeof stored === 'number' ? [202, { receivedBytes: stored }] : [201, stored];
     })
-    .get('/backup/:recoveryCode', limitRate(60), (ctx) => {
-      const { stream, sizeBytes } = backups.open(accountOf(ctx.params.recoveryCode), idFrom(ctx.query.id));
-      ctx.body = stream;
-      ctx.length = sizeBytes;
+    .get('/backup/:recoveryCode', async (ctx) => {
+      const id = valid(backupIdSchema, ctx.query.id || undefined);
+      const { handle, sizeBytes } = await backups.open(accountOf(ctx.params.recoveryCode), id);
+      const [range, from = '0', to] = /^bytes=(\d+)-(\d+)?$/.exec(ctx.get('Range')) ?? [];
+      const [start, end] = [Number(from), Math.min(Number(to ?? Infinity), sizeBytes - 1)];
+      if (start > end) {
+        await handle.close();
+        throw new ApiError('damaged', 'The backup has no such bytes.');
+      }
+      ctx.body = handle.createReadStream({ start, end, highWaterMark: BLOCK_BYTES });
+      ctx.length = end - start + 1;
+      if (!range) return;
+      ctx.status = 206;
+      ctx.set('Content-Range', `bytes ${start}-${end}/${sizeBytes}`);
+    })
+    .get('/backup/:recoveryCode/photos', limitRate(600), (ctx) => {
+      ctx.body = { photos: photos.list(accountOf(ctx.params.recoveryCode)) };
+    })
+    .put('/backup/:recoveryCode/photos', uploads, async (ctx) => {
+      await photos.store(accountOf(ctx.params.recoveryCode), parseDeclaredPhotos(ctx), bodyOf(ctx.req));
+      [ctx.status, ctx.body] = [201, { receivedBytes: ctx.request.length }];
+    })
+    .get('/backup/:recoveryCode/photos/:names', (ctx) => {
+      const files = photos.send(accountOf(ctx.params.recoveryCode), parseWantedPhotos(ctx.params.names));
+      ctx.body = Readable.from(files, { objectMode: false });
     });
+}

@@ -1,85 +1,95 @@
-import type { Readable } from 'node:stream';
+import { open } from 'node:fs/promises';
 
 import { type Account, NO_BACKUP, type StoredBackup } from '@parchi/backend';
 
 import { ApiError } from '../apiError';
+import type { RecordsPiece } from '../validation/uploads';
 
-import type { BlobFolder } from './blobFolder';
+import { type BlobFolder, hasCode } from './blobFolder';
 import type { Database } from './database';
 import type { Ledger } from './ledger';
+import type { Photos } from './photos';
+import { receiveRecords, type ReceivedRecords } from './receiveRecords';
+import { backupsToKeep, type Dated } from './retention';
 
-/** The newest and the two before it. */
-const KEPT = 3;
+/** A backup of format 1 holds its photos, so a shop's files together may be this many times the limit. */
+const FILES_SHARE = 3;
 
-interface Upload {
-  id: string;
-  replaces?: string;
-  sizeBytes: number;
-}
+type Row = StoredBackup & Dated & { file: string };
 
-export function createBackups(db: Database, ledger: Ledger, blobs: BlobFolder, limitBytes: number) {
-  const select = db.prepare<[string], StoredBackup & { file: string }>(
-    `SELECT id, created_at AS createdAt, size_bytes AS sizeBytes, opening, file
+const listing = ({ file, phone, followedAt, ...backup }: Row): StoredBackup => backup;
+
+export function createBackups(db: Database, ledger: Ledger, blobs: BlobFolder, photos: Photos, limitBytes: number) {
+  const select = db.prepare<[string], Row>(
+    `SELECT id, created_at AS createdAt, size_bytes AS sizeBytes, photo_bytes AS photoBytes, opening, summary,
+       file, phone, followed_at AS followedAt
      FROM backups WHERE account = ? ORDER BY seq DESC`,
   );
+  const follow = db.prepare('UPDATE backups SET followed_at = ? WHERE account = ? AND followed_at IS NULL');
   const insert = db.prepare(
-    `INSERT INTO backups (account, id, file, size_bytes, opening, created_at)
-     VALUES (@account, @id, @file, @sizeBytes, @opening, @createdAt)`,
+    `INSERT INTO backups (account, id, file, size_bytes, opening, created_at, phone, summary, photo_bytes, photo_names)
+     VALUES (@account, @id, @file, @sizeBytes, @opening, @createdAt, @phone, @summary, @photoBytes, @photoNames)`,
   );
   const remove = db.prepare('DELETE FROM backups WHERE account = ? AND id = ?');
-  const uploading = new Map<string, AbortController>();
+  const tooLarge = () => new ApiError('too_large', `A backup may be ${limitBytes} bytes at most.`);
 
-  function checkSuccession(account: string, { id, replaces }: Upload) {
+  function checkSuccession(account: string, { id, replaces }: RecordsPiece) {
     const held = select.all(account);
     if (held.some((backup) => backup.id === id) || (replaces && replaces !== (held[0]?.id ?? NO_BACKUP))) {
       throw new ApiError('other_backup', 'Another backup has been stored since.');
     }
   }
 
-  const commit = db.transaction((account: string, upload: Upload, backup: StoredBackup, file: string) => {
-    checkSuccession(account, upload);
-    insert.run({ ...backup, account, file });
-    const pruned = select.all(account).slice(KEPT);
+  /** Gives the backup, and the paths that nothing needs any more. */
+  const commit = db.transaction((account: string, piece: RecordsPiece, received: ReceivedRecords) => {
+    checkSuccession(account, piece);
+    const { file, sizeBytes, opening, photoNames } = received;
+    const photoBytes = photos.sizeOfAll(account, photoNames);
+    if (sizeBytes + photoBytes > limitBytes) throw tooLarge();
+    const createdAt = Date.now();
+    const backup = { id: piece.id, createdAt, sizeBytes, photoBytes, opening, summary: piece.summary ?? null };
+    follow.run(createdAt, account);
+    insert.run({ ...backup, account, file, phone: piece.phone, photoNames: JSON.stringify(photoNames) });
+    const held = select.all(account);
+    const kept = backupsToKeep(held, createdAt, FILES_SHARE * limitBytes);
+    const pruned = held.filter((one) => !kept.includes(one));
     pruned.forEach(({ id }) => remove.run(account, id));
-    return pruned.map((old) => old.file);
+    return { backup, unwanted: [...pruned.map((old) => blobs.backupPath(old.file)), ...photos.dropUnnamed(account)] };
   });
 
-  /** A shop has one upload at a time. A retry ends the attempt before it, which may be hanging on a dead link. */
-  async function receive(account: string, body: Readable, sizeBytes: number) {
-    uploading.get(account)?.abort();
-    const attempt = new AbortController();
-    uploading.set(account, attempt);
-    try {
-      return await blobs.receive(body, sizeBytes, attempt.signal);
-    } finally {
-      if (uploading.get(account) === attempt) uploading.delete(account);
-    }
-  }
-
   return {
-    describe(account: string): Account {
-      const backups = select.all(account).map(({ file, ...backup }) => backup);
-      return { ...ledger.standing(account), backups, backupLimitBytes: limitBytes };
-    },
-    async store(account: string, upload: Upload, body: Readable): Promise<StoredBackup> {
-      const { id, sizeBytes } = upload;
+    describe: (account: string): Account => ({
+      ...ledger.standing(account),
+      backups: select.all(account).map(listing),
+      backupLimitBytes: limitBytes,
+    }),
+    /** Gives the backup once it is whole, and until then where its next piece must start. */
+    async store(account: string, piece: RecordsPiece, body: AsyncIterable<Buffer>): Promise<StoredBackup | number> {
       ledger.claimStorage(account);
-      if (sizeBytes > limitBytes) throw new ApiError('too_large', `A backup may be ${limitBytes} bytes at most.`);
-      checkSuccession(account, upload);
-      const { file, opening } = await receive(account, body, sizeBytes);
-      const backup = { id, sizeBytes, opening, createdAt: Date.now() };
-      let unwanted = [file];
+      if (piece.totalBytes - piece.namesBytes > limitBytes) throw tooLarge();
+      // The answer to the last piece may have been lost.
+      const stored = piece.resumable && select.all(account).find(({ id }) => id === piece.id);
+      if (stored) return listing(stored);
+      checkSuccession(account, piece);
+      const received = await receiveRecords(blobs, account, piece, body);
+      if (typeof received === 'number') return received;
+      let unwanted = [blobs.backupPath(received.file)];
       try {
-        unwanted = commit.immediate(account, upload, backup, file);
-        return backup;
+        const outcome = commit.immediate(account, piece, received);
+        unwanted = outcome.unwanted;
+        return outcome.backup;
       } finally {
-        await Promise.all(unwanted.map(blobs.remove));
+        await blobs.remove(unwanted);
       }
     },
-    open(account: string, id?: string) {
+    /** The file is opened at once, so that a download survives its being pruned. */
+    async open(account: string, id?: string) {
       const backup = select.all(account).find((held) => !id || held.id === id);
       if (!backup) throw new ApiError('not_found', 'No such backup is stored under this recovery code.');
-      return { sizeBytes: backup.sizeBytes, stream: blobs.read(backup.file) };
+      const handle = await open(blobs.backupPath(backup.file)).catch((error: unknown) => {
+        throw hasCode(error, 'ENOENT') ? new ApiError('file_missing', 'This backup’s file is gone.') : error;
+      });
+      return { handle, sizeBytes: (await handle.stat()).size };
     },
   };
 }

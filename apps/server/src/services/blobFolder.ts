@@ -1,81 +1,96 @@
 import { randomUUID } from 'node:crypto';
-import { createReadStream, createWriteStream, mkdirSync, openSync, readdirSync, rmSync, statSync } from 'node:fs';
-import { open, rename, rm, statfs } from 'node:fs/promises';
-import { join } from 'node:path';
-import type { Readable } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
-
-import { OPENING_BYTES } from '@parchi/backend';
+import { constants, mkdirSync } from 'node:fs';
+import { mkdir, open, readdir, rename, rm, stat, statfs } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { setTimeout as pause } from 'node:timers/promises';
 
 import { ApiError } from '../apiError';
 
 /** Uploads never take the last of the disk, which the payment ledger needs. */
 const RESERVE_BYTES = 256 * 1024 * 1024;
-const BLOCK_BYTES = 1024 * 1024;
-const FLUSH_BYTES = 128 * BLOCK_BYTES;
+const CHECK_EVERY_BYTES = 16 * 1024 * 1024;
 
-/** A newer part may belong to another server that is running on this folder. */
-const ABANDONED_MS = 5 * 60_000;
+const MINUTE_MS = 60_000;
+/** An upload that still runs, here or in another server on this folder, writes more often than this. */
+const ABANDONED_MS = 2 * MINUTE_MS;
+const RESUMABLE_MS = 24 * 60 * MINUTE_MS;
+const RESUMABLE = '.resumable';
 
 const noRoom = () => new ApiError('server_full', 'The server has no room for this backup.');
+export const hasCode = (error: unknown, code: string) => (error as NodeJS.ErrnoException).code === code;
 
-/** Writes a body to disk for good, and gives its first bytes. */
-async function writeDurably(body: Readable, path: string, signal: AbortSignal) {
-  const handle = await open(path, 'w+');
-  // Flushing along the way spares the phone a long silence after the last of several gigabytes.
-  let flushed = Promise.resolve();
-  let unflushed = 0;
-  try {
-    const written = pipeline(body, createWriteStream(path, { flags: 'r+', highWaterMark: BLOCK_BYTES }), { signal });
-    body.on('data', ({ length }: Buffer) => {
-      unflushed += length;
-      if (unflushed < FLUSH_BYTES) return;
-      unflushed = 0;
-      flushed = flushed.then(() => handle.datasync());
-      flushed.catch(() => body.destroy());
-    });
-    await written;
-    await flushed;
-    await handle.sync();
-    const { buffer, bytesRead } = await handle.read(Buffer.alloc(OPENING_BYTES), 0, OPENING_BYTES, 0);
-    return buffer.toString('hex', 0, bytesRead);
-  } finally {
-    await handle.close();
+async function syncFolder(folder: string) {
+  const handle = await open(folder);
+  await handle.sync().finally(() => handle.close());
+}
+
+async function remove(paths: string[]) {
+  for (const path of paths) await rm(path, { force: true });
+}
+
+async function sweep(incoming: string) {
+  for (const name of await readdir(incoming)) {
+    const idleMs = Date.now() - (await stat(join(incoming, name))).mtimeMs;
+    if (idleMs > (name.endsWith(RESUMABLE) ? RESUMABLE_MS : ABANDONED_MS)) await rm(join(incoming, name));
   }
 }
 
-/** The encrypted files. One reaches `backups` only when it is whole and on disk. */
-export function createBlobFolder(dataDir: string) {
-  const incoming = join(dataDir, 'incoming');
-  const kept = join(dataDir, 'backups');
-  [incoming, kept].forEach((folder) => mkdirSync(folder, { recursive: true }));
-  for (const part of readdirSync(incoming).map((name) => join(incoming, name))) {
-    const touchedAt = statSync(part, { throwIfNoEntry: false })?.mtimeMs ?? 0;
-    if (Date.now() - touchedAt > ABANDONED_MS) rmSync(part, { force: true });
+async function keepSwept(incoming: string, isServing: () => boolean) {
+  while (isServing()) {
+    // A part that ends during a sweep cuts it short, and the next sweep goes on.
+    await sweep(incoming).catch(() => {});
+    await pause(MINUTE_MS, null, { ref: false });
   }
-  let promisedBytes = 0;
+}
+
+/** The encrypted files. One leaves `incoming` only when it is whole and on disk. */
+export function createBlobFolder(dataDir: string, isServing: () => boolean) {
+  const incoming = join(dataDir, 'incoming');
+  for (const folder of ['incoming', 'backups']) mkdirSync(join(dataDir, folder), { recursive: true });
+  void keepSwept(incoming, isServing);
+  let uncheckedBytes = CHECK_EVERY_BYTES;
+
+  /** Only bytes that have arrived count against the disk. */
+  async function checkRoom(arrivedBytes: number) {
+    if ((uncheckedBytes += arrivedBytes) < CHECK_EVERY_BYTES) return;
+    const { bavail, bsize } = await statfs(incoming);
+    if (bavail * bsize < RESERVE_BYTES) throw noRoom();
+    uncheckedBytes = 0;
+  }
 
   return {
-    async receive(body: Readable, sizeBytes: number, signal: AbortSignal) {
-      const file: string = randomUUID();
-      const part = join(incoming, file);
-      promisedBytes += sizeBytes;
+    backupPath: (file: string) => join(dataDir, 'backups', file),
+    photoPath: (account: string, file: string) => join(dataDir, 'photos', account, file),
+    newPart: () => join(incoming, randomUUID()),
+    resumablePart: (account: string, id: string) => join(incoming, `${account}.${id}${RESUMABLE}`),
+    async removeResumable(account: string) {
+      const names = (await readdir(incoming)).filter((name) => name.startsWith(account));
+      await remove(names.map((name) => join(incoming, name)));
+    },
+    /** Writes into a part from `offset`, and gives the open file. */
+    async write(part: string, chunks: AsyncIterable<Buffer>, offset = 0) {
+      const handle = await open(part, constants.O_RDWR | constants.O_CREAT);
       try {
-        const { bavail, bsize } = await statfs(incoming);
-        if (bavail * bsize < promisedBytes + RESERVE_BYTES) throw noRoom();
-        const opening = await writeDurably(body, part, signal);
-        await rename(part, join(kept, file));
-        return { file, opening };
+        for await (const chunk of chunks) {
+          await checkRoom(chunk.length);
+          const { bytesWritten } = await handle.write(chunk, 0, chunk.length, offset);
+          if (bytesWritten < chunk.length) throw noRoom();
+          offset += bytesWritten;
+        }
+        return handle;
       } catch (error) {
-        await rm(part, { force: true });
-        throw (error as NodeJS.ErrnoException).code === 'ENOSPC' ? noRoom() : error;
-      } finally {
-        promisedBytes -= sizeBytes;
+        await handle.close();
+        throw hasCode(error, 'ENOSPC') ? noRoom() : error;
       }
     },
-    // Opened at once, so that a download survives its file being pruned.
-    read: (file: string) => createReadStream('', { fd: openSync(join(kept, file), 'r'), highWaterMark: BLOCK_BYTES }),
-    remove: (file: string) => rm(join(kept, file), { force: true }),
+    /** Moves parts that are on disk for good to their paths, which share one folder. */
+    async keep(moves: { part: string; path: string }[]) {
+      const folder = dirname(moves[0]?.path ?? incoming);
+      await mkdir(folder, { recursive: true });
+      await Promise.all(moves.map(({ part, path }) => rename(part, path)));
+      await syncFolder(folder);
+    },
+    remove,
   };
 }
 

@@ -43,10 +43,6 @@ export const paidSchema = object({
     .test('recent', (text) => Date.parse(text) > 0 && Date.parse(text) < Date.now() + DAY_MS),
 });
 
-export const backupIdSchema = string()
-  .label('backup id')
-  .matches(/^[\w-]{1,64}$/);
-
 /** Yup's own messages quote the value, which may be a secret, so only the field is named. */
 export function valid<T>(schema: Schema<T>, value: unknown): T {
   try {

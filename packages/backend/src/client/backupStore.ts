@@ -1,44 +1,117 @@
-import { t } from '@parchi/rules';
-import { accountSchema, BACKUP_ID_HEADER, NO_BACKUP, REPLACES_HEADER, storedBackupSchema } from '../contract';
-import type { Account, StoredBackup } from '../contract';
-import type { Spool, TransferWatch } from '../transfer/spool';
+import { object } from 'yup';
 
-import { withStallTimeout, parseReply, request, urlOf, type ServerAddress } from './request';
+import { BACKUP_HEADERS, heldPhotosSchema, NO_BACKUP, receivedSchema, storedBackupSchema } from '../backupContract';
+import type { StoredBackup } from '../backupContract';
+import { type Account, accountSchema } from '../contract';
+import { BackendError } from '../errors';
+import { type Bytes, joinBytes, splitByLength, totalLength } from '../format/bytes';
 
-export interface BackupStore {
-  account(code: string): Promise<Account>;
-  put(code: string, ids: { id: string; replaces?: string }, spool: Spool, watch: TransferWatch): Promise<StoredBackup>;
-  get(code: string, id: string, spool: Spool, watch: TransferWatch): Promise<void>;
+import { createPace } from './pace';
+import { parseReply, request, type ServerAddress, urlOf, withStallTimeout } from './request';
+
+export interface Upload {
+  id: string;
+  replaces?: string;
+  phone: string;
+  summary: string;
+  /** The records' file, then `namesBytes` of photo names. */
+  bytes: Bytes;
+  namesBytes: number;
 }
 
+export interface SealedPhoto {
+  name: string;
+  parts: Bytes[];
+}
+
+/** Every call carries a bounded piece, so nothing needs a scratch file and a cut costs one piece. */
+export interface BackupStore {
+  account(code: string, signal?: AbortSignal): Promise<Account>;
+  /** How much one call should carry on the present link. */
+  pieceBytes(): number;
+  /** Sends the piece that starts at `offset`. Gives where the next must start, or the backup once it is whole. */
+  put(code: string, upload: Upload, offset: number, signal: AbortSignal): Promise<StoredBackup | number>;
+  get(code: string, id: string, range: { offset: number; length: number }, signal: AbortSignal): Promise<Bytes>;
+  /** The size of each stored photo, by name. */
+  listPhotos(code: string, signal: AbortSignal): Promise<Map<string, number>>;
+  putPhotos(code: string, photos: SealedPhoto[], signal: AbortSignal): Promise<void>;
+  /** In the order asked. A photo that the server does not have comes empty. */
+  getPhotos(code: string, photos: { name: string; sizeBytes: number }[], signal: AbortSignal): Promise<Bytes[]>;
+}
+
+const BINARY = 'application/octet-stream';
+const SILENCE_MS = 60_000;
+const LONGEST_LIST_MS = 240_000;
+
 export function createBackupStore(server: ServerAddress): BackupStore {
-  function watched<T>(watch: TransferWatch, transfer: (timed: TransferWatch) => Promise<T>) {
-    const call = (signal: AbortSignal, alive: () => void) =>
-      transfer({
-        signal,
-        onBytes(soFar) {
-          if (signal.aborted) return;
-          alive();
-          watch.onBytes(soFar);
-        },
-      });
-    return withStallTimeout(server.stallTimeoutMs ?? 60_000, call, watch.signal);
+  const pace = createPace();
+
+  function exchange(path: string, init: RequestInit & { signal: AbortSignal }, sizeBytes: number) {
+    const url = urlOf(server, path);
+    async function call(signal: AbortSignal) {
+      const response = await fetch(url, { ...init, signal, redirect: 'error' });
+      const isFile = response.ok && response.headers.get('Content-Type') === BINARY;
+      return isFile
+        ? { file: new Uint8Array(await response.arrayBuffer()), status: response.status, body: '' }
+        : { status: response.status, body: await response.text() };
+    }
+    return pace.timed(sizeBytes, (allowedMs) =>
+      withStallTimeout(server.stallTimeoutMs ?? SILENCE_MS + allowedMs, call, init.signal),
+    );
   }
 
+  async function download(path: string, init: RequestInit & { signal: AbortSignal }, sizeBytes: number) {
+    const reply = await exchange(path, init, sizeBytes);
+    if (reply.file) return reply.file;
+    // This names a refusal, or a page that came in the file's place.
+    parseReply(reply, object());
+    throw new BackendError('unreachable');
+  }
+
+  const upload = (path: string, headers: Record<string, string>, body: Bytes, signal: AbortSignal) =>
+    exchange(path, { method: 'PUT', headers: { 'Content-Type': BINARY, ...headers }, body, signal }, body.length);
+
   return {
-    account: (code) => request(server, `/accounts/${code}`, accountSchema),
-    async put(code, { id, replaces = NO_BACKUP }, spool, watch) {
-      const url = urlOf(server, `/backup/${code}`);
+    account: (code, signal) => request(server, `/accounts/${code}`, accountSchema, { signal }),
+    pieceBytes: pace.pieceBytes,
+    async put(code, { id, replaces = NO_BACKUP, phone, summary, bytes, namesBytes }, offset, signal) {
+      const piece = bytes.subarray(offset, offset + pace.pieceBytes());
       const headers = {
-        'Content-Type': 'application/octet-stream',
-        [BACKUP_ID_HEADER]: id,
-        [REPLACES_HEADER]: replaces,
+        'Content-Range': `bytes ${offset}-${offset + piece.length - 1}/${bytes.length}`,
+        [BACKUP_HEADERS.id]: id,
+        [BACKUP_HEADERS.replaces]: replaces,
+        [BACKUP_HEADERS.phone]: phone,
+        [BACKUP_HEADERS.summary]: summary,
+        [BACKUP_HEADERS.namesBytes]: String(namesBytes),
       };
-      return parseReply(await watched(watch, (timed) => spool.upload(url, headers, timed)), storedBackupSchema);
+      const reply = await upload(`/backup/${code}`, headers, piece, signal);
+      return reply.status === 202
+        ? parseReply(reply, receivedSchema).receivedBytes
+        : parseReply(reply, storedBackupSchema);
     },
-    async get(code, id, spool, watch) {
-      const url = urlOf(server, `/backup/${code}?id=${encodeURIComponent(id)}`);
-      await watched(watch, (timed) => spool.download(url, timed));
+    async get(code, id, { offset, length }, signal) {
+      const headers = { Range: `bytes=${offset}-${offset + length - 1}` };
+      const piece = await download(`/backup/${code}?id=${encodeURIComponent(id)}`, { headers, signal }, length);
+      if (piece.length !== length) throw new BackendError('damaged');
+      return piece;
+    },
+    async listPhotos(code, signal) {
+      const patient = { stallTimeoutMs: LONGEST_LIST_MS, ...server };
+      return new Map((await request(patient, `/backup/${code}/photos`, heldPhotosSchema, { signal })).photos);
+    },
+    async putPhotos(code, photos, signal) {
+      const headers = {
+        [BACKUP_HEADERS.photos]: photos.map(({ name, parts }) => `${name}=${totalLength(parts)}`).join(),
+      };
+      const body = joinBytes(photos.flatMap(({ parts }) => parts));
+      parseReply(await upload(`/backup/${code}/photos`, headers, body, signal), receivedSchema);
+    },
+    async getPhotos(code, photos, signal) {
+      const path = `/backup/${code}/photos/${photos.map(({ name }) => name).join()}`;
+      const sizeBytes = photos.reduce((total, photo) => total + photo.sizeBytes, 0);
+      const files = splitByLength(await download(path, { signal }, sizeBytes));
+      if (files.length !== photos.length) throw new BackendError('unreachable');
+      return files;
     },
   };
 }

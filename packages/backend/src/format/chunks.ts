@@ -1,69 +1,46 @@
 import { BackendError } from '../errors';
-import type { Bytes, Spool } from '../transfer/spool';
 
-import { CHUNK_BYTES, type Cipher, OPENING_BYTES, TAG_BYTES } from './envelope';
+import type { Bytes, ReadBytes } from './bytes';
+import { TAG_BYTES } from './cipher';
+import { type Cipher, OPENING_BYTES } from './envelope';
 
-/** Chunks in flight at once, so that the disk and the cipher work side by side. */
-const DEPTH = 4;
+export const CHUNK_BYTES = 1024 * 1024;
 const SEALED_BYTES = CHUNK_BYTES + TAG_BYTES;
 
-/** A promise that waits in a queue must not count as an unhandled rejection before its turn comes. */
-function queued<T>(promise: Promise<T>) {
-  promise.catch(() => {});
-  return promise;
-}
-
-/** Cuts a stream of bytes into chunks, and appends each one sealed. */
-export function sealChunks(cipher: Cipher, append: Spool['append']) {
-  const appends: Promise<void>[] = [];
+/** Cuts a run of bytes into chunks, and seals each. */
+export async function sealChunks(cipher: Cipher, parts: Uint8Array[]) {
+  const sealed: Bytes[] = [];
   const chunk = new Uint8Array(CHUNK_BYTES);
   let filled = 0;
-  let index = 0;
 
   async function flush(last: boolean) {
-    // WebCrypto copies its input before it returns, so one buffer serves every chunk.
-    const sealed = cipher.seal(++index, last, chunk.subarray(0, filled));
+    sealed.push(await cipher.seal(sealed.length + 1, last, chunk.subarray(0, filled)));
     filled = 0;
-    appends.push(queued(Promise.all([sealed, appends.at(-1)]).then(([bytes]) => append(bytes))));
-    if (appends.length > DEPTH) await appends.shift();
   }
-
-  return {
-    async write(bytes: Uint8Array) {
-      for (let offset = 0; offset < bytes.length;) {
-        if (filled === CHUNK_BYTES) await flush(false);
-        const part = bytes.subarray(offset, offset + CHUNK_BYTES - filled);
-        chunk.set(part, filled);
-        filled += part.length;
-        offset += part.length;
-      }
-    },
-    async end() {
-      await flush(true);
-      await appends.at(-1);
-    },
-    /** Waits out the appends that a failure left in flight. */
-    settle: () => Promise.allSettled(appends),
-  };
+  for (const bytes of parts) {
+    for (let offset = 0; offset < bytes.length;) {
+      if (filled === CHUNK_BYTES) await flush(false);
+      const part = bytes.subarray(offset, offset + CHUNK_BYTES - filled);
+      chunk.set(part, filled);
+      filled += part.length;
+      offset += part.length;
+    }
+  }
+  await flush(true);
+  return sealed;
 }
 
-/** Reads the stream back. No byte is handed out before its chunk's tag has been checked. */
-export function openChunks(cipher: Cipher, read: Spool['read'], size: number) {
+/** Reads the run back. No byte is handed out before its chunk's tag has been checked. */
+export function openChunks(cipher: Cipher, read: ReadBytes, size: number) {
   const count = Math.max(1, Math.ceil((size - OPENING_BYTES) / SEALED_BYTES));
-  const ahead: Promise<Bytes | null>[] = [];
-  let asked = 0;
+  let index = 0;
   let chunk = new Uint8Array();
-
-  async function open(index: number) {
-    const offset = OPENING_BYTES + (index - 1) * SEALED_BYTES;
-    return cipher.open(index, index === count, await read(offset, Math.min(SEALED_BYTES, size - offset)));
-  }
 
   async function hasMore() {
     while (chunk.length === 0) {
-      while (asked < count && ahead.length < DEPTH) ahead.push(queued(open(++asked)));
-      if (ahead.length === 0) return false;
-      const next = await ahead.shift();
+      if (index === count) return false;
+      const offset = OPENING_BYTES + index++ * SEALED_BYTES;
+      const next = await cipher.open(index, index === count, await read(offset, Math.min(SEALED_BYTES, size - offset)));
       if (!next) throw new BackendError('damaged');
       chunk = next;
     }
@@ -78,7 +55,6 @@ export function openChunks(cipher: Cipher, read: Spool['read'], size: number) {
 
   return {
     hasMore,
-    fractionRead: () => (asked - ahead.length) / count,
     async read(length: number) {
       if (length <= chunk.length) return take(length);
       const bytes = new Uint8Array(length);

@@ -1,17 +1,14 @@
 import type { BackupStore } from '../client/backupStore';
-import type { BackupCrypto } from '../format/envelope';
-
-import type { Spool } from './spool';
+import type { BackupCrypto } from '../format/keys';
 
 export interface BackupTools {
   store: BackupStore;
   crypto: BackupCrypto;
-  /** Gives an empty spool. Only one is in use at a time. */
-  createSpool(): Promise<Spool>;
-  freeBytes(): Promise<number>;
-  /** Cancels an upload or a download. */
   signal: AbortSignal;
-  onProgress(step: 'encrypting' | 'uploading' | 'downloading', fraction: number): void;
+  /** Repeats work that an outage stopped, until it ends some other way. One piece of work at a time. */
+  retrying<Result>(work: () => Promise<Result>): Promise<Result>;
+  /** Throws once the task is cancelled. */
+  onProgress(step: 'encrypting' | 'uploading' | 'downloading' | 'checking' | 'restoring', fraction: number): void;
 }
 
 export function formatSize(bytes: number) {

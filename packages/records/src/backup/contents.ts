@@ -1,6 +1,7 @@
 import { Refusal, t } from '@parchi/rules';
 
 import type { SqlDriver } from '../database/driver';
+import { DERIVED_TABLES } from '../derived';
 
 export interface Manifest {
   schemaVersion: number;
@@ -15,22 +16,41 @@ export interface Manifest {
 
 export const MANIFEST = 'manifest';
 export const ROWS = 'rows/';
+export const COPIES = 'photo copies';
 
 /** These describe the phone, not the shop: no backup holds them, and a restore leaves them as they are. */
-export const PHONE_TABLES = ['entitlement', 'recovery_codes', 'purchases', 'backup_records', 'loose_files', 'drafts'];
+export const PHONE_TABLES = [
+  'backup_state',
+  'photo_copies',
+  'absent_photos',
+  'entitlement',
+  'recovery_codes',
+  'purchases',
+  'backup_records',
+  'loose_files',
+  'drafts',
+];
 
 export const damaged = () =>
   new Refusal(t('This backup is incomplete. Try an earlier one. Your data has not changed.'));
 
-export async function listTables(sql: SqlDriver) {
-  const rows = await sql.all<{ name: string }>(
-    "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT GLOB 'sqlite_*' ORDER BY name",
-  );
-  return rows.map(({ name }) => name);
+export interface Table {
+  name: string;
+  columns: string[];
+  /** The first column of its primary key. */
+  key: string;
 }
 
-export const listShopTables = async (sql: SqlDriver) =>
-  (await listTables(sql)).filter((table) => !PHONE_TABLES.includes(table));
+export async function describeTables(sql: SqlDriver): Promise<Table[]> {
+  const rows = await sql.all<{ name: string; columns: string; key: string }>(
+    `SELECT tables.name, json_group_array(columns.name) AS columns,
+       coalesce(max(iif(pk = 1, columns.name, NULL)), 'rowid') AS key
+     FROM sqlite_schema AS tables, pragma_table_info(tables.name) AS columns
+     WHERE tables.type = 'table' AND tables.name NOT GLOB 'sqlite_*' GROUP BY tables.name`,
+  );
+  return rows.map((row) => ({ ...row, columns: JSON.parse(row.columns) }));
+}
 
-export const listColumns = (sql: SqlDriver, table: string) =>
-  sql.all<{ name: string; pk: number }>('SELECT name, pk FROM pragma_table_info(?) ORDER BY cid', [table]);
+/** A table that a migration adds is backed up with no further code. A restore rebuilds the derived ones. */
+export const describeBackedUpTables = async (sql: SqlDriver) =>
+  (await describeTables(sql)).filter(({ name }) => !PHONE_TABLES.includes(name) && !DERIVED_TABLES.includes(name));

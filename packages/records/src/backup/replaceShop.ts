@@ -1,35 +1,38 @@
-import type { Entry } from '@parchi/backend';
+import { type Entry, expand, type StoredBackup } from '@parchi/backend';
 
 import { type Migration, runMigration, upgradeRows } from '../database/migrations';
-import type { Session } from '../database/session';
+import { firstRow, type Session } from '../database/session';
 import { inTransaction } from '../database/transaction';
 
-import { type BackupRecord, storeGoodBackup } from './backupRecords';
-import { damaged, listShopTables, listTables, type Manifest, PHONE_TABLES, ROWS } from './contents';
-import { pageLoader } from './pages';
+import { storeGoodBackup } from './backupRecords';
+import { installWatch } from './changes';
+import { damaged, describeTables, type Manifest, PHONE_TABLES, ROWS } from './contents';
+import { loadPage } from './pages';
+import { type PhotoSource, placePhotos } from './restorePhotos';
 
 export interface Replacement {
+  backup: StoredBackup;
   manifest: Manifest;
+  /** Compressed pages of rows. */
+  rows: Entry[];
+  photos: PhotoSource;
   migrations: Migration[];
-  /** The entries that follow the manifest. */
-  next(): Promise<Entry | null>;
-  /** The nth photo's file is already on disk, at this prefix + n + ".jpg". */
-  photoPrefix: string;
   lastSeqGiven: number;
-  backup: BackupRecord;
+  onProgress(fraction: number): void;
 }
 
-async function loadRows(session: Session, { columns }: Manifest, next: Replacement['next']) {
-  const loaders = new Map<string, (json: string) => Promise<unknown>>();
-  for (const table of await listShopTables(session)) {
-    // A migration may have put starting rows there.
-    await session.exec(`DELETE FROM ${table}`);
-    loaders.set(ROWS + table, await pageLoader(session, table, columns[table] ?? []));
-  }
-  for (let entry = await next(); entry?.name.startsWith(ROWS); entry = await next()) {
-    const load = loaders.get(entry.name);
-    if (!load) throw damaged();
-    await load(new TextDecoder().decode(entry.bytes));
+/** Of a restore's time, the rest of which goes to the derived data. */
+const LOADING_SHARE = 0.6;
+
+async function loadRows(session: Session, { manifest, rows, onProgress }: Replacement) {
+  const tables = (await describeTables(session)).filter(({ name }) => !PHONE_TABLES.includes(name));
+  // A migration may have put starting rows there.
+  for (const { name } of tables) await session.exec(`DELETE FROM ${name}`);
+  for (const [nth, { name, bytes }] of rows.entries()) {
+    const table = tables.find((one) => ROWS + one.name === name);
+    if (!table) throw damaged();
+    await loadPage(session, table, manifest.columns[table.name] ?? [], expand(bytes));
+    onProgress((LOADING_SHARE * nth) / rows.length);
   }
 }
 
@@ -44,39 +47,40 @@ async function checkWhole(session: Session, { jobCount, photoCount }: Manifest) 
 }
 
 /** Builds the schema that the backup was made with, fills it, then migrates it as an app update would. */
-async function rebuild(session: Session, { manifest, migrations, next, photoPrefix }: Replacement) {
+async function rebuild(session: Session, replacement: Replacement) {
+  const { manifest, migrations, onProgress } = replacement;
   await runMigration(session, migrations.slice(0, manifest.schemaVersion));
-  await loadRows(session, manifest, next);
+  await loadRows(session, replacement);
   await checkWhole(session, manifest);
-  await session.all(
-    `UPDATE photos SET filePath = ? || nth || '.jpg'
-     FROM (SELECT key AS photo, row_number() OVER (ORDER BY key) AS nth FROM photos) WHERE key = photo`,
-    [photoPrefix],
-  );
-  await upgradeRows(session, migrations.slice(manifest.schemaVersion));
+  const onUpgrade = (fraction: number) => onProgress(LOADING_SHARE + (1 - LOADING_SHARE) * fraction);
+  await upgradeRows(session, migrations.slice(manifest.schemaVersion), onUpgrade);
 }
 
 async function swap(session: Session, replacement: Replacement) {
-  const [before] = await session.all<{ nextJobSeq: number }>('SELECT nextJobSeq FROM shop');
-  await session.exec('INSERT OR IGNORE INTO loose_files SELECT filePath FROM photos');
-  const oldTables = await listTables(session);
+  const { backup, photos, lastSeqGiven } = replacement;
+  const before = await firstRow<{ nextJobSeq: number }>(session, 'SELECT nextJobSeq FROM shop');
   // Temporary tables are in a schema of their own, which the rebuild never sees.
+  await session.exec(`
+    INSERT OR IGNORE INTO loose_files SELECT filePath FROM photos;
+    CREATE TEMP TABLE former_photos AS SELECT id, filePath AS path FROM photos`);
+  const oldTables = await describeTables(session);
   for (const table of PHONE_TABLES) await session.exec(`CREATE TEMP TABLE kept_${table} AS SELECT * FROM ${table}`);
-  for (const table of oldTables) await session.exec(`DROP TABLE ${table}`);
+  for (const { name } of oldTables) await session.exec(`DROP TABLE ${name}`);
   await rebuild(session, replacement);
   for (const table of PHONE_TABLES) {
     await session.exec(
       `DELETE FROM ${table}; INSERT INTO ${table} SELECT * FROM kept_${table}; DROP TABLE kept_${table}`,
     );
   }
+  await placePhotos(session, photos);
   await session.exec(`
+    DROP TABLE former_photos;
     DELETE FROM loose_files WHERE filePath IN (SELECT filePath FROM photos);
     DELETE FROM drafts WHERE draft ->> 'editing' OR jobId IN (SELECT id FROM jobs)`);
-  await session.all('UPDATE shop SET nextJobSeq = max(nextJobSeq, ?, ?)', [
-    before?.nextJobSeq ?? 1,
-    replacement.lastSeqGiven + 1,
-  ]);
-  await storeGoodBackup(session, replacement.backup);
+  await session.all('UPDATE shop SET nextJobSeq = max(nextJobSeq, ?, ?)', [before?.nextJobSeq ?? 1, lastSeqGiven + 1]);
+  const { revision = 0 } = (await firstRow<{ revision: number }>(session, 'SELECT revision FROM backup_state')) ?? {};
+  await storeGoodBackup(session, { backup, code: photos.code, revision }, backup.createdAt);
+  await installWatch(session);
 }
 
 /** One transaction, schema and all, so a kill or a full disk at any point leaves the old shop or the new one. */

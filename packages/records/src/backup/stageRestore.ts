@@ -1,90 +1,75 @@
-import type { Entry } from '@parchi/backend';
-import { Refusal, t } from '@parchi/rules';
+import { BackendError, type Entry, expand, type Secrets, type StoredBackup } from '@parchi/backend';
 
 import type { Database } from '../database/database';
 import { MIGRATIONS } from '../database/migrations';
+import { firstRow } from '../database/session';
 import { holdLooseFiles } from '../photoFiles';
 
-import type { BackupRecord } from './backupRecords';
-import { damaged, type Manifest, MANIFEST, ROWS } from './contents';
+import { countJobs } from './backupState';
+import type { ShopTools } from './backUpShop';
+import { type Manifest, ROWS } from './contents';
+import { openBackup, readFormat1, readFormat2 } from './readBackup';
 import { replaceShop } from './replaceShop';
-
-type Next = () => Promise<Entry | null>;
-type WriteFile = (filePath: string, bytes: Entry['bytes']) => Promise<void>;
-type OnProgress = (fraction: number) => void;
-
-interface Source {
-  backup: BackupRecord;
-  /** Starts a pass over the backup's entries. */
-  entries(onProgress?: OnProgress): Next;
-  onProgress(step: 'checking' | 'restoring', fraction: number): void;
-}
 
 export interface StagedRestore {
   manifest: Manifest;
+  /** The jobs on this phone that the backup does not hold. */
+  jobsLost: number;
   /** Replaces the shop. The next job number ends above `lastSeqGiven`, the backup's and this phone's. */
   commit(lastSeqGiven: number): Promise<void>;
   /** Call once, committed or not. The photos that are left over are loose, and go with the next sweep. */
   release(): void;
 }
 
-async function parseManifest(next: Next, knownVersion: number) {
-  const entry = await next();
-  if (entry?.name !== MANIFEST) throw damaged();
-  const manifest: Manifest = JSON.parse(new TextDecoder().decode(entry.bytes));
-  if (manifest.schemaVersion > knownVersion) {
-    throw new Refusal(t('A newer version of the app made this backup. Update the app to restore it.'), {
-      code: 'newer_database',
-    });
+async function countJobsLost(database: Database, tools: ShopTools, { columns }: Manifest, rows: Entry[]) {
+  let lost = await countJobs(database);
+  const pages = lost > 0 ? rows.filter(({ name }) => name === `${ROWS}jobs`) : [];
+  for (const [nth, { bytes }] of pages.entries()) {
+    const shared = await database.read((session) =>
+      firstRow<{ count: number }>(
+        session,
+        'SELECT count(*) AS count FROM jobs WHERE id IN (SELECT value ->> ? FROM json_each(?))',
+        [columns.jobs?.indexOf('id') ?? 0, expand(bytes)],
+      ),
+    );
+    lost -= shared?.count ?? 0;
+    tools.onProgress('checking', nth / pages.length);
   }
-  return manifest;
+  return lost;
 }
 
-/** Photos get new names, so that none overwrites a file of the present shop. Gives the number of row pages. */
-async function stagePhotos(database: Database, writeFile: WriteFile, next: Next, prefix: string, photoCount: number) {
-  await database.write((session) =>
-    session.all(
-      `WITH RECURSIVE numbers (nth) AS (SELECT 1 UNION ALL SELECT nth + 1 FROM numbers LIMIT ?)
-       INSERT INTO loose_files SELECT ? || nth || '.jpg' FROM numbers`,
-      [photoCount, prefix],
-    ),
-  );
-  let [pages, photos] = [0, 0];
-  for (let entry = await next(); entry; entry = await next()) {
-    if (photos === 0 && entry.name.startsWith(ROWS)) pages += 1;
-    else if (++photos > photoCount) throw damaged();
-    else if (entry.bytes.length > 0) await writeFile(`${prefix}${photos}.jpg`, entry.bytes);
-  }
-  if (photos !== photoCount) throw damaged();
-  return pages;
-}
-
-/** Reads a backup to its last byte and puts its photos on disk, while the present shop stays as it is. */
+/** Downloads a backup's records and checks them to the last byte, while the present shop stays as it is. */
 export async function stageRestore(
   database: Database,
-  writeFile: WriteFile,
-  { backup, entries, onProgress }: Source,
+  tools: ShopTools,
+  { secrets, backup }: { secrets: Secrets; backup: StoredBackup },
   migrations = MIGRATIONS,
 ): Promise<StagedRestore> {
   const release = holdLooseFiles(database);
   try {
-    const firstPass = entries((fraction) => onProgress('checking', fraction));
-    const manifest = await parseManifest(firstPass, migrations.length);
-    const photoPrefix = await database.read(async ({ newId }) => `photos/${newId()}-`);
-    const pages = await stagePhotos(database, writeFile, firstPass, photoPrefix, manifest.photoCount);
+    const { format, manifest, next } = await openBackup(tools, secrets, backup);
+    if (manifest.schemaVersion > migrations.length) throw new BackendError('newer_backup');
+    const prefix = await database.read(async ({ newId }) => `photos/${newId()}-`);
+    const { rows, ...files } = await (format === 1
+      ? readFormat1(database, tools, next, { prefix, photoCount: manifest.photoCount })
+      : readFormat2(next));
 
-    async function commit(lastSeqGiven: number) {
-      const secondPass = entries();
-      await secondPass();
-      let read = 0;
-      const next = () => {
-        onProgress('restoring', read++ / pages);
-        return secondPass();
-      };
-      const replacement = { manifest, migrations, next, photoPrefix, lastSeqGiven, backup };
-      await database.withConnection((session) => replaceShop(session, replacement));
-    }
-    return { manifest, commit, release };
+    const onProgress = (fraction: number) => tools.onProgress('restoring', fraction);
+    const replacement = {
+      backup,
+      manifest,
+      rows,
+      migrations,
+      onProgress,
+      photos: { code: secrets.code, prefix, ...files },
+    };
+    return {
+      manifest,
+      jobsLost: await countJobsLost(database, tools, manifest, rows),
+      commit: (lastSeqGiven) =>
+        database.withConnection((session) => replaceShop(session, { ...replacement, lastSeqGiven })),
+      release,
+    };
   } catch (error) {
     release();
     throw error;

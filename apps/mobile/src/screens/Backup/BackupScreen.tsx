@@ -2,15 +2,22 @@ import { t } from '@parchi/rules';
 import { Button, Card, Notice, Text } from '@parchi/widgets';
 
 import { LastBackup } from '../../components/LastBackup';
+import { PhotosToCome } from '../../components/PhotosToCome';
+import { PlanEnding } from '../../components/PlanEnding';
 import { RecoveryCode } from '../../components/RecoveryCode';
 import { Screen } from '../../components/Screen';
+import { usePremiumSync } from '../../hooks/usePremiumSync';
 import type { ScreenProps } from '../../navigation/routes';
+import { backupApi } from '../../store/backupApi';
 import { recordsApi } from '../../store/recordsApi';
 
+import { BackupContents } from './components/BackupContents';
 import { BackupForm } from './components/BackupForm';
 
 export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
   const { data: premium } = recordsApi.usePremiumQuery();
+  const { data: state } = backupApi.useBackupStateQuery();
+  usePremiumSync();
   return (
     <Screen title={t('Backup')}>
       <Card>
@@ -20,8 +27,11 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
           )}
         </Text>
         <LastBackup />
+        {state?.last && <BackupContents last={state.last} />}
+        <PhotosToCome />
       </Card>
-      {premium?.active && <BackupForm />}
+      <PlanEnding linked />
+      {premium?.active && state?.code && <BackupForm key={state.code} code={state.code} state={state} />}
       {premium?.active === false && (
         <Notice text={t('New backups need Premium.')}>
           <Button label={t('See plans')} look="plain" onPress={() => navigation.navigate('Premium')} />

@@ -4,7 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { draftFields, FEW_JOBS_LEFT, formatMoney, type JobFilter, msg, t, UNCOLLECTED_AFTER_DAYS } from '@parchi/rules';
 import { Button, Notice, space, tileColors } from '@parchi/widgets';
 
+import { BackupNotice } from '../../components/BackupNotice';
 import { Loaded } from '../../components/Loaded';
+import { PhotosToCome } from '../../components/PhotosToCome';
 import { PlanEnding } from '../../components/PlanEnding';
 import { begunDraft } from '../../store/drafts';
 import { recordsApi } from '../../store/recordsApi';
@@ -87,6 +89,8 @@ export function Overview() {
           <Button look="plain" label={t('Show')} onPress={() => openList('uncollected')} />
         </Notice>
       )}
+      <BackupNotice />
+      <PhotosToCome />
       <FreeJobsLeft />
       <PlanEnding linked />
     </View>

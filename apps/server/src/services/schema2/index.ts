@@ -1,6 +1,7 @@
 import type { Migration } from '../database';
 
+import { BACKUPS } from './backups';
 import { PAYMENTS } from './payments';
 
 /** One file for each part of the server, in the order in which they run. */
-export const SCHEMA_2: Migration[] = [PAYMENTS];
+export const SCHEMA_2: Migration[] = [PAYMENTS, BACKUPS];

@@ -1,5 +1,6 @@
 import type { Migration } from '../migrations';
 
+import { BACKUP } from './backup';
 import { CHECKLIST } from './checklist';
 import { INTAKE } from './intake';
 import { MESSAGES } from './messages';
@@ -9,4 +10,4 @@ import { REGISTER } from './register';
 import { SEARCH } from './search';
 
 /** One file for each part of the product, in the order in which they run. */
-export const SCHEMA_2: Migration[] = [MESSAGES, CHECKLIST, INTAKE, REGISTER, MONEY, SEARCH, PREMIUM];
+export const SCHEMA_2: Migration[] = [MESSAGES, CHECKLIST, INTAKE, REGISTER, MONEY, SEARCH, PREMIUM, BACKUP];

@@ -1,76 +1,57 @@
 import { useState } from 'react';
 
 import { parseNewPassphrase } from '@parchi/backend';
-import { formatDateTime, t } from '@parchi/rules';
-import { Button, Card, Notice, useAsk } from '@parchi/widgets';
+import { t } from '@parchi/rules';
+import { Button, Card, CheckboxRow, Notice, usePresent } from '@parchi/widgets';
 
+import { failureText } from '../../../components/BackupNotice';
 import { ServerTaskStatus } from '../../../components/ServerTaskStatus';
+import { useAction } from '../../../hooks/useAction';
 import { useForm } from '../../../hooks/useForm';
-import { backUp } from '../../../store/backup';
-import { dropServerTask, isUnderWay } from '../../../store/serverTasks';
+import { changePassphrase } from '../../../store/backup';
+import { backupApi, type BackupState } from '../../../store/backupApi';
+import { isUnderWay } from '../../../store/serverTasks';
 import { useAppDispatch, useAppSelector } from '../../../store/store';
+import { useBackUp } from '../useBackUp';
 
-import { PassphraseField } from './PassphraseField';
+import { ChangePassphrase } from './ChangePassphrase';
+import { NewPassphraseFields, NO_PASSPHRASE } from './NewPassphraseFields';
 
-export function BackupForm() {
+export function BackupForm({ code, state }: { code: string; state: BackupState }) {
   const dispatch = useAppDispatch();
-  const ask = useAsk();
-  const busy = useAppSelector(({ serverTasks }) => isUnderWay(serverTasks.backup));
-  const form = useForm(parseNewPassphrase, { passphrase: '', repeated: '' });
-  const [missingPhotos, setMissingPhotos] = useState<number>();
+  const present = usePresent();
+  const backUp = useBackUp();
+  const task = useAppSelector(({ serverTasks }) => serverTasks.backup);
+  const { data: hasKey, isLoading } = backupApi.useHasBackupKeyQuery(code);
+  const [setDaily] = backupApi.useSetDailyBackupMutation();
+  const form = useForm(parseNewPassphrase, NO_PASSPHRASE);
+  const [lastOnOpening] = useState(state.last?.id);
+  const busy = isUnderWay(task);
+  const isComplete = !task && state.last?.id !== lastOnOpening && !state.tried;
 
-  async function start(replacing?: string) {
-    const values = form.submit();
-    if (!values) return;
-    setMissingPhotos(undefined);
-    const outcome = await dispatch(backUp(values.passphrase, replacing));
-    if (!outcome.otherPhoneBackup) return setMissingPhotos(outcome.missingPhotos);
-    const agreed = await ask({
-      title: t('Replace the backup on the server?'),
-      text: t(
-        'This phone neither made nor restored the backup of {date}. It may hold jobs that are not here. It is deleted after three more backups.',
-        { date: formatDateTime(outcome.otherPhoneBackup.createdAt) },
-      ),
-      choices: { replace: t('Replace backup') },
-      destructive: true,
-      dismiss: t('Keep it'),
-    });
-    dispatch(dropServerTask('backup'));
-    if (agreed) await start(outcome.otherPhoneBackup.id);
+  function start() {
+    const typed = hasKey ? {} : form.submit();
+    if (typed) void backUp(typed);
   }
+  const change = useAction(t('The passphrase was not changed'), async () => {
+    const passphrase = await present<string>((close) => <ChangePassphrase close={close} />);
+    if (!passphrase) return;
+    await dispatch(changePassphrase(code, passphrase));
+    void backUp();
+  });
+  const switchDaily = useAction(t('The setting was not saved'), (daily: boolean) => setDaily(daily).unwrap());
 
+  if (isLoading) return null;
   return (
     <Card>
-      {!busy && (
-        <>
-          <PassphraseField
-            label={t('Passphrase')}
-            hint={t('At least 8 characters. If you forget it, nobody can open this backup.')}
-            onSubmitEditing={() => form.focus('repeated')}
-            {...form.field('passphrase')}
-          />
-          <PassphraseField
-            label={t('Passphrase again')}
-            onSubmitEditing={() => start()}
-            returnKeyType="done"
-            {...form.field('repeated')}
-          />
-          <Button label={t('Back up now')} icon="cloud-upload-outline" look="filled" onPress={() => start()} />
-        </>
-      )}
+      {!busy && !hasKey && <NewPassphraseFields form={form} onDone={start} />}
+      {!busy && <Button label={t('Back up now')} icon="cloud-upload-outline" look="filled" onPress={start} />}
       <ServerTaskStatus name="backup" />
-      {busy && (
-        <Notice text={t('Keep Parchi open until the backup ends. Other screens may wait while it reads your jobs.')} />
-      )}
-      {missingPhotos === 0 && <Notice tone="good" text={t('Backup complete')} />}
-      {!!missingPhotos && (
-        <Notice
-          tone="warning"
-          text={t('Backup complete. Photos missing from this phone, and so left out: {missingPhotos}.', {
-            missingPhotos,
-          })}
-        />
-      )}
+      {busy && <Notice text={t('You can go on working. If Parchi is closed, the backup goes on when it opens.')} />}
+      {!task && state.failed && <Notice tone="danger" text={failureText(state.failed)} />}
+      {isComplete && <Notice tone="good" text={t('Backup complete')} />}
+      <CheckboxRow label={t('Back up by itself once a day')} ticked={state.daily} onChange={switchDaily} />
+      {!busy && hasKey && <Button label={t('Change passphrase')} icon="key-outline" onPress={change} />}
     </Card>
   );
 }

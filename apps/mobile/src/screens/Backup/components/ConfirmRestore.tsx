@@ -3,10 +3,17 @@ import { Button, Field, LabelledValue, Notice, Sheet } from '@parchi/widgets';
 
 import { useForm } from '../../../hooks/useForm';
 import { useShopIfSetUp } from '../../../hooks/useShop';
-import type { Manifest } from '../../../store/restore';
+import type { RestorePreview } from '../../../store/restore';
 
-export function ConfirmRestore({ manifest, close }: { manifest: Manifest; close: (lastSeqGiven?: number) => void }) {
-  const { shopName, jobCount, photoCount, jobPrefix, nextJobSeq } = manifest;
+export function ConfirmRestore({
+  preview,
+  close,
+}: {
+  preview: RestorePreview;
+  close: (lastSeqGiven?: number) => void;
+}) {
+  const { shopName, jobCount, photoCount, jobPrefix, nextJobSeq } = preview.manifest;
+  const { jobsLost } = preview;
   const present = useShopIfSetUp();
   const form = useForm(defineForm({ last: lastNumberParser(nextJobSeq - 1) }), { last: '' });
 
@@ -18,7 +25,7 @@ export function ConfirmRestore({ manifest, close }: { manifest: Manifest; close:
   return (
     <Sheet
       title={t('Restore this backup?')}
-      holdsInput
+      holdsInput={form.changed}
       onClose={() => close()}
       footer={
         <Button
@@ -29,6 +36,18 @@ export function ConfirmRestore({ manifest, close }: { manifest: Manifest; close:
         />
       }
     >
+      {jobsLost > 0 && (
+        <Notice
+          tone="danger"
+          text={t(
+            '{jobsLost, plural, one {# job on this phone is} other {# jobs on this phone are}} not in this backup, and will be lost.',
+            { jobsLost },
+          )}
+        />
+      )}
+      {present && (
+        <Notice tone="warning" text={t('Every job, photo and setting now on this phone will be replaced.')} />
+      )}
       <LabelledValue label={t('Shop')} value={shopName} />
       <LabelledValue label={t('Jobs')} value={String(jobCount)} />
       <LabelledValue label={t('Photos')} value={String(photoCount)} />
@@ -45,9 +64,6 @@ export function ConfirmRestore({ manifest, close }: { manifest: Manifest; close:
         autoCorrect={false}
         {...form.field('last')}
       />
-      {present && (
-        <Notice tone="warning" text={t('Every job, photo and setting now on this phone will be replaced.')} />
-      )}
     </Sheet>
   );
 }

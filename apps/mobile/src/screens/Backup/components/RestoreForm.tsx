@@ -4,19 +4,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatSize, parsePassphrase } from '@parchi/backend';
 import { defineForm, formatDateTime, t } from '@parchi/rules';
-import { Button, Card, Heading, space, useAsk, usePresent } from '@parchi/widgets';
+import { Button, Card, Heading, SecretField, space, useAsk, usePresent } from '@parchi/widgets';
 
 import { Choice } from '../../../components/Choice';
 import { ServerTaskStatus } from '../../../components/ServerTaskStatus';
 import { useCodeChoice } from '../../../hooks/useCodeChoice';
 import { useForm } from '../../../hooks/useForm';
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useServerTask } from '../../../hooks/useServerTask';
 import type { FoundCode } from '../../../store/recoveryCode';
-import { type Manifest, restore } from '../../../store/restore';
+import { restore, type RestorePreview } from '../../../store/restore';
 import { useAppDispatch } from '../../../store/store';
 
 import { ConfirmRestore } from './ConfirmRestore';
-import { PassphraseField } from './PassphraseField';
 
 const parseForm = defineForm({ passphrase: parsePassphrase });
 
@@ -30,19 +30,35 @@ export function RestoreForm({ found }: { found: FoundCode }) {
   const form = useForm(parseForm, { passphrase: '' });
   const [chosen, setChosen] = useState(backups[0]);
 
-  async function confirm(manifest: Manifest) {
-    const lastSeqGiven = await present<number>((close) => <ConfirmRestore manifest={manifest} close={close} />);
+  useLeaveGuard(busy, undefined, () =>
+    ask({
+      title: t('Stop the restore?'),
+      text: t('Nothing on this phone has been replaced yet.'),
+      choices: { stop: t('Stop and leave') },
+      destructive: true,
+      dismiss: t('Keep restoring'),
+    }),
+  );
+
+  async function confirm(preview: RestorePreview) {
+    const lastSeqGiven = await present<number>((close) => <ConfirmRestore preview={preview} close={close} />);
+    // Settled before the shop is replaced, so that no kill leaves a restored shop without its code.
     if (lastSeqGiven !== undefined) await chooseCode(found);
     return lastSeqGiven;
   }
 
   async function start() {
     const values = form.submit();
-    const restored = values && chosen && (await dispatch(restore({ code, ...values }, chosen, confirm)));
+    if (!values || !chosen) return;
+    const request = { secrets: { code, ...values }, backup: chosen, isNewest: chosen === backups[0], confirm };
+    const restored = await dispatch(restore(request));
     if (!restored) return;
+    const { shopName } = restored;
     await ask({
       title: t('Backup restored'),
-      text: t('{shopName} is back on this phone.', { shopName: restored.shopName }),
+      text: chosen.photoBytes
+        ? t('{shopName} is back on this phone. You can work while its photos arrive.', { shopName })
+        : t('{shopName} is back on this phone.', { shopName }),
       dismiss: t('OK'),
     });
     navigation.reset({ index: 0, routes: [{ name: 'Home' }] });
@@ -56,7 +72,7 @@ export function RestoreForm({ found }: { found: FoundCode }) {
           <Choice
             key={backup.id}
             title={formatDateTime(backup.createdAt)}
-            figure={formatSize(backup.sizeBytes)}
+            figure={formatSize(backup.sizeBytes + backup.photoBytes)}
             detail={index === 0 ? t('Newest') : undefined}
             chosen={backup === chosen}
             disabled={busy}
@@ -65,7 +81,7 @@ export function RestoreForm({ found }: { found: FoundCode }) {
         ))}
       </View>
       <Card>
-        <PassphraseField
+        <SecretField
           label={t('Passphrase')}
           hint={t('Nothing is replaced until the backup is checked and you agree.')}
           returnKeyType="done"

@@ -1,0 +1,37 @@
+import { useEffect } from 'react';
+
+import { formatSize } from '@parchi/backend';
+import { t } from '@parchi/rules';
+import { Notice, Text } from '@parchi/widgets';
+
+import { roomWarning } from '../../../components/BackupNotice';
+import { backupApi, type BackupState, roomOf } from '../../../store/backupApi';
+
+/** How large the last backup is, and what it lacks. */
+export function BackupContents({ last }: { last: NonNullable<BackupState['last']> }) {
+  const { sizeBytes, limitBytes, missing } = last;
+  const [markSeen] = backupApi.useMarkRoomSeenMutation();
+  const room = roomOf(last);
+  const warning = roomWarning(last);
+  useEffect(() => void markSeen(room), [markSeen, room]);
+
+  return (
+    <>
+      {limitBytes !== null && (
+        <Text tone="secondary" kind="caption">
+          {t('{used} of {limit} used', { used: formatSize(sizeBytes), limit: formatSize(limitBytes) })}
+        </Text>
+      )}
+      {warning && <Notice tone="warning" text={warning} />}
+      {missing > 0 && (
+        <Notice
+          tone="warning"
+          text={t(
+            '{missing, plural, one {# photo is} other {# photos are}} missing from this phone, and so not in the backup.',
+            { missing },
+          )}
+        />
+      )}
+    </>
+  );
+}

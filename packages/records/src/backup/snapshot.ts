@@ -1,0 +1,81 @@
+import { type Bytes, compress } from '@parchi/backend';
+
+import type { Database } from '../database/database';
+import type { SqlDriver, SqlValue } from '../database/driver';
+import { firstRow } from '../database/session';
+
+import { installWatch, takeChanges, UNWATCHED_TABLES } from './changes';
+import { describeBackedUpTables, type Manifest, type Table } from './contents';
+import { findPageEnd, type KeyRange, selectPage } from './pages';
+
+const FIRST_PAGE_ROWS = 16;
+/** Small, since a save may have to wait for one page to be read and compressed. */
+const PAGE_LENGTH = 24_000;
+
+export interface Page extends KeyRange {
+  table: Table;
+  bytes: Bytes;
+}
+
+/** Reads a table one page to a turn, so that other work goes on in between. */
+async function readTable(database: Database, table: Table, onPage: () => void) {
+  const pages: Page[] = [];
+  let from: SqlValue = null;
+  let rows = FIRST_PAGE_ROWS;
+  do {
+    const to: SqlValue = await database.read((session) => findPageEnd(session, table, from, rows));
+    const { json, rowCount } = await database.read((session) => selectPage(session, table, { from, to }));
+    pages.push({ table, from, to, bytes: compress(json) });
+    onPage();
+    // Rows differ in size a thousandfold between tables, so each page is sized by the one before.
+    rows = Math.ceil((rowCount * PAGE_LENGTH) / json.length) || FIRST_PAGE_ROWS;
+    from = to;
+  } while (from !== null);
+  return pages;
+}
+
+async function findStale(sql: SqlDriver, pagesOf: Map<string, Page[]>) {
+  const stale = new Set(UNWATCHED_TABLES.flatMap((name) => pagesOf.get(name) ?? []));
+  for (const { tableName, rowKey } of await takeChanges(sql)) {
+    const page = pagesOf.get(tableName)?.findLast(({ from }) => from === null || (rowKey !== null && from <= rowKey));
+    if (page) stale.add(page);
+  }
+  return stale;
+}
+
+async function readAgain(sql: SqlDriver, page: Page) {
+  page.bytes = compress((await selectPage(sql, page.table, page)).json);
+}
+
+async function selectTotals(sql: SqlDriver) {
+  const totals = await firstRow<Omit<Manifest, 'columns'> & { revision: number }>(
+    sql,
+    `SELECT user_version AS schemaVersion, name AS shopName, jobPrefix, nextJobSeq, revision,
+       (SELECT count(*) FROM jobs) AS jobCount, (SELECT count(*) FROM photos) AS photoCount
+     FROM shop, backup_state, pragma_user_version`,
+  );
+  if (!totals) throw new Error('The shop is not set up');
+  return totals;
+}
+
+/**
+ * The shop's rows as they stand at one moment, compressed and in memory alone. The shop works on meanwhile: pages that
+ * it changes are read again, and only the last few of those in one turn. One snapshot at a time.
+ */
+export async function takeSnapshot(database: Database, onProgress: (fraction: number) => void) {
+  const tables = await database.read(describeBackedUpTables);
+  await database.write((session) => installWatch(session).then(() => takeChanges(session)));
+  const pagesOf = new Map<string, Page[]>();
+  for (const table of tables) {
+    pagesOf.set(table.name, await readTable(database, table, () => onProgress(pagesOf.size / tables.length)));
+  }
+  for (const page of await database.read((session) => findStale(session, pagesOf))) {
+    await database.read((session) => readAgain(session, page));
+  }
+  const { revision, ...totals } = await database.read(async (session) => {
+    for (const page of await findStale(session, pagesOf)) await readAgain(session, page);
+    return selectTotals(session);
+  });
+  const manifest: Manifest = { ...totals, columns: Object.fromEntries(tables.map((one) => [one.name, one.columns])) };
+  return { manifest, revision, pages: [...pagesOf.values()].flat() };
+}
