@@ -13,4 +13,5 @@ const checks = appSources()
 
 mkdirSync(join(root, '.cache'), { recursive: true });
 writeFileSync(join(root, '.cache/twins.ts'), [...checks, 'export {};\n'].join('\n'));
-run('tsc', ['-p', '.']);
+writeFileSync(join(root, '.cache/tsconfig.json'), JSON.stringify({ extends: '../tsconfig.json', files: ['twins.ts'] }));
+run('tsc', ['-p', '.cache']);
