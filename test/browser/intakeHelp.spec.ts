@@ -20,7 +20,7 @@ test('prefill never overwrites what was typed, and goes when the number changes'
   await shop.field('Name').fill('Sita Kumar');
   await shop.field('Phone').fill('+91 98765 43210');
   await shop.tap('Next', 'Dead');
-  await expect(shop.field('Model')).toHaveValue('iPhone 12');
+  await expect(shop.field('Model')).toHaveValue('');
   await shop.saveJob();
   await expect(shop.text('Sita Kumar')).toBeVisible();
   await shop.tap('Go back');
@@ -41,7 +41,7 @@ test('models and brands are suggested, the shop’s own first, and free text wor
     await shop.field('Model').fill(typed);
     await expect(suggestions.first()).toHaveText('Galaxy M31');
   }
-  await shop.tap('Other');
+  await shop.group('Maker').getByRole('button', { name: 'Other' }).click();
   await expect(shop.field('Brand')).toBeFocused();
   await expect(shop.group('Suggested makers').getByRole('button').first()).toHaveText('Karbonn');
   await shop.page.keyboard.type('Fairphone\n');

@@ -140,10 +140,11 @@ test.describe('Scan IMEI', () => {
     { EAN: PRODUCT, 'S/N': SERIAL, IMEI1: IMEI_1, IMEI2: IMEI_2 },
     { IMEI1: IMEI_1, IMEI2: IMEI_2, 'S/N': SERIAL, EAN: PRODUCT },
   ]) {
-    test(`takes the first IMEI from a box labelled ${Object.keys(label).join(', ')}`, async ({ openApp }) => {
+    test(`takes both IMEIs from a box labelled ${Object.keys(label).join(', ')}`, async ({ openApp }) => {
       const page = await scanIntoIntake(openApp, label);
 
-      await expect(page.getByRole('textbox', { name: 'IMEI' })).toHaveValue(IMEI_1);
+      await expect(page.getByRole('textbox', { name: 'IMEI', exact: true })).toHaveValue(IMEI_1);
+      await expect(page.getByRole('textbox', { name: 'Second IMEI' })).toHaveValue(IMEI_2);
       await expect(page.getByText('Valid IMEI')).toBeVisible();
       await expect.poll(() => cameraIsOn(page)).toBe(false);
     });
@@ -154,7 +155,7 @@ test.describe('Scan IMEI', () => {
 
     await expect(page.getByText(/not the IMEI/)).toBeVisible();
     await button(page, 'Type it instead').click();
-    await expect(page.getByRole('textbox', { name: 'IMEI' })).toBeFocused();
-    await expect(page.getByRole('textbox', { name: 'IMEI' })).toHaveValue('');
+    await expect(page.getByRole('textbox', { name: 'IMEI', exact: true })).toBeFocused();
+    await expect(page.getByRole('textbox', { name: 'IMEI', exact: true })).toHaveValue('');
   });
 });

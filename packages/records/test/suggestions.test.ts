@@ -1,3 +1,5 @@
+import { advanceOffers } from '@parchi/rules';
+
 import {
   changeStatus,
   correctIntake,
@@ -7,6 +9,7 @@ import {
   getFrequentProblems,
   getImeiHistory,
   getLastPrice,
+  getUsualAdvances,
   setEstimate,
 } from '../src';
 
@@ -88,4 +91,50 @@ test('the last charge is for the same model and problems, and never a cancelled,
   for (const other of [{ problem: 'Camera' }, { model: 'Galaxy M31s' }, { model: '' }]) {
     expect(await getLastPrice(database, { ...repair, ...other })).toBeNull();
   }
+});
+
+describe('the price of a broken screen', () => {
+  const CHARGED = { advance: 200000 };
+  test.each([
+    ['is a quote while its job is open and unpaid', [{}], { amount: 200000, charged: false }],
+    ['is a charge before any later quote', [CHARGED, { estimatedCost: 900 }], { amount: 200000, charged: true }],
+    ['shows through extra words', [{ problem: 'Fell from a bike, broken screen' }], { covering: null }],
+    ['shows through words in the same phrase', [{ problem: 'Broken screen at the top' }], { covering: null }],
+    [
+      'names a wider repair, and takes it last',
+      [{ estimatedCost: 900 }, { ...CHARGED, problem: 'Broken screen, mic not working' }],
+      { amount: 900 },
+    ],
+    ['says what else it covered', [{ problem: 'Broken screen, mic' }], { covering: 'Broken screen, mic' }],
+  ])('%s', async (_, jobs, price) => {
+    const { database, save } = await openTestShop();
+    for (const [index, job] of jobs.entries()) await save(`${index}`, job);
+    expect(await getLastPrice(database, intakeOf('new'))).toMatchObject(price);
+  });
+});
+
+test('the usual advances are those taken more than once, and common ones fill the row', async () => {
+  const { database, save } = await openTestShop();
+  expect(advanceOffers(await getUsualAdvances(database))).toEqual([20000, 50000, 100000]);
+  for (const [index, rupees] of [300, 300, 700, 2000, 2000, 100, 100, 100].entries()) {
+    await save(`${index}`, { advance: rupees * 100 });
+  }
+  expect(advanceOffers(await getUsualAdvances(database))).toEqual([10000, 30000, 50000]);
+});
+
+test.each([
+  ['868932036356090', ['both']],
+  ['35209900176148', ['short', 'both']],
+  ['3520990017614801', ['short', 'both']],
+  ['35209900176148101', ['short', 'both']],
+  ['352099001761499', []],
+  ['NXHS5SI0030421A1', ['serial']],
+  ['NXHS5SI0030421A2', []],
+])('%s finds the earlier jobs %j', async (imei, ids) => {
+  const { database, save } = await openTestShop();
+  await save('both', { imei: '352099001761481', imei2: '868932036356090' });
+  await save('short', { imei: '35209900176148' });
+  await save('serial', { imei: 'NXHS5SI0030421A1' });
+  const { jobs } = await getImeiHistory(database, { imeis: [imei], exceptJobId: 'new' });
+  expect(jobs.map(({ id }) => id)).toEqual(ids);
 });

@@ -36,7 +36,7 @@ export function Page({ title, subject, leading, actions, pinned, footer, list, c
   // One scroll view for every key: a new one would not know of a keyboard that is open already.
   const scroller = useRef<KeyboardAwareScrollViewRef>(null);
   useLayoutEffect(() => void scroller.current?.scrollTo({ y: 0, animated: false }), [contentKey]);
-  const { room, askForRoom, reveal } = useFieldRoom(scroller);
+  const { room, askForRoom, events } = useFieldRoom(scroller);
   return (
     <View style={[styles.page, !footer && { paddingBottom: bottom }]}>
       <View style={[styles.top, { paddingTop: top }]}>
@@ -67,8 +67,7 @@ export function Page({ title, subject, leading, actions, pinned, footer, list, c
         <KeyboardAwareScrollView
           ref={scroller}
           bottomOffset={footerHeight + room}
-          onLayout={reveal}
-          onContentSizeChange={reveal}
+          {...events}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.column, styles.content]}
         >

@@ -1,6 +1,8 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { camera } from '../support/nativeCamera';
+import { assureFocusedInputVisible, keyboard } from '../support/nativeKeyboard';
 import { shopDatabase } from '../support/nativeSqlite';
 import {
   beginIntake,
@@ -12,6 +14,7 @@ import {
   restart,
   rows,
   saveIntake,
+  settle,
   tap,
 } from '../support/phone';
 
@@ -67,6 +70,36 @@ test('each step’s first field asks for the keyboard as it appears', async () =
 
   await saveIntake();
   expect(asking()).toEqual(['Name']);
+});
+
+describe('with the keyboard over most of the window', () => {
+  beforeEach(() => void Object.assign(keyboard, { isVisible: true, height: Dimensions.get('window').height - 440 }));
+  afterEach(() => void Object.assign(keyboard, { isVisible: false, height: 0 }));
+
+  test('the device folds into the app bar, and a tap there brings its model back', async () => {
+    await launchShop({ jobs: [{}] });
+    await tap('New job');
+    await fill({ Phone: '3210' });
+    await tap('Ravi Kumar');
+    expect(screen.queryByLabelText('Model')).toBeNull();
+    expect(field('IMEI')).toBeOnTheScreen();
+
+    await tap('Change device: Apple iPhone 12');
+    expect(field('Model')).toHaveProp('autoFocus', true);
+  });
+
+  test('the focused field is kept in view as the page changes, until the operator scrolls', async () => {
+    await launchShop();
+    await tap('New job');
+    fireEvent(field('Phone'), 'focus');
+    fireEvent(field('Phone'), 'contentSizeChange');
+    expect(assureFocusedInputVisible).toHaveBeenCalledTimes(2);
+
+    fireEvent(field('Phone'), 'scrollBeginDrag');
+    fireEvent(field('Phone'), 'contentSizeChange');
+    await settle();
+    expect(assureFocusedInputVisible).toHaveBeenCalledTimes(2);
+  });
 });
 
 test('a draft comes back at its step after a restart', async () => {

@@ -21,13 +21,29 @@ async function holdUp(data) {
   await settle();
 }
 
-test('the IMEI scanner passes over the other codes on a box', async () => {
+test('the IMEI scanner passes over the other codes on a box, and takes both IMEIs one frame at a time', async () => {
   await launchShop();
   await beginIntake();
   await tap('Device', 'tab');
   await tap('Scan IMEI');
 
-  for (const code of ['8806090412345', 'R58N12ABCDE', '490154203237518']) await holdUp(code);
+  for (const code of ['8806090412345', 'R58N12ABCDE', '490154203237518', '356938035643809']) await holdUp(code);
+
+  expect(viewfinder()).toBeNull();
+  expect(field('IMEI')).toHaveDisplayValue('490154203237518');
+  expect(field('Second IMEI')).toHaveDisplayValue('356938035643809');
+});
+
+test('the scanner soon stops waiting for a second IMEI', async () => {
+  await launchShop();
+  await beginIntake();
+  await tap('Device', 'tab');
+  await tap('Scan IMEI');
+
+  await holdUp('490154203237518');
+  expectText(/Looking for a second IMEI/);
+  await settle();
+  await settle();
 
   expect(viewfinder()).toBeNull();
   expect(field('IMEI')).toHaveDisplayValue('490154203237518');
