@@ -1,5 +1,5 @@
 import { testFaults } from './faults/testFaults';
 
-describe.each(['save', 'payment', 'firstMigration', 'secondMigration'])('%s', (name) => {
+describe.each(['save', 'payment', 'refund', 'handover', 'firstMigration', 'secondMigration'])('%s', (name) => {
   testFaults(require.resolve('./faults/scenarios'), name);
 });

@@ -33,7 +33,7 @@ test('a sample shop is sound, varied and wholly in the past', async () => {
   expect(await getJobsLeft(database)).toBeNull();
 
   expect(await column('SELECT DISTINCT status FROM jobs ORDER BY 1')).toEqual(STATUSES.toSorted());
-  expect(await column('SELECT DISTINCT kind FROM payments ORDER BY 1')).toEqual(['advance', 'final', 'part']);
+  expect(await column('SELECT DISTINCT kind FROM payments ORDER BY 1')).toEqual(['advance', 'final', 'part', 'refund']);
   expect((await column('SELECT key FROM customers WHERE jobCount > 1')).length).toBeGreaterThan(200);
   expect((await column('SELECT DISTINCT model FROM jobs')).length).toBeGreaterThan(300);
   expect(await column('SELECT name FROM customers')).toContainEqual(expect.stringMatching(/\p{Script=Devanagari}/u));

@@ -3,7 +3,18 @@ import assert from 'node:assert/strict';
 import { blankDraft } from '@parchi/rules';
 import { writeSampleShop } from '@parchi/sample';
 
-import { addPayment, deleteJob, getDrafts, getJob, reservePhoto, saveJob, storeDrafts } from '../../src';
+import {
+  addPayment,
+  changeStatus,
+  deleteJob,
+  getDrafts,
+  getJob,
+  giveRefund,
+  handOver,
+  reservePhoto,
+  saveJob,
+  storeDrafts,
+} from '../../src';
 import { intakeOf, NOON } from '../support/testShop';
 import { WITH_TRIAL_MIGRATION } from '../support/trialMigration';
 
@@ -56,6 +67,41 @@ export const payment: Scenario = {
   },
   async check(database, happened) {
     assert.equal((await getJob(database, 'owing')).paid, happened ? 200000 : 0);
+  },
+};
+
+/** Leaves a cancelled job with 300 to be refunded. */
+async function prepareRefund(folder: string) {
+  await prepareShop(folder);
+  const site = openSite(folder, IDS.prepare);
+  const database = await site.open();
+  await addPayment(database, { jobId: 'owing', id: 'paid', amount: 50000, method: 'cash', paidAt: NOON, note: '' });
+  await changeStatus(database, { jobId: 'owing', to: 'cancelled', charge: 20000 });
+  await site.driver.exec('VACUUM');
+  site.close();
+}
+
+export const refund: Scenario = {
+  prepare: prepareRefund,
+  async act(site) {
+    const row = { id: 'back', amount: 50000, method: 'cash', paidAt: NOON, note: LONG_TEXT };
+    await giveRefund(await site.open(), { jobId: 'owing', ...row, price: 0 });
+  },
+  async check(database, happened) {
+    const { paid, estimatedCost } = await getJob(database, 'owing');
+    assert.deepEqual([paid, estimatedCost], happened ? [0, 0] : [50000, 20000]);
+  },
+};
+
+export const handover: Scenario = {
+  prepare: prepareRefund,
+  async act(site) {
+    const money = { id: 'back', amount: 30000, method: 'cash', direction: 'refund' };
+    await handOver(await site.open(), { jobId: 'owing', money, collectedBy: LONG_TEXT });
+  },
+  async check(database, happened) {
+    const { paid, returnedAt } = await getJob(database, 'owing');
+    assert.deepEqual([paid, returnedAt], happened ? [20000, NOON] : [50000, null]);
   },
 };
 

@@ -1,6 +1,7 @@
 import { DAY } from './testShop';
 
 const isClosed = ({ status }) => status === 'delivered' || status === 'cancelled';
+const sumOf = (rows) => rows.reduce((sum, { amount }) => sum + amount, 0);
 
 /** The shop's rules over a plain list, written without any of the app's code. */
 export class PaperRegister {
@@ -32,7 +33,33 @@ export class PaperRegister {
     return true;
   }
 
-  paidOn = (job) => [...job.payments.values()].reduce((sum, amount) => sum + amount, 0);
+  /** A refund is written as a negative amount. */
+  write(job, { id, amount, method, paidAt }, early = false) {
+    job.payments.set(id, { id, amount, method, paidAt, early });
+  }
+
+  paidOn = (job) => sumOf([...job.payments.values()]);
+
+  /** The kind of each row, by its id. */
+  kindsOn(job) {
+    const rows = [...job.payments.values()];
+    const owesAfter = (count) => sumOf(rows.slice(0, count)) < job.estimatedCost;
+    const final = owesAfter(rows.length) ? undefined : rows.findLast((_row, index) => owesAfter(index));
+    const advance = rows.find(({ early }) => early);
+    const kindOf = (row) =>
+      row.amount < 0 ? 'refund' : row === advance ? 'advance' : row === final ? 'final' : 'part';
+    return Object.fromEntries(rows.map((row) => [row.id, kindOf(row)]));
+  }
+
+  moneyOn(day) {
+    const midnight = new Date(day).setHours(0, 0, 0, 0);
+    const all = this.jobs.flatMap((job) => [...job.payments.values()]);
+    const rows = all.filter(({ paidAt }) => paidAt >= midnight && paidAt < new Date(day).setHours(24, 0, 0, 0));
+    const by = (method) => sumOf(rows.filter((row) => row.method === method));
+    const byMethod = { cash: by('cash'), upi: by('upi'), card: by('card'), other: by('other') };
+    const refunded = Math.abs(sumOf(rows.filter(({ amount }) => amount < 0)));
+    return { ids: rows.map(({ id }) => id).sort(), byMethod, refunded, total: sumOf(rows) };
+  }
 
   dueOn = (job) => (job.status === 'cancelled' ? 0 : Math.max(0, (job.estimatedCost ?? 0) - this.paidOn(job)));
 
@@ -45,6 +72,7 @@ export class PaperRegister {
       open: (job) => !isClosed(job),
       today: (job) => job.createdAt >= midnight,
       dues: (job) => this.dueOn(job) > 0,
+      not_returned: (job) => job.status === 'cancelled' && !job.returned,
       uncollected: (job) => job.status === 'ready' && now - job.movedAt >= 3 * DAY,
     };
     return this.jobs.filter(tests[filter] ?? ((job) => job.status === filter));

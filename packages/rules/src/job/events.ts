@@ -52,8 +52,13 @@ export interface StoredEvent {
   id: string;
   at: Instant;
   kind: EventKind;
-  detail: unknown;
+  detail: object;
 }
 
-export const parseStoredEvent = ({ detail, ...entry }: StoredEvent) =>
-  ({ ...entry, ...withDefaults(EVENT_DETAILS[entry.kind], detail) }) as LogEntry;
+const defaultsByKind: Partial<Record<EventKind, object>> = {};
+
+/** Entries only ever gain parts, so they are not validated again, which took most of the time to open a long job. */
+export function parseStoredEvent({ detail, ...entry }: StoredEvent) {
+  const defaults = (defaultsByKind[entry.kind] ??= withDefaults(EVENT_DETAILS[entry.kind], {}));
+  return { ...entry, ...defaults, ...detail } as LogEntry;
+}

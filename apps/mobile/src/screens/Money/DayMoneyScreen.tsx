@@ -26,11 +26,11 @@ export function DayMoneyScreen() {
 
   const stepper = data && (
     <View style={styles.stepper}>
-      <IconButton label={t('Previous day')} icon="chevron-left" onPress={() => step(-1)} />
+      <IconButton label={t('Previous day')} icon="arrow-left" onPress={() => step(-1)} />
       <Text role="heading" aria-level={2} aria-live="polite" kind="strong">
         {formatDate(data.day)}
       </Text>
-      <IconButton label={t('Next day')} icon="chevron-right" disabled={chosen === null} onPress={() => step(1)} />
+      <IconButton label={t('Next day')} icon="arrow-right" disabled={chosen === null} onPress={() => step(1)} />
     </View>
   );
 

@@ -1,5 +1,5 @@
 import { type Approval, approvalOf, describeAnswer, formatMoney, type Job, type Paise, t } from '@parchi/rules';
-import { Button, Notice } from '@parchi/widgets';
+import { Button, HStack, Notice } from '@parchi/widgets';
 
 import { useAction } from '../../../hooks/useAction';
 import { useStatusChange } from '../../../sheets/money/useStatusChange';
@@ -32,11 +32,16 @@ export function ApprovalNotice({ job }: { job: Job }) {
   if (!approval || price === null) return null;
   const { state } = approval;
   return (
-    <Notice tone={TONES[state]} text={describe(approval, price)}>
-      {state !== 'approved' && <Button look="plain" label={t('Approved')} onPress={() => answer(true, price)} />}
-      {state !== 'approved' && state !== 'declined' && (
-        <Button look="plain" tone="danger" label={t('Declined')} onPress={() => answer(false, price)} />
+    <>
+      <Notice tone={TONES[state]} text={describe(approval, price)} />
+      {state !== 'approved' && (
+        <HStack>
+          <Button label={t('Approved')} icon="check" tone="good" grow onPress={() => answer(true, price)} />
+          {state !== 'declined' && (
+            <Button label={t('Declined')} icon="close" tone="danger" grow onPress={() => answer(false, price)} />
+          )}
+        </HStack>
       )}
-    </Notice>
+    </>
   );
 }

@@ -30,7 +30,7 @@ export function JobMenu({ job }: { job: Job }) {
   const remove = useAction(t('The job was not deleted'), async () => {
     const text = [
       job.payments.length > 0 &&
-        t('Its payments and refunds, {amount} in all, leave the totals of their days.', {
+        t('Its payments, {amount} after any refunds, will leave the daily money totals.', {
           amount: formatMoney(job.paid),
         }),
       t('Its photos, payments and log go with it, for good. Its number is never used again.'),

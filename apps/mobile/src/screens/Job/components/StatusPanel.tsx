@@ -63,13 +63,10 @@ export function StatusPanel({ job }: { job: Job }) {
         </Text>
       )}
       <ApprovalNotice job={job} />
-      {awaitsReturn(job) && (
-        <Notice tone="warning" icon="store-outline" text={t('Still in the shop')}>
-          <Button look="plain" label={t('Device returned')} onPress={() => move('returned')} />
-        </Notice>
-      )}
+      {awaitsReturn(job) && <Notice tone="warning" icon="store-outline" text={t('Still in the shop')} />}
       <HStack>
         {choices.length > 0 && <Button label={t('Change status')} grow onPress={move} />}
+        {awaitsReturn(job) && <Button label={t('Device returned')} grow onPress={() => move('returned')} />}
         {isOpen(job.status) && <Button label={t('Mark delivered')} grow onPress={() => move('delivered')} />}
       </HStack>
     </Card>
