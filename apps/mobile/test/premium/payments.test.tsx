@@ -2,16 +2,25 @@ import NetInfo from '@react-native-community/netinfo';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 
+import { BackendError } from '@parchi/backend';
 import { getJobsLeft, getPremium } from '@parchi/records';
 import { Presenter } from '@parchi/widgets';
 
 // eslint-disable-next-line import/order -- its mocks must be in place before the store is loaded
 import { foreground, freshServer, openPhone, reconnect } from './standIns';
 import { Checkout } from '../../src/screens/Premium/components/Checkout';
-import { followPremium, loadPlanOffers, startPayment, syncPremium } from '../../src/store/premium';
+import { followPremium } from '../../src/store/followPremium';
+import { checkBeforeSale, loadPlanOffers, startPayment } from '../../src/store/premium';
+import { syncPremium } from '../../src/store/premiumSync';
+import { lookUpCode, switchToCode } from '../../src/store/recoveryCode';
+import { backupStore } from '../../src/store/server';
 import { dropServerTask } from '../../src/store/serverTasks';
 
-let blobs, gateway, phone;
+// Only the tests' own events set off a try.
+jest.mock('../../src/store/backOff', () => ({ backOff: () => 600_000 }));
+
+let blobs, gateway, phone, stopFollowing;
+afterEach(() => stopFollowing?.());
 beforeEach(async () => {
   ({ blobs, gateway } = freshServer());
   blobs.grant = null;
@@ -27,7 +36,7 @@ test('NetInfo is told never to probe a host', () => {
 });
 
 test('a phone that never began a payment tells the server nothing', async () => {
-  const account = jest.spyOn(require('../../src/store/server').backupStore, 'account');
+  const account = jest.spyOn(backupStore, 'account');
   await phone.dispatch(syncPremium('everything'));
   expect([account.mock.calls, gateway.asked]).toEqual([[], []]);
 });
@@ -36,7 +45,8 @@ test('a payment stays pending through a restart and a timeout, and is asked afte
   await phone.dispatch(startPayment('yearly', 'qr'));
   gateway.script = ['timeout', 'pending', 'success'];
   phone = await openPhone(phone.name);
-  followPremium(phone.store);
+  await phone.driver.exec('UPDATE purchases SET startedAt = 0');
+  stopFollowing = followPremium(phone.store);
   await until(() => expect(gateway.asked).toEqual(['TXN1']));
   foreground();
   await until(() => expect(gateway.asked).toHaveLength(2));
@@ -80,6 +90,43 @@ test('a payment begun offline starts once on reconnection, unless it was cancell
     expect([await started, phone.task('payment')]).toEqual([cancelled ? undefined : 'TXN1', undefined]);
   }
   expect(gateway.started).toHaveLength(1);
+});
+
+test('a check says that the server is out of reach, but a failure on this phone is thrown', async () => {
+  await phone.dispatch(startPayment('yearly', 'qr'));
+  await phone.dispatch(switchToCode({ code: 'OLD', grant: YEAR }));
+  blobs.grant = YEAR;
+  jest.spyOn(backupStore, 'account').mockRejectedValueOnce(new BackendError('unreachable'));
+  expect(await phone.dispatch(syncPremium('everything'))).toBe(false);
+  expect(phone.getState().premiumCheck.unanswered).toBe('Needs internet');
+
+  await phone.driver.exec("CREATE TRIGGER broken BEFORE UPDATE ON entitlement BEGIN SELECT RAISE(FAIL, 'disk'); END");
+  jest.spyOn(backupStore, 'account').mockRejectedValueOnce(new BackendError('unreachable'));
+  await expect(phone.dispatch(syncPremium('everything'))).rejects.toThrow('disk');
+});
+
+test('looking up a code changes nothing, and a payment that the server does not know holds up no change', async () => {
+  await phone.dispatch(startPayment('yearly', 'qr'));
+  const before = await getPremium(phone.database);
+  blobs.grant = YEAR;
+  const found = await phone.dispatch(lookUpCode('OLD'));
+  expect([await getPremium(phone.database), gateway.started[0].code]).toEqual([before, before.code]);
+
+  gateway.move = gateway.status = () => Promise.reject(new BackendError('not_found'));
+  await phone.dispatch(switchToCode(found));
+  expect(await phone.dispatch(syncPremium('everything'))).toBe(true);
+  expect(await getPremium(phone.database)).toMatchObject({ code: 'OLD', active: true });
+  expect(phone.getState().premiumCheck.unknown).toEqual(['TXN1']);
+});
+
+test('nothing is sold to a shop that has paid until the server has told of its renewal', async () => {
+  await phone.dispatch(switchToCode({ code: 'OLD', grant: { ...YEAR, validUntil: 1, renews: true } }));
+  Object.assign(blobs, { grant: { ...YEAR, renews: true }, fault: 500 });
+  const checked = phone.dispatch(checkBeforeSale());
+  await until(() => expect(phone.task('payment')?.phase).toBe('offline'));
+  blobs.fault = null;
+  reconnect();
+  expect(await checked).toMatchObject({ active: true });
 });
 
 test('the paywall lists only the apps that can complete the chosen plan, and always the QR', async () => {
