@@ -51,7 +51,7 @@ export const fetchPremium =
     async function syncCode(code: string) {
       const statuses = (await Promise.all(unsettled.filter((one) => one.code === code).map(newsOf))).flat();
       if (scope === 'payments' && statuses.length === 0) return;
-      const { grant, premium, receipts } = await backupStore.account(code);
+      const { grant, premium, receipts } = await backupStore.account(code, signal);
       await records.settlePurchases(database, { code, grant, premium, receipts, statuses });
       dispatch(premiumChanged());
       const clockIsAhead = premium && (grant?.validUntil ?? Infinity) <= Date.now();

@@ -12,8 +12,8 @@ export type FoundCode = Account & { code: string };
 
 /** Changes nothing, on this phone or on the server. */
 export const lookUpCode = (code: string): Thunk<Promise<FoundCode | undefined>> =>
-  runServerTask('lookup', async () => {
-    const account = await backupStore.account(code);
+  runServerTask('lookup', async ({ signal }) => {
+    const account = await backupStore.account(code, signal);
     if (account.grant || account.pending || account.backups.length > 0) return { ...account, code };
     throw new Refusal(
       t('No purchase or backup is stored under this recovery code. If you have written down another, try that one.'),

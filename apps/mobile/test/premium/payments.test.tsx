@@ -2,12 +2,12 @@ import NetInfo from '@react-native-community/netinfo';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 
+// eslint-disable-next-line import/order -- its mocks must be in place before the store is loaded
+import { foreground, freshServer, openPhone, reconnect } from './standIns';
 import { BackendError } from '@parchi/backend';
 import { getJobsLeft, getPremium } from '@parchi/records';
 import { Presenter } from '@parchi/widgets';
 
-// eslint-disable-next-line import/order -- its mocks must be in place before the store is loaded
-import { foreground, freshServer, openPhone, reconnect } from './standIns';
 import { Checkout } from '../../src/screens/Premium/components/Checkout';
 import { followPremium } from '../../src/store/followPremium';
 import { checkBeforeSale, loadPlanOffers, startPayment } from '../../src/store/premium';
