@@ -80,6 +80,10 @@ test('a lookup tells of an unknown code, a pending payment and an ended plan, ea
 
   await lookUp(page, await otherCode(backend));
   await expect(page.getByText('A payment is pending.')).toBeVisible();
+  await button(page, 'Use this code on this phone').click();
+  await button(page, 'See plans').click();
+  await expect(page.getByText('A payment that was begun on another phone is pending.')).toBeVisible();
+  await button(page, 'Go back').click();
   await button(page, 'Enter another code').click();
   await page.getByRole('textbox').fill(await otherCode(backend, new Date('2024-01-10T12:00')));
   await button(page, 'Find backups').click();

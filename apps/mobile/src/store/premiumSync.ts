@@ -49,16 +49,17 @@ export const fetchPremium =
       return status && status !== before ? [{ txnId, status }] : [];
     }
     async function syncCode(code: string) {
-      const statuses = (await Promise.all(unsettled.filter((one) => one.code === code).map(newsOf))).flat();
+      const begunHere = unsettled.filter((purchase) => purchase.code === code);
+      const statuses = (await Promise.all(begunHere.map(newsOf))).flat();
       if (scope === 'payments' && statuses.length === 0) return;
-      const { grant, premium, receipts } = await backupStore.account(code, signal);
+      const { grant, premium, pending, receipts } = await backupStore.account(code, signal);
       await records.settlePurchases(database, { code, grant, premium, receipts, statuses });
       dispatch(premiumChanged());
       const clockIsAhead = premium && (grant?.validUntil ?? Infinity) <= Date.now();
-      if (code === codes[0]) dispatch(checked({ clockIsAhead }));
+      if (code === codes[0]) dispatch(checked({ clockIsAhead, pendingElsewhere: pending && begunHere.length === 0 }));
     }
     await finishAll(codes.map(syncCode));
-    dispatch(checked({ unknown, unanswered: undefined, failure: undefined }));
+    dispatch(checked({ unknown, unanswered: false, failure: undefined }));
   };
 
 /** The same, for a check that nobody waits on. Gives whether the server answered, and throws only this phone's errors. */
@@ -70,7 +71,7 @@ export const syncPremium =
       return true;
     } catch (error) {
       if (!(error instanceof BackendError)) throw error;
-      dispatch(checked({ unanswered: error.message }));
+      dispatch(checked({ unanswered: true, clockIsAhead: false, pendingElsewhere: false }));
       return false;
     }
   };

@@ -98,7 +98,7 @@ test('a check says that the server is out of reach, but a failure on this phone 
   blobs.grant = YEAR;
   jest.spyOn(backupStore, 'account').mockRejectedValueOnce(new BackendError('unreachable'));
   expect(await phone.dispatch(syncPremium('everything'))).toBe(false);
-  expect(phone.getState().premiumCheck.unanswered).toBe('Needs internet');
+  expect(phone.getState().premiumCheck.unanswered).toBe(true);
 
   await phone.driver.exec("CREATE TRIGGER broken BEFORE UPDATE ON entitlement BEGIN SELECT RAISE(FAIL, 'disk'); END");
   jest.spyOn(backupStore, 'account').mockRejectedValueOnce(new BackendError('unreachable'));

@@ -9,7 +9,7 @@ import { type BlobFolder, hasCode } from './blobFolder';
 import type { Database } from './database';
 import type { Ledger } from './ledger';
 import type { Photos } from './photos';
-import { receiveRecords, type ReceivedRecords } from './receiveRecords';
+import { type ReceivedRecords, receiveRecords } from './receiveRecords';
 import { backupsToKeep, type Dated } from './retention';
 
 /** A backup of format 1 holds its photos, so a shop's files together may be this many times the limit. */

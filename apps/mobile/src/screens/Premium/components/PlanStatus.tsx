@@ -8,7 +8,7 @@ import { useAppSelector } from '../../../store/store';
 
 export function PlanStatus({ premium: { grant, active } }: { premium: Premium }) {
   const { data: jobsLeft } = recordsApi.useJobsLeftQuery();
-  const { unanswered, clockIsAhead } = useAppSelector(({ premiumCheck }) => premiumCheck);
+  const { unanswered, clockIsAhead, pendingElsewhere } = useAppSelector(({ premiumCheck }) => premiumCheck);
   const end = grant?.validUntil && formatDate(grant.validUntil);
 
   if (grant && active) {
@@ -46,6 +46,14 @@ export function PlanStatus({ premium: { grant, active } }: { premium: Premium })
       {grant?.renews && end ? (
         <Text>{t('Premium was paid until {end}. It comes back when the bank confirms the renewal.', { end })}</Text>
       ) : null}
+      {pendingElsewhere && (
+        <Notice
+          tone="warning"
+          text={t(
+            'A payment that was begun on another phone is pending. If you paid it, wait for it instead of paying twice.',
+          )}
+        />
+      )}
       {grant && unanswered ? (
         <Notice tone="warning" icon="wifi-off" text={t('The server could not be asked about a newer payment.')} />
       ) : null}
