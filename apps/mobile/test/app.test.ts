@@ -7,6 +7,7 @@ describe('intake', () => void require('./flows/intake'));
 describe('photos', () => void require('./flows/photos'));
 describe('scanner', () => void require('./flows/scanner'));
 describe('messages', () => void require('./flows/messages'));
+describe('handover', () => void require('./flows/handover'));
 describe('payment date', () => void require('./flows/paymentDate'));
 describe('promised day', () => void require('./flows/promisedDay'));
 describe('sheets', () => void require('./flows/sheets'));
