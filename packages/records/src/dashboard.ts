@@ -11,12 +11,11 @@ export const getDashboard = reading(async (session) => {
     const query = `SELECT ${measure} AS figure FROM ${table} WHERE ${condition}`;
     return (await firstRow<{ figure: number | null }>(session, query, params))?.figure ?? 0;
   };
-  const [open, ready, today, dues, uncollected] = await Promise.all([
+  const [open, ready, today, dues] = await Promise.all([
     figure('open'),
     figure('ready'),
     figure('today'),
     figure('dues', `sum(estimatedCost - ${PAID})`),
-    figure('uncollected'),
   ]);
-  return { open, ready, today, dues, uncollected };
+  return { open, ready, today, dues };
 });

@@ -1,4 +1,4 @@
-// All that can be worked out from the jobs again: search text, habits, repair keys, kinds of payment and marks.
+// All that can be worked out from the jobs again: search text, habits, repair keys, kinds of payment, marks and reminders.
 import { amountDue, type JobAmounts, type JobFields, repairKey } from '@parchi/rules';
 
 import type { SqlDriver } from './database/driver';
@@ -6,8 +6,10 @@ import { jsonRows } from './database/jsonRows';
 import type { OnProgress } from './database/migrations';
 import { firstRow } from './database/session';
 import { countHabits } from './habits';
+import { selectSchedule } from './jobs/jobReminders';
 import { storePaymentKinds } from './jobs/paymentKinds';
 import { FIELD_VALUES, jsonObjectOf, PAID } from './jobs/selectJob';
+import { storeReminders } from './reminders';
 import { indexAllNames } from './search/nameIndex';
 import { indexSegment } from './search/searchIndex';
 import { SEGMENT } from './search/sieve';
@@ -16,7 +18,7 @@ import { SEGMENT } from './search/sieve';
 export type JobFacts = JobFields & JobAmounts & { key: number; jobNumber: string };
 
 /** The tables that a rebuild fills from nothing. */
-export const DERIVED_TABLES = ['job_search', 'search_sieve', 'customer_names', 'present_names', 'habits'];
+export const DERIVED_TABLES = ['job_search', 'search_sieve', 'customer_names', 'present_names', 'habits', 'reminders'];
 
 /** The derived columns of the jobs table. */
 export const derivedColumns = (job: Omit<JobFacts, 'key' | 'jobNumber'>) => ({
@@ -56,6 +58,7 @@ export async function rebuildDerived(sql: SqlDriver, onProgress?: OnProgress) {
     await storePaymentKinds(sql, first, first + SEGMENT - 1);
     await indexSegment(sql, first / SEGMENT, jobs, lastKey);
     await countHabits(sql, jobs, 1);
+    await storeReminders(sql, await selectSchedule(sql, first, first + SEGMENT - 1));
     onProgress?.(Math.min(1, (first + SEGMENT) / (lastKey + 1)));
   }
 }

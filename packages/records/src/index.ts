@@ -53,3 +53,4 @@ export { getLastPrice, getUsualAdvances } from './prices';
 export { createQueue } from './queue';
 export type { Notifier } from './reminders';
 export { getShop, setTemplate, setUpShop, updateShop } from './shop';
+export { countToTell, type DueReminder, listToTell } from './toTell';

@@ -7,11 +7,23 @@ export interface Notifier {
   cancel(id: string): Promise<void>;
 }
 
-/** Keeps reminders in the database, where the dashboard reads them. It needs no permission and no network. */
+export interface Scheduled {
+  id: string;
+  at: Instant;
+  text: string;
+}
+
+export async function storeReminders(sql: SqlDriver, reminders: Scheduled[]) {
+  await sql.all(
+    `INSERT OR REPLACE INTO reminders (id, at, text)
+     SELECT value ->> 'id', value ->> 'at', value ->> 'text' FROM json_each(?)`,
+    [JSON.stringify(reminders)],
+  );
+}
+
+/** Keeps reminders in the database, where To tell reads them. It needs no permission and no network. */
 export const storedNotifier = (sql: SqlDriver): Notifier => ({
-  async schedule(id, at, text) {
-    await sql.all('INSERT OR REPLACE INTO reminders (id, at, text) VALUES (?, ?, ?)', [id, at, text]);
-  },
+  schedule: (id, at, text) => storeReminders(sql, [{ id, at, text }]),
   async cancel(id) {
     await sql.all('DELETE FROM reminders WHERE id = ?', [id]);
   },

@@ -6,7 +6,7 @@ import { DAY, listIds, openTestShop } from './support/testShop';
 
 test('a new shop shows zeros', async () => {
   const { database } = await openTestShop();
-  expect(await getDashboard(database)).toEqual({ open: 0, ready: 0, today: 0, dues: 0, uncollected: 0 });
+  expect(await getDashboard(database)).toEqual({ open: 0, ready: 0, today: 0, dues: 0 });
 });
 
 test('each tile opens exactly the jobs that it counts', async () => {
@@ -20,7 +20,7 @@ test('each tile opens exactly the jobs that it counts', async () => {
   await save('paid', { advance: 200000 });
   await save('overpaid', { advance: 900000 });
 
-  expect(await getDashboard(database)).toEqual({ open: 6, ready: 1, today: 3, dues: 600000, uncollected: 0 });
+  expect(await getDashboard(database)).toEqual({ open: 6, ready: 1, today: 3, dues: 600000 });
   expect(await listIds(database, 'open')).toEqual([
     'overpaid',
     'paid',

@@ -18,6 +18,8 @@ const ACTIONS = [
   ['getShop'],
   ['getJobsLeft'],
   ['getDashboard'],
+  ['countToTell'],
+  ['listToTell', null],
   ['matchCustomers', '9999'],
   ['matchCustomers', '99999 99999'],
   ['listCustomers', null],

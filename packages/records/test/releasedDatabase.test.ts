@@ -75,7 +75,11 @@ describe('a database from release 1.0', () => {
   });
 
   test('gives the same tiles, searches and suggestions', async () => {
-    expect(await records.getDashboard(database)).toEqual({ open: 2, ready: 1, today: 0, dues: 130050, uncollected: 1 });
+    expect(await records.getDashboard(database)).toEqual({ open: 2, ready: 1, today: 0, dues: 130050 });
+    expect(await listIds(database, 'uncollected')).toEqual(['first']);
+    expect((await records.listToTell(database, null)).reminders).toMatchObject([
+      { kind: 'collect', job: { id: 'first' } },
+    ]);
     for (const typed of ['emile', 'राम', '98765', '8123', '4901542', 'job-00001']) {
       expect(await listIds(database, 'all', typed)).toEqual(['first']);
     }

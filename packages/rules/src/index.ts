@@ -40,6 +40,7 @@ export * from './job/warranty';
 export * from './jobCard';
 export * from './labels';
 export * from './messages';
+export * from './messages/reminders';
 export * from './model';
 export * from './plan';
 export * from './refusal';

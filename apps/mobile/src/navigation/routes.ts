@@ -17,6 +17,7 @@ export type StackParams = {
   EditIntake: { jobId: string };
   Job: { jobId: string };
   Scan: undefined;
+  ToTell: undefined;
   DayMoney: undefined;
   ShopDetails: undefined;
   ChecklistLabels: undefined;

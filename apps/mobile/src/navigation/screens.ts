@@ -21,6 +21,7 @@ import { ShopDetailsScreen } from '../screens/Settings/ShopDetailsScreen';
 import { TemplateScreen } from '../screens/Settings/TemplateScreen';
 import { WarrantyScreen } from '../screens/Settings/WarrantyScreen';
 import { SetupScreen } from '../screens/Setup/SetupScreen';
+import { ToTellScreen } from '../screens/ToTell/ToTellScreen';
 
 import type { DrawerParams, ScreenProps, StackParams } from './routes';
 
@@ -53,6 +54,7 @@ export const STACK_SCREENS: { [Name in Exclude<keyof StackParams, 'Home'>]: Stac
   Job: { path: 'jobs/:jobId', component: JobScreen },
   EditIntake: { path: 'jobs/:jobId/edit', component: EditIntakeScreen },
   Scan: { path: 'scan', component: ScanScreen },
+  ToTell: { path: 'tell', component: ToTellScreen },
   DayMoney: { path: 'money', component: DayMoneyScreen },
   ShopDetails: { path: 'settings/shop', component: ShopDetailsScreen },
   ChecklistLabels: { path: 'settings/checklist', component: ChecklistLabelsScreen },

@@ -5,6 +5,7 @@ import * as records from '@parchi/records';
 import { newestFirst, perform, reads, TAGS, writes } from './endpoints';
 import type { Failure } from './failure';
 
+type ReminderPage = Awaited<ReturnType<typeof records.listToTell>>;
 type JobPage = Awaited<ReturnType<typeof records.listJobs>>;
 type CustomerPage = Awaited<ReturnType<typeof records.listCustomers>>;
 
@@ -37,6 +38,7 @@ export const recordsApi = createApi({
     dashboard: build.query(reads(records.getDashboard, 'Jobs', 'Clock')),
     takenToday: build.query(reads(records.getTakenToday, 'Jobs', 'Clock')),
     dayMoney: build.query(reads(records.getDayMoney, 'Jobs', 'Clock')),
+    toTellCount: build.query(reads(records.countToTell, 'Jobs', 'Clock')),
     job: build.query(reads(records.getJob, 'Job')),
     companions: build.query(reads(records.getCompanions, 'Jobs')),
     jobByNumber: build.query(reads(records.findJobByNumber, 'Jobs')),
@@ -62,6 +64,11 @@ export const recordsApi = createApi({
       infiniteQueryOptions: newestFirst,
       queryFn: ({ pageParam }, api) => perform(records.listCustomers)(pageParam, api),
       providesTags: ['Jobs'],
+    }),
+    toTell: build.infiniteQuery<ReminderPage, void, string | null>({
+      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: ({ next }) => next ?? undefined },
+      queryFn: ({ pageParam }, api) => perform(records.listToTell)(pageParam, api),
+      providesTags: ['Jobs', 'Clock'],
     }),
 
     setUpShop: build.mutation(writes(records.setUpShop, 'Shop')),

@@ -4,6 +4,7 @@ import { writing } from '../database/operation';
 import { insertRows, type Session, updateRow } from '../database/session';
 import { selectJobFacts, storeDerivedColumns } from '../derived';
 
+import { reschedule, selectSchedule } from './jobReminders';
 import { eraseLockOnceLeft } from './locks';
 import { type KeyedSummary, missingJob, selectSummaries } from './selectJob';
 
@@ -22,13 +23,15 @@ export const logEvents = (session: Session, job: number, events: JobEvent[]) =>
 
 type Outcome = Promise<'unchanged' | void>;
 
-/** Every change to a saved job passes here, so that its time, its derived columns and its lock always follow. */
+/** Every change to a saved job passes here, so that its time, its derived columns, reminders and lock always follow. */
 export async function changeJob(session: Session, jobId: string, change: (job: KeyedSummary) => Outcome) {
   const [job] = await selectSummaries(session, 'jobs WHERE id = ?', [jobId]);
   if (!job) throw missingJob();
+  const reminders = await selectSchedule(session, job.key, job.key);
   if ((await change(job)) === 'unchanged') return;
   await updateRow(session, 'jobs', job.key, { updatedAt: session.now });
   await storeDerivedColumns(session, await selectJobFacts(session, job.key, job.key));
+  await reschedule(session, reminders, await selectSchedule(session, job.key, job.key));
   await eraseLockOnceLeft(session, job.key);
 }
 

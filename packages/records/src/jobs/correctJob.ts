@@ -49,7 +49,6 @@ export const deleteJob = changingJob<{ jobId: string }>(async (session, job) => 
   await countHabits(session, await selectJobFacts(session, job.key, job.key), -1);
   await dropDraft(session, job.id);
   await eraseLock(session, job.key);
-  await session.notifier.cancel(job.id);
   const deleted = await session.all<{ customer: number }>('DELETE FROM jobs WHERE key = ? RETURNING customer', [
     job.key,
   ]);

@@ -1,4 +1,11 @@
-import { daysAfter, type Instant, type JobFilter, lastMidnight, OPEN_STATUSES } from '@parchi/rules';
+import {
+  daysAfter,
+  type Instant,
+  type JobFilter,
+  lastMidnight,
+  OPEN_STATUSES,
+  UNCOLLECTED_AFTER_DAYS,
+} from '@parchi/rules';
 
 import type { SqlValue } from '../database/driver';
 import { marks } from '../database/session';
@@ -9,6 +16,8 @@ interface Selection {
   condition: string;
   params: SqlValue[];
 }
+
+const STATUS_SINCE = `(SELECT at FROM job_events WHERE job = jobs.key AND kind = 'status' ORDER BY key DESC LIMIT 1)`;
 
 const select = (index: string, condition: string, ...params: SqlValue[]): Selection => ({
   table: `jobs INDEXED BY ${index}`,
@@ -31,7 +40,11 @@ export function selectionOf(filter: JobFilter, now: Instant): Selection {
     case 'dues':
       return select('jobs_owing', 'owing');
     case 'uncollected':
-      return select('jobs_by_status', `status = 'ready' AND id IN (SELECT id FROM reminders WHERE at <= ?)`, now);
+      return select(
+        'jobs_by_status',
+        `status = 'ready' AND ${STATUS_SINCE} < ?`,
+        daysAfter(today, 1 - UNCOLLECTED_AFTER_DAYS),
+      );
     case 'not_returned':
       return select('jobs_not_returned', `status = 'cancelled' AND returnedAt IS NULL`);
     default:

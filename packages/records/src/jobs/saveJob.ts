@@ -21,6 +21,7 @@ import { creationTime } from './intakeDay';
 import { formKeyFor } from './intakeForm';
 import { intakeColumns, storeIntakeParts } from './intakeParts';
 import { customerKeyFor, followJobs } from './jobCustomer';
+import { reschedule, scheduleOf } from './jobReminders';
 import { addLock } from './locks';
 
 /** Takes a device in. Saving the same intake again changes nothing. */
@@ -55,6 +56,11 @@ export const saveJob = writing(async (session, intake: Intake) => {
   ]);
   await storeIntakeParts(session, facts, intake);
   await addLock(session, key, intake.lock);
+  await reschedule(
+    session,
+    [],
+    scheduleOf({ ...facts, told: false, approvalAskedAt: null, returnedAt: null, log: [] }),
+  );
   await followJobs(session, customer, 1);
   await addName(session, customer, intake.name);
   if (paid > 0) {

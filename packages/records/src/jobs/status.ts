@@ -1,15 +1,4 @@
-import {
-  daysAfter,
-  deviceTitle,
-  isOpen,
-  type Paise,
-  Refusal,
-  STAGE_LABELS,
-  type Status,
-  statusRoute,
-  t,
-  UNCOLLECTED_AFTER_DAYS,
-} from '@parchi/rules';
+import { isOpen, type Paise, Refusal, STAGE_LABELS, type Status, statusRoute, t } from '@parchi/rules';
 
 import { type Session, updateRow } from '../database/session';
 import { requireShop } from '../shop';
@@ -43,12 +32,6 @@ export async function moveJob(session: Session, job: KeyedSummary, to: Status, c
       ...(step === to && collectedBy && { collectedBy }),
     })),
   );
-
-  if (job.status === 'ready') await session.notifier.cancel(job.id);
-  if (to === 'ready') {
-    const text = `${deviceTitle(job)} (${job.jobNumber})`;
-    await session.notifier.schedule(job.id, daysAfter(session.now, UNCOLLECTED_AFTER_DAYS), text);
-  }
 }
 
 interface StatusChange {

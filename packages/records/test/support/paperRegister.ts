@@ -73,13 +73,13 @@ export class PaperRegister {
       today: (job) => job.createdAt >= midnight,
       dues: (job) => this.dueOn(job) > 0,
       not_returned: (job) => job.status === 'cancelled' && !job.returned,
-      uncollected: (job) => job.status === 'ready' && now - job.movedAt >= 3 * DAY,
+      uncollected: (job) => job.status === 'ready' && job.movedAt < midnight - 2 * DAY,
     };
     return this.jobs.filter(tests[filter] ?? ((job) => job.status === filter));
   }
 
   tiles(now) {
-    const counts = ['open', 'ready', 'today', 'uncollected'].map((filter) => [filter, this.list(filter, now).length]);
+    const counts = ['open', 'ready', 'today'].map((filter) => [filter, this.list(filter, now).length]);
     return { ...Object.fromEntries(counts), dues: this.duesOf(this.jobs) };
   }
 

@@ -5,12 +5,11 @@ import { approvalOf } from '../job/approval';
 import { amountDue } from '../job/balance';
 import type { LogEntry } from '../job/events';
 import { lastChangeOf } from '../job/log';
-import { awaitsReturn, isOpen, UNCOLLECTED_AFTER_DAYS } from '../job/status';
+import { awaitsReturn, isOpen } from '../job/status';
 import { type Instant, type Job, type MessageKind, STAGES, type Status } from '../model';
 import { isLate, isUnfinished } from '../register/days';
 
-export const OWING_AFTER_DAYS = 7;
-export const REMINDER_REST_DAYS = 3;
+import { type Reminder, remindersOf, waitsOf } from './reminders';
 
 export const daysInStatus = ({ log }: Pick<Job, 'log'>, now: Instant) =>
   differenceInCalendarDays(now, lastChangeOf(log, 'status') ?? now);
@@ -55,25 +54,16 @@ function priceNews(job: Job): MessageKind | null {
   return isOpen(status) && price > 0 && needsConsent ? 'approval' : 'estimate';
 }
 
-/** The chase that the passing of time calls for. A customer who was never told that it is ready hears that first. */
-function reminderFor(job: Job, now: Instant): MessageKind | null {
-  const days = daysInStatus(job, now);
-  if (awaitsCollection(job)) return job.told && days >= UNCOLLECTED_AFTER_DAYS ? 'collect' : null;
-  if (leftOwing(job)) return days >= OWING_AFTER_DAYS ? 'payment' : null;
-  const justTakenIn = job.status === 'received' && !job.told && days === 0;
-  return isLate(job, now) && !justTakenIn ? 'late' : null;
-}
-
-function isResting({ log }: Job, reminder: MessageKind, now: Instant) {
-  const last = log.filter((entry) => (entry.kind === 'message' ? entry.about === reminder : isContact(entry))).at(-1);
-  return last !== undefined && differenceInCalendarDays(now, last.at) < REMINDER_REST_DAYS;
+/** The chase that the passing of time calls for. A job that was entered today is told that first, however late it is. */
+function dueAmong(reminders: Reminder[], job: Job, now: Instant) {
+  const justEntered = job.status === 'received' && !job.told && daysInStatus(job, now) === 0;
+  return justEntered ? undefined : reminders.find(({ dueAt }) => dueAt <= now)?.kind;
 }
 
 /** The message that the job's banner asks for, until the customer has been contacted about it. */
 export function offeredMessage(job: Job, now: Instant): MessageKind | null {
   const news = priceNews(job) ?? (isUnfinished(job.status) && untoldEntries(job).some(postpones) ? 'late' : null);
-  const reminder = reminderFor(job, now);
-  return news ?? (reminder && !isResting(job, reminder, now) ? reminder : null) ?? (job.told ? null : job.status);
+  return news ?? dueAmong(remindersOf(job), job, now) ?? (job.told ? null : job.status);
 }
 
 /** What the sheet opens on: the banner's message, or else the one that is most likely to be wanted. */
@@ -81,7 +71,7 @@ export const fittingMessage = (job: Job, now: Instant): MessageKind =>
   offeredMessage(job, now) ??
   (approvalOf(job)?.state === 'awaiting' ? 'approval' : null) ??
   (leftOwing(job) ? 'payment' : null) ??
-  reminderFor(job, now) ??
+  dueAmong(waitsOf(job), job, now) ??
   job.status;
 
 /** Whether a job belongs in the message that goes out for another job of its customer. */

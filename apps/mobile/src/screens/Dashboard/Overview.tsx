@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { draftFields, FEW_JOBS_LEFT, formatMoney, type JobFilter, msg, t, UNCOLLECTED_AFTER_DAYS } from '@parchi/rules';
+import { draftFields, FEW_JOBS_LEFT, formatMoney, type JobFilter, msg, t } from '@parchi/rules';
 import { Button, Notice, space, tileColors } from '@parchi/widgets';
 
 import { BackupNotice } from '../../components/BackupNotice';
@@ -14,6 +14,7 @@ import { useAppSelector } from '../../store/store';
 
 import { Tile } from './Tile';
 import { TodaysMoney } from './TodaysMoney';
+import { ToTell } from './ToTell';
 
 const TILES = [
   { filter: 'open', label: msg('Open jobs'), icon: 'wrench-outline', color: tileColors[0] },
@@ -56,7 +57,6 @@ export function Overview() {
   const navigation = useNavigation();
   const dashboard = recordsApi.useDashboardQuery();
   const openList = (filter: JobFilter) => navigation.navigate('Home', { screen: 'Jobs', params: { filter } });
-  const uncollected = dashboard.data?.uncollected ?? 0;
 
   return (
     <View style={styles.overview}>
@@ -75,20 +75,9 @@ export function Overview() {
           </View>
         )}
       </Loaded>
+      <ToTell />
       <TodaysMoney />
       <UnfinishedIntake />
-      {uncollected > 0 && (
-        <Notice
-          tone="warning"
-          icon="bell-outline"
-          text={t(
-            '{count, plural, one {# device} other {# devices}} ready for {days} days or more and not collected.',
-            { count: uncollected, days: UNCOLLECTED_AFTER_DAYS },
-          )}
-        >
-          <Button look="plain" label={t('Show')} onPress={() => openList('uncollected')} />
-        </Notice>
-      )}
       <BackupNotice />
       <PhotosToCome />
       <FreeJobsLeft />

@@ -1,0 +1,51 @@
+import { type Reminder, type ReminderFacts, type ReminderKind, remindersOf } from '@parchi/rules';
+
+import type { SqlDriver } from '../database/driver';
+import { jsonRows } from '../database/jsonRows';
+import type { Session } from '../database/session';
+import type { Scheduled } from '../reminders';
+
+import { jsonObjectOf, PAID } from './selectJob';
+
+const TIME_DIGITS = 14;
+
+/** An id begins with the time at which the wait began, so that their order is that of the longest wait. */
+const idOf = (job: number, { kind, since }: Reminder) => `${String(since).padStart(TIME_DIGITS, '0')} ${kind} ${job}`;
+
+export function parseReminderId(id: string) {
+  const [since, kind, job] = id.split(' ');
+  return { since: Number(since), kind: kind as ReminderKind, job: Number(job) };
+}
+
+export const scheduleOf = (job: ReminderFacts & { key: number; jobNumber: string }) =>
+  remindersOf(job).map((reminder): Scheduled => ({
+    id: idOf(job.key, reminder),
+    at: reminder.dueAt,
+    text: job.jobNumber,
+  }));
+
+const FACTS = jsonObjectOf(
+  ['key', 'jobNumber', 'status', 'told', 'estimatedCost', 'promisedDay', 'approvalAskedAt', 'returnedAt'],
+  {
+    paid: PAID,
+    log: `(SELECT json_group_array(${jsonObjectOf(['kind', 'at', 'about'])} ORDER BY latest) FROM (
+      SELECT kind, at, detail ->> 'about' AS about, max(key) AS latest FROM job_events
+      WHERE job = jobs.key AND kind IN ('status', 'message', 'call') GROUP BY kind, about))`,
+  },
+);
+
+/** The reminders that these jobs call for. A job that is settled and gone has none, and is not read. */
+export async function selectSchedule(sql: SqlDriver, firstKey: number, lastKey: number) {
+  const source = `jobs WHERE key BETWEEN ? AND ? AND (owing OR (status != 'delivered' AND returnedAt IS NULL))`;
+  return (await jsonRows<Parameters<typeof scheduleOf>[0]>(sql, FACTS, source, [firstKey, lastKey])).flatMap(
+    scheduleOf,
+  );
+}
+
+/** Tells the Notifier only what has changed. */
+export async function reschedule({ notifier }: Session, before: Scheduled[], after: Scheduled[]) {
+  for (const { id } of before) if (!after.some((kept) => kept.id === id)) await notifier.cancel(id);
+  for (const { id, at, text } of after) {
+    if (!before.some((old) => old.id === id && old.at === at)) await notifier.schedule(id, at, text);
+  }
+}
