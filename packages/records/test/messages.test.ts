@@ -1,4 +1,4 @@
-import { chooseCustomer, parseIntake, blankDraft, draftOfJob, phoneOf, secondPhoneOf } from '@parchi/rules';
+import { blankDraft, chooseCustomer, draftOfJob, parseIntake, phoneOf, secondPhoneOf } from '@parchi/rules';
 import { openSqlite } from '@parchi/sample';
 
 import * as records from '../src';
