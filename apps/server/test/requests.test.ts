@@ -22,10 +22,11 @@ test('each address has a rate limit, and only a trusted proxy may say who is cal
     ['true', 404],
   ]) {
     const { http } = await serve({ BEHIND_PROXY });
-    const get = (from) => http.get(`/backup/${newCode()}`).set('X-Forwarded-For', from);
-    for (let call = 0; call < 60; call++) await get('127.0.0.2').expect(404);
-    await get('127.0.0.9, 127.0.0.2').expect(429).expect('Retry-After', /\d+/);
-    await get('127.0.0.3').expect(otherCaller);
+    const codes = { from: newCode(), to: newCode() };
+    const move = (from) => http.post('/payments/PCH0/move').send(codes).set('X-Forwarded-For', from);
+    for (let call = 0; call < 60; call++) await move('127.0.0.2').expect(404);
+    await move('127.0.0.9, 127.0.0.2').expect(429).expect('Retry-After', /\d+/);
+    await move('127.0.0.3').expect(otherCaller);
   }
 });
 

@@ -83,6 +83,9 @@ export async function tour(shop: Operator, visit: (name: string) => Promise<void
     await at(name, shop.button('Go back'));
     await shop.tap('Go back');
   }
+  await shop.tap(/^Premium/, 'Pay by QR');
+  await at('payment-pending', shop.button('Put away'));
+  await shop.tap('Go back');
   await shop.tap(/^Messages/);
   await at('templates', shop.button('Hindi'));
   await shop.tap(/^Ready for pickup Hello/);
