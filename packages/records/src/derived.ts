@@ -1,7 +1,7 @@
 // All that can be worked out from the jobs again: search text, habits, repair keys, kinds of payment, marks and reminders.
 import { amountDue, type JobAmounts, type JobFields, repairKey } from '@parchi/rules';
 
-import type { SqlDriver } from './database/driver';
+import type { SqlDriver, SqlValue } from './database/driver';
 import { jsonRows } from './database/jsonRows';
 import type { OnProgress } from './database/migrations';
 import { firstRow } from './database/session';
@@ -28,11 +28,11 @@ export const derivedColumns = (job: Omit<JobFacts, 'key' | 'jobNumber'>) => ({
 
 const FACTS = jsonObjectOf(['jobNumber', 'status'], { ...FIELD_VALUES, key: 'jobs.key', paid: PAID });
 
+export const selectFactsWhere = (sql: SqlDriver, condition: string, params: SqlValue[]) =>
+  jsonRows<JobFacts>(sql, FACTS, `jobs JOIN customers ON customers.key = customer WHERE ${condition}`, params);
+
 export const selectJobFacts = (sql: SqlDriver, firstKey: number, lastKey: number) =>
-  jsonRows<JobFacts>(sql, FACTS, 'jobs JOIN customers ON customers.key = customer WHERE jobs.key BETWEEN ? AND ?', [
-    firstKey,
-    lastKey,
-  ]);
+  selectFactsWhere(sql, 'jobs.key BETWEEN ? AND ?', [firstKey, lastKey]);
 
 /** Writes only the rows that differ, since each write also moves the row's indexes. */
 export async function storeDerivedColumns(sql: SqlDriver, jobs: JobFacts[]) {

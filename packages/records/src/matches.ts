@@ -1,6 +1,5 @@
 import { type PastJob, peopleOn, phoneFragment } from '@parchi/rules';
 
-import type { CustomerListing } from './customers';
 import { reading } from './database/operation';
 import type { Session } from './database/session';
 import { recentJobsAs } from './history';
@@ -17,7 +16,7 @@ const MAX_MATCHES = 5;
 const MAX_NAMES_OF_ONE = 4;
 
 /** Customers whose number begins or ends with the typed digits, the latest visitor first. */
-async function selectByNumber<Row>(session: Session, columns: string, typed: string, limit: number) {
+export async function selectByNumber<Row>(session: Session, columns: string, typed: string, limit: number) {
   const fragment = phoneFragment(typed);
   if (!fragment) return [];
   // ":" is the character after "9".
@@ -30,10 +29,6 @@ async function selectByNumber<Row>(session: Session, columns: string, typed: str
     [fragment.end, fragment.end, ...fragment.starts.flatMap((start) => [start, `${start}:`])],
   );
 }
-
-export const matchCustomers = reading((session, typed: string) =>
-  selectByNumber<CustomerListing>(session, 'id, phone, writtenPhone, name, createdAt, jobCount', typed, MAX_MATCHES),
-);
 
 const firstMatches = (groups: PersonMatch[][]) => {
   const matches = groups.flatMap((names) => names.slice(0, MAX_NAMES_OF_ONE)).slice(0, MAX_MATCHES);

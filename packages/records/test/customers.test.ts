@@ -1,11 +1,12 @@
 import { devicesOf } from '@parchi/rules';
 
-import { changeStatus, getCustomerHistory, listCustomers, matchCustomers } from '../src';
+import { changeStatus, getCustomerHistory, listCustomers, matchPeopleByNumber } from '../src';
 
 import { openTestShop } from './support/testShop';
 
 const PHONE = '919876543210';
-const namesFor = async (database, typed) => (await matchCustomers(database, typed)).map(({ name }) => name);
+const namesFor = async (database, typed) =>
+  (await matchPeopleByNumber(database, typed)).matches.map(({ name }) => name);
 
 test.each([
   ['9876', ['Ends', 'Ravi']],

@@ -48,7 +48,7 @@ test('a landline keeps its form through a return visit and an edit, until it is 
     return getJob(database, draft.jobId);
   }
   await store(records.saveJob, { ...blankDraft('a'), phone: '080 2345 6789' });
-  const [match] = await records.matchCustomers(database, '6789');
+  const [match] = (await records.findCustomers(database, '6789')).customers;
   await store(records.saveJob, { ...blankDraft('b'), ...chooseCustomer(match) });
   const bare = await store(records.saveJob, { ...blankDraft('c'), phone: '8023456789', messagePhone: '079-26581234' });
   const edited = await store(records.correctIntake, draftOfJob(bare));
@@ -93,6 +93,6 @@ test('a direction override that release 1.0 stored is gone after the upgrade', a
   const database = await upgraded('919810012345', 'Ra\u202evi');
   const job = await getJob(database, 'a');
   expect(job.customerName).toBe('Ravi');
-  const stored = [job, await records.getShop(database), await records.matchCustomers(database, '3210')];
+  const stored = [job, await records.getShop(database), (await records.findCustomers(database, '3210')).customers];
   expect(JSON.stringify(stored)).not.toContain('\u202e');
 });

@@ -13,7 +13,7 @@ import {
   getTakenToday,
   giveRefund,
   handOver,
-  matchCustomers,
+  findCustomers,
   removePayment,
   setEstimate,
 } from '../src';
@@ -105,7 +105,7 @@ async function expectSameJob(database, register, job) {
   const { people, dues, openJobs } = await getCustomerHistory(database, phone);
   const open = register.list('open').filter((other) => other.phone === phone);
   expect([people[0].name, dues, idsOf(openJobs)]).toEqual([theirs[0].name, register.duesOf(theirs), idsOf(open)]);
-  expect(await matchCustomers(database, phone)).toMatchObject([{ jobCount: theirs.length }]);
+  expect((await findCustomers(database, phone)).customers).toMatchObject([{ jobCount: theirs.length }]);
 }
 
 async function expectSameMoney(database, register, now, day) {
@@ -128,7 +128,8 @@ test.each([2, 3])(`${OPERATIONS} random operations agree with a paper register, 
     await expectSameMoney(database, register, clock.now, clock.now - random.between(0, 2) * DAY);
     if (register.jobs.includes(job)) await expectSameJob(database, register, job);
     const [filter, text] = [random.pick(FILTERS), random.pick(['', 'kumar', 'शर्मा', 'b-001', '543221', '3512'])];
-    expect(await listIds(database, filter, text)).toEqual(idsOf(register.search(filter, text, clock.now)));
+    const customers = await driver.all('SELECT phone, name FROM customers');
+    expect(await listIds(database, filter, text)).toEqual(idsOf(register.search(filter, text, clock.now, customers)));
   }
   expect(register.jobs.length).toBeGreaterThan(180);
   for (const job of register.jobs) await expectSameJob(database, register, job);

@@ -89,7 +89,9 @@ describe('a database from release 1.0', () => {
       terms: 'No warranty.',
       payments: [{ kind: 'final' }],
     });
-    expect(await records.matchCustomers(database, '6780')).toMatchObject([{ name: 'Asha Verma', jobCount: 3 }]);
+    expect((await records.findCustomers(database, '6780')).customers).toMatchObject([
+      { name: 'Asha Verma', jobCount: 3 },
+    ]);
     expect(await records.getFrequentModels(database, 'Samsung')).toEqual([{ brand: 'Samsung', model: 'Galaxy M31' }]);
     expect(await records.getLastPrice(database, intakeOf('new'))).toMatchObject({ amount: 250050 });
   });

@@ -1,4 +1,5 @@
 export * from './checklist';
+export * from './customer';
 export * from './dates';
 export * from './errors';
 export * from './i18n/translate';

@@ -1,53 +1,74 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { JobQuery } from '@parchi/records';
-import { formatDate, type JobSummary, lastMidnight, t } from '@parchi/rules';
+import { formatDate, isSearch, type JobFilter, type JobSummary, t } from '@parchi/rules';
 import { colors, EmptyState, space, Text } from '@parchi/widgets';
 
+import { useToday } from '../hooks/useToday';
 import { recordsApi } from '../store/recordsApi';
 
 import { JobRow } from './JobRow';
 import { Loaded } from './Loaded';
+import { PagedList } from './PagedList';
 
-type Line = JobSummary | { id: string; day: string };
+type Line = JobSummary | { id: string; heading: string };
 
-const withDays = (jobs: JobSummary[]) =>
-  jobs.flatMap((job, index): Line[] => {
-    const above = jobs[index - 1];
-    if (above && lastMidnight(above.createdAt) === lastMidnight(job.createdAt)) return [job];
-    return [{ id: `day-${job.id}`, day: formatDate(job.createdAt) }, job];
+function headingOf(job: JobSummary, filter: JobFilter) {
+  if (filter !== 'dues') return formatDate(job.createdAt);
+  return job.status === 'delivered' ? t('Delivered and not paid') : t('Work in progress');
+}
+
+function withHeadings(jobs: JobSummary[], filter: JobFilter) {
+  const headings = jobs.map((job) => headingOf(job, filter));
+  return jobs.flatMap((job, index): Line[] => {
+    const heading = headings[index] ?? '';
+    return heading === headings[index - 1] ? [job] : [{ id: `above-${job.id}`, heading }, job];
   });
+}
 
-const renderLine = ({ item }: { item: Line }) =>
-  'day' in item ? (
-    <Text kind="label" style={styles.day}>
-      {item.day}
-    </Text>
-  ) : (
-    <JobRow job={item} />
-  );
-
-function emptyText({ filter, search }: JobQuery) {
-  if (search.trim()) return t('No job matches. Try part of the name, phone, IMEI or job number.');
+function emptyText({ filter, search, customerId }: JobQuery) {
+  if (customerId) return t('No jobs for this customer.');
+  if (isSearch(search)) {
+    return filter === 'all'
+      ? t('No job matches. Try part of the name, phone, device, problem, IMEI or job number.')
+      : t('No match under this filter.');
+  }
   return filter === 'all'
     ? t('No jobs yet — create your first job card.')
     : t('No jobs here. Choose All to see every job.');
 }
 
-export function JobList({ header, ...query }: JobQuery & { header?: ReactElement }) {
+interface Props extends JobQuery {
+  header?: ReactElement;
+  /** A new one starts at the top, as a new search does. */
+  visit?: number;
+}
+
+export function JobList({ header, visit, ...query }: Props) {
   const list = recordsApi.useJobsInfiniteQuery(query);
-  const lines = useMemo(() => withDays(list.data?.pages.flatMap(({ jobs }) => jobs) ?? []), [list.data]);
+  const today = useToday();
+  const { filter, search } = query;
+  const lines = useMemo(
+    () => withHeadings(list.data?.pages.flatMap(({ jobs }) => jobs) ?? [], filter),
+    [list.data, filter],
+  );
   return (
-    <FlashList
+    <PagedList
+      contentKey={`${visit} ${search}`}
       data={lines}
-      renderItem={renderLine}
+      extraData={today}
+      renderItem={({ item }) =>
+        'heading' in item ? (
+          <Text kind="label" style={styles.heading}>
+            {item.heading}
+          </Text>
+        ) : (
+          <JobRow job={item} today={today} />
+        )
+      }
       keyExtractor={(line) => line.id}
-      getItemType={(line) => ('day' in line ? 'day' : 'job')}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
-      onEndReachedThreshold={1}
+      getItemType={(line) => ('heading' in line ? 'heading' : 'job')}
       onEndReached={() => list.hasNextPage && void list.fetchNextPage()}
       ListHeaderComponent={header}
       ListEmptyComponent={
@@ -60,5 +81,5 @@ export function JobList({ header, ...query }: JobQuery & { header?: ReactElement
 }
 
 const styles = StyleSheet.create({
-  day: { padding: space.xs, textAlign: 'center', backgroundColor: colors.band },
+  heading: { padding: space.xs, textAlign: 'center', backgroundColor: colors.band },
 });

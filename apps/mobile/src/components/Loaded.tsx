@@ -13,9 +13,10 @@ interface Props<Data> {
 /** Shows a query's data, or why there is none. */
 export function Loaded<Data>({ query: { data, error, refetch }, children }: Props<Data>) {
   if (!error) return data === undefined ? <Spinner /> : children?.(data);
+  const { message, code } = failureOf(error);
   return (
-    <EmptyState icon="alert-circle-outline" text={failureOf(error).message}>
-      <Button label={t('Try again')} onPress={refetch} />
+    <EmptyState icon="alert-circle-outline" text={message}>
+      {code !== 'gone' && <Button label={t('Try again')} onPress={refetch} />}
     </EmptyState>
   );
 }

@@ -8,7 +8,7 @@ export function SearchField(props: Omit<FieldProps, 'label'>) {
     <View style={styles.search}>
       <Field
         label={t('Search')}
-        placeholder={t('Name, phone, IMEI or job number')}
+        placeholder={t('Name, phone, model, IMEI or job')}
         returnKeyType="search"
         autoCapitalize="none"
         autoCorrect={false}

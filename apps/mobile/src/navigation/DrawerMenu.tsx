@@ -35,7 +35,7 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
               key={name}
               aria-label={t(title)}
               tabIndex={closed ? -1 : 0}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => (active ? navigation.closeDrawer() : navigation.navigate(name))}
               style={[styles.item, active && styles.active]}
             >
               <ThemedIcon name={icon} tone={ink} />

@@ -16,6 +16,7 @@ export type StackParams = {
   NewJob: undefined;
   EditIntake: { jobId: string };
   Job: { jobId: string };
+  Customer: { customerId: string };
   Scan: undefined;
   ToTell: undefined;
   DayMoney: undefined;

@@ -5,6 +5,7 @@ import type { IconName } from '@parchi/widgets';
 
 import { BackupScreen } from '../screens/Backup/BackupScreen';
 import { RestoreScreen } from '../screens/Backup/RestoreScreen';
+import { CustomerScreen } from '../screens/Customers/CustomerScreen';
 import { CustomersScreen } from '../screens/Customers/CustomersScreen';
 import { ShopDashboardScreen } from '../screens/Dashboard/ShopDashboardScreen';
 import { EditIntakeScreen } from '../screens/Intake/EditIntakeScreen';
@@ -53,6 +54,7 @@ export const STACK_SCREENS: { [Name in Exclude<keyof StackParams, 'Home'>]: Stac
   NewJob: { path: 'new', component: NewJobScreen },
   Job: { path: 'jobs/:jobId', component: JobScreen },
   EditIntake: { path: 'jobs/:jobId/edit', component: EditIntakeScreen },
+  Customer: { path: 'customers/:customerId', component: CustomerScreen },
   Scan: { path: 'scan', component: ScanScreen },
   ToTell: { path: 'tell', component: ToTellScreen },
   DayMoney: { path: 'money', component: DayMoneyScreen },

@@ -42,7 +42,8 @@ export const recordsApi = createApi({
     job: build.query(reads(records.getJob, 'Job')),
     companions: build.query(reads(records.getCompanions, 'Jobs')),
     jobByNumber: build.query(reads(records.findJobByNumber, 'Jobs')),
-    customerMatches: build.query(reads(records.matchCustomers, 'Jobs')),
+    customer: build.query(reads(records.getCustomer, 'Jobs')),
+    foundCustomers: build.query(reads(records.findCustomers, 'Jobs')),
     peopleByNumber: build.query(reads(records.matchPeopleByNumber, 'Jobs')),
     peopleByName: build.query(reads(records.matchPeopleByName, 'Jobs')),
     customerHistory: build.query(reads(records.getCustomerHistory, 'Jobs')),
@@ -87,6 +88,7 @@ export const recordsApi = createApi({
     setEstimate: build.mutation(changesJob(records.setEstimate)),
     setReach: build.mutation(writes(records.setReach, 'Job')),
     logContact: build.mutation(writes(records.logContact, 'Job', 'Jobs')),
+    correctCustomer: build.mutation(writes(records.correctCustomer, 'Job', 'Jobs')),
     deleteCustomer: build.mutation(writes(records.deleteCustomer, 'Jobs')),
   }),
 });

@@ -8,11 +8,11 @@ import { reschedule, selectSchedule } from './jobReminders';
 import { eraseLockOnceLeft } from './locks';
 import { type KeyedSummary, missingJob, selectSummaries } from './selectJob';
 
-export const logEvents = (session: Session, job: number, events: JobEvent[]) =>
+export const logEventsOf = (session: Session, events: (readonly [job: number, event: JobEvent])[]) =>
   insertRows(
     session,
     'job_events',
-    events.map(({ kind, ...detail }) => ({
+    events.map(([job, { kind, ...detail }]) => ({
       id: session.newId(),
       job,
       at: session.now,
@@ -22,6 +22,12 @@ export const logEvents = (session: Session, job: number, events: JobEvent[]) =>
   );
 
 type Outcome = Promise<'unchanged' | void>;
+
+export const logEvents = (session: Session, job: number, events: JobEvent[]) =>
+  logEventsOf(
+    session,
+    events.map((event) => [job, event]),
+  );
 
 /** Every change to a saved job passes here, so that its time, its derived columns, reminders and lock always follow. */
 export async function changeJob(session: Session, jobId: string, change: (job: KeyedSummary) => Outcome) {

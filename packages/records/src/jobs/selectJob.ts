@@ -23,7 +23,7 @@ export const PAID = `(SELECT coalesce(sum(${SIGNED_AMOUNT}), 0) FROM payments WH
 const SUMMARY = `jobs.key, jobs.id, jobNumber, customerName, brand, model, problem, status, estimatedCost, told,
   jobs.createdAt, promisedDay, returnedAt, approvalAskedAt, ${PAID} AS paid`;
 
-export const missingJob = () => new Refusal(t('This job is no longer on this phone.'));
+export const missingJob = () => new Refusal(t('This job is no longer on this phone.'), { code: 'gone' });
 
 /** `source` is the query from after FROM to its end. */
 export async function selectSummaries(session: Session, source: string, params: SqlValue[]): Promise<KeyedSummary[]> {

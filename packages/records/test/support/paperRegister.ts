@@ -83,8 +83,18 @@ export class PaperRegister {
     return { ...Object.fromEntries(counts), dues: this.duesOf(this.jobs) };
   }
 
-  search(filter, text, now) {
-    const holds = (job) => [job.name, job.number, job.phone].some((field) => field.toLowerCase().includes(text));
-    return this.list(filter, now).filter((job) => holds(job) || job.imei?.startsWith(text));
+  /** A job's own text counts first, then its customer's present name, then the prefix. Dues begin with delivered jobs. */
+  search(filter, text, now, customers) {
+    const holds = (...fields) => fields.some((field) => field.toLowerCase().includes(text));
+    const rankOf = ({ name, phone, number, imei }) =>
+      [
+        holds(name, phone.slice(2), number.slice(4)) || imei?.startsWith(text) || imei?.endsWith(text),
+        holds(customers.find((customer) => customer.phone === phone).name),
+        holds(number, phone),
+      ].indexOf(true);
+    const placeOf = (job) => rankOf(job) + (filter === 'dues' && job.status !== 'delivered' ? 3 : 0);
+    return this.list(filter, now)
+      .filter((job) => rankOf(job) >= 0)
+      .sort((one, other) => placeOf(one) - placeOf(other));
   }
 }

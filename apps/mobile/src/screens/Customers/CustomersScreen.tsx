@@ -1,73 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
 
 import type { CustomerListing } from '@parchi/records';
-import { formatPhone, t } from '@parchi/rules';
-import { EmptyState, ListRow, useAsk } from '@parchi/widgets';
+import { isSearch, t } from '@parchi/rules';
+import { EmptyState, ListRow, Notice, Text } from '@parchi/widgets';
 
 import { Loaded } from '../../components/Loaded';
+import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
-import { useAction } from '../../hooks/useAction';
+import { useVisit, useVisitState } from '../../hooks/useVisit';
 import { recordsApi } from '../../store/recordsApi';
 
-const detailOf = ({ phone, jobCount }: CustomerListing) =>
-  `${formatPhone(phone)} · ${t('{count, plural, one {# job} other {# jobs}}', { count: jobCount })}`;
+import { detailOf } from './customerDetail';
+
+function CustomerRow({ customer }: { customer: CustomerListing }) {
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      icon="account-outline"
+      title={customer.name}
+      detail={detailOf(customer)}
+      onPress={() => navigation.navigate('Customer', { customerId: customer.id })}
+    >
+      {customer.foundAs ? <Text kind="caption">{t('Also used by {name}', { name: customer.foundAs })}</Text> : null}
+    </ListRow>
+  );
+}
 
 export function CustomersScreen() {
-  const ask = useAsk();
+  const visit = useVisit();
+  const [search, setSearch] = useVisitState(visit, '');
+  const searching = isSearch(search);
   const list = recordsApi.useCustomersInfiniteQuery();
-  const [search, setSearch] = useState('');
-  const searching = search.trim() !== '';
-  const matches = recordsApi.useCustomerMatchesQuery(searching ? search : skipToken);
-  const [deleteCustomer] = recordsApi.useDeleteCustomerMutation();
-
-  const offerDeletion = useAction(t('The customer was not deleted'), async (customer: CustomerListing) => {
-    const question = { title: customer.name, text: detailOf(customer), dismiss: t('Close') };
-    if (await ask({ ...question, choices: { delete: t('Delete customer') }, destructive: true })) {
-      await deleteCustomer(customer.id).unwrap();
-    }
-  });
+  const found = recordsApi.useFoundCustomersQuery(searching ? search : skipToken);
+  const nobody = searching
+    ? t('No match. Try part of the name or phone number.')
+    : t('Customers appear here as you take in their devices.');
 
   return (
     <Screen
       list
       title={t('Customers')}
-      pinned={
-        <SearchField
-          value={search}
-          onChangeText={setSearch}
-          inputMode="tel"
-          placeholder={t('Phone, or its first or last 4 digits')}
-        />
-      }
+      pinned={<SearchField value={search} onChangeText={setSearch} placeholder={t('Name or phone')} />}
     >
-      <FlashList
-        data={searching ? matches.data : list.data?.pages.flatMap(({ customers }) => customers)}
+      <PagedList
+        contentKey={`${visit} ${search}`}
+        data={searching ? found.data?.customers : list.data?.pages.flatMap(({ customers }) => customers)}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
-          <ListRow
-            icon="account-outline"
-            title={item.name}
-            detail={detailOf(item)}
-            onPress={() => offerDeletion(item)}
-          />
-        )}
-        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item }) => <CustomerRow customer={item} />}
         onEndReached={() => !searching && list.hasNextPage && void list.fetchNextPage()}
+        ListFooterComponent={
+          searching && found.data?.more ? <Notice text={t('More customers match. Type more to find them.')} /> : null
+        }
         ListEmptyComponent={
-          <Loaded query={list}>
-            {() => (
-              <EmptyState
-                icon="account-outline"
-                text={
-                  searching
-                    ? t('No match. Type at least four digits of the phone number.')
-                    : t('Customers appear here as you take in their devices.')
-                }
-              />
-            )}
+          <Loaded<unknown> query={searching ? found : list}>
+            {() => <EmptyState icon="account-outline" text={nobody} />}
           </Loaded>
         }
       />

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect } from 'react';
 
-import { t } from '@parchi/rules';
+import { isSearch, t } from '@parchi/rules';
 import { Button, HStack, IconButton } from '@parchi/widgets';
 
 import { JobList } from '../../components/JobList';
@@ -9,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { useNewJob } from '../../hooks/useNewJob';
 import { useShop } from '../../hooks/useShop';
+import { useVisit, useVisitState } from '../../hooks/useVisit';
 
 import { Overview } from './Overview';
 
@@ -16,7 +17,18 @@ export function ShopDashboardScreen() {
   const navigation = useNavigation();
   const shop = useShop();
   const startJob = useNewJob();
-  const [search, setSearch] = useState('');
+  const visit = useVisit();
+  const [search, setSearch] = useVisitState(visit, '');
+  const searching = isSearch(search);
+
+  // An intake, wherever it was begun, is the next customer's, so the last one's search is over.
+  useEffect(
+    () =>
+      navigation.getParent()?.addListener('state', ({ data }) => {
+        if (searching && data.state.routes.at(-1)?.name === 'NewJob') setSearch('');
+      }),
+    [navigation, searching, setSearch],
+  );
 
   return (
     <Screen
@@ -37,7 +49,13 @@ export function ShopDashboardScreen() {
         </HStack>
       }
     >
-      <JobList key={search ? 'found' : 'all'} filter="all" search={search} header={search ? undefined : <Overview />} />
+      <JobList
+        key={searching ? 'found' : 'all'}
+        filter="all"
+        search={searching ? search : ''}
+        visit={visit}
+        header={searching ? undefined : <Overview />}
+      />
     </Screen>
   );
 }

@@ -1,17 +1,19 @@
 import { type RouteProp, useRoute } from '@react-navigation/native';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type JobFilter, STAGE_LABELS, STATUSES, t } from '@parchi/rules';
+import { isSearch, type JobFilter, STAGE_LABELS, STATUSES, t } from '@parchi/rules';
 import { ChipChoice, IconButton, space } from '@parchi/widgets';
 
 import { JobList } from '../../components/JobList';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { useNewJob } from '../../hooks/useNewJob';
+import { useVisit, useVisitState } from '../../hooks/useVisit';
 import type { DrawerParams } from '../../navigation/routes';
 
-/** The tiles' filters come first, where they are in view. */
+import { HiddenMatches } from './HiddenMatches';
+
+/** The tiles' filters come first. */
 const FILTERS = [
   ...new Set<JobFilter>(['all', 'open', 'today', 'dues', 'ready', 'late', ...STATUSES, 'not_returned', 'uncollected']),
 ];
@@ -30,11 +32,10 @@ export function JobsScreen() {
   const { params } = useRoute<RouteProp<DrawerParams, 'Jobs'>>();
   const startJob = useNewJob();
 
-  // Choices belong to one visit: a tile must open all that it counts, whatever was typed here before.
-  const onArrival = { params, search: '', filter: FILTERS.find((known) => known === params?.filter) ?? 'all' };
-  const [chosen, setChosen] = useState(onArrival);
-  const visit = chosen.params === params ? chosen : onArrival;
-  const { filter, search } = visit;
+  // A tile must open all that it counts, whatever was typed here before.
+  const visit = useVisit();
+  const [search, setSearch] = useVisitState(visit, '');
+  const [filter, setFilter] = useVisitState(visit, FILTERS.find((known) => known === params?.filter) ?? 'all');
   const labels = filterLabels();
 
   return (
@@ -44,7 +45,7 @@ export function JobsScreen() {
       actions={<IconButton label={t('New job')} icon="plus" onPress={startJob} />}
       pinned={
         <>
-          <SearchField value={search} onChangeText={(text) => setChosen({ ...visit, search: text })} />
+          <SearchField value={search} onChangeText={setSearch} />
           <View style={styles.filters}>
             <ChipChoice
               oneLine
@@ -52,13 +53,16 @@ export function JobsScreen() {
               options={FILTERS}
               labels={labels}
               value={filter}
-              onChange={(next) => setChosen({ ...visit, filter: next })}
+              onChange={setFilter}
             />
           </View>
+          {filter !== 'all' && isSearch(search) && (
+            <HiddenMatches filter={filter} search={search} onShowAll={() => setFilter('all')} />
+          )}
         </>
       }
     >
-      <JobList key={filter} filter={filter} search={search} />
+      <JobList key={filter} filter={filter} search={search} visit={visit} />
     </Screen>
   );
 }

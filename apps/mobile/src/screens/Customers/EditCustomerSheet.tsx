@@ -1,0 +1,68 @@
+import type { CustomerListing } from '@parchi/records';
+import { parseCustomer, parsePhone, phoneOf, t } from '@parchi/rules';
+import { Button, Field, Sheet, useAsk } from '@parchi/widgets';
+
+import { useAction } from '../../hooks/useAction';
+import { useForm } from '../../hooks/useForm';
+import { recordsApi } from '../../store/recordsApi';
+
+import { detailOf } from './customerDetail';
+
+interface Props {
+  customer: CustomerListing;
+  /** After a save, with the id that the customer now has. */
+  close: (keptId?: string) => void;
+}
+
+export function EditCustomerSheet({ customer, close }: Props) {
+  const ask = useAsk();
+  const form = useForm(parseCustomer, { name: customer.name, phone: phoneOf(customer) });
+  const [correct] = recordsApi.useCorrectCustomerMutation();
+
+  const agreesToMerge = (other: CustomerListing, typedName: string) =>
+    ask({
+      title: t('Merge with {name}?', { name: other.name }),
+      text: t(
+        'This number is already that of {other} ({detail}). The two become one customer, {name}, with all their jobs. This cannot be undone.',
+        { other: other.name, detail: detailOf(other), name: typedName === customer.name ? other.name : typedName },
+      ),
+      choices: { merge: t('Merge customers') },
+      dismiss: t('Keep them apart'),
+    });
+
+  const submit = useAction(t('The customer was not changed'), async () => {
+    const details = form.submit();
+    if (!details) return;
+    const correction = { id: customer.id, ...details };
+    const { id, heldBy } = await correct(correction).unwrap();
+    if (!heldBy) return close(id);
+    if (!(await agreesToMerge(heldBy, details.name))) return;
+    close((await correct({ ...correction, mergeInto: heldBy.id }).unwrap()).id);
+  });
+
+  return (
+    <Sheet
+      title={t('Edit customer')}
+      holdsInput={form.changed}
+      onClose={() => close()}
+      footer={<Button label={t('Save customer')} look="filled" onPress={submit} />}
+    >
+      <Field
+        label={t('Name')}
+        {...form.field('name')}
+        hint={t('Earlier jobs keep the name that they were taken in with.')}
+        autoCapitalize="words"
+        autoCorrect={false}
+        onSubmitEditing={() => form.focus('phone')}
+      />
+      <Field
+        label={t('Phone')}
+        {...form.field('phone')}
+        warning={parsePhone(form.typed.phone).warning}
+        inputMode="tel"
+        returnKeyType="done"
+        onSubmitEditing={submit}
+      />
+    </Sheet>
+  );
+}

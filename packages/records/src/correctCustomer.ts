@@ -1,0 +1,93 @@
+import { type CustomerDetails, fieldCorrections } from '@parchi/rules';
+
+import { type CustomerListing, LISTING, missingCustomer } from './customers';
+import { writing } from './database/operation';
+import { firstRow, type Session, updateRow } from './database/session';
+import { selectFactsWhere } from './derived';
+import { logEventsOf } from './jobs/changeJob';
+import { followJobs, renameCustomer } from './jobs/jobCustomer';
+import { followNames } from './search/nameIndex';
+import { indexForSearch } from './search/searchIndex';
+
+const JOBS_AT_ONCE = 1000;
+
+/** Before the number itself changes: each job's log says so, and its search follows. */
+async function renumberJobs(session: Session, customer: number, phone: string) {
+  const batch = `jobs.key IN (SELECT key FROM jobs WHERE customer = ? AND key > ? ORDER BY key LIMIT ${JOBS_AT_ONCE})`;
+  for (let after = -1; ;) {
+    const jobs = await selectFactsWhere(session, batch, [customer, after]);
+    if (jobs.length === 0) break;
+    await logEventsOf(
+      session,
+      jobs.flatMap((job) => fieldCorrections(job, { phone }).map((event) => [job.key, event] as const)),
+    );
+    await indexForSearch(
+      session,
+      jobs.map((job) => ({ ...job, phone })),
+    );
+    after = Math.max(...jobs.map(({ key }) => key));
+  }
+  // A message that went to another number told this customer nothing.
+  await session.all(
+    `UPDATE jobs SET updatedAt = ?, told = told AND (messagePhone IS NOT NULL OR status IN ('delivered', 'cancelled'))
+     WHERE customer = ?`,
+    [session.now, customer],
+  );
+}
+
+/** Whether a number has WhatsApp stays with the number. A chosen language is the person's, and comes along. */
+async function merge(session: Session, from: CustomerListing, into: CustomerListing) {
+  const names = await session.all<{ name: string }>('SELECT name FROM customer_names WHERE customer = ?', [from.key]);
+  await session.all('UPDATE jobs SET customer = ? WHERE customer = ?', [into.key, from.key]);
+  await session.all(
+    `UPDATE customers SET createdAt = min(customers.createdAt, gone.createdAt),
+       customerLanguage = coalesce(customers.customerLanguage, gone.customerLanguage),
+       formerNames = (SELECT json_group_array(value) FROM (
+         SELECT value FROM json_each(customers.formerNames) UNION SELECT value FROM json_each(gone.formerNames)
+         UNION SELECT gone.name EXCEPT SELECT customers.name))
+     FROM customers gone WHERE customers.key = ? AND gone.key = ?`,
+    [into.key, from.key],
+  );
+  await session.all('DELETE FROM customers WHERE key = ?', [from.key]);
+  await followJobs(session, into.key, from.jobCount);
+  await followNames(
+    session,
+    into.key,
+    names.map(({ name }) => name),
+  );
+}
+
+export interface CustomerCorrection extends CustomerDetails {
+  id: string;
+  /** The customer whom the operator has agreed to merge this one into. */
+  mergeInto?: string;
+}
+
+/**
+ * Jobs keep the name that they were taken in under. Where the number is another customer's and no merge was agreed,
+ * nothing changes and that customer is given as `heldBy`. In a merge their name stays, unless a new one was typed.
+ */
+export const correctCustomer = writing(async (session, correction: CustomerCorrection) => {
+  const { name, phone, writtenPhone } = correction;
+  const select = (column: string, value: string) =>
+    firstRow<CustomerListing>(session, `SELECT ${LISTING} FROM customers WHERE ${column} = ?`, [value]);
+  const was = await select('id', correction.id);
+  if (!was) throw missingCustomer();
+  const other = phone === was.phone ? undefined : await select('phone', phone);
+  if (other && other.id !== correction.mergeInto) return { id: was.id, heldBy: other };
+
+  const kept = other ?? was;
+  if (phone !== was.phone) await renumberJobs(session, was.key, phone);
+  if (other) await merge(session, was, other);
+  else
+    await updateRow(session, 'customers', was.key, {
+      phone,
+      writtenPhone,
+      ...(phone !== was.phone && { noWhatsApp: 0 }),
+    });
+  if (name !== was.name) {
+    await renameCustomer(session, kept.key, name);
+    await followNames(session, kept.key, [kept.name]);
+  }
+  return { id: kept.id, heldBy: null };
+});
