@@ -28,6 +28,7 @@ test('a device under warranty comes back in one tap, linked and at no charge', a
   await shop.button(/^Warranty 30 days/).waitFor();
   await shop.page.goto('/jobs/job1');
   await shop.tap('Mark delivered');
+  await shop.answer('Mark delivered');
   await expect(shop.text(/^Under warranty until/)).toBeVisible();
 
   await shop.page.goto('/new');

@@ -111,6 +111,7 @@ test('in a short window a second problem can be tapped from the estimate, and th
 
   await tapInView(shop.button('Change device: Apple iPhone 12'));
   await expect(shop.field('Model')).toBeFocused();
+  await expect(shop.button('Samsung')).toBeInViewport({ ratio: 0.99 });
   await shop.field('Model').fill('a54');
   await tapInView(shop.group('Suggestions').getByRole('button').first());
   await expect(shop.field('Problem')).toBeFocused();

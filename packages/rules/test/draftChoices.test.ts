@@ -12,6 +12,7 @@ import {
   INTAKE_STEPS,
   parseIntake,
   parseStoredDraft,
+  resumeCorrection,
 } from '../src';
 
 import { fc } from './support/checks';
@@ -249,4 +250,9 @@ test('two IMEIs pasted into either field fill both, and a lone second one is sav
 test('a draft of release 1.0 keeps its prefill while it is typed in', () => {
   const draft = parseStoredDraft({ jobId: 'job', phone: SHARED, step: 'Device', prefill: RAVI });
   expect(seen(changeDraft(draft, { model: 'iPhone 13' }))).toEqual(['Ravi Kumar', 'Apple iPhone 13']);
+});
+
+test('an unsaved correction does not undo what was changed on the job meanwhile', () => {
+  const resumed = resumeCorrection(act(edit(), ['name', 'Asha Rao']), sampleJob({ privateNote: 'Tray 4' }));
+  expect(resumed).toMatchObject({ name: 'Asha Rao', privateNote: 'Tray 4' });
 });

@@ -77,7 +77,12 @@ export async function tour(shop: Operator, visit: (name: string) => Promise<void
   await shop.tap('Menu', 'Settings');
   await at('settings', shop.heading('Settings'));
 
-  const sections = { 'shop-details': /^Shop details/, 'checklist-labels': /^Checklist/, premium: /^Premium/ };
+  const sections = {
+    'shop-details': /^Shop details/,
+    'checklist-labels': /^Checklist/,
+    warranty: /^Warranty/,
+    premium: /^Premium/,
+  };
   for (const [name, row] of Object.entries(sections)) {
     await shop.tap(row);
     await at(name, shop.button('Go back'));

@@ -49,8 +49,10 @@ function toImei(typed: string) {
 function imeisIn(typed: string): string[] {
   const bare = capitals(typed).replace(/IMEI\D*(?:[12](?=\D|\d(?:[ -]?\d){14}(?!\d)))?/g, ';');
   const whole = (bare.match(/\d+/g) ?? []).filter(({ length }) => length >= IMEI_DIGITS && length <= LONGEST_FORM);
-  const grouped = digitsOf(bare.replace(/\/ ?\d\d(?= ?(?:[;,]|$))/g, '')).match(/^(\d{15})(\d{15})$/);
-  return [...new Set(whole.length > 1 ? whole : grouped?.slice(1))];
+  if (whole.length > 1) return [...new Set(whole)];
+  // Only the check digits show that thirty digits part in the middle.
+  const halves = /^(\d{15})(\d{15})$/.exec(digitsOf(bare.replace(/\/ ?\d\d(?= ?(?:[;,]|$))/g, '')))?.slice(1) ?? [];
+  return halves.every(passesLuhn) ? [...new Set(halves)] : [];
 }
 
 /** Both of a phone's IMEIs, where they were typed or pasted together. */

@@ -40,6 +40,11 @@ function afterStep(draft: IntakeDraft, step: IntakeDraft['step']): DraftChanges 
   return goesOn || goesBeyondCustomer(draft) ? { brand, model } : {};
 }
 
+function editedBy(changed: IntakeDraft, draft: IntakeDraft) {
+  const names = FIELD_LIST.map(({ name }) => name).filter((name) => changed[name] !== draft[name]);
+  return draft.edited && [...new Set([...draft.edited, ...names])];
+}
+
 /** The one way in which a draft's fields and step change. */
 export function changeDraft(draft: IntakeDraft, changes: DraftChanges): IntakeDraft {
   const { phone, step, imei, imei2 } = changes;
@@ -51,5 +56,5 @@ export function changeDraft(draft: IntakeDraft, changes: DraftChanges): IntakeDr
     ...twoImeisIn(imei ?? imei2 ?? ''),
   };
   const movesPrefill = (['known', 'name', 'model'] as const).some((part) => changed[part] !== draft[part]);
-  return movesPrefill ? { ...changed, prefill: prefillOf(changed) } : changed;
+  return { ...changed, edited: editedBy(changed, draft), prefill: movesPrefill ? prefillOf(changed) : changed.prefill };
 }

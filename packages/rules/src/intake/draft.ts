@@ -31,6 +31,8 @@ const draftStateSchema = object({
   /** The id that the job will have, which makes a second save of the same draft harmless. */
   jobId: text(),
   editing: boolean().default(false),
+  /** The fields that a correction has changed. Release 1.0 did not note them. */
+  edited: array(text()).nullable().default(null),
   // Release 1.0 stored the step's label.
   step: string().lowercase().oneOf(INTAKE_STEPS).default('customer'),
   /** The people on the typed number, the latest visitor first, each with their last device. */
@@ -64,10 +66,18 @@ export const draftOfJob = (job: Job): IntakeDraft => ({
   phone: phoneOf(job),
   messagePhone: secondPhoneOf(job) ?? '',
   editing: true,
+  edited: [],
   lock: job.hasLock ? 'kept' : null,
   checklist: checklistToCorrect(job),
   photos: job.photos,
 });
+
+/** Goes on with an unsaved correction. The fields that it never changed show the job as it is now. */
+export function resumeCorrection(unsaved: IntakeDraft, job: Job): IntakeDraft {
+  const present = draftOfJob(job);
+  const untouched = FIELD_LIST.filter(({ name }) => unsaved.edited && !unsaved.edited.includes(name));
+  return { ...unsaved, ...Object.fromEntries(untouched.map(({ name }) => [name, present[name]])) };
+}
 
 export type TextField = { [Name in IntakeField]: string extends ShownFields[Name] ? Name : never }[IntakeField];
 

@@ -1,7 +1,7 @@
 import { StackActions } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { changesJob, draftOfJob, type Job, parseIntake, t } from '@parchi/rules';
+import { changesJob, draftOfJob, type Job, parseIntake, resumeCorrection, t } from '@parchi/rules';
 
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
@@ -16,7 +16,10 @@ import { IntakeForm } from './IntakeForm';
 
 function Correction({ job }: { job: Job }) {
   const store = useAppStore();
-  const [opening] = useState(() => unsavedEditOf(store.getState(), job.id) ?? draftOfJob(job));
+  const [opening] = useState(() => {
+    const unsaved = unsavedEditOf(store.getState(), job.id);
+    return unsaved ? resumeCorrection(unsaved, job) : draftOfJob(job);
+  });
   const changed = useAppSelector(({ drafts }) => {
     const { intake } = parseIntake(drafts.edit ?? opening);
     return !intake || changesJob(job, intake);

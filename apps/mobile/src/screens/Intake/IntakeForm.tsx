@@ -38,6 +38,8 @@ export function IntakeForm({ title, opening, actions, onSaved }: Props) {
   const [labelled] = useState(() => ({ ...opening, ...followChecklists(opening, checklists) }));
   const { controls, step, showsErrors, choosingDevice, showFlaw } = useIntakeFlow(labelled);
   const isShort = useShortWindow();
+  // Each one goes back to the top, where the brands are.
+  const [unfoldings, setUnfoldings] = useState(0);
   const storageFailure = useAppSelector(({ drafts }) => drafts.storageFailure);
 
   const save = useAction(t('The job was not saved. What you typed is still here.'), async () => {
@@ -63,7 +65,7 @@ export function IntakeForm({ title, opening, actions, onSaved }: Props) {
       <ShowErrorsContext value={showsErrors}>
         <Screen
           title={title}
-          subject={isShort && step !== 'customer' && <DeviceLine />}
+          subject={isShort && step !== 'customer' && <DeviceLine onUnfold={() => setUnfoldings(unfoldings + 1)} />}
           actions={actions}
           pinned={
             <>
@@ -71,7 +73,7 @@ export function IntakeForm({ title, opening, actions, onSaved }: Props) {
               {step === 'device' && !opening.editing && !isShort && <CustomerStanding />}
             </>
           }
-          contentKey={step}
+          contentKey={step + unfoldings}
           footer={<IntakeFooter step={step} onSave={save} />}
         >
           {storageFailure && (

@@ -7,7 +7,7 @@ import { useDraft, useDraftText, useIntake } from '../draftContext';
 import { useCustomerHistory } from '../useCustomerHistory';
 
 /** Whose device is being taken in, for the app bar of a short window. A tap goes back to its brand and model. */
-export function DeviceLine() {
+export function DeviceLine({ onUnfold }: { onUnfold: () => void }) {
   const { kind, change, focus } = useIntake();
   const device = useDraft((draft) => deviceName(draftFields(draft))) || t('No device chosen');
   const name = useDraftText('name');
@@ -19,6 +19,7 @@ export function DeviceLine() {
   function unfold() {
     change({ step: 'device' });
     focus('model');
+    onUnfold();
   }
 
   return (
