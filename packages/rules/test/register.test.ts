@@ -1,4 +1,4 @@
-import { daysAfter, drawnTo, isLate, itemNamed, lastMidnight, lockInProblem, withDot } from '../src';
+import { daysAfter, drawnTo, isLate, itemNamed, lastMidnight, lockFromForm, lockInProblem, withDot } from '../src';
 
 import { fc } from './support/checks';
 import { RECEIVED_AT } from './support/samples';
@@ -56,6 +56,18 @@ describe('a pattern', () => {
     [[2, 4, 2, 8], '248'],
   ])('drawn through %j is %s', (dots, pattern) => expect(dots.reduce(drawnTo, '')).toBe(pattern));
 });
+
+test.each([
+  [
+    { kind: 'pattern', text: '1234', pattern: '159' },
+    { kind: 'pattern', secret: '159' },
+  ],
+  [
+    { kind: 'pattern', text: '1234', pattern: '' },
+    { kind: 'text', secret: '1234' },
+  ],
+  [{ kind: 'text', text: '', pattern: '' }, null],
+])('the lock sheet with %j gives %j', (typed, lock) => expect(lockFromForm(typed)).toEqual(lock));
 
 test('only an unfinished job is late, and only once its day is over', () => {
   const promisedDay = lastMidnight(RECEIVED_AT);

@@ -35,6 +35,12 @@ export const typedLock = (lock: Lock | null) => ({
   pattern: lock?.kind === 'pattern' ? lock.secret : '',
 });
 
+/** A look at the other kind, with nothing entered there, does not lose what was entered. */
+export function lockFromForm(typed: ReturnType<typeof typedLock>): Lock | null {
+  const kind = ([typed.kind, 'text', 'pattern'] as const).find((entered) => typed[entered] !== '');
+  return kind ? { kind, secret: typed[kind] } : null;
+}
+
 /** A tap adds its dot, and a second tap on the last dot takes it back. */
 export function withDot(pattern: string, dot: number) {
   if (pattern.endsWith(String(dot))) return pattern.slice(0, -1);

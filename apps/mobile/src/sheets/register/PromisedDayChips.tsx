@@ -32,7 +32,7 @@ export function PromisedDayChips({ value, onChange }: Props) {
       {[...usual, ...other].map(({ label, day }) => (
         <Chip key={day} label={label} chosen={day === value} onPress={() => onChange(day === value ? null : day)} />
       ))}
-      <Chip icon="calendar-outline" label={t('Pick a date')} onPress={pick} />
+      <Chip label={t('Pick a date')} onPress={pick} />
     </ChipGroup>
   );
 }

@@ -1,4 +1,4 @@
-import { type Lock, lockForm, t, typedLock } from '@parchi/rules';
+import { isSameValue, type Lock, lockForm, lockFromForm, t, typedLock } from '@parchi/rules';
 import { Button, Chip, ChipGroup, HStack, SecretField, Sheet, Text, usePresent } from '@parchi/widgets';
 
 import { useForm } from '../../hooks/useForm';
@@ -12,13 +12,13 @@ function LockSheet({ lock, close }: { lock: Lock | null; close: (lock?: Lock | n
 
   function done() {
     const values = form.submit();
-    if (values) close(values[kind] === '' ? null : { kind, secret: values[kind] });
+    if (values) close(lockFromForm(values));
   }
 
   return (
     <Sheet
       title={t('Lock')}
-      holdsInput={form.typed[kind] !== typedLock(lock)[kind]}
+      holdsInput={!isSameValue(lockFromForm(form.typed), lock)}
       onClose={() => close()}
       footer={
         <HStack>
@@ -28,8 +28,8 @@ function LockSheet({ lock, close }: { lock: Lock | null; close: (lock?: Lock | n
       }
     >
       <ChipGroup label={t('Kind of lock')}>
-        <Chip label={t('Keys')} icon="dialpad" chosen={!isPattern} onPress={() => form.set('kind', 'text')} />
-        <Chip label={t('Pattern')} icon="lock-pattern" chosen={isPattern} onPress={() => form.set('kind', 'pattern')} />
+        <Chip label={t('PIN / password')} chosen={!isPattern} onPress={() => form.set('kind', 'text')} />
+        <Chip label={t('Pattern')} chosen={isPattern} onPress={() => form.set('kind', 'pattern')} />
         {isPattern && pattern !== '' && <Chip label={t('Start again')} onPress={() => form.set('pattern', '')} />}
       </ChipGroup>
       {isPattern ? (
