@@ -50,7 +50,7 @@ test('a payment’s date reads in words, and one before its job is saved with a 
 });
 
 test('the day’s money adds up by method, steps to other days, and loses a deleted job', async ({ openShop }) => {
-  const yesterday = new Date().setHours(-1);
+  const yesterday = Date.now() - 24 * 3_600_000;
   const shop = await openShop({ jobs: [{ at: yesterday, advance: '300' }, {}, { advanceMethod: 'upi' }] });
   await shop.tap("Today's money: ₹1,000.00");
   await expect(shop.group('Totals')).toHaveText('Cash₹500.00UPI₹500.00Card₹0.00Other₹0.00Total₹1,000.00');
