@@ -43,7 +43,7 @@ export class PaperRegister {
   /** The kind of each row, by its id. */
   kindsOn(job) {
     const rows = [...job.payments.values()];
-    const owesAfter = (count) => sumOf(rows.slice(0, count)) < job.estimatedCost;
+    const owesAfter = (count) => sumOf(rows.slice(0, count)) < (job.estimatedCost ?? Infinity);
     const final = owesAfter(rows.length) ? undefined : rows.findLast((_row, index) => owesAfter(index));
     const advance = rows.find(({ early }) => early);
     const kindOf = (row) =>
