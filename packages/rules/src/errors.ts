@@ -15,7 +15,7 @@ function withCauses(thrown: unknown, depth = MOST_CAUSES): Thrown[] {
 
 /** As SQLite, Android, iOS and browsers say it. */
 const STORAGE_FULL =
-  /database or disk is full|SQLITE_FULL|ENOSPC|No space (was )?left|(not|n.t) enough (free )?space|QuotaExceededError/i;
+  /database or disk is full|SQLITE_FULL|ENOSPC|No space (was )?left|(not|n.t) enough (free )?space|is out of space|QuotaExceededError/i;
 
 /** A refusal's own words may quote the operator, so only what caused it is asked. */
 export const isStorageFull = (thrown: unknown) =>

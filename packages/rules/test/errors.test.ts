@@ -8,6 +8,7 @@ test.each([
   new Error('database or disk is full'),
   Object.assign(new Error('write failed'), { code: 'ENOSPC' }),
   new Error('You can’t save the file because there isn’t enough space.'),
+  new Error('The volume “User” is out of space.'),
   named('QuotaExceededError', ''),
   new Refusal('The card could not be made.', { cause: new Error('No space left on device') }),
 ])('a full store is known by %s', (error) => expect(isStorageFull(error)).toBe(true));
