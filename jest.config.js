@@ -5,7 +5,7 @@ const phone = (platform) => ({
   setupFiles: ['<rootDir>/test/support/nativeModules.js'],
   testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@gorhom|@shopify|@reduxjs|react-redux|react-error-boundary|immer|nanoid|standard-navigation))',
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@gorhom|@shopify|@reduxjs|react-redux|react-error-boundary|@cj-tech-master|immer|nanoid|standard-navigation))',
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],

@@ -15,6 +15,7 @@ export type { SqlDriver, SqlValue } from './database/driver';
 export type { Operation } from './database/operation';
 export { type DayRow, getDayMoney, getTakenToday } from './dayMoney';
 export { getDrafts, storeDrafts } from './drafts';
+export { countExportedRows, getExportedJobs, getExportedPayments } from './exportRows';
 export { getFrequentBrands, getFrequentItems, getFrequentModels, getFrequentProblems } from './habits';
 export { getCustomerHistory, getImeiHistory } from './history';
 export { getCompanions } from './jobs/companions';

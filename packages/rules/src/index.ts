@@ -51,3 +51,4 @@ export * from './register/lock';
 export * from './register/lockInProblem';
 export * from './search';
 export * from './shop';
+export * from './workbook';

@@ -1,7 +1,10 @@
-/** Asks the browser never to evict the shop's data, and to keep the app itself for loads with no network. */
+/** Asks the browser to keep the app itself, for loads with no network, and the shop's data. */
 export function keepOnDevice(): void {
   // Either may be refused, as in a private window. The app then still runs, for as long as its host does.
   addEventListener('load', () => {
-    void Promise.allSettled([navigator.storage.persist(), navigator.serviceWorker.register('/service-worker.js')]);
+    void Promise.allSettled([askToKeepData(), navigator.serviceWorker.register('/service-worker.js')]);
   });
 }
+
+/** Whether the browser agrees never to evict the shop's data. It may agree later, once the page is bookmarked. */
+export const askToKeepData = (): Promise<boolean> => navigator.storage.persist().catch(() => false);

@@ -25,6 +25,7 @@ export type StackParams = {
   Warranty: undefined;
   Messages: undefined;
   Template: { kind: MessageKind };
+  Export: undefined;
   Premium: undefined;
   Backup: undefined;
   Restore: undefined;

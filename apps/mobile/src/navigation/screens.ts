@@ -16,6 +16,7 @@ import { DayMoneyScreen } from '../screens/Money/DayMoneyScreen';
 import { PremiumScreen } from '../screens/Premium/PremiumScreen';
 import { ScanScreen } from '../screens/Scan/ScanScreen';
 import { ChecklistLabelsScreen } from '../screens/Settings/ChecklistLabelsScreen';
+import { ExportScreen } from '../screens/Settings/ExportScreen';
 import { MessagesScreen } from '../screens/Settings/MessagesScreen';
 import { SettingsMenuScreen } from '../screens/Settings/SettingsMenuScreen';
 import { ShopDetailsScreen } from '../screens/Settings/ShopDetailsScreen';
@@ -63,6 +64,7 @@ export const STACK_SCREENS: { [Name in Exclude<keyof StackParams, 'Home'>]: Stac
   Warranty: { path: 'settings/warranty', component: WarrantyScreen },
   Messages: { path: 'settings/messages', component: MessagesScreen },
   Template: { path: 'settings/messages/:kind', component: TemplateScreen },
+  Export: { path: 'settings/export', component: ExportScreen },
   Premium: { path: 'premium', component: PremiumScreen },
   Backup: { path: 'backup', component: BackupScreen },
   Restore: { path: 'restore', component: RestoreScreen, shown: 'always' },

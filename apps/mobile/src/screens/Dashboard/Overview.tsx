@@ -12,6 +12,7 @@ import { begunDraft } from '../../store/drafts';
 import { recordsApi } from '../../store/recordsApi';
 import { useAppSelector } from '../../store/store';
 
+import { DataAtRisk } from './DataAtRisk';
 import { Tile } from './Tile';
 import { TodaysMoney } from './TodaysMoney';
 import { ToTell } from './ToTell';
@@ -82,6 +83,7 @@ export function Overview() {
       <PhotosToCome />
       <FreeJobsLeft />
       <PlanEnding linked />
+      <DataAtRisk />
     </View>
   );
 }

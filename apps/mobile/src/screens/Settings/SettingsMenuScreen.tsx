@@ -39,6 +39,7 @@ export function SettingsMenuScreen() {
         days: shop.warrantyDays,
       }),
     },
+    { to: 'Export', icon: 'file-excel-outline', title: t('Export'), detail: t('Jobs and payments in a spreadsheet') },
     { to: 'Premium', icon: 'star-outline', title: t('Premium'), detail: t('Unlimited job cards and backup') },
     {
       to: 'Backup',

@@ -1,0 +1,42 @@
+import type { ExportedJob, ExportedPayment } from '@parchi/rules';
+
+import { jsonRows } from './database/jsonRows';
+import { reading } from './database/operation';
+import { firstRow } from './database/session';
+import { FIELD_VALUES, jsonObjectOf, PAID } from './jobs/selectJob';
+
+const PAGE_SIZE = 250;
+
+export const countExportedRows = reading(async (session) => {
+  const sum = 'SELECT (SELECT count(*) FROM jobs) + (SELECT count(*) FROM payments) AS total';
+  return (await firstRow<{ total: number }>(session, sum))?.total ?? 0;
+});
+
+/** Reads the page that follows a key, in the order of entry. Each page is a turn of its own in the queue. */
+const pagesOf = <Row>(table: string, row: string, joined: string) =>
+  reading((session, after: number) =>
+    jsonRows<Row & { key: number }>(
+      session,
+      `${row} ORDER BY ${table}.key`,
+      `${table} CROSS JOIN ${joined}
+       WHERE ${table}.key IN (SELECT key FROM ${table} WHERE key > ? ORDER BY key LIMIT ${PAGE_SIZE})`,
+      [after],
+    ),
+  );
+
+export const getExportedJobs = pagesOf<ExportedJob>(
+  'jobs',
+  jsonObjectOf(['jobNumber', 'status', 'deliveredAt', 'warrantyDays', 'writtenPhone', 'writtenMessagePhone'], {
+    ...FIELD_VALUES,
+    key: 'jobs.key',
+    createdAt: 'jobs.createdAt',
+    paid: PAID,
+  }),
+  'customers ON customers.key = customer',
+);
+
+export const getExportedPayments = pagesOf<ExportedPayment>(
+  'payments',
+  jsonObjectOf(['jobNumber', 'customerName', 'amount', 'method', 'kind', 'paidAt', 'note'], { key: 'payments.key' }),
+  'jobs ON jobs.key = job',
+);
