@@ -1,6 +1,7 @@
 import { type Instant, type Intake, kindOfDevice, lastMidnight, type Paise, type PaymentMethod } from '@parchi/rules';
 
 import { deviceSource, type OwnedDevice } from './devices';
+import { drawExtras } from './extras';
 import { drawName, drawPhone } from './people';
 import type { Random } from './random';
 import { drawRepair } from './repairs';
@@ -63,11 +64,7 @@ export function* drawVisits(jobs: number, now: Instant, random: Random): Generat
       advance: chance(0.55) ? drawAdvance(price, random) : null,
       advanceMethod: drawMethod(random),
       photos: [],
-      lock: null,
-      promisedDay: null,
-      privateNote: '',
-      takenInOn: null,
-      leftItems: [],
+      ...drawExtras(repair, at, random),
     };
     yield { at, intake, price };
   }
