@@ -11,12 +11,14 @@ import { type Host, startHost } from '../../../apps/host/src/startHost';
 
 import { type BrowserOptions, launchBrowser } from './launchBrowser';
 
-export interface AppOptions {
+/** What serves the app. The benchmark brings those of another commit. */
+export const THESE_PROGRAMS = { webDir: WEB_DIR, startHost, startSandboxServer };
+export type Programs = typeof THESE_PROGRAMS;
+
+export interface AppOptions extends Partial<Programs> {
   /** A SQLite file, not in WAL mode, that the app starts from. Without one it starts at first-run setup. */
   seedFile?: string;
   demo?: boolean;
-  /** Another build than dist/web. */
-  webDir?: string;
   /** Playwright's options, such as `viewport`, `permissions`, or `args` for a fake camera. */
   browser?: BrowserOptions;
   /** Runs before the first page of every start, for routes, init scripts and the clock. */
@@ -32,7 +34,7 @@ export class RunningApp {
   host!: Host;
 
   constructor(
-    private options: AppOptions,
+    private options: AppOptions & Programs,
     private readonly folder: string,
     /** `backend.settle(txnId)` plays the bank. */
     readonly backend: Awaited<ReturnType<typeof startSandboxServer>>,
@@ -52,8 +54,8 @@ export class RunningApp {
   }
 
   async install(): Promise<Page> {
-    const { seedFile, demo, webDir = WEB_DIR } = this.options;
-    this.host = await startHost({ port: 0, webDir, serverUrl: this.backend.url, seedFile, demo });
+    const { seedFile, demo, webDir } = this.options;
+    this.host = await this.options.startHost({ port: 0, webDir, serverUrl: this.backend.url, seedFile, demo });
     return this.openBrowser('/');
   }
 
@@ -85,9 +87,10 @@ export class RunningApp {
   }
 }
 
-export async function launchApp(options: AppOptions = {}): Promise<RunningApp> {
+export async function launchApp(given: AppOptions = {}): Promise<RunningApp> {
+  const options = { ...THESE_PROGRAMS, ...given };
   const folder = await mkdtemp(join(tmpdir(), 'parchi-'));
-  const backend = await startSandboxServer({ PORT: '0', DATA_DIR: folder, LOG_LEVEL: 'error' });
+  const backend = await options.startSandboxServer({ PORT: '0', DATA_DIR: folder, LOG_LEVEL: 'error' });
   const app = new RunningApp(options, folder, backend);
   await app.install();
   return app;
