@@ -106,7 +106,7 @@ export const handover: Scenario = {
 };
 
 /** A tiny cache makes SQLite write into the file before the commit, as it would in a large shop. */
-const migrating = (migrations?: string[]) => async (site: Site) => {
+export const migrating = (migrations?: string[]) => async (site: Site) => {
   await site.driver.exec('PRAGMA cache_size = 4');
   await site.open(migrations);
 };
