@@ -1,16 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { join } from 'node:path';
 
-import { createBackupStore, createPaymentGateway, fetchBackup, sendBackup } from '@parchi/backend';
+import { createBackupStore, createPaymentGateway } from '@parchi/backend';
 import { startSandboxServer } from '@parchi/server';
 
-import { createFileSpool } from '../../../packages/backend/test/support/fileSpool';
+import { afterTest, newCode, serve } from './support/serve';
 
-import { afterTest, newCode, scratchFolder, serve } from './support/serve';
-
-test('the app’s client buys, backs up and restores against the real server', async () => {
+test('the app’s client buys from the real server', async () => {
   const server = await serve({}, startSandboxServer);
   const secrets = { code: newCode(), passphrase: 'open sesame' };
   const steps = [];
@@ -24,14 +21,6 @@ test('the app’s client buys, backs up and restores against the real server', a
   expect(await gateway.status(txnId)).toBe('pending');
   await server.settle(txnId);
   expect(await gateway.status(txnId)).toBe('success');
-
-  const createSpool = () => createFileSpool(join(scratchFolder(), 'spool'));
-  const tools = { store: createBackupStore(server), crypto, createSpool, freeBytes: () => Infinity, onProgress() {} };
-  const photo = randomBytes(5e6);
-  await sendBackup(tools, secrets, { id: 'one', fill: (add) => add('photo', photo) });
-  const fetched = await fetchBackup(tools, secrets, (await tools.store.account(secrets.code)).backups[0]);
-  expect(photo.equals((await fetched.entries()()).bytes)).toBe(true);
-  await fetched.discard();
 });
 
 test.each([
@@ -48,12 +37,11 @@ test.each([
   await once(faulty, 'listening');
   const address = { url: `http://127.0.0.1:${faulty.address().port}`, stallTimeoutMs: 100 };
   await expect(createPaymentGateway(address, {}).status('PCH1')).rejects.toThrow('Needs internet');
-  const spool = await createFileSpool(join(scratchFolder(), 'spool'));
-  await spool.append(randomBytes(10));
-  await expect(createBackupStore(address).put('CODE', { id: 'a' }, spool, { onBytes() {} })).rejects.toThrow(
-    'Needs internet',
-  );
-  await spool.discard();
+  const store = createBackupStore(address);
+  const upload = { id: 'a', phone: 'p', summary: '00', bytes: randomBytes(10), namesBytes: 0 };
+  await expect(store.put('CODE', upload, 0)).rejects.toThrow('Needs internet');
+  await expect(store.get('CODE', 'a', { offset: 0, length: 10 })).rejects.toThrow('Needs internet');
+  await expect(store.getPhotos('CODE', [{ name: 'a', sizeBytes: 10 }])).rejects.toThrow('Needs internet');
 });
 
 test('a cause that a retry cannot mend is named', async () => {

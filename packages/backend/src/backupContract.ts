@@ -38,3 +38,5 @@ export const NO_BACKUP = 'none';
 
 export const MOST_PHOTOS_A_CALL = 64;
 export const LARGEST_PHOTO_BYTES = 16_000_000;
+/** The app's largest piece, with the largest photo on top. */
+export const LARGEST_CALL_BYTES = 20_000_000;

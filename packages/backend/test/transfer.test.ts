@@ -1,84 +1,83 @@
-import { BackendError, fetchBackup, sendBackup } from '@parchi/backend';
+import { randomBytes } from 'node:crypto';
 
-import { createBlobMap, createMemorySpool } from './support/standIns';
+import fc from 'fast-check';
 
-const secrets = { code: 'CODE', passphrase: 'open sesame' };
-let store, spools, tools;
+import { BackendError, createPhotoCopy, fetchPhotos, SEAL_BYTES, sendPhotos } from '@parchi/backend';
 
-beforeEach(() => {
-  store = createBlobMap();
-  spools = [];
-  const createSpool = async () => spools[spools.push(createMemorySpool()) - 1];
-  tools = { store, crypto, createSpool, freeBytes: async () => 1e9, onProgress: jest.fn() };
+import { createPace } from '../src/client/pace';
+
+import { createBlobMap, toolsOn } from './support/standIns';
+
+let store;
+beforeEach(() => (store = createBlobMap()));
+afterEach(() => jest.restoreAllMocks());
+
+const photosOf = (sizes) => sizes.map((size) => ({ ...createPhotoCopy(crypto), file: randomBytes(size) }));
+const send = (photos, roomBytes = Infinity, changes = {}) =>
+  sendPhotos(toolsOn(store, changes), { code: 'CODE', photos, roomBytes, read: async ({ file }) => file });
+const namesOf = (photos) => photos.map(({ name }) => name);
+
+test('the first photos that fit are stored and come back, and every other is counted', async () => {
+  const sizes = fc.array(fc.oneof(fc.nat(3), fc.nat(90_000)), { maxLength: 80, size: 'max' });
+  const holds = async (given, roomBytes) => {
+    store = createBlobMap();
+    const photos = photosOf(given);
+    const { stored, missing, leftOut } = await send(photos, roomBytes);
+    let used = 0;
+    const fitting = photos.filter(({ file }) => file.length > 0 && (used += file.length + SEAL_BYTES) <= roomBytes);
+    expect([namesOf(stored), store.photos.size]).toEqual([namesOf(fitting), fitting.length]);
+    expect(missing + leftOut).toBe(photos.length - fitting.length);
+    const whole = [];
+    await fetchPhotos(toolsOn(store), 'CODE', stored, async (photo, file) => whole.push(photo.file.equals(file)));
+    expect(whole).toEqual(stored.map(() => true));
+  };
+  await fc.assert(fc.asyncProperty(sizes, fc.nat(2e6), holds), { seed: 16, numRuns: 20 });
 });
-afterEach(() => expect(spools.filter((spool) => !spool.discarded)).toEqual([]));
 
-const fill = (add) => add('note', Buffer.from('Asha Verma'));
-const send = (changes) => sendBackup(tools, secrets, { id: 'first', mayReplace: async () => true, fill, ...changes });
-
-test('what is sent is unreadable to the store, and can be fetched again', async () => {
-  const backup = await send();
-  expect(store.blobs.get('CODE')[0].bytes.includes('Asha')).toBe(false);
-  const fetched = await fetchBackup(tools, secrets, backup);
-  const next = fetched.entries();
-  expect(Buffer.from((await next()).bytes).toString()).toBe('Asha Verma');
-  expect(await next()).toBeNull();
-  await fetched.discard();
-  expect(tools.onProgress.mock.calls).toEqual([
-    ['uploading', 1],
-    ['downloading', 1],
+test('a photo that the server holds is neither read nor sent again', async () => {
+  const photos = photosOf([500, 600]);
+  await send(photos.slice(1));
+  const put = jest.spyOn(store, 'putPhotos');
+  const { stored } = await send([photos[0], { ...photos[1], file: null }]);
+  expect([namesOf(stored), put.mock.calls.flatMap(([, sent]) => namesOf(sent))]).toEqual([
+    namesOf(photos),
+    [photos[0].name],
   ]);
 });
 
+test.each(['too_large', 'server_full'])('photos that the server refuses as %s are left out', async (reason) => {
+  const photos = photosOf([200_000, 200_000, 500]);
+  await send(photos.slice(2));
+  store.putPhotos = () => Promise.reject(new BackendError(reason));
+  expect(await send(photos)).toMatchObject({ stored: [{ name: photos[2].name }], leftOut: 2, missing: 0 });
+});
+
 test.each(['timeout', 500])('a store that answers with %s reads "Needs internet"', async (fault) => {
-  const backup = await send();
+  const { stored } = await send(photosOf([500]));
   store.fault = fault;
-  await expect(send()).rejects.toThrow('Needs internet');
-  await expect(fetchBackup(tools, secrets, backup)).rejects.toThrow('Needs internet');
+  await expect(send(photosOf([500]))).rejects.toThrow('Needs internet');
+  await expect(fetchPhotos(toolsOn(store), 'CODE', stored, jest.fn())).rejects.toThrow('Needs internet');
 });
 
-test('a wrong passphrase downloads nothing', async () => {
-  const backup = await send();
-  await expect(fetchBackup(tools, { ...secrets, passphrase: 'open barley' }, backup)).rejects.toThrow('Cannot decrypt');
-  expect(spools).toHaveLength(1);
+test('a failure is thrown only once no photo is still being written', async () => {
+  const { stored } = await send(photosOf(Array(9).fill(100_000)));
+  let writing = 0;
+  async function keep(photo) {
+    if (photo === stored[1]) throw new Error('No space left');
+    writing += 1;
+    await new Promise((later) => setTimeout(later, 5));
+    writing -= 1;
+  }
+  await expect(fetchPhotos(toolsOn(store), 'CODE', stored, keep)).rejects.toThrow('No space left');
+  expect(writing).toBe(0);
 });
 
-test('without Premium, or without leave to replace a backup, nothing is even packed', async () => {
-  await send();
-  await expect(send({ mayReplace: async () => false })).rejects.toMatchObject({ reason: 'other_backup' });
-  store.grant = null;
-  await expect(send()).rejects.toMatchObject({ reason: 'premium_needed' });
-  expect(spools).toHaveLength(1);
-});
-
-test('a backup over the limit stops there and is not uploaded', async () => {
-  store.backupLimitBytes = 2e6;
-  const endless = async (add) => {
-    for (;;) await add('photo', new Uint8Array(1e6));
-  };
-  await expect(send({ fill: endless })).rejects.toThrow('over the limit of 2 MB');
-  expect(store.blobs.size).toBe(0);
-});
-
-test('a full phone is named, and is not taken for a lost connection', async () => {
-  const createSpool = tools.createSpool;
-  tools.createSpool = async () =>
-    Object.assign(await createSpool(), { append: () => Promise.reject(new BackendError('phone_full')) });
-  await expect(send()).rejects.toThrow('out of storage');
-});
-
-test('a download that fails for good names its cause', async () => {
-  const backup = await send();
-  store.get = () => Promise.reject(new BackendError('unreachable'));
-  await expect(fetchBackup(tools, secrets, backup)).rejects.toThrow('Needs internet');
-  await expect(fetchBackup(tools, secrets, { ...backup, id: 'pruned' })).rejects.toThrow('Find the backups again');
-  tools.freeBytes = jest.fn().mockResolvedValueOnce(1e9).mockResolvedValue(0);
-  await expect(fetchBackup(tools, secrets, backup)).rejects.toThrow('out of storage');
-});
-
-test('a restore that cannot fit is refused before the download', async () => {
-  const backup = await send();
-  tools.freeBytes = async () => backup.sizeBytes;
-  await expect(fetchBackup(tools, secrets, backup)).rejects.toThrow(/needs 0.2 kB of free storage/);
-  expect(spools[1].bytes).toHaveLength(0);
+test('pieces start small, grow on a fast link, and are small again after a cut', async () => {
+  const pace = createPace();
+  const first = pace.pieceBytes();
+  jest.spyOn(performance, 'now').mockReturnValueOnce(0).mockReturnValue(500);
+  expect(await pace.timed(first, async (allowedMs) => allowedMs)).toBe(16_000);
+  expect(pace.pieceBytes()).toBe(4 * first);
+  await pace.timed(first, () => Promise.reject(new Error('cut'))).catch(() => {});
+  expect(pace.pieceBytes()).toBe(first);
 });

@@ -110,7 +110,7 @@ describe('a database from release 1.0', () => {
       grant: { plan: 'yearly', renews: true },
       purchases: [{ status: 'success' }],
     });
-    expect(await records.getLastBackup(database)).toMatchObject({ createdAt: START + DAY, sizeBytes: 4096 });
+    expect((await records.getBackupState(database)).last).toMatchObject({ createdAt: START + DAY, sizeBytes: 4096 });
   });
 
   test('sweeps its one loose file, and saves its draft under the number after the deleted job', async () => {

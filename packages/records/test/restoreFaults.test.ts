@@ -1,3 +1,5 @@
 import { testFaults } from './faults/testFaults';
 
-describe('restore', () => testFaults(require.resolve('./faults/restoreScenario'), 'restore'));
+describe.each(['format2', 'format1'])('restore of %s', (name) =>
+  testFaults(require.resolve('./faults/restoreScenario'), name),
+);

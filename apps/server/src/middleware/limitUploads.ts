@@ -3,14 +3,14 @@ import { finished } from 'node:stream/promises';
 
 import type { RouterMiddleware } from '@koa/router';
 
+import { LARGEST_CALL_BYTES } from '@parchi/backend';
+
 import { accountOf } from '../validation/account';
 
 /** The app sends three at a time. */
 const AT_ONCE = 4;
 const LEAST_BYTES_A_SECOND = 500;
 const WINDOW_SECONDS = 30;
-/** A sender that is cut off in mid-body sees a lost connection and no answer, so a body this small is read out. */
-const READ_OUT_BYTES = 20_000_000;
 
 function endIfSlow(request: IncomingMessage) {
   let before = request.socket.bytesRead;
@@ -34,7 +34,8 @@ export function limitUploads(): RouterMiddleware {
     try {
       await next();
     } finally {
-      if (request.length <= READ_OUT_BYTES) await finished(req.resume()).catch(() => {});
+      // A sender that is cut off in mid-body sees a lost connection and no answer, so the app's bodies are read out.
+      if (request.length <= LARGEST_CALL_BYTES) await finished(req.resume()).catch(() => {});
       clearInterval(watch);
       uploads.splice(uploads.indexOf(req), 1);
       if (uploads.length === 0) running.delete(account);

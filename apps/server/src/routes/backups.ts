@@ -3,6 +3,8 @@ import { Readable } from 'node:stream';
 
 import { Router } from '@koa/router';
 
+import { totalLength } from '@parchi/backend';
+
 import { ApiError } from '../apiError';
 import { limitRate } from '../middleware/limitRate';
 import { limitUploads } from '../middleware/limitUploads';
@@ -48,8 +50,9 @@ export function backupRoutes({ backups, photos }: Services) {
       await photos.store(accountOf(ctx.params.recoveryCode), parseDeclaredPhotos(ctx), bodyOf(ctx.req));
       [ctx.status, ctx.body] = [201, { receivedBytes: ctx.request.length }];
     })
-    .get('/backup/:recoveryCode/photos/:names', (ctx) => {
-      const files = photos.send(accountOf(ctx.params.recoveryCode), parseWantedPhotos(ctx.params.names));
-      ctx.body = Readable.from(files, { objectMode: false });
+    .get('/backup/:recoveryCode/photos/:names', async (ctx) => {
+      const parts = await photos.gather(accountOf(ctx.params.recoveryCode), parseWantedPhotos(ctx.params.names));
+      ctx.body = Readable.from(parts);
+      ctx.length = totalLength(parts);
     });
 }

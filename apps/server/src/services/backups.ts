@@ -5,11 +5,11 @@ import { type Account, NO_BACKUP, type StoredBackup } from '@parchi/backend';
 import { ApiError } from '../apiError';
 import type { RecordsPiece } from '../validation/uploads';
 
-import { type BlobFolder, hasCode } from './blobFolder';
 import type { Database } from './database';
+import { hasCode, removeFiles } from './disk';
 import type { Ledger } from './ledger';
 import type { Photos } from './photos';
-import { type ReceivedRecords, receiveRecords } from './receiveRecords';
+import type { ReceivedRecords, RecordsFolder } from './recordsFolder';
 import { backupsToKeep, type Dated } from './retention';
 
 /** A backup of format 1 holds its photos, so a shop's files together may be this many times the limit. */
@@ -19,7 +19,7 @@ type Row = StoredBackup & Dated & { file: string };
 
 const listing = ({ file, phone, followedAt, ...backup }: Row): StoredBackup => backup;
 
-export function createBackups(db: Database, ledger: Ledger, blobs: BlobFolder, photos: Photos, limitBytes: number) {
+export function createBackups(db: Database, ledger: Ledger, folder: RecordsFolder, photos: Photos, limitBytes: number) {
   const select = db.prepare<[string], Row>(
     `SELECT id, created_at AS createdAt, size_bytes AS sizeBytes, photo_bytes AS photoBytes, opening, summary,
        file, phone, followed_at AS followedAt
@@ -40,7 +40,7 @@ export function createBackups(db: Database, ledger: Ledger, blobs: BlobFolder, p
     }
   }
 
-  /** Gives the backup, and the paths that nothing needs any more. */
+  /** Gives the backup, and the files of those that are no longer kept. */
   const commit = db.transaction((account: string, piece: RecordsPiece, received: ReceivedRecords) => {
     checkSuccession(account, piece);
     const { file, sizeBytes, opening, photoNames } = received;
@@ -54,7 +54,7 @@ export function createBackups(db: Database, ledger: Ledger, blobs: BlobFolder, p
     const kept = backupsToKeep(held, createdAt, FILES_SHARE * limitBytes);
     const pruned = held.filter((one) => !kept.includes(one));
     pruned.forEach(({ id }) => remove.run(account, id));
-    return { backup, unwanted: [...pruned.map((old) => blobs.backupPath(old.file)), ...photos.dropUnnamed(account)] };
+    return { backup, unwanted: pruned.map((old) => old.file) };
   });
 
   return {
@@ -71,22 +71,23 @@ export function createBackups(db: Database, ledger: Ledger, blobs: BlobFolder, p
       const stored = piece.resumable && select.all(account).find(({ id }) => id === piece.id);
       if (stored) return listing(stored);
       checkSuccession(account, piece);
-      const received = await receiveRecords(blobs, account, piece, body);
+      const received = await folder.receive(account, piece, body);
       if (typeof received === 'number') return received;
-      let unwanted = [blobs.backupPath(received.file)];
+      let unwanted = [received.file];
       try {
         const outcome = commit.immediate(account, piece, received);
         unwanted = outcome.unwanted;
+        await photos.dropUnnamed(account);
         return outcome.backup;
       } finally {
-        await blobs.remove(unwanted);
+        await removeFiles(unwanted.map(folder.pathOf));
       }
     },
     /** The file is opened at once, so that a download survives its being pruned. */
     async open(account: string, id?: string) {
       const backup = select.all(account).find((held) => !id || held.id === id);
       if (!backup) throw new ApiError('not_found', 'No such backup is stored under this recovery code.');
-      const handle = await open(blobs.backupPath(backup.file)).catch((error: unknown) => {
+      const handle = await open(folder.pathOf(backup.file)).catch((error: unknown) => {
         throw hasCode(error, 'ENOENT') ? new ApiError('file_missing', 'This backup’s file is gone.') : error;
       });
       return { handle, sizeBytes: (await handle.stat()).size };

@@ -2,17 +2,18 @@ import { createLog } from '../log';
 import type { Settings } from '../settings';
 
 import { createBackups } from './backups';
-import { createBlobFolder } from './blobFolder';
 import { openDatabase } from './database';
 import { createLedger } from './ledger';
+import { createPhotoFolder } from './photoFolder';
 import { createPhotos } from './photos';
+import { createRecordsFolder } from './recordsFolder';
 import { createSales } from './sales';
 
 export function createServices(settings: Settings) {
   const db = openDatabase(settings.dataDir);
   const ledger = createLedger(db);
-  const blobs = createBlobFolder(settings.dataDir, () => db.open);
-  const photos = createPhotos(db, ledger, blobs, settings.backupLimitBytes);
+  const records = createRecordsFolder(settings.dataDir, () => db.open);
+  const photos = createPhotos(db, ledger, createPhotoFolder(settings.dataDir), settings.backupLimitBytes);
   return {
     settings,
     db,
@@ -20,7 +21,7 @@ export function createServices(settings: Settings) {
     log: createLog(settings.logLevel),
     sales: createSales(db, settings.merchant),
     photos,
-    backups: createBackups(db, ledger, blobs, photos, settings.backupLimitBytes),
+    backups: createBackups(db, ledger, records, photos, settings.backupLimitBytes),
   };
 }
 

@@ -2,7 +2,8 @@
 export function splitBody(body: AsyncIterable<Buffer>) {
   const chunks = body[Symbol.asyncIterator]();
   let rest: Buffer = Buffer.alloc(0);
-  return async function* take(length: number) {
+  return async function take(length: number) {
+    const parts: Buffer[] = [];
     while (length > 0) {
       if (rest.length === 0) {
         const next = await chunks.next();
@@ -12,7 +13,8 @@ export function splitBody(body: AsyncIterable<Buffer>) {
       const part = rest.subarray(0, length);
       rest = rest.subarray(part.length);
       length -= part.length;
-      yield part;
+      parts.push(part);
     }
+    return parts;
   };
 }

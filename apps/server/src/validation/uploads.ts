@@ -46,7 +46,7 @@ export function parseRecordsPiece(request: Request) {
   const given = Object.entries(BACKUP_HEADERS).map(([field, header]) => [field, request.get(header) || undefined]);
   const headers = valid(headersSchema, Object.fromEntries(given));
   if (headers.namesBytes >= totalBytes) throw invalid(BACKUP_HEADERS.namesBytes);
-  return { ...headers, offset, endOffset: last + 1, totalBytes, resumable: range !== '' };
+  return { ...headers, offset, totalBytes, resumable: range !== '' };
 }
 
 export type RecordsPiece = ReturnType<typeof parseRecordsPiece>;

@@ -1,26 +1,13 @@
-import { BackendError, OPENING_BYTES } from '@parchi/backend';
+import { BackendError, OPENING_BYTES, storedBackupSchema } from '@parchi/backend';
 
 import { parseReply, withStallTimeout } from '../../src/client/request';
-import { storedBackupSchema } from '../../src/contract';
-
-export function createMemorySpool() {
-  const spool = {
-    bytes: Buffer.alloc(0),
-    discarded: false,
-    append: async (more) => void (spool.bytes = Buffer.concat([spool.bytes, more])),
-    finish: async () => {},
-    size: async () => spool.bytes.length,
-    read: async (offset, length) => new Uint8Array(spool.bytes.subarray(offset, offset + length)),
-    discard: async () => void (spool.discarded = true),
-  };
-  return spool;
-}
 
 /** The backup store's stand-in: blobs in a map. Set `fault` to 'timeout' or 500. */
 export function createBlobMap() {
-  const listing = ({ id, createdAt, bytes }) => ({
-    id,
-    createdAt,
+  const listing = ({ bytes, ...backup }) => ({
+    photoBytes: 0,
+    summary: null,
+    ...backup,
     sizeBytes: bytes.length,
     opening: bytes.toString('hex', 0, OPENING_BYTES),
   });
@@ -32,33 +19,61 @@ export function createBlobMap() {
   }
   const store = {
     blobs: new Map(),
+    photos: new Map(),
     fault: null,
     grant: { plan: 'lifetime', validUntil: null, renews: false },
     backupLimitBytes: 8e9,
+    pieceBytes: () => 100_000,
+    /** Stores a file as it is, and gives its listing. */
+    add(code, bytes, facts = {}) {
+      const blob = { id: 'given', createdAt: Date.now(), ...facts, bytes: Buffer.from(bytes) };
+      store.blobs.set(code, [blob, ...held(code)]);
+      return listing(blob);
+    },
     async account(code) {
       await reach();
       const { grant, backupLimitBytes } = store;
       const premium = grant !== null && (grant.validUntil ?? Infinity) > Date.now();
-      return { grant, premium, backupLimitBytes, backups: held(code).map(listing) };
+      return { grant, premium, pending: false, receipts: [], backupLimitBytes, backups: held(code).map(listing) };
     },
-    async put(code, { id, replaces }, spool, { onBytes }) {
+    async put(code, { id, replaces, summary, bytes, namesBytes }) {
       await reach();
+      if (held(code)[0]?.id === id) return listing(held(code)[0]);
       if (replaces !== held(code)[0]?.id) throw new BackendError('other_backup');
-      const blob = { id, createdAt: Date.now(), bytes: Buffer.from(await spool.read(0, await spool.size())) };
-      store.blobs.set(code, [blob, ...held(code)].slice(0, 3));
-      onBytes(blob.bytes.length);
-      return listing(blob);
+      const names = JSON.parse(Buffer.from(bytes.subarray(-namesBytes)).toString());
+      const photoBytes = names.reduce((sum, name) => sum + store.photos.get(name).length, 0);
+      return store.add(code, bytes.subarray(0, -namesBytes), { id, summary, photoBytes });
     },
-    async get(code, id, spool, { onBytes }) {
+    async get(code, id, { offset, length }) {
       await reach();
       const { bytes } = held(code).find((blob) => blob.id === id);
-      await spool.append(bytes);
-      await spool.finish();
-      onBytes(bytes.length);
+      return new Uint8Array(bytes.subarray(offset, offset + length));
+    },
+    async listPhotos() {
+      await reach();
+      return new Map([...store.photos].map(([name, bytes]) => [name, bytes.length]));
+    },
+    async putPhotos(_code, photos) {
+      await reach();
+      for (const { name, parts } of photos) store.photos.set(name, Buffer.concat(parts));
+    },
+    async getPhotos(_code, photos) {
+      await reach();
+      return photos.map(({ name }) => new Uint8Array(store.photos.get(name) ?? []));
     },
   };
   return store;
 }
+
+/** Tools that give up at the first outage. */
+export const toolsOn = (store, changes = {}) => ({
+  store,
+  crypto,
+  signal: new AbortController().signal,
+  retrying: (work) => work(),
+  onProgress() {},
+  ...changes,
+});
 
 /** The payment gateway's stand-in. `script` holds the coming answers of `status`; the last one repeats. */
 export function createScriptedGateway() {

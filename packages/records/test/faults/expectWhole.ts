@@ -6,7 +6,10 @@ import { dump, intakeOf, SHOP } from '../support/testShop';
 
 import { IDS, openSite, PHOTO, type Scenario, type Site } from './site';
 
-export const stateOf = async ({ driver }: Site) => JSON.stringify(await dump(driver, ['drafts', 'loose_files']));
+export async function stateOf({ driver }: Site, { unsettled = [], outcome = 'SELECT 1' }: Scenario) {
+  const rows = await dump(driver, ['drafts', 'loose_files', ...unsettled]);
+  return JSON.stringify({ ...rows, outcome: await driver.all(outcome) });
+}
 
 async function expectOnlyOwnedPhotos({ folder, driver, files }: Site, database) {
   await sweepLooseFiles(database, files.remove);
@@ -35,11 +38,12 @@ export async function expectWhole(folder: string, scenario: Scenario, states: { 
   try {
     expect(await site.driver.all('PRAGMA integrity_check')).toEqual([{ integrity_check: 'ok' }]);
     expect(await site.driver.all('PRAGMA foreign_key_check')).toEqual([]);
-    const state = await stateOf(site);
+    const state = await stateOf(site, scenario);
     const happened = state === states.after;
     if (!happened && state !== states.before) expect(JSON.parse(state)).toEqual(JSON.parse(states.before));
 
     const database = await site.open(scenario.migrations);
+    await scenario.resume?.(site, database);
     await expectOnlyOwnedPhotos(site, database);
     await scenario.check?.(database, happened);
     await expectFreshNumber(site, database);

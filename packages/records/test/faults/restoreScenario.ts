@@ -1,49 +1,72 @@
 import assert from 'node:assert/strict';
 import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { deserialize, serialize } from 'node:v8';
 
 import { writeSampleShop } from '@parchi/sample';
 
-import { addPurchase, getDrafts, getPremium, reservePhoto, saveJob, sweepLooseFiles } from '../../src';
-import { packShop, restoreFile } from '../support/backupFile';
+import { createBlobMap } from '../../../backend/test/support/standIns';
+import * as records from '../../src';
+import { backUp, packFormat1, restore, SECRETS, toolsWith } from '../support/backups';
 import { intakeOf, NOON } from '../support/testShop';
 
 import { prepareShop } from './scenarios';
-import { databaseIn, IDS, openSite, PHOTO, type Scenario } from './site';
+import { databaseIn, IDS, openSite, PHOTO, type Scenario, type Site } from './site';
 
-const backupIn = (folder: string) => join(folder, 'backup');
+const PHOTOS = 12;
+const serverIn = (folder: string) => join(folder, 'server');
+
+export const toolsAt = ({ files }: Site, store) =>
+  toolsWith(store, undefined, { readFile: files.read, writeFile: files.write, fileSize: files.size });
+
+const storeAt = ({ folder }: Site) => Object.assign(createBlobMap(), deserialize(readFileSync(serverIn(folder))));
 
 /** Another shop's backup, with more jobs than this one, so that the database has to grow. */
-async function writeBackup(folder: string) {
+async function writeServer(folder: string, send) {
   const elsewhere = join(folder, 'old phone');
   await writeSampleShop(databaseIn(elsewhere), { jobs: 400, seed: 8, premium: true, now: NOON });
   const site = openSite(elsewhere, IDS.prepare + 10);
   const database = await site.open();
   const photos = [];
-  while (photos.length < 12) photos.push(await reservePhoto(database, 'damage'));
-  await saveJob(database, intakeOf('photographed', { photos }));
-  writeFileSync(backupIn(folder), await packShop(database, async () => PHOTO));
+  while (photos.length < PHOTOS) photos.push(await records.reservePhoto(database, 'damage'));
+  await records.saveJob(database, intakeOf('photographed', { photos }));
+  const store = createBlobMap();
+  await send(database, store);
+  writeFileSync(serverIn(folder), serialize({ blobs: store.blobs, photos: store.photos }));
   site.close();
   rmSync(elsewhere, { recursive: true });
 }
 
-export const restore: Scenario = {
+const restoring = (send): Scenario => ({
   async prepare(folder) {
     await prepareShop(folder);
     const site = openSite(folder, IDS.prepare);
-    await addPurchase(await site.open(), { txnId: 'PENDING', code: 'CODE', plan: 'yearly', link: 'upi://pay?' });
+    const purchase = { txnId: 'PENDING', code: 'CODE', plan: 'yearly', link: 'upi://pay?' };
+    await records.addPurchase(await site.open(), purchase);
     site.close();
-    await writeBackup(folder);
+    await writeServer(folder, send);
   },
-  async act({ folder, driver, files, open }) {
-    const database = await open();
+  async act(site) {
+    const database = await site.open();
     // A tiny cache makes SQLite write into the file before the commit, as it would in a large shop.
-    await driver.exec('PRAGMA cache_size = 4');
-    await restoreFile(database, files.write, readFileSync(backupIn(folder)));
-    await sweepLooseFiles(database, files.remove);
+    await site.driver.exec('PRAGMA cache_size = 4');
+    const store = storeAt(site);
+    await restore(database, toolsAt(site, store), (await store.account(SECRETS.code)).backups[0]);
+    await records.sweepLooseFiles(database, site.files.remove);
   },
+  unsettled: ['absent_photos'],
+  resume: (site, database) => records.receivePhotos(database, toolsAt(site, storeAt(site)), () => {}),
   async check(database) {
-    assert.equal((await getPremium(database)).purchases[0].status, 'pending');
-    assert.equal((await getDrafts(database)).length, 1);
+    assert.equal((await records.getPremium(database)).purchases[0].status, 'pending');
+    assert.equal((await records.getDrafts(database)).length, 1);
+    assert.deepEqual({ ...(await records.countAbsentPhotos(database)) }, { coming: 0, lost: 0 });
   },
-};
+});
+
+export const format2 = restoring((database, store) =>
+  backUp(database, toolsWith(store, undefined, { readFile: async () => PHOTO })),
+);
+
+export const format1 = restoring(async (database, store) =>
+  store.add(SECRETS.code, await packFormat1(database, Array(PHOTOS).fill(PHOTO))),
+);

@@ -1,4 +1,4 @@
-import { appendFileSync, existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { appendFileSync, existsSync, mkdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { openSqlite, seededRandom } from '@parchi/sample';
@@ -22,6 +22,12 @@ export interface Scenario {
   /** Checks of its own on the reopened shop, beside those that every scenario gets. */
   check?(database: Database, happened: boolean): Promise<void>;
   migrations?: string[];
+  /** Tables that the act changes in several steps, and that are not compared. */
+  unsettled?: string[];
+  /** A query whose rows tell whether the act has happened, where no compared table does. */
+  outcome?: string;
+  /** What the app takes up again when it next starts. */
+  resume?(site: Site, database: Database): Promise<void>;
 }
 
 /** A phone's storage in a folder. `onStep` is called before each statement and around each write to a photo. */
@@ -34,6 +40,7 @@ export function openSite(folder: string, idSeed: number, onStep: (step: string) 
   };
   const files = {
     read: async (path) => (existsSync(join(folder, path)) ? readFileSync(join(folder, path)) : null),
+    size: async (path) => statSync(join(folder, path), { throwIfNoEntry: false })?.size ?? null,
     async write(path, bytes) {
       onStep('write');
       writeFileSync(join(folder, path), bytes.subarray(0, bytes.length >> 1));

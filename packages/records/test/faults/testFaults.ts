@@ -16,7 +16,7 @@ const PAGE_BYTES = 4096;
 async function rehearse(folder: string, scenario: Scenario) {
   const state = async () => {
     const reader = openSite(folder, IDS.reopen);
-    return stateOf(reader).finally(reader.close);
+    return stateOf(reader, scenario).finally(reader.close);
   };
   const pages = () => statSync(databaseIn(folder)).size / PAGE_BYTES;
   const [before, pagesBefore] = [await state(), pages()];
@@ -123,10 +123,10 @@ export function testFaults(scenarioFile: string, name: string) {
       const room = Math.floor((point / points) * growth);
       await site.driver.exec(`PRAGMA max_page_count = ${Math.max(1, plan.pagesBefore + room)}`);
       await expect(scenario.act(site)).rejects.toMatchObject({ code: 'SQLITE_FULL' });
-      expect((await stateOf(site)) === plan.before).toBe(true);
+      expect((await stateOf(site, scenario)) === plan.before).toBe(true);
       await site.driver.exec('PRAGMA max_page_count = 1000000');
       await scenario.act(site);
-      const after = await stateOf(site).finally(site.close);
+      const after = await stateOf(site, scenario).finally(site.close);
       expect(after === plan.before).toBe(false);
       await expectWhole(folder, scenario, { ...plan, after });
     }

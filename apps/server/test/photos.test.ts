@@ -1,0 +1,88 @@
+import { randomBytes } from 'node:crypto';
+import { readdirSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import Sqlite from 'better-sqlite3';
+
+import { afterTest, newCode, serve } from './support/serve';
+
+const [A, B, C] = ['a', 'b', 'c'].map((letter) => letter.repeat(24));
+let server, code;
+beforeEach(async () => {
+  server = await serve();
+  code = await server.premiumCode();
+});
+
+function putPhotos(photos, to = code) {
+  const declared = Object.entries(photos).map(([name, text]) => `${name}=${text.length}`);
+  const body = Buffer.concat(Object.values(photos).map((text) => Buffer.from(text)));
+  return server.http.put(`/backup/${to}/photos`).set('Backup-Photos', declared.join()).send(body);
+}
+function putBackup(names) {
+  const list = JSON.stringify(names);
+  return server.http
+    .put(`/backup/${code}`)
+    .set('Backup-Names-Length', list.length)
+    .send(Buffer.from(`records${list}`));
+}
+const get = async (names, from = code) =>
+  String((await server.http.get(`/backup/${from}/photos/${names}`).expect(200)).body);
+const held = async () => (await server.http.get(`/backup/${code}/photos`)).body.photos.map(([name]) => name);
+const folder = () => join(server.env.DATA_DIR, 'photos', readdirSync(join(server.env.DATA_DIR, 'photos'))[0]);
+
+test('photos come back in the order asked, never change, and belong to one account', async () => {
+  await putPhotos({ [A]: 'front', [B]: 'back' }).expect(201);
+  await putPhotos({ [A]: 'other' }).expect(201);
+  expect(await get([B, C, A])).toBe('\0\0\0\x04back\0\0\0\0\0\0\0\x05front');
+  expect([await get([A], newCode()), readdirSync(folder()).length]).toEqual(['\0\0\0\0', 2]);
+});
+
+test('a backup counts only when every photo that it names is stored', async () => {
+  await putPhotos({ [A]: 'front' });
+  expect((await putBackup([A, B]).expect(409)).body.error).toBe('photos_missing');
+  expect([(await server.account(code)).backups, readdirSync(join(server.env.DATA_DIR, 'backups'))]).toEqual([[], []]);
+  await putPhotos({ [B]: 'back' });
+  expect((await putBackup([A, B]).expect(201)).body).toMatchObject({ sizeBytes: 7, photoBytes: 9 });
+  expect(String((await server.http.get(`/backup/${code}`)).body)).toBe('records');
+});
+
+test('a photo is dropped only when no kept backup names it', async () => {
+  await putPhotos({ [A]: 'front', [B]: 'back', [C]: 'never named' });
+  writeFileSync(join(folder(), 'left by a crash'), 'half');
+  await putBackup([A, B]);
+  await putBackup([B]);
+  await putBackup([B]);
+  expect([await held(), readdirSync(folder()).length]).toEqual([[A, B], 2]);
+  await putBackup([B]);
+  expect([await held(), readdirSync(folder()).length]).toEqual([[B], 1]);
+});
+
+test('a photo whose file is gone leaves the list, so that a phone sends it again', async () => {
+  await putPhotos({ [A]: 'front' });
+  rmSync(join(folder(), readdirSync(folder())[0]));
+  expect([await get([A]), await held()]).toEqual(['\0\0\0\0', []]);
+});
+
+test('photos need Premium and room, and the sender of a large body hears why not', async () => {
+  await putPhotos({ [A]: randomBytes(8e6) }, newCode()).expect(402);
+  await putPhotos({ [A]: 'front' }).expect(201);
+  const db = new Sqlite(join(server.env.DATA_DIR, 'server.db'));
+  afterTest(() => db.close());
+  db.exec('UPDATE photos SET size_bytes = 10e9; UPDATE photo_totals SET size_bytes = 15e9');
+  await putPhotos({ [B]: randomBytes(8e6) }).expect(413);
+  await putBackup([A]).expect(413);
+  await putBackup([]).expect(201);
+  await putPhotos({ [B]: 'back' }).expect(201);
+});
+
+test.each([`../server.db=4`, `${A}=5`, `${A}=-1,${B}=5`, `${A}=4.0e0x`, ''])(
+  'a body declared as "%s" is refused',
+  async (declared) => {
+    await server.http
+      .put(`/backup/${code}/photos`)
+      .set('Backup-Photos', declared)
+      .send(Buffer.from('back'))
+      .expect(400);
+    expect(await held()).toEqual([]);
+  },
+);
