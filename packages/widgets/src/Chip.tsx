@@ -1,5 +1,5 @@
-import { Children, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Children, type ReactNode, type Ref, useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Text } from './Text';
 import { colors, radius, space } from './theme';
@@ -14,16 +14,17 @@ interface ChipProps {
   chosen?: boolean;
   icon?: IconName;
   onPress: () => void;
+  onLayout?: ViewProps['onLayout'];
 }
 
-export function Chip({ label, spoken = label, chosen, icon, onPress }: ChipProps) {
+export function Chip({ label, spoken = label, chosen, icon, ...touch }: ChipProps) {
   const ink = chosen ? 'onPrimary' : 'primary';
   return (
     <Touchable
       aria-label={spoken}
       aria-pressed={chosen}
       accessibilityState={{ selected: chosen }}
-      onPress={onPress}
+      {...touch}
       style={styles.target}
     >
       <View style={[styles.pill, chosen && styles.chosen]}>
@@ -41,6 +42,7 @@ interface GroupProps {
   oneLine?: boolean;
   /** Keeps to so many rows, which fill column by column. */
   rows?: number;
+  scroller?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -54,7 +56,7 @@ function inColumns(children: ReactNode, rows: number) {
 }
 
 /** A named set of pills, which wraps over lines or else scrolls sideways. */
-export function ChipGroup({ label, oneLine, rows, children }: GroupProps) {
+export function ChipGroup({ label, oneLine, rows, scroller, children }: GroupProps) {
   const wraps = !oneLine && !rows;
   const group = (
     <View role="group" aria-label={label} style={[styles.row, wraps && styles.wrapped]}>
@@ -64,6 +66,7 @@ export function ChipGroup({ label, oneLine, rows, children }: GroupProps) {
   if (wraps) return group;
   return (
     <ScrollView
+      ref={scroller}
       horizontal
       keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}
@@ -83,11 +86,32 @@ interface ChoiceProps<Option> {
   onChange: (option: Option) => void;
 }
 
+/** Leaves a glimpse of the pills before the chosen one. */
+const LEAD = 72;
+
+/** On one line, it keeps the chosen pill in view. */
 export function ChipChoice<Option extends string>({ options, labels, value, onChange, ...group }: ChoiceProps<Option>) {
+  const scroller = useRef<ScrollView>(null);
+  const [lefts] = useState(() => new Map<Option, number>());
+  const reveal = () =>
+    void scroller.current?.scrollTo({ x: Math.max(0, (lefts.get(value) ?? 0) - LEAD), animated: false });
+  useEffect(reveal, [lefts, value]);
+  const measure =
+    (option: Option): ViewProps['onLayout'] =>
+    (event) => {
+      lefts.set(option, event.nativeEvent.layout.x);
+      if (option === value) reveal();
+    };
   return (
-    <ChipGroup {...group}>
+    <ChipGroup {...group} scroller={scroller}>
       {options.map((option) => (
-        <Chip key={option} label={labels[option]} chosen={option === value} onPress={() => onChange(option)} />
+        <Chip
+          key={option}
+          label={labels[option]}
+          chosen={option === value}
+          onPress={() => onChange(option)}
+          onLayout={group.oneLine ? measure(option) : undefined}
+        />
       ))}
     </ChipGroup>
   );

@@ -16,7 +16,7 @@ const FOLDS: [RegExp, string][] = [
   [/[ao]+u|o+/g, 'u'],
   [/[wv]/g, 'b'],
   // Seetha, Rohith, Shaikh
-  [/([^aeiu])h+/g, '$1'],
+  [/([kgcjtdbs])h+/g, '$1'],
   // Verma and Varma, Ahmed and Ahmad
   [/e(?=r[^aeiuy]|d$)/g, 'a'],
   [/[ae]+[iy]/g, 'e'],

@@ -19,6 +19,9 @@ const MODERN_LETTERS = Object.entries({
   ൾ: 'ള്',
 });
 
+/** The dot that makes z of j, and f of ph, which names do not tell apart. */
+const NUKTAS = /\u093c|\u09bc|\u0a3c|\u0abc|\u0b3c|\u0cbc/g;
+
 /** Tamil has one letter for k and g, and so on. The library takes the voiced one, which names mostly do not. */
 const TAMIL_SOUNDS: Record<string, string> = { gh: 'k', jh: 's', ḍh: 't', dh: 't', bh: 'p' };
 
@@ -29,7 +32,7 @@ export function inLatinLetters(word: string) {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- an import would run at start-up
   const sanscript = require('@indic-transliteration/sanscript') as typeof Sanscript;
   const known = MODERN_LETTERS.reduce((text, [letter, nearest]) => text.replaceAll(letter, nearest), word);
-  const latin = sanscript.t(known.normalize('NFC'), script, 'iast');
+  const latin = sanscript.t(known.replace(NUKTAS, '').normalize('NFC'), script, 'iast');
   if (script !== 'tamil') return latin.replace(/ch?/g, 'ch');
   return latin
     .replace(/[gjḍdb]h/g, (letter) => TAMIL_SOUNDS[letter] ?? letter)

@@ -1,10 +1,9 @@
-import { useActionSheet } from '@expo/react-native-action-sheet';
 import { useNavigation } from '@react-navigation/native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { canMove, formatMoney, type Job, t } from '@parchi/rules';
-import { colors, fonts, IconButton, useAsk } from '@parchi/widgets';
+import { IconButton, useAsk } from '@parchi/widgets';
 
+import { MoreActions } from '../../../components/MoreActions';
 import { printJobCard, shareJobCard } from '../../../device/jobCard';
 import { useAction } from '../../../hooks/useAction';
 import { useShop } from '../../../hooks/useShop';
@@ -20,8 +19,6 @@ export function JobMenu({ job }: { job: Job }) {
   const shop = useShop();
   const ask = useAsk();
   const changeStatus = useStatusChange();
-  const { showActionSheetWithOptions } = useActionSheet();
-  const { bottom } = useSafeAreaInsets();
   const [deleteJob] = recordsApi.useDeleteJobMutation();
 
   const print = useAction(t('The card was not printed'), () => printJobCard(job, shop));
@@ -44,29 +41,16 @@ export function JobMenu({ job }: { job: Job }) {
     await dispatch(tidyFiles());
   });
 
-  function showMore() {
-    const items = [
-      ...(canMove(job.status, 'cancelled') ? [{ label: t('Cancel job'), run: cancel }] : []),
-      { label: t('Delete job'), run: remove },
-    ];
-    showActionSheetWithOptions(
-      {
-        options: [...items.map(({ label }) => label), t('Close')],
-        cancelButtonIndex: items.length,
-        destructiveButtonIndex: items.map((_item, index) => index),
-        destructiveColor: colors.danger,
-        textStyle: { fontFamily: fonts.regular, color: colors.text },
-        containerStyle: { paddingBottom: bottom },
-      },
-      (index = items.length) => items[index]?.run(),
-    );
-  }
+  const rare = [
+    ...(canMove(job.status, 'cancelled') ? [{ label: t('Cancel job'), run: cancel }] : []),
+    { label: t('Delete job'), run: remove },
+  ];
 
   return (
     <>
       <IconButton label={t('Print')} icon="printer-outline" onPress={print} />
       <IconButton label={t('Share PDF')} icon="share-variant-outline" onPress={share} />
-      <IconButton label={t('More actions')} icon="dots-vertical" onPress={showMore} />
+      <MoreActions items={rare} />
     </>
   );
 }
