@@ -51,6 +51,14 @@ test('going back from a correction closes its scanner first, and then asks', asy
   expectHeading('JOB-00001');
 });
 
+test('a sheet does not stay open on a screen that is no longer in front', async () => {
+  await launchOnJob();
+  await tap('Change status');
+  await open('Scan');
+
+  expect(overlays()).toEqual([]);
+});
+
 function currentScreen() {
   const { name, state } = stack().getState().routes.at(-1);
   return name === 'Home' ? (state?.routes[state.index].name ?? 'Dashboard') : name;

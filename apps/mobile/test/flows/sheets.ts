@@ -1,14 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { Dimensions, StyleSheet } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { keyboard } from '../support/nativeKeyboard';
 import { shopDatabase } from '../support/nativeSqlite';
 import { expectHeading, expectText, field, fill, launchOnJob, rows, tap } from '../support/phone';
 
+afterEach(() => void Object.assign(keyboard, { isVisible: false, height: 0 }));
+
 test('a sheet stands on a keyboard that was open before it, and stays inside the window', async () => {
   await launchOnJob();
-  const withKeyboard = (select) => select({ height: 300, isVisible: true });
-  await jest.mocked(useKeyboardState).withImplementation(withKeyboard, () => tap('Add payment'));
+  Object.assign(keyboard, { isVisible: true, height: 300 });
+  await tap('Add payment');
 
   let sheet = screen.getByRole('heading', { name: 'Add payment' });
   while (!StyleSheet.flatten(sheet.props.style)?.maxHeight) sheet = sheet.parent;
