@@ -106,12 +106,13 @@ test('cancelling with 600 paid and nothing kept is a refund, which lowers no due
 
 test('a customer with jobs cannot be deleted', async ({ openShop }) => {
   const shop = await openShop({ jobs: [{}] });
-  await shop.tap('Menu', 'Customers', /^Ravi Kumar 98765/, 'Delete customer');
+  await shop.tap('Menu', 'Customers', /^Ravi Kumar 98765/, 'More actions', 'Delete customer');
   await expect(shop.text('Ravi Kumar has 1 job, and so cannot be deleted.')).toBeVisible();
   await shop.page.goto('/jobs/job1');
   await shop.tap('More actions', 'Delete job');
   await shop.answer('Delete job');
-  await shop.tap('Menu', 'Customers', /^Ravi Kumar 98765/, 'Delete customer');
+  await shop.tap('Menu', 'Customers', /^Ravi Kumar 98765/, 'More actions', 'Delete customer');
+  await shop.answer('Delete customer');
   await expect(shop.text('Customers appear here')).toBeVisible();
 });
 

@@ -19,7 +19,7 @@ test('each tile opens exactly the jobs that it counts', async ({ openShop }) => 
     'Open jobs: 2': [4, 2],
     'Ready for pickup: 1': [2],
     "Today's intake: 2": [4, 3],
-    'Pending dues: ₹3,000.00': [4, 1],
+    'Pending dues: ₹3,000.00': [1, 4],
     Show: [2],
   };
   await expect(shop.text('1 device ready for 3 days or more and not collected.')).toBeVisible();

@@ -51,6 +51,8 @@ const ACTIONS = [
   ['logContact', { jobIds: ['a'], contact: { kind: 'call' } }],
   ...['all', 'open', 'today', 'dues', 'uncollected', 'ready', 'delivered', 'cancelled'].map((filter) => list(filter)),
   list('not_returned'),
+  ['getCustomer', 'dealer'],
+  ['listJobs', { filter: 'all', search: '', customerId: 'dealer', before: null }],
   list('all', 'ravi'),
   list('open', 'nobody'),
   ['correctIntake', intakeOf('a')],
@@ -74,6 +76,7 @@ async function writePast(file, jobs) {
     );
     await records.changeStatus(database, { jobId, to: number % 7 ? 'delivered' : 'cancelled' });
   }
+  await driver.all(`UPDATE customers SET id = 'dealer' WHERE phone = ?`, [WALK_IN.phone]);
   await driver.all('VACUUM INTO ?', [file]);
 }
 
@@ -108,6 +111,9 @@ async function pagesReadIn(jobs) {
 
 test('the only walks over a growing table stop at a page, or are over the dues or the few names that jobs lack', async () => {
   const { driver } = await openTestShop();
+  await driver.all(`INSERT INTO customers (id, phone, name, createdAt) VALUES ('dealer', ?, 'Dealer', 0)`, [
+    WALK_IN.phone,
+  ]);
   const walks = new Set();
   async function all(sql, params) {
     // This plan shows a foreign key scan that runs only after a violation. The count of pages above covers it.

@@ -55,7 +55,8 @@ export function* drawVisits(jobs: number, now: Instant, random: Random): Generat
     const intake: Intake = {
       jobId: random.id(),
       phone: customer.phone,
-      name: customer.name,
+      // Now and then a relative comes in on the same number.
+      name: returning && customers.length % 12 === 0 ? (customers.at(-1) ?? customer).name : customer.name,
       messagePhone: chance(0.08) ? drawPhone(random) : null,
       ...customer.device,
       warrantyOf: null,
