@@ -1,4 +1,4 @@
-import { expectHeading, expectText, field, fill, launchOnJob, rows, tap } from '../support/phone';
+import { chooseFromMenu, expectHeading, expectText, field, fill, launchOnJob, rows, tap } from '../support/phone';
 
 const money = () => rows('SELECT kind, method, amount FROM payments ORDER BY key');
 
@@ -16,8 +16,7 @@ test('two taps take the balance and deliver, and the day’s money shows it', as
 
 test('a job is cancelled with a charge, and its device returned with the rest of the advance', async () => {
   await launchOnJob({ advance: 50000 });
-  await tap('More actions');
-  await tap('Cancel job');
+  await chooseFromMenu('Cancel job');
   expectHeading('Cancel JOB-00001?');
   await fill({ 'The shop charges': '200' });
   expect(field('The shop charges').props.onSubmitEditing).toBeUndefined();

@@ -1,10 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Directory, Paths } from 'expo-file-system';
-import { ActionSheetIOS, Linking, Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { bitmaps, camera, imagePicker, readPicture } from '../support/nativeCamera';
 import {
   beginIntake,
+  chooseFromMenu,
   expectHeading,
   expectText,
   field,
@@ -14,7 +15,6 @@ import {
   restart,
   rows,
   saveIntake,
-  settle,
   tap,
 } from '../support/phone';
 
@@ -78,17 +78,11 @@ test('backing out of the camera, retaking, removing and discarding leave no file
 });
 
 test('Delete job deletes its photos', async () => {
-  const actionSheet = jest.spyOn(ActionSheetIOS, 'showActionSheetWithOptions').mockImplementation(() => undefined);
   await tap('Take front photo');
   await saveIntake();
   expect(allFiles()).toHaveLength(1);
 
-  await tap('More actions');
-  if (Platform.OS === 'ios') {
-    const [{ options }, choose] = actionSheet.mock.lastCall;
-    act(() => void choose(options.indexOf('Delete job')));
-    await settle();
-  } else await tap('Delete job');
+  await chooseFromMenu('Delete job');
   await tap('Delete job');
 
   expectText('No jobs yet — create your first job card.');

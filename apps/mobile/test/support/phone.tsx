@@ -2,7 +2,7 @@
 import { StackActions } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Directory, Paths } from 'expo-file-system';
-import { AppState, DeviceEventEmitter, Linking, Platform, Share } from 'react-native';
+import { ActionSheetIOS, AppState, DeviceEventEmitter, Linking, Platform, Share } from 'react-native';
 
 import { openDatabase, saveJob, setUpShop } from '@parchi/records';
 
@@ -63,6 +63,16 @@ export async function launchOnJob(changes = {}, shop = {}) {
 
 export async function tap(name, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
+  await settle();
+}
+
+/** Picks from the job's ⋮ menu, which on iOS is the system's own. */
+export async function chooseFromMenu(name) {
+  const menu = jest.spyOn(ActionSheetIOS, 'showActionSheetWithOptions').mockImplementation(() => undefined);
+  await tap('More actions');
+  if (Platform.OS !== 'ios') return tap(name);
+  const [{ options }, choose] = menu.mock.lastCall;
+  act(() => void choose(options.indexOf(name)));
   await settle();
 }
 
