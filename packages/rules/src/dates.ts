@@ -1,14 +1,32 @@
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
+import { hi } from 'date-fns/locale/hi';
 import { startOfDay } from 'date-fns/startOfDay';
 
+import { getLocale } from './i18n/translate';
 import type { Instant } from './model';
 
-export const formatDate = (at: Instant) => format(at, 'd MMM yyyy');
+const NIGHTFALL_HOUR = 20;
+
+/** Hindi shortens no month, and says the part of the day before the time. */
+const STYLES = {
+  en: { locale: undefined, date: 'd MMM yyyy', time: () => 'h:mm aaa' },
+  hi: {
+    locale: hi,
+    date: 'd MMMM yyyy',
+    // In date-fns the evening lasts until midnight.
+    time: (at: Instant) => (new Date(at).getHours() >= NIGHTFALL_HOUR ? "'रात' h:mm" : 'B h:mm'),
+  },
+};
+
+const style = () => STYLES[getLocale()];
+const written = (at: Instant, pattern: string) => format(at, pattern, { locale: style().locale });
+
+export const formatDate = (at: Instant) => written(at, style().date);
 /** For a day that is near, by which people plan. */
-export const formatDay = (at: Instant) => format(at, 'EEE d MMM yyyy');
+export const formatDay = (at: Instant) => written(at, `EEE ${style().date}`);
 export const lastMidnight = (now: Instant): Instant => startOfDay(now).getTime();
 /** Midnight to the millisecond is a day whose time nobody noted. */
 export const formatDateTime = (at: Instant) =>
-  at === lastMidnight(at) ? formatDate(at) : format(at, 'd MMM yyyy, h:mm aaa');
+  at === lastMidnight(at) ? formatDate(at) : written(at, `${style().date}, ${style().time(at)}`);
 export const daysAfter = (at: Instant, days: number): Instant => addDays(at, days).getTime();

@@ -17,7 +17,7 @@ export const STAGE_LABELS = translated<MessageKind>({
 });
 
 export const CHECK_LABELS = translated<CheckState>({
-  ok: msg('OK'),
+  ok: msg('OK', 'check'),
   faulty: msg('Faulty'),
   unchecked: msg('Not checked'),
 });
@@ -38,7 +38,7 @@ export const PAYMENT_KIND_LABELS = translated<PaymentKind>({
 
 export const SLOT_LABELS = translated<PhotoSlot>({
   front: msg('Front'),
-  back: msg('Back'),
+  back: msg('Back', 'photo'),
   screen: msg('Screen'),
   accessories: msg('Accessories'),
   damage: msg('Damage'),

@@ -1,10 +1,24 @@
-import { msg, t } from './i18n/translate';
+import { getLocale, type Locale, LOCALES, msg, translate } from './i18n/translate';
 import { defineForm } from './input/form';
 import { optionalText, requiredText } from './input/text';
 import { parseUpiId } from './input/upiId';
 import { parseShopPhone } from './input/writtenPhone';
 import { parseJobPrefix } from './job/jobNumber';
 import type { ShopDetails } from './model';
+
+const TERMS = [
+  msg('Bring this card to collect your device.'),
+  msg('The estimate may change after inspection. We will ask you first.'),
+  msg('Back up your data. We are not responsible for data lost in repair.'),
+  msg('Items marked Not checked were not tested at intake.'),
+  msg('Please collect your device within 30 days of it being ready.'),
+];
+
+const defaultTerms = (locale: Locale) => TERMS.map((term) => translate(locale, term)).join('\n');
+
+/** The default terms follow the app's language. Once a shop has edited them, they are its own words. */
+export const termsShown = (terms: string) =>
+  LOCALES.some((locale) => terms === defaultTerms(locale)) ? defaultTerms(getLocale()) : terms;
 
 /** What Setup starts with. */
 export const newShop = (): ShopDetails => ({
@@ -13,13 +27,7 @@ export const newShop = (): ShopDetails => ({
   upiId: '',
   address: '',
   jobPrefix: 'JOB',
-  terms: [
-    t('Bring this card to collect your device.'),
-    t('The estimate may change after inspection. We will ask you first.'),
-    t('Back up your data. We are not responsible for data lost in repair.'),
-    t('Items marked Not checked were not tested at intake.'),
-    t('Please collect your device within 30 days of it being ready.'),
-  ].join('\n'),
+  terms: defaultTerms(getLocale()),
 });
 
 export const parseShopDetails = defineForm({

@@ -11,6 +11,7 @@ import {
   type JobSummary,
   problemIn,
   STAGE_LABELS,
+  msg,
   t,
 } from '@parchi/rules';
 import { HStack, ListRow, Text } from '@parchi/widgets';
@@ -21,7 +22,7 @@ import { BALANCE_TONES, STATUS_LOOK } from './statusLook';
 
 function balanceInWords(job: JobSummary) {
   if (balanceOf(job).state !== 'settled') return formatBalance(job);
-  return job.paid > 0 ? t('Paid') : t('No charge');
+  return job.paid > 0 ? t(msg('Paid', 'in full')) : t('No charge');
 }
 
 export const JobRow = memo(function JobRow({ job, today }: { job: JobSummary; today: Instant }) {

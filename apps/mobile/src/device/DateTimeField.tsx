@@ -4,6 +4,8 @@ import { Platform } from 'react-native';
 import { formatDateTime, type Instant } from '@parchi/rules';
 import { Button, HStack, Text } from '@parchi/widgets';
 
+import { pickerWords } from './pickerWords';
+
 export interface DateTimeFieldProps {
   label: string;
   value: Instant;
@@ -19,10 +21,11 @@ export function DateTimeField({ label, value, onChange }: DateTimeFieldProps) {
   const pickDateThenTime = () =>
     DateTimePickerAndroid.open({
       ...picker,
+      ...pickerWords.android(),
       mode: 'date',
       onValueChange: (event, day) => {
         report(event, day);
-        DateTimePickerAndroid.open({ value: day, mode: 'time', onValueChange: report });
+        DateTimePickerAndroid.open({ ...pickerWords.android(), value: day, mode: 'time', onValueChange: report });
       },
     });
 
@@ -30,7 +33,13 @@ export function DateTimeField({ label, value, onChange }: DateTimeFieldProps) {
     <HStack spread>
       <Text tone="secondary">{label}</Text>
       {Platform.OS === 'ios' ? (
-        <DateTimePicker {...picker} mode="datetime" accessibilityLabel={label} onValueChange={report} />
+        <DateTimePicker
+          {...picker}
+          {...pickerWords.ios()}
+          mode="datetime"
+          accessibilityLabel={label}
+          onValueChange={report}
+        />
       ) : (
         <Button look="plain" icon="calendar-outline" label={formatDateTime(value)} onPress={pickDateThenTime} />
       )}

@@ -3,6 +3,8 @@ import { Platform } from 'react-native';
 
 import { type Instant, lastMidnight } from '@parchi/rules';
 
+import { pickerWords } from './pickerWords';
+
 export interface DayRequest {
   label: string;
   day: Instant;
@@ -23,12 +25,23 @@ const pickerProps = ({ day, latest }: DayRequest, onChange: DayInputProps['onCha
 
 const openAndroidDialog = (request: DayRequest) =>
   new Promise<Instant | undefined>((resolve) =>
-    DateTimePickerAndroid.open({ ...pickerProps(request, resolve), onDismiss: () => resolve(undefined) }),
+    DateTimePickerAndroid.open({
+      ...pickerProps(request, resolve),
+      ...pickerWords.android(),
+      onDismiss: () => resolve(undefined),
+    }),
   );
 
 /** Only Android has a dialog of its own. Elsewhere `DayInput` stands in a sheet. */
 export const openDayDialog = Platform.OS === 'android' ? openAndroidDialog : null;
 
 export function DayInput({ onChange, ...request }: DayInputProps) {
-  return <DateTimePicker {...pickerProps(request, onChange)} display="inline" accessibilityLabel={request.label} />;
+  return (
+    <DateTimePicker
+      {...pickerProps(request, onChange)}
+      {...pickerWords.ios()}
+      display="inline"
+      accessibilityLabel={request.label}
+    />
+  );
 }

@@ -9,12 +9,14 @@ export type Form<Typed, Values = Typed> = ReturnType<typeof useForm<Typed & obje
 export function useForm<Typed extends object, Values>(
   parse: (typed: Typed) => ParsedForm<Values>,
   initial: NoInfer<Typed>,
+  resumed?: NoInfer<Partial<Typed>>,
 ) {
   const [opening] = useState(initial);
-  const [typed, setTyped] = useState(opening);
+  const [typed, setTyped] = useState<Typed>({ ...opening, ...resumed });
   const [tried, setTried] = useState(false);
   const [inputs] = useState(() => new Map<keyof Typed, Focusable | null>());
   const names = Object.keys(opening) as (keyof Typed)[];
+  const changedNames = names.filter((name) => typed[name] !== opening[name]);
   const { values, errors = {} } = parse(typed) as { values?: Values; errors?: FormErrors<Typed> };
   const errorOf = (name: keyof Typed) => (errors as FormErrors<Typed>)[name];
   const focus = (name?: keyof Typed) => name && inputs.get(name)?.focus();
@@ -25,7 +27,8 @@ export function useForm<Typed extends object, Values>(
     typed,
     /** Undefined while any field has an error. */
     values,
-    changed: names.some((name) => typed[name] !== opening[name]),
+    changed: changedNames.length > 0,
+    changes: Object.fromEntries(changedNames.map((name) => [name, typed[name]])),
     errorOf,
     focus,
     set,

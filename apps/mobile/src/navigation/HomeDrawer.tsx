@@ -1,6 +1,7 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
 
 import { DrawerMenu } from './DrawerMenu';
+import { InLanguage } from './InLanguage';
 import type { DrawerParams } from './routes';
 import { DRAWER_SCREENS } from './screens';
 import { screenShell } from './ScreenShell';
@@ -10,7 +11,11 @@ const Drawer = createDrawerNavigator<DrawerParams>();
 export function HomeDrawer() {
   return (
     <Drawer.Navigator
-      drawerContent={(props) => <DrawerMenu {...props} />}
+      drawerContent={(props) => (
+        <InLanguage>
+          <DrawerMenu {...props} />
+        </InLanguage>
+      )}
       screenLayout={screenShell}
       screenOptions={{ headerShown: false, drawerType: 'front', drawerStyle: { width: 280 } }}
     >

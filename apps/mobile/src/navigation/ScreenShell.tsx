@@ -8,6 +8,8 @@ import { Button, EmptyState, Presenter, useDismissTop } from '@parchi/widgets';
 import { Screen } from '../components/Screen';
 import { logError } from '../store/errorLog';
 
+import { InLanguage } from './InLanguage';
+
 function Crashed({ resetErrorBoundary }: FallbackProps) {
   return (
     <Screen title={t('Something went wrong')}>
@@ -41,11 +43,12 @@ function CloseOverlayOnBack() {
 }
 
 /** Gives every screen a place for its sheets, and keeps its crash from taking the app down. */
-export const screenShell = ({ children }: { children: ReactElement }) => (
+export const screenShell = ({ route, children }: { route: { name: string }; children: ReactElement }) => (
   <ErrorBoundary FallbackComponent={Crashed} onError={logError}>
     <Presenter>
       <CloseOverlayOnBack />
-      {children}
+      {/* The drawer would forget its place. Its own screens come through here too. */}
+      {route.name === 'Home' ? children : <InLanguage>{children}</InLanguage>}
     </Presenter>
   </ErrorBoundary>
 );

@@ -13,6 +13,7 @@ import { markDraftsStored } from './draftStorage';
 import { logError } from './errorLog';
 import { followBackups } from './followBackups';
 import { followPremium } from './followPremium';
+import { keepFirstLanguage, startLanguage } from './language';
 import { messageEditsLoaded } from './messageEdits';
 import { recoverPhoto, tidyFiles } from './photos';
 import { recordsApi } from './recordsApi';
@@ -22,20 +23,26 @@ const databaseName = hostSettings.demo ? `demo${hostSettings.seedUrl?.replace(/\
 
 /** Opens the database, and gives a store that holds the shop and any unfinished intake. */
 export async function openStore(onUpgradeProgress?: (fraction: number) => void) {
+  startLanguage({ hasShop: false });
   await claimSoleInstance();
   await seedDatabase(databaseName);
   const database = await openDatabase(await openSqlite(databaseName), {
     now: () => Date.now(),
     newId,
-    onUpgradeProgress,
+    onUpgradeProgress(fraction) {
+      startLanguage({ hasShop: true });
+      onUpgradeProgress?.(fraction);
+    },
   });
   const store = createStore({ database });
-  const [drafts, messageEdits] = await Promise.all([
+  const [drafts, messageEdits, shop] = await Promise.all([
     getDrafts(database),
     getMessageEdits(database),
     store.dispatch(recordsApi.endpoints.shop.initiate()).unwrap(),
     watchForChanges(database),
   ]);
+  startLanguage({ hasShop: shop !== null });
+  keepFirstLanguage();
   for (const draft of drafts) store.dispatch(draftActions.opened(draft));
   store.dispatch(messageEditsLoaded(messageEdits));
   store.dispatch(markDraftsStored());

@@ -5,7 +5,11 @@ import { contained } from '../input/direction';
 
 import hindi from './hindi.json';
 
-export type Locale = 'en' | 'hi';
+export const LOCALES = ['en', 'hi'] as const;
+export type Locale = (typeof LOCALES)[number];
+/** Each in its own script, for someone who cannot read the other. */
+export const LOCALE_NAMES: Record<Locale, string> = { en: 'English', hi: 'हिन्दी' };
+
 /** English words in ICU syntax, which are also their own key in the catalogue. Text that a user typed is no message. */
 export type Message = string & { readonly isMessage: true };
 type Literal<Text extends string> = string extends Text ? never : Text;
@@ -38,15 +42,19 @@ const literally = (values: Values) =>
     ]),
   );
 
+/** A message's words, without its context. */
+export const englishOf = (message: string) => message.split('|', 1).join();
+
 export const translate = <Text extends string>(locale: Locale, message: Message | Literal<Text>, values?: Values) =>
-  TRANSLATORS[locale]._(message, values && literally(values));
+  TRANSLATORS[locale]._(message, values && literally(values), { message: englishOf(message) });
 
 /** Words in the app's language. Call it when they are shown, never while a module loads. */
 export const t = <Text extends string>(message: Message | Literal<Text>, values?: Values) =>
   translate(appLocale, message, values);
 
-/** Marks words for the catalogue, to be translated later. */
-export const msg = <Text extends string>(message: Literal<Text>) => message as string as Message;
+/** Marks words for the catalogue, to be translated later. A context tells apart two meanings of the same English. */
+export const msg = <Text extends string>(message: Literal<Text>, context?: string) =>
+  (context ? `${message}|${context}` : message) as string as Message;
 
 /** A table whose entries are translated each time that they are read. */
 export function translated<Key extends string>(messages: Record<Key, Message>) {

@@ -10,6 +10,7 @@ import { isOpen } from '../job/status';
 import { CHECK_LABELS, STAGE_LABELS } from '../labels';
 import type { LabelledCheck, PrintedJob, ShopDetails } from '../model';
 import { listItems } from '../register/leftItems';
+import { termsShown } from '../shop';
 
 import { barcode, qrCode } from './codes';
 import { html } from './markup';
@@ -99,7 +100,7 @@ const term = (line: string) => html`<p class="term typed small">${line}</p>`;
 
 /** The last term stays with the signatures, which name the job, so that nobody signs a page that says nothing. */
 export function termsAndSignatures({ terms, jobNumber }: PrintedJob) {
-  const lines = terms === '' ? [] : terms.split('\n').map(term);
+  const lines = terms === '' ? [] : termsShown(terms).split('\n').map(term);
   const consent = terms
     ? t('I accept the condition and terms recorded on job card {jobNumber}.', { jobNumber })
     : t('I accept the condition recorded on job card {jobNumber}.', { jobNumber });

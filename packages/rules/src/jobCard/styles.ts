@@ -11,6 +11,9 @@ export interface CardFonts {
   semiBold: string;
 }
 
+const counter = (name: string) => `' counter(${name}) '`;
+const pageNumber = () => `'${t('Page {page} of {pages}', { page: counter('page'), pages: counter('pages') })}'`;
+
 // All text is black, as greys break up on a cheap printer. Nothing has a fixed height, so nothing can be cut.
 export const cardStyles = ({ regular, semiBold }: CardFonts): Markup => ({
   source: `
@@ -20,7 +23,7 @@ export const cardStyles = ({ regular, semiBold }: CardFonts): Markup => ({
   size: A5;
   margin: ${CARD_PAGE.margin}pt;
   @top-center { content: ''; }
-  @bottom-right { content: '${t('Page')} ' counter(page) ' ${t('of')} ' counter(pages); font: 6.5pt Card, sans-serif; }
+  @bottom-right { content: ${pageNumber()}; font: 6.5pt Card, sans-serif; }
 }
 * { box-sizing: border-box; margin: 0; padding: 0; min-width: 0; }
 html { -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; print-color-adjust: exact; }

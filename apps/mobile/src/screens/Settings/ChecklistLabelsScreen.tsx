@@ -11,7 +11,7 @@ import {
 } from '@parchi/rules';
 import { ChipChoice, Field, Text } from '@parchi/widgets';
 
-import { useForm } from '../../hooks/useForm';
+import { useKeptForm } from '../../hooks/useKeptForm';
 import { useShop } from '../../hooks/useShop';
 import { recordsApi } from '../../store/recordsApi';
 
@@ -19,7 +19,7 @@ import { SettingsForm } from './SettingsForm';
 
 export function ChecklistLabelsScreen() {
   const { checklists } = useShop();
-  const form = useForm(
+  const form = useKeptForm(
     (typed: Record<string, string>) => parseChecklists(typed, checklists),
     typedChecklists(checklists),
   );

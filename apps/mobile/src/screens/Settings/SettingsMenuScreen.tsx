@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { useShop } from '../../hooks/useShop';
 
 import { ErrorLogRow } from './ErrorLogRow';
+import { LanguageRow } from './LanguageRow';
 
 export function SettingsMenuScreen() {
   const navigation = useNavigation();
@@ -52,6 +53,7 @@ export function SettingsMenuScreen() {
   return (
     <Screen title={t('Settings')}>
       <View>
+        <LanguageRow />
         {sections.map(({ to, ...row }) => (
           <ListRow key={to} {...row} onPress={() => navigation.navigate(to)} />
         ))}

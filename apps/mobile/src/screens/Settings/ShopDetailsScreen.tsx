@@ -1,8 +1,8 @@
-import { parseShopDetails, t } from '@parchi/rules';
+import { parseShopDetails, t, termsShown } from '@parchi/rules';
 import { Field } from '@parchi/widgets';
 
 import { ShopFields } from '../../components/ShopFields';
-import { useForm } from '../../hooks/useForm';
+import { useKeptForm } from '../../hooks/useKeptForm';
 import { useShop } from '../../hooks/useShop';
 import { recordsApi } from '../../store/recordsApi';
 
@@ -10,7 +10,7 @@ import { SettingsForm } from './SettingsForm';
 
 export function ShopDetailsScreen() {
   const { name, phone, upiId, address, terms, jobPrefix } = useShop();
-  const form = useForm(parseShopDetails, { name, phone, upiId, address, terms, jobPrefix });
+  const form = useKeptForm(parseShopDetails, { name, phone, upiId, address, terms: termsShown(terms), jobPrefix });
   const [updateShop] = recordsApi.useUpdateShopMutation();
   return (
     <SettingsForm title={t('Shop details')} form={form} store={updateShop}>

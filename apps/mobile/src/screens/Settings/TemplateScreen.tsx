@@ -16,7 +16,7 @@ import {
 } from '@parchi/rules';
 import { Button, Card, Chip, ChipGroup, Field, Text } from '@parchi/widgets';
 
-import { useForm } from '../../hooks/useForm';
+import { useKeptForm } from '../../hooks/useKeptForm';
 import { useShop } from '../../hooks/useShop';
 import type { ScreenProps } from '../../navigation/routes';
 import { recordsApi } from '../../store/recordsApi';
@@ -28,7 +28,7 @@ const parseForm = defineForm({ template: parseTemplate });
 export function TemplateScreen({ route }: ScreenProps<'Template'>) {
   const kind = MESSAGE_KINDS.find((known) => known === route.params.kind) ?? 'received';
   const shop = useShop();
-  const form = useForm(parseForm, { template: templateOf(shop, kind).text });
+  const form = useKeptForm(parseForm, { template: templateOf(shop, kind).text });
   const [setTemplate] = recordsApi.useSetTemplateMutation();
   const field = form.field('template');
   const standard = defaultTemplate(shop.language, kind);

@@ -1,7 +1,7 @@
 import { parseWarranty, t } from '@parchi/rules';
 import { Field, Text } from '@parchi/widgets';
 
-import { useForm } from '../../hooks/useForm';
+import { useKeptForm } from '../../hooks/useKeptForm';
 import { useShop } from '../../hooks/useShop';
 import { recordsApi } from '../../store/recordsApi';
 
@@ -9,7 +9,7 @@ import { SettingsForm } from './SettingsForm';
 
 export function WarrantyScreen() {
   const { warrantyDays } = useShop();
-  const form = useForm(parseWarranty, { warrantyDays: warrantyDays > 0 ? String(warrantyDays) : '' });
+  const form = useKeptForm(parseWarranty, { warrantyDays: warrantyDays > 0 ? String(warrantyDays) : '' });
   const [updateShop] = recordsApi.useUpdateShopMutation();
   return (
     <SettingsForm title={t('Warranty')} form={form} store={updateShop}>

@@ -1,15 +1,16 @@
 import { newShop, parseShopDetails, t } from '@parchi/rules';
 import { Button, HStack, Text } from '@parchi/widgets';
 
+import { LanguageChoice } from '../../components/LanguageChoice';
 import { Screen } from '../../components/Screen';
 import { ShopFields } from '../../components/ShopFields';
 import { useAction } from '../../hooks/useAction';
-import { useForm } from '../../hooks/useForm';
+import { useKeptForm } from '../../hooks/useKeptForm';
 import type { ScreenProps } from '../../navigation/routes';
 import { recordsApi } from '../../store/recordsApi';
 
 export function SetupScreen({ navigation }: ScreenProps<'Setup'>) {
-  const form = useForm(parseShopDetails, newShop());
+  const form = useKeptForm(parseShopDetails, newShop());
   const [setUpShop] = recordsApi.useSetUpShopMutation();
   const save = useAction(t('The shop was not saved'), async () => {
     const details = form.submit();
@@ -26,6 +27,7 @@ export function SetupScreen({ navigation }: ScreenProps<'Setup'>) {
         </HStack>
       }
     >
+      <LanguageChoice />
       <Text tone="secondary">{t('These details go on your job cards. Everything stays on this phone.')}</Text>
       <ShopFields form={form} />
     </Screen>
