@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { openSqlite } from '../../packages/sample/src';
 
 import { expect, test } from './support/fixtures';
+import { Operator } from './support/Operator';
 import {
   backUp,
   button,
@@ -20,8 +21,9 @@ import {
 } from './support/premium';
 
 const ICON = readFileSync(join(__dirname, '../../apps/mobile/assets/favicon.png'));
-/** Real pictures, each with a different tail, and large enough to cross the backup's chunks. */
+/** Real pictures, each with a different tail. */
 const PHOTOS = [300_000, 1_500_000, 10].map((size) => Buffer.concat([ICON, randomBytes(size)]));
+const ANY_ORIGIN = { 'Access-Control-Allow-Origin': '*' };
 const digest = (bytes) => createHash('sha256').update(bytes).digest('hex');
 
 /** A shop of 20 jobs, whose newest job with a payment has the photos. */
@@ -69,16 +71,29 @@ async function survey(page, job) {
     texts.push(await page.locator('[aria-label*="₹"]:visible').evaluateAll((all) => all.map((one) => one.ariaLabel)));
     if (path.includes(job.id)) texts.push((await page.getByText(/₹/).filter({ visible: true }).allInnerTexts()).join());
   }
-  await expect(page.locator('img[src^="blob:"]')).toHaveCount(PHOTOS.length);
-  const photos = await page.locator('img[src^="blob:"]').evaluateAll((images) =>
-    Promise.all(
-      images.map(async ({ src }) => {
+  const thumbnails = page.getByRole('button', { name: 'View damage photo' });
+  await expect(thumbnails.locator('img[src^="blob:"]')).toHaveCount(PHOTOS.length);
+  const photos = [];
+  for (const thumbnail of await thumbnails.all()) {
+    await thumbnail.click();
+    const picture = page.getByRole('dialog').locator('img[src^="blob:"]');
+    photos.push(
+      await picture.evaluate(async ({ src }) => {
         const hash = await crypto.subtle.digest('SHA-256', await (await fetch(src)).arrayBuffer());
         return [...new Uint8Array(hash)].map((byte) => byte.toString(16).padStart(2, '0')).join('');
       }),
-    ),
-  );
+    );
+    await button(page, 'Close').click();
+  }
   return { texts, photos };
+}
+
+async function deleteJob(page, job) {
+  await page.goto(`/jobs/${job.id}`);
+  const shop = new Operator(page);
+  await shop.tap('More actions', 'Delete job');
+  await shop.answer('Delete job');
+  await expect(button(page, 'New job')).toBeVisible();
 }
 
 test('check 12: after a reinstall, the code and passphrase bring back jobs, photos and payments', async ({
@@ -118,7 +133,7 @@ test('an altered backup changes nothing, and the one before it can be chosen', a
     folder,
     readdirSync(folder).find((name) => name !== earlier),
   );
-  writeFileSync(newest, readFileSync(newest).fill(0, 1_800_000, 1_800_016));
+  writeFileSync(newest, readFileSync(newest).fill(0, 2000, 2016));
   const before = await survey(page, job);
 
   await page.goto('/backup');
@@ -156,14 +171,19 @@ test('a second phone asks before it replaces a backup, and keeps its pending pay
   await button(page, 'Go back').click();
 
   await startBackup(page);
-  await button(page, 'Keep it').click();
+  const question = page.getByRole('dialog');
+  await expect(question).toContainText(/has 20 jobs\. This phone has 0 jobs\./);
+  await button(page, 'Restore it').click();
+  await expect(page.getByRole('radio', { name: /Newest/ })).toBeVisible();
+  await button(page, 'Go back').click();
   expect(readdirSync(join(app.backend.dataDir, 'backups'))).toHaveLength(1);
   await button(page, 'Back up now').click();
-  await button(page, 'Replace backup').click();
+  await button(page, 'Back up this phone instead').click();
   await expect(page.getByText('Backup complete')).toBeVisible();
+  for (let more = 0; more < 3; more++) await backUp(page);
 
   await findBackups(page, code);
-  await page.getByRole('radio').nth(1).click();
+  await page.getByRole('radio').last().click();
   await startRestore(page);
   await confirmRestore(page);
   await page.goto('/premium');
@@ -208,6 +228,12 @@ test('closing the app before a restore is agreed leaves the shop, and no file be
   await startRestore(app.page);
   await button(app.page, 'Replace and restore').waitFor();
 
+  await app.page.evaluate(async () => {
+    const folder = await navigator.storage.getDirectory();
+    // As release 1.0 left them after a kill.
+    for (const name of ['backup.spool', 'backup.spool.1.crswap']) await folder.getFileHandle(name, { create: true });
+  });
+
   const page = await app.restart();
   expect((await survey(page, job)).photos).toEqual(PHOTOS.map(digest));
   const leftovers = () =>
@@ -219,4 +245,89 @@ test('closing the app before a restore is agreed leaves the shop, and no file be
       return [...names, ...scratch.filter((name) => name.includes('spool'))];
     });
   await expect.poll(leftovers).toEqual(['photos/0.jpg', 'photos/1.jpg', 'photos/2.jpg']);
+});
+
+test('a restored shop works while its photos are to come, and they go on coming after a restart', async ({
+  openApp,
+}) => {
+  const { app, job, code } = await openShop(openApp);
+  await backUp(app.page);
+  const page = await app.reinstall();
+  await page.route('**/photos/*', (route) =>
+    route.fulfill({ contentType: 'text/html', body: '<html>Sign in', headers: ANY_ORIGIN }),
+  );
+  await findBackups(page, code);
+  await startRestore(page);
+  await confirmRestore(page);
+  await expect(page.getByText(/3 photos are still to come.*sign-in page/)).toBeVisible();
+  await page.goto(`/jobs/${job.id}`);
+  await expect(page.getByText('Still to come', { exact: true })).toHaveCount(PHOTOS.length);
+  await backUp(page);
+
+  const restarted = await app.restart(`/jobs/${job.id}`);
+  await expect(restarted.locator('img[src^="blob:"]')).toHaveCount(PHOTOS.length, { timeout: 20_000 });
+  expect((await survey(restarted, job)).photos).toEqual(PHOTOS.map(digest));
+});
+
+test('the next day’s backup runs by itself, and a failure or an old backup shows on the dashboard', async ({
+  openApp,
+}) => {
+  const { app, job, code } = await openShop(openApp);
+  const count = async () => (await (await fetch(`${app.backend.url}/accounts/${code}`)).json()).backups.length;
+  async function openOnDay(day) {
+    await app.page.clock.setSystemTime(Date.now() + day * 864e5);
+    await app.page.goto('/');
+    return app.page;
+  }
+  await backUp(app.page);
+  await deleteJob(app.page, job);
+  const full = { status: 507, json: { error: 'server_full' }, headers: ANY_ORIGIN };
+  await app.page.route(/\/backup\/\w+$/, (route) => route.fulfill(full));
+  const failure = /^The last backup failed. The backup server has no room/;
+  await expect((await openOnDay(1)).getByText(failure)).toBeVisible({ timeout: 20_000 });
+  await app.restart();
+  await expect((await openOnDay(1)).getByText(failure)).toBeVisible();
+
+  const page = await openOnDay(2);
+  await expect.poll(count, { timeout: 20_000 }).toBe(2);
+  await expect(button(page, 'Open Backup')).toBeHidden();
+  await page.goto('/backup');
+  await expect(page.getByText('The last backup')).toBeHidden();
+  await page.getByRole('checkbox', { name: 'Back up by itself once a day' }).click();
+  await expect(page.getByRole('checkbox')).not.toBeChecked();
+  await expect((await openOnDay(6)).getByText(/^No backup since/)).toBeVisible();
+});
+
+test('the passphrase changes in a step of its own, and a restore counts the jobs lost and asks before it is left', async ({
+  openApp,
+}) => {
+  const { app, job, code } = await openShop(openApp);
+  const { page } = app;
+  await backUp(page);
+  await button(page, 'Change passphrase').click();
+  for (const label of ['Passphrase', 'Passphrase again']) await field(page, label).fill('a newer passphrase');
+  await button(page, 'Change and back up').click();
+  await expect.poll(() => readdirSync(join(app.backend.dataDir, 'backups'))).toHaveLength(2);
+  await deleteJob(page, job);
+  await backUp(page);
+
+  await findBackups(page, code);
+  await page.getByRole('radio').nth(1).click();
+  await startRestore(page);
+  await expect(page.getByText('Cannot decrypt', { exact: true })).toBeVisible();
+  await startRestore(page, 'a newer passphrase');
+  await confirmRestore(page);
+  expect((await survey(page, job)).photos).toEqual(PHOTOS.map(digest));
+
+  await page.goto('/backup');
+  await findBackups(page, code);
+  await button(page, 'Restore').waitFor();
+  await page.context().setOffline(true);
+  await startRestore(page, 'a newer passphrase');
+  await expect(page.getByText('Needs internet')).toBeVisible();
+  await button(page, 'Go back').click();
+  await expect(page.getByRole('dialog')).toContainText('Stop the restore?');
+  await button(page, 'Keep restoring').click();
+  await page.context().setOffline(false);
+  await expect(page.getByText('1 job on this phone is not in this backup, and will be lost.')).toBeVisible();
 });

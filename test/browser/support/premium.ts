@@ -36,9 +36,12 @@ export async function buyPremium({ page, backend }: RunningApp) {
   return page.getByText(/^(\w{4}-){6}\w{4}$/).innerText();
 }
 
+/** The passphrase is asked for only until the phone has a key. */
 export async function startBackup(page: Page) {
-  await field(page, 'Passphrase').fill(PASSPHRASE);
-  await field(page, 'Passphrase again').fill(PASSPHRASE);
+  await button(page, 'Back up now').waitFor();
+  if (await field(page, 'Passphrase again').isVisible()) {
+    for (const label of ['Passphrase', 'Passphrase again']) await field(page, label).fill(PASSPHRASE);
+  }
   await button(page, 'Back up now').click();
 }
 

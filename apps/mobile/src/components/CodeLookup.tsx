@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import { parseRecoveryCode } from '@parchi/backend';
 import { defineForm, t } from '@parchi/rules';
@@ -16,14 +16,24 @@ import { ServerTaskStatus } from './ServerTaskStatus';
 
 const parseCodeForm = defineForm({ code: parseRecoveryCode });
 
-/** Asks for a recovery code and says what it holds. `children` draws its backups, where it has any. */
-export function CodeLookup({ children }: { children: (found: FoundCode) => ReactNode }) {
+interface Props {
+  /** A code to look up at once. */
+  known?: string | null;
+  /** Draws the code's backups, where it has any. */
+  children: (found: FoundCode) => ReactNode;
+}
+
+/** Asks for a recovery code and says what it holds. */
+export function CodeLookup({ known, children }: Props) {
   const dispatch = useAppDispatch();
-  const form = useForm(parseCodeForm, { code: '' });
+  const form = useForm(parseCodeForm, { code: known ?? '' });
   const looking = useServerTask('lookup');
   const navigation = useNavigation();
   const restoring = useAppSelector(({ serverTasks }) => isUnderWay(serverTasks.restore));
   const [found, setFound] = useState<FoundCode>();
+  useEffect(() => {
+    if (known) void dispatch(lookUpCode(known)).then(setFound);
+  }, [dispatch, known]);
 
   // The first route is the dashboard or, on a new phone, the shop's setup.
   const leave = () => navigation.dispatch(StackActions.popToTop());

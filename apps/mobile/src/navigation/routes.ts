@@ -28,7 +28,8 @@ export type StackParams = {
   Export: undefined;
   Premium: undefined;
   Backup: undefined;
-  Restore: undefined;
+  /** `own` looks up this phone's code, which then need not be typed. */
+  Restore: { own?: boolean } | undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParams> = StackScreenProps<StackParams, Name>;

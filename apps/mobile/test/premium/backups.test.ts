@@ -1,102 +1,129 @@
-import { waitFor } from '@testing-library/react-native';
-import { Paths } from 'expo-file-system';
-
 import { BackendError } from '@parchi/backend';
-import { getJob, getPremium, reservePhoto, saveJob } from '@parchi/records';
+import { getBackupState, getJob } from '@parchi/records';
 
 // eslint-disable-next-line import/order -- its mocks must be in place before the store is loaded
-import { freshServer, openPhone, reconnect } from './standIns';
-import { intakeOf, listIds } from '../../../../packages/records/test/support/testShop';
-import { readFile, writeFile } from '../../src/device/files';
-import { backUp } from '../../src/store/backup';
-import { lookUpCode, switchToCode } from '../../src/store/recoveryCode';
-import { restore } from '../../src/store/restore';
+import { freshServer, keychain, openPhone, reconnect } from './standIns';
+import { listIds } from '../../../../packages/records/test/support/testShop';
+import { readFile } from '../../src/device/files';
+import { backUp, changePassphrase } from '../../src/store/backup';
+import { backUpIfDue } from '../../src/store/followBackups';
 import { backupStore } from '../../src/store/server';
 import { dropServerTask } from '../../src/store/serverTasks';
 
-const secrets = { code: 'CODE', passphrase: 'open sesame' };
-const PHOTO = Uint8Array.from({ length: 5000 }, (_, index) => index % 251);
-let blobs, phone;
+import { openPremiumPhone, PHOTO, photograph, restoreOn, secrets, until, untilOffline } from './backupPhone';
 
+let blobs, phone;
 beforeEach(async () => {
   ({ blobs } = freshServer());
-  phone = await openPhone();
-  await phone.dispatch(switchToCode(await phone.dispatch(lookUpCode(secrets.code))));
-  const photo = await reservePhoto(phone.database, 'front');
-  await writeFile(photo.filePath, PHOTO);
-  await saveJob(phone.database, intakeOf('job', { photos: [photo], advance: 50000 }));
+  phone = await openPremiumPhone();
+  await photograph(phone, 'job');
 });
-afterEach(() => expect(Paths.cache.list()).toEqual([]));
+afterEach(() => jest.restoreAllMocks());
 
-const attempts = async () => (await phone.driver.all('SELECT status FROM backup_records')).map(({ status }) => status);
-const untilOffline = (name) =>
-  waitFor(() => expect(phone.task(name)?.message).toBe('Needs internet'), { timeout: 20_000 });
+const stored = () => blobs.blobs.get(secrets.code)?.length ?? 0;
+const stateOf = ({ database }) => getBackupState(database);
 
-async function restoreOn(other, confirm = async () => 0) {
-  const found = await other.dispatch(lookUpCode(secrets.code));
-  await other.dispatch(switchToCode(found));
-  return other.dispatch(restore(secrets, found.backups[0], confirm));
-}
-
-test('a backup made through the phone’s files comes back on another phone', async () => {
-  expect(await phone.dispatch(backUp(secrets.passphrase))).toEqual({ missingPhotos: 0 });
-  const other = await openPhone();
+test('a backup made through the phone’s files comes back on another phone, which then needs no passphrase', async () => {
+  await phone.dispatch(backUp(secrets));
+  keychain.clear();
+  const other = await openPremiumPhone();
   expect(await restoreOn(other)).toMatchObject({ jobCount: 1 });
   const { photos, paid } = await getJob(other.database, 'job');
-  expect([[...(await readFile(photos[0].filePath))], paid]).toEqual([[...PHOTO], 50000]);
-  expect(await other.dispatch(backUp(secrets.passphrase))).toEqual({ missingPhotos: 0 });
+  await until(async () => expect([[...(await readFile(photos[0].filePath))], paid]).toEqual([[...PHOTO], 50000]));
+  await other.dispatch(backUp());
+  expect(stored()).toBe(2);
 });
 
-test.each(['timeout', 500])(
-  'a store that answers %s is tried again on reconnection, each try on record',
-  async (fault) => {
-    blobs.fault = fault;
-    const finished = phone.dispatch(backUp(secrets.passphrase));
-    await untilOffline('backup');
-    blobs.fault = null;
-    reconnect();
-    await finished;
-    expect(await attempts()).toEqual(['failed', 'ok']);
-  },
-);
+test('the keychain holds a key and not the passphrase, and the next day’s backup needs nobody', async () => {
+  await phone.dispatch(backUp(secrets));
+  expect([keychain.size, [...keychain.values()].join()]).toEqual([1, expect.stringMatching(/^[\d,[\]]+$/)]);
+  await photograph(phone, 'next');
+  await phone.dispatch(backUpIfDue());
+  expect(stored()).toBe(1);
+  const { now } = Date;
+  jest.spyOn(Date, 'now').mockImplementation(() => now() + 864e5);
+  const restarted = await openPhone(phone.name);
+  await restarted.dispatch(backUpIfDue());
+  await restarted.dispatch(backUpIfDue());
+  expect([stored(), blobs.photos.size]).toEqual([2, 2]);
+});
 
-test('an upload whose answer was lost is not taken for a stranger’s', async () => {
+test('another passphrase is taken only by agreement, sends no photo again, and opens only later backups', async () => {
+  await phone.dispatch(backUp(secrets));
+  keychain.clear();
+  expect(await phone.dispatch(backUp({ passphrase: 'open barley' }))).toEqual({ about: 'otherPassphrase' });
+  expect([stored(), keychain.size, (await stateOf(phone)).failed]).toEqual([1, 0, null]);
+
+  const putPhotos = jest.spyOn(backupStore, 'putPhotos');
+  await phone.dispatch(changePassphrase(secrets.code, 'open barley'));
+  await phone.dispatch(backUp());
+  expect([stored(), putPhotos.mock.calls]).toEqual([2, []]);
+  await restoreOn(phone);
+  expect(phone.task('restore').message).toBe('Cannot decrypt');
+
+  await restoreOn(phone, { nth: 1 });
+  await phone.dispatch(backUp());
+  expect(await restoreOn(phone, { passphrase: 'open barley' })).toMatchObject({ jobCount: 1 });
+});
+
+test('an empty phone is told both job counts, whatever its passphrase, and never backs up over them by itself', async () => {
+  await phone.dispatch(backUp(secrets));
+  const empty = await openPremiumPhone();
+  const question = await empty.dispatch(backUp({ passphrase: 'open barley' }));
+  expect([question, stored()]).toMatchObject([{ about: 'otherPhone', jobsThere: 1, jobsHere: 0 }, 1]);
+
+  await empty.dispatch(backUp({ ...secrets, replacing: question.backup.id }));
+  await phone.dispatch(backUp('unattended'));
+  expect([stored(), (await stateOf(phone)).failed.message]).toEqual([2, expect.stringMatching(/neither made nor/)]);
+});
+
+test.each(['timeout', 500])('a store that answers %s is tried again on reconnection', async (fault) => {
+  blobs.fault = fault;
+  const finished = phone.dispatch(backUp(secrets));
+  await untilOffline(phone, 'backup');
+  expect(await stateOf(phone)).toMatchObject({ last: null, interrupted: true });
+  blobs.fault = null;
+  reconnect();
+  await finished;
+  expect(await stateOf(phone)).toMatchObject({ last: { leftOut: 0 }, failed: null });
+});
+
+test('an upload whose answer was lost is not taken for another phone’s', async () => {
   jest.spyOn(backupStore, 'put').mockImplementationOnce(async (...call) => {
     await blobs.put(...call);
     throw new BackendError('unreachable');
   });
-  const finished = phone.dispatch(backUp(secrets.passphrase));
-  await untilOffline('backup');
-  reconnect();
-  expect(await finished).toEqual({ missingPhotos: 0 });
-});
-
-test('a cause that no retry mends is named, and not waited on', async () => {
-  blobs.grant = null;
-  await phone.dispatch(backUp(secrets.passphrase));
-  expect([phone.task('backup'), await attempts()]).toEqual([
-    { phase: 'failed', message: 'New backups need Premium.' },
-    ['failed'],
-  ]);
-});
-
-test('a restore that is declined, or cancelled at its question, brings only the purchase', async () => {
-  await phone.dispatch(backUp(secrets.passphrase));
-  const other = await openPhone();
-  await restoreOn(other, async () => undefined);
-  await restoreOn(other, () => new Promise(() => setTimeout(() => other.dispatch(dropServerTask('restore')))));
-  expect([await listIds(other.database), (await getPremium(other.database)).active]).toEqual([[], true]);
-  expect(other.task('restore')).toBeUndefined();
-});
-
-test('no restore starts while a backup is waiting to run', async () => {
-  await phone.dispatch(backUp(secrets.passphrase));
-  blobs.fault = 500;
-  const waiting = phone.dispatch(backUp(secrets.passphrase));
-  await untilOffline('backup');
-  blobs.fault = null;
-  await restoreOn(phone);
-  expect(phone.task('restore').message).toMatch(/cancel the backup/);
+  void phone.dispatch(backUp(secrets));
+  await untilOffline(phone, 'backup');
   phone.dispatch(dropServerTask('backup'));
-  await waiting;
+  await until(() => expect(phone.task('backup')).toBeUndefined());
+  expect([await phone.dispatch(backUp()), stored()]).toEqual([undefined, 2]);
+});
+
+test('a cause that no retry mends is named, and is still known after a restart', async () => {
+  blobs.grant = null;
+  await phone.dispatch(backUp(secrets));
+  expect(phone.task('backup')).toEqual({ phase: 'failed', message: 'New backups need Premium.' });
+  expect((await stateOf(await openPhone(phone.name))).failed).toEqual({ message: 'New backups need Premium.' });
+});
+
+test('a restore that is declined, or cancelled at its question, changes nothing', async () => {
+  await phone.dispatch(backUp(secrets));
+  const other = await openPhone();
+  await restoreOn(other, { confirm: async () => undefined });
+  const confirm = () => new Promise(() => setTimeout(() => other.dispatch(dropServerTask('restore'))));
+  await restoreOn(other, { confirm });
+  expect([await listIds(other.database), other.task('restore')]).toEqual([[], undefined]);
+});
+
+test('a restore calls off a backup that is waiting to run', async () => {
+  await phone.dispatch(backUp(secrets));
+  await photograph(phone, 'mistake');
+  blobs.fault = 500;
+  const waiting = phone.dispatch(backUp());
+  await untilOffline(phone, 'backup');
+  blobs.fault = null;
+  await Promise.all([restoreOn(phone), waiting]);
+  expect([await listIds(phone.database), stored()]).toEqual([['job'], 1]);
+  await until(() => expect(phone.task('photos')).toBeUndefined());
 });

@@ -13,9 +13,21 @@ import { backupStore } from '../../src/store/server';
 import { createStore } from '../../src/store/store';
 
 const mockServer = { gateway: null };
+const mockSystem = { keychain: new Map(), awakeTags: new Set() };
+export const { keychain, awakeTags } = mockSystem;
+
 jest.mock('../../src/device/backupCrypto', () => ({ loadBackupCrypto: () => require('node:crypto').webcrypto }));
 jest.mock('../../../../packages/backend/src/client/paymentGateway', () => ({
   createPaymentGateway: (_address, payer) => Object.assign(mockServer.gateway, { payer }),
+}));
+jest.mock('expo-secure-store/build/ExpoSecureStore', () => ({
+  getValueWithKeyAsync: async (name) => mockSystem.keychain.get(name) ?? null,
+  setValueWithKeyAsync: async (value, name) => void mockSystem.keychain.set(name, value),
+  deleteValueWithKeyAsync: async (name) => void mockSystem.keychain.delete(name),
+}));
+jest.mock('../../../../node_modules/expo-keep-awake/src/ExpoKeepAwake', () => ({
+  activate: async (tag) => void mockSystem.awakeTags.add(tag),
+  deactivate: async (tag) => void mockSystem.awakeTags.delete(tag),
 }));
 
 const listeners = new Set();
@@ -25,12 +37,12 @@ export const reconnect = () => [false, true].forEach((isConnected) => listeners.
 export const foreground = () => listeners.forEach((on) => on('active'));
 
 export function freshServer() {
-  listeners.clear();
+  [listeners, keychain, awakeTags].forEach((held) => held.clear());
   NetInfo.addEventListener.mockImplementation((listener) => listen((news) => news !== 'active' && listener(news)));
   AppState.addEventListener.mockImplementation((_, listener) => ({ remove: listen(listener) }));
   for (const entry of Paths.document.list()) entry.delete();
   const blobs = createBlobMap();
-  Object.assign(backupStore, { account: blobs.account, put: blobs.put, get: blobs.get });
+  Object.assign(backupStore, blobs);
   mockServer.gateway = createScriptedGateway();
   return { blobs, gateway: mockServer.gateway };
 }

@@ -1,13 +1,14 @@
 import type { Bytes } from './bytes';
-import { type BackupCrypto, randomBytes } from './keys';
+import { type BackupCrypto, randomBytes, textBytes } from './keys';
 
+export const MAGIC = 'PARCHIBK';
 export const NONCE_BYTES = 12;
 export const TAG_BYTES = 16;
 /** What sealing adds to a message. */
 export const SEAL_BYTES = NONCE_BYTES + TAG_BYTES;
 
 /** AES-256-GCM under one key. */
-export async function gcmOf({ subtle }: BackupCrypto, bits: Bytes, additionalData: Bytes = new Uint8Array()) {
+export async function gcmOf({ subtle }: BackupCrypto, bits: Bytes, additionalData = textBytes(MAGIC)) {
   const key = await subtle.importKey('raw', bits, { name: 'AES-GCM' }, false, ['encrypt', 'decrypt']);
   const settings = (iv: Bytes) => ({ name: 'AES-GCM', iv, additionalData, tagLength: TAG_BYTES * 8 });
   return {

@@ -3,11 +3,10 @@ import { hex } from '@scure/base';
 import { BackendError } from '../errors';
 
 import { type Bytes, joinBytes, viewOf } from './bytes';
-import { gcmOf, NONCE_BYTES, TAG_BYTES } from './cipher';
+import { gcmOf, MAGIC, NONCE_BYTES, TAG_BYTES } from './cipher';
 import type { BackupCrypto, BackupKey, Secrets } from './keys';
 import { importSecret, randomBytes, ROUNDS, SALT_BYTES, stretch, subkeyOf, textBytes } from './keys';
 
-const MAGIC = 'PARCHIBK';
 const VERSION = 2;
 const MOST_ROUNDS = 10_000_000;
 const AT = { version: 8, rounds: 12, salt: 16, fileSalt: 32 };

@@ -42,7 +42,7 @@ export const backup: Scenario = {
     assert.equal((await records.getLock(other.database, 'locked')).secret, LOCK.secret);
 
     await records.deleteJob(database, { jobId: 'locked' });
-    assert.deepEqual(readdirSync(site.folder).sort(), ['photos', 'shop.db']);
+    assert.equal(readdirSync(site.folder).sort().join(), 'photos,shop.db');
     assert.equal(readFileSync(join(site.folder, 'shop.db')).includes(LOCK.secret), false);
   },
 };

@@ -2,13 +2,16 @@ import { t } from '@parchi/rules';
 
 import { CodeLookup } from '../../components/CodeLookup';
 import { Screen } from '../../components/Screen';
+import type { ScreenProps } from '../../navigation/routes';
+import { recordsApi } from '../../store/recordsApi';
 
 import { RestoreForm } from './components/RestoreForm';
 
-export function RestoreScreen() {
+export function RestoreScreen({ route }: ScreenProps<'Restore'>) {
+  const ownCode = recordsApi.usePremiumQuery().data?.code;
   return (
     <Screen title={t('Restore a backup')}>
-      <CodeLookup>{(found) => <RestoreForm found={found} />}</CodeLookup>
+      <CodeLookup known={route.params?.own ? ownCode : null}>{(found) => <RestoreForm found={found} />}</CodeLookup>
     </Screen>
   );
 }

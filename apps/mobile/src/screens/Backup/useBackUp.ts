@@ -40,7 +40,7 @@ export function useBackUp() {
       choices: { restore: t('Restore it'), replace: t('Back up this phone instead') },
       dismiss: t('Not now'),
     });
-    if (choice === 'restore') navigation.navigate('Restore');
+    if (choice === 'restore') navigation.navigate('Restore', { own: true });
     return choice === 'replace' ? { replacing: question.backup.id } : undefined;
   }
 
