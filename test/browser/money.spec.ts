@@ -81,8 +81,8 @@ test('a long job draws its latest rows, with a way to the rest', async ({ openSh
   await shop.expectBalance('₹680.00');
   await expect(shop.entries('Payments').last()).toContainText('₹40.00');
   for (const list of ['Log', 'Payments'] as const) {
-    await expect(shop.entries(list)).toHaveCount(10);
-    await shop.tap('Show earlier (31)');
+    await expect(shop.entries(list)).toHaveCount(5);
+    await shop.tap('Show earlier (36)');
     await expect(shop.entries(list)).toHaveCount(41);
   }
 });

@@ -6,6 +6,7 @@ import {
   changeStatus,
   correctIntake,
   deleteJob,
+  findCustomers,
   getCustomerHistory,
   getDashboard,
   getDayMoney,
@@ -13,7 +14,6 @@ import {
   getTakenToday,
   giveRefund,
   handOver,
-  findCustomers,
   removePayment,
   setEstimate,
 } from '../src';

@@ -55,7 +55,7 @@ header.row { align-items: center; padding: 0 1mm 3.5mm 0; }
 .notes, .items { margin-top: 0.8mm; }
 .notes > * { margin-right: 3mm; }
 
-.amounts { display: flex; border: 0.3mm solid; border-radius: 1.5mm; break-inside: avoid; }
+.amounts { display: flex; flex-wrap: wrap; border: 0.3mm solid; border-radius: 1.5mm; break-inside: avoid; }
 .amounts > * { flex: auto; padding: 1.2mm 2.5mm; word-break: normal; min-width: auto; }
 .amounts > * + * { border-left: 0.15mm solid; }
 .amounts > :last-child { border-left-width: 0.6mm; font-weight: 600; }

@@ -35,6 +35,7 @@ export function HandoverSheet({ job, close }: { job: Job; close: (done?: true) =
   const { state, amount: whole } = balanceOf(amounts);
   const words = handoverWords(job, direction);
   const unpriced = job.estimatedCost === null;
+  const offersWhole = whole > 0 && !typesAmount;
   const typedAmount = form.values?.amount;
 
   const finish = useAction(t('The device was not handed over'), async (chosen?: [Paise, PaymentMethod]) => {
@@ -53,10 +54,6 @@ export function HandoverSheet({ job, close }: { job: Job; close: (done?: true) =
       <HStack>
         <Button label={t(words.cash)} look="filled" grow onPress={() => finish([whole, 'cash'])} />
         <Button label={t(words.upi)} look="filled" grow onPress={() => finish([whole, 'upi'])} />
-      </HStack>
-      <HStack>
-        <Button label={t(words.other)} grow onPress={() => setTypesAmount(true)} />
-        <Button label={t(words.anyway)} grow onPress={() => finish()} />
       </HStack>
     </>
   );
@@ -82,7 +79,7 @@ export function HandoverSheet({ job, close }: { job: Job; close: (done?: true) =
       title={t(words.title, { jobNumber: job.jobNumber })}
       holdsInput={form.changed}
       onClose={() => close()}
-      footer={whole > 0 && !typesAmount ? oneTap : asTyped}
+      footer={offersWhole ? oneTap : asTyped}
     >
       {unpriced && <Field {...form.field('price')} label={t('Final amount')} inputMode="decimal" autoFocus />}
       {state === 'settled' && <Notice tone="good" text={t('Nothing is due.')} />}
@@ -100,6 +97,12 @@ export function HandoverSheet({ job, close }: { job: Job; close: (done?: true) =
         />
       )}
       <Field {...form.field('collectedBy')} label={t('Collected by')} autoCapitalize="words" returnKeyType="done" />
+      {offersWhole && (
+        <HStack>
+          <Button label={t(words.other)} grow onPress={() => setTypesAmount(true)} />
+          <Button label={t(words.anyway)} grow onPress={() => finish()} />
+        </HStack>
+      )}
     </Sheet>
   );
 }

@@ -67,7 +67,6 @@ function PaymentSheet({ job, direction, close }: { job: Job; direction: Directio
       onClose={close}
       footer={
         <>
-          {dateRemark && <Notice tone={dateError ? 'danger' : 'warning'} text={dateRemark} />}
           {matchingPrice !== null && (
             <CheckboxRow
               label={t(words.reprice, { price: formatMoney(matchingPrice) })}
@@ -88,6 +87,8 @@ function PaymentSheet({ job, direction, close }: { job: Job; direction: Directio
         onMethod={(method) => form.set('method', method)}
       />
       <Field {...form.field('note')} label={t('Note')} returnKeyType="done" onSubmitEditing={save} />
+      {/* Above its field, which is the last thing in view in a short window. */}
+      {dateRemark && <Notice tone={dateError ? 'danger' : 'warning'} text={dateRemark} />}
       <DateTimeField label={t('Date')} value={form.typed.paidAt} onChange={(paidAt) => form.set('paidAt', paidAt)} />
     </Sheet>
   );

@@ -7,10 +7,10 @@ import { MoreActions } from '../../../components/MoreActions';
 import { printJobCard, shareJobCard } from '../../../device/jobCard';
 import { useAction } from '../../../hooks/useAction';
 import { useShop } from '../../../hooks/useShop';
+import { useStatusChange } from '../../../sheets/money/useStatusChange';
 import { tidyFiles } from '../../../store/photos';
 import { recordsApi } from '../../../store/recordsApi';
 import { useAppDispatch } from '../../../store/store';
-import { useStatusChange } from '../../../sheets/money/useStatusChange';
 
 /** The app bar's buttons, with the rare and destructive ones behind ⋮. */
 export function JobMenu({ job }: { job: Job }) {

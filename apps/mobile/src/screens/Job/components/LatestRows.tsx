@@ -4,7 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { t } from '@parchi/rules';
 import { Button, colors } from '@parchi/widgets';
 
-const AT_FIRST = 10;
+/** An ordinary job's rows are all shown. */
+const ORDINARY = 10;
+const LATEST = 5;
 const MORE = 50;
 
 interface Props<Row> {
@@ -17,9 +19,9 @@ interface Props<Row> {
 
 /** Draws only the latest rows, so that a long history does not slow its job. */
 export function LatestRows<Row extends { id: string }>({ label, rows, newestOnTop, children }: Props<Row>) {
-  const [count, setCount] = useState(AT_FIRST);
-  const shown = rows.slice(-count);
-  const earlier = rows.length > count && (
+  const [count, setCount] = useState(LATEST);
+  const shown = rows.length > ORDINARY ? rows.slice(-count) : [...rows];
+  const earlier = rows.length > shown.length && (
     <Button
       look="plain"
       label={t('Show earlier ({count})', { count: rows.length - count })}
