@@ -57,7 +57,16 @@ export default tseslint.config(
         {
           // Ids, styles and addresses have no capital and no space between words.
           ignore: ['^(?![A-Z])\\S+$', '^[A-Z0-9_]+$'],
-          ignoreFunctions: ['t', 'msg', 'Error', 'StyleSheet.create', '*.navigate', '*.replace', '*.reset'],
+          ignoreFunctions: [
+            't',
+            'msg',
+            'Error',
+            'StyleSheet.create',
+            '*.navigate',
+            '*.replace',
+            '*.reset',
+            'StackActions.*',
+          ],
           // These hold a route's id, or the make of an example device.
           ignoreNames: ['to', 'initialRouteName', 'brand', 'model'],
           useTsTypes: true,

@@ -37,7 +37,7 @@ async function finishIntake(
   await estimate();
   await tapInView(shop.button('Advance ₹500'));
   await expect(shop.button('UPI')).toBeInViewport({ ratio: 0.99 });
-  await expect(shop.button(`Change device: ${device}`)).toBeInViewport();
+  await expect(shop.button(new RegExp(`^Change device: ${device}`))).toBeInViewport();
   await tapInView(
     shop.step('Checklist'),
     shop.check('Touch', 'Faulty'),
@@ -109,7 +109,7 @@ test('in a short window a second problem can be tapped from the estimate, and th
   await expect(shop.field('Estimated cost')).toBeFocused();
   await expect(shop.field('Problem')).toHaveValue('Dead, Broken screen, No sound');
 
-  await tapInView(shop.button('Change device: Apple iPhone 12'));
+  await tapInView(shop.button('Change device: Apple iPhone 12 Ravi Kumar ₹1,500.00 due'));
   await expect(shop.field('Model')).toBeFocused();
   await expect(shop.button('Samsung')).toBeInViewport({ ratio: 0.99 });
   await shop.field('Model').fill('a54');

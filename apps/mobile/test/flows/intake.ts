@@ -84,7 +84,7 @@ describe('with the keyboard over most of the window', () => {
     expect(screen.queryByLabelText('Model')).toBeNull();
     expect(field('IMEI')).toBeOnTheScreen();
 
-    await tap('Change device: Apple iPhone 12');
+    await tap(/^Change device: Apple iPhone 12/);
     expect(field('Model')).toHaveProp('autoFocus', true);
   });
 

@@ -1,7 +1,7 @@
 // The library's own stand-in, with a keyboard that a test can raise and the one method that its scroll view lacks.
-const library = require('react-native-keyboard-controller/jest');
 const { createElement, useImperativeHandle } = require('react');
 const { ScrollView } = require('react-native');
+const library = require('react-native-keyboard-controller/jest');
 
 const keyboard = { isVisible: false, height: 0 };
 const assureFocusedInputVisible = jest.fn();

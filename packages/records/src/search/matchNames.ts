@@ -10,6 +10,7 @@ export interface NameMatch {
   /** The customer's. */
   id: string;
   phone: string;
+  writtenPhone: string | null;
   /** The one that matched, which may be a relative's on the same number. */
   name: string;
 }
@@ -46,7 +47,7 @@ export async function matchNames(session: Session, typed: string, limit: number)
       limit,
       test: (keys, [from], wanted) =>
         session.all<NameMatch>(
-          `SELECT DISTINCT customers.id, phone,
+          `SELECT DISTINCT customers.id, phone, writtenPhone,
              iif(used.name IN (SELECT value FROM json_each(formerNames)), customers.name, used.name) AS name
            FROM customer_names used CROSS JOIN customers ON key = customer
            WHERE lastUsed IN (${keys.sql} UNION ALL SELECT 0 WHERE ? = 0) AND ${sql} ORDER BY lastUsed DESC LIMIT ?`,

@@ -14,7 +14,9 @@ export function DeviceLine({ onUnfold }: { onUnfold: () => void }) {
   const { dues = 0, people = [] } = useCustomerHistory() ?? {};
   const amount = formatMoney(dues);
   const isShared = people.some((person) => person.name !== name);
+  const owed = isShared ? t('Number owes {amount}', { amount }) : t('{amount} due', { amount });
   const owes = kind === 'fresh' && dues > 0;
+  const spoken = [t('Change device: {device}', { device }), name, owes && owed].filter(Boolean).join(' ');
 
   function unfold() {
     change({ step: 'device' });
@@ -23,7 +25,7 @@ export function DeviceLine({ onUnfold }: { onUnfold: () => void }) {
   }
 
   return (
-    <Touchable aria-label={t('Change device: {device}', { device })} onPress={unfold}>
+    <Touchable aria-label={spoken} onPress={unfold}>
       <View style={styles.line}>
         <Text kind="strong" numberOfLines={1}>
           {device}
@@ -36,7 +38,7 @@ export function DeviceLine({ onUnfold }: { onUnfold: () => void }) {
         </Text>
         {owes && (
           <Text kind="note" tone="warning" style={styles.dues}>
-            {isShared ? t('Number owes {amount}', { amount }) : t('{amount} due', { amount })}
+            {owed}
           </Text>
         )}
       </View>

@@ -20,7 +20,7 @@ export function WarrantyReturn({ earlier }: { earlier: PastJob[] }) {
   return (
     <HStack style={styles.row}>
       <Text kind="caption" tone={jobNumber ? 'good' : 'secondary'} style={styles.words}>
-        {linked ? t('Under the warranty of {jobNumber}', { jobNumber: linked }) : warranty}
+        {linked ? t('Covered by {jobNumber}', { jobNumber: linked }) : warranty}
       </Text>
       {jobNumber && (
         <Chip
