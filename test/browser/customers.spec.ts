@@ -14,7 +14,7 @@ test('a customer is found by sound, and their page has jobs, dues and New job', 
   await shop.tap('New job', 'Camera');
   await shop.saveJob();
   await shop.tap('Go back');
-  await expect(shop.jobRow().first()).toContainText(/Ravi Kumar.*JOB-00004 · Apple iPhone 12/);
+  await expect(shop.jobRow('JOB-00004')).toContainText(/Ravi Kumar.*JOB-00004 · Apple iPhone 12/);
 });
 
 test('a name is corrected, and a number that is another’s is merged only when agreed', async ({ openShop }) => {

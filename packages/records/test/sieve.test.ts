@@ -53,7 +53,8 @@ test('the sieve hides no match, through saves, corrections, deletions and a rebu
   expect(waiting).toBeLessThan(100);
   await expectSameAsUnsieved(database, 1);
   expect((await findCustomers(database, 'तेनज़िन')).customers).toMatchObject([{ name: 'Tenzin Bora' }]);
-  expect(await findCustomers(database, 'kumar')).toMatchObject({ customers: { length: 50 }, more: true });
+  const { customers, more } = await findCustomers(database, 'kumar');
+  expect([customers.length, more]).toEqual([50, true]);
 
   const kept = () =>
     Promise.all(['customer_names', 'present_names'].map((table) => driver.all(`SELECT * FROM ${table}`)));
