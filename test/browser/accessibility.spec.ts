@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 import axe from 'axe-core';
 
+import hindi from '../../packages/rules/src/i18n/hindi.json';
+
 import { expect, test } from './support/fixtures';
 import { tour, TOUR_SHOP } from './support/tour';
 
@@ -45,14 +47,27 @@ const misfits = (page: Page) =>
       .map((element) => element.ariaLabel ?? element.textContent);
   });
 
+/** Texts and names that are still a message's English, or hold an English date. A template is the customer's. */
+async function englishLeft(page: Page) {
+  const texts = await page.evaluate(() =>
+    [...document.querySelectorAll<HTMLElement>('[dir=auto]:not(textarea), [aria-label]')].map(
+      (element) => element.ariaLabel ?? element.textContent,
+    ),
+  );
+  const isDate = (text) => /\d (Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec) \d|\d [ap]m\b|[०-९]/.test(text);
+  return texts.filter((text) => text !== 'English' && ((hindi[text] ?? text) !== text || isDate(text)));
+}
+
 const LAYOUTS = {
   'a 360 × 740 phone': { viewport: { width: 360, height: 740 }, audited: true },
   'a phone 320 wide': { viewport: { width: 320, height: 640 } },
   '200% text': { viewport: { width: 360, height: 740 }, largeText: true },
   'a laptop': { viewport: { width: 1280, height: 720 } },
+  'Hindi at 320 wide': { viewport: { width: 320, height: 640 }, inHindi: true },
+  'Hindi at 200% text': { viewport: { width: 360, height: 740 }, largeText: true, inHindi: true },
 };
 
-for (const [layout, { viewport, audited, largeText }] of Object.entries(LAYOUTS)) {
+for (const [layout, { viewport, audited, largeText, inHindi }] of Object.entries(LAYOUTS)) {
   test(`every screen fits ${layout}${audited ? ', and axe finds nothing serious' : ''}`, async ({
     openShop,
     openApp,
@@ -68,13 +83,15 @@ for (const [layout, { viewport, audited, largeText }] of Object.entries(LAYOUTS)
         .poll(() => misfits(page), name)
         .toEqual([]);
       await page.screenshot({ path: info.outputPath(`${name}.png`) });
+      if (inHindi) expect.soft(await englishLeft(page), name).toEqual([]);
       if (audited) expect.soft(await seriousViolations(page), name).toEqual([]);
     };
 
     const { page: setup } = await openApp(options);
-    await setup.getByRole('button', { name: 'Restore a backup' }).waitFor();
+    await setup.getByRole('button', { name: inHindi ? 'हिन्दी' : 'English' }).click();
     await inspect(setup, 'setup');
     const shop = await openShop(TOUR_SHOP, options);
+    if (inHindi) await shop.changeLanguage('hi');
     await tour(shop, (name) => inspect(shop.page, name));
   });
 }

@@ -1,5 +1,8 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import hindi from '../../../packages/rules/src/i18n/hindi.json';
+import { type Locale, LOCALE_NAMES, type Message, translate } from '../../../packages/rules/src/i18n/translate';
+
 export interface Walkin {
   phone?: string;
   name?: string;
@@ -13,17 +16,31 @@ export interface Walkin {
 
 /** Uses the app as its operator does: by the names on screen. Works outside the test runner too. */
 export class Operator {
+  /** Controls are named in English, and found in this language. */
+  locale: Locale = 'en';
+
   constructor(readonly page: Page) {}
 
+  /** A message as the screen has it. Any other text, such as a customer's name, stays as it is. */
+  words = (message: string, values?: Record<string, string | number>) =>
+    message in hindi ? translate(this.locale, message as Message, values) : message;
+  beginning = (message: string) => new RegExp(`^${this.words(message)}`);
+  private named = (name: string | RegExp) => ({
+    name: typeof name === 'string' ? this.words(name) : name,
+    exact: true,
+  });
+
   /** An open sheet or dialog hides what lies under it. */
-  button = (name: string | RegExp) => this.page.getByRole('button', { name, exact: true });
-  field = (name: string) => this.page.getByRole('textbox', { name, exact: true });
+  button = (name: string | RegExp) => this.page.getByRole('button', this.named(name));
+  field = (name: string) => this.page.getByRole('textbox', this.named(name));
   text = (text: string | RegExp) => this.page.getByText(text).filter({ visible: true });
-  heading = (name: string | RegExp) => this.page.getByRole('heading', { name, exact: true });
-  group = (name: string | RegExp) => this.page.getByRole('group', { name, exact: true });
-  step = (name: string) => this.page.getByRole('tab', { name });
+  heading = (name: string | RegExp) => this.page.getByRole('heading', this.named(name));
+  group = (name: string | RegExp) => this.page.getByRole('group', this.named(name));
+  step = (name: string) => this.page.getByRole('tab', { name: this.words(name) });
   check = (label: string, state: string) =>
-    this.page.getByRole('radiogroup', { name: label, exact: true }).getByRole('radio', { name: state, exact: true });
+    this.page
+      .getByRole('radiogroup', this.named(label))
+      .getByRole('radio', this.named(state === 'OK' ? 'OK|check' : state));
   jobRow = (jobNumber = 'JOB-') => this.page.getByRole('button', { name: jobNumber });
   entries = (list: 'Payments' | 'Log') => this.page.getByRole('list', { name: list }).getByRole('listitem');
 
@@ -33,7 +50,7 @@ export class Operator {
   }
 
   async answer(name: string) {
-    await this.page.getByRole('dialog').last().getByRole('button', { name, exact: true }).click();
+    await this.page.getByRole('dialog').last().getByRole('button', this.named(name)).click();
   }
 
   async setUpShop(name = 'Sharma Mobile Care') {
@@ -41,6 +58,13 @@ export class Operator {
     await this.field('Shop phone').fill('98123 45678');
     await this.tap('Save');
     await this.button('New job').waitFor();
+  }
+
+  /** From the dashboard, and back to it. */
+  async changeLanguage(locale: Locale) {
+    await this.tap('Settings', this.beginning('App language'), new RegExp(`^${LOCALE_NAMES[locale]}$`));
+    this.locale = locale;
+    await this.tap('Menu', 'Dashboard');
   }
 
   /** Fills the first two steps, and stays on Device. */
