@@ -75,6 +75,7 @@ async function writePast(file, jobs) {
       intakeOf(jobId, number % 3 ? WALK_IN : { phone: `9180000${10000 + number}`, advance: 200000 }),
     );
     await records.changeStatus(database, { jobId, to: number % 7 ? 'delivered' : 'cancelled' });
+    if (number % 7 === 0) await records.handOver(database, { jobId, collectedBy: '' });
   }
   await driver.all(`UPDATE customers SET id = 'dealer' WHERE phone = ?`, [WALK_IN.phone]);
   await driver.all('VACUUM INTO ?', [file]);

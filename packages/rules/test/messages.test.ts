@@ -67,9 +67,12 @@ describe.each(LANGUAGES)('the %s defaults', (language) => {
     expect(compose('ready', { paid: 250000 })).toMatch(/(Refund due|refund|रिफ़ंड) ₹500\.00/);
   });
 
-  test('a cancelled job whose charge is paid is asked for nothing', () => {
-    expect(compose('cancelled', { status: 'cancelled', estimatedCost: 50000 }).match(/₹\S+/g)).toEqual(['₹0.00']);
-  });
+  test.each([
+    [50000, ['₹500.00', '₹500.00', '₹0.00']],
+    [30000, ['₹300.00', '₹500.00', '₹200.00']],
+  ])('a job cancelled at a charge of %i gives the charge, what was paid and what follows', (estimatedCost, amounts) =>
+    expect(compose('cancelled', { status: 'cancelled', estimatedCost }).match(/₹\S+/g)).toEqual(amounts),
+  );
 
   test.each(MESSAGE_KINDS)('%s for two jobs has a line for each and the total, and never the private note', (kind) => {
     const other = { jobNumber: 'JOB-00007', model: 'A10', problem: 'Dead\nNo SIM', estimatedCost: 80000, paid: 0 };

@@ -43,6 +43,8 @@ export const ENGLISH: Wording = {
     ),
     cancelled: signed(
       hello('the repair of your {device} ({jobNumber}) is cancelled. If it is still with us, please collect it.'),
+      'Our charge: {estimate}',
+      PAID,
       BALANCE,
       UPI,
     ),

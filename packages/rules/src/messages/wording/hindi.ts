@@ -45,6 +45,8 @@ export const HINDI: Wording = {
     ),
     cancelled: signed(
       hello('आपके {device} ({jobNumber}) की मरम्मत रद्द कर दी गई है। अगर वह अभी हमारे पास है, तो कृपया ले जाएँ।'),
+      'हमारा चार्ज: {estimate}',
+      PAID,
       BALANCE,
       UPI,
     ),

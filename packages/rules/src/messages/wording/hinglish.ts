@@ -50,6 +50,8 @@ export const HINGLISH: Wording = {
       hello(
         'aapke {device} ({jobNumber}) ki repair cancel kar di gayi hai. Agar woh abhi hamare paas hai, to kripya le jayein.',
       ),
+      'Hamara charge: {estimate}',
+      PAID,
       BALANCE,
       UPI,
     ),
