@@ -1,3 +1,7 @@
+import { join } from 'node:path';
+
+import readWorkbook from 'read-excel-file/node';
+
 import { expect, test } from './support/fixtures';
 import { Operator } from './support/Operator';
 import { backUp, buyPremium, PASSPHRASE } from './support/premium';
@@ -30,6 +34,22 @@ test('an existing shop stays in English on a Hindi phone, and Settings changes i
   await shop.page.goBack();
   await expect(shop.button('नया जॉब')).toBeVisible();
   await expect(new Operator(await shop.app.restart()).button('नया जॉब')).toBeVisible();
+});
+
+test('a shop of release 1.0 is upgraded in English on a Hindi phone', async ({ openApp }) => {
+  const watchText = () =>
+    new MutationObserver(() => (window.seen += document.getElementById('root')?.textContent)).observe(document, {
+      subtree: true,
+      childList: true,
+    });
+  const { page } = await openApp({
+    ...HINDI_PHONE,
+    seedFile: join(__dirname, '../../packages/records/test/fixtures/release-1.0.db'),
+    prepare: (context) => context.addInitScript(watchText),
+  });
+  await expect(page.getByRole('heading').first()).toBeVisible();
+  expect(await page.evaluate(() => window.seen)).toContain('Bringing your records up to date');
+  await expectPageLanguage(page, 'en-IN');
 });
 
 test('Setup keeps its typing through a change of language, and only unedited terms follow it', async ({ page }) => {
@@ -113,6 +133,18 @@ for (const [first, second] of [
     await expect(shop.field('Estimated cost')).toHaveValue('1850');
   });
 }
+
+test('the export is headed in Hindi', async ({ openShop }) => {
+  const shop = await openShop({ jobs: [{}] });
+  await shop.changeLanguage('hi');
+  const downloading = shop.page.waitForEvent('download');
+  await shop.tap('Settings', shop.beginning('Export'), 'Export jobs');
+  const [jobs, payments] = await readWorkbook(await (await downloading).path());
+
+  expect([jobs.sheet, payments.sheet]).toEqual(['जॉब', 'भुगतान']);
+  expect([...jobs.data[0], ...payments.data[0]].join()).not.toMatch(/[a-z]/);
+  expect(jobs.data[1]).toEqual(expect.arrayContaining(['स्क्रीन टूटी', 'जमा हुआ']));
+});
 
 test('a job taken in under English prints a Hindi card on one A5 page', async ({ openShop }) => {
   const at = Date.parse('2025-03-04T15:45+05:30');

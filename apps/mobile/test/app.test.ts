@@ -10,5 +10,6 @@ describe('messages', () => void require('./flows/messages'));
 describe('handover', () => void require('./flows/handover'));
 describe('payment date', () => void require('./flows/paymentDate'));
 describe('promised day', () => void require('./flows/promisedDay'));
+describe('language', () => void require('./flows/language'));
 describe('sheets', () => void require('./flows/sheets'));
 describe('UPI apps', () => void require('./flows/upiApps'));

@@ -3,7 +3,7 @@ import { format } from 'date-fns/format';
 import { hi } from 'date-fns/locale/hi';
 import { startOfDay } from 'date-fns/startOfDay';
 
-import { getLocale } from './i18n/translate';
+import { getLocale, type Locale } from './i18n/translate';
 import type { Instant } from './model';
 
 const NIGHTFALL_HOUR = 20;
@@ -22,7 +22,9 @@ const STYLES = {
 const style = () => STYLES[getLocale()];
 const written = (at: Instant, pattern: string) => format(at, pattern, { locale: style().locale });
 
-export const formatDate = (at: Instant) => written(at, style().date);
+export const dateIn = (at: Instant, locale: Locale) =>
+  format(at, STYLES[locale].date, { locale: STYLES[locale].locale });
+export const formatDate = (at: Instant) => dateIn(at, getLocale());
 /** For a day that is near, by which people plan. */
 export const formatDay = (at: Instant) => written(at, `EEE ${style().date}`);
 export const lastMidnight = (now: Instant): Instant => startOfDay(now).getTime();

@@ -1,5 +1,7 @@
 import { join } from 'node:path';
 
+import type { Locator } from '@playwright/test';
+
 import { daysAfter, lastMidnight } from '../../../packages/rules/src';
 
 import type { Operator } from './Operator';
@@ -22,12 +24,13 @@ export const TOUR_SHOP: Seed = {
 };
 
 /** Waits for a landmark, and visits the screen that it stands on. */
-export type At = (name: string, landmark: { waitFor(): Promise<void> }) => Promise<void>;
+export type At = (name: string, landmark: Locator) => Promise<void>;
 
 /** Walks through every screen and sheet of a shop seeded as TOUR_SHOP, in its operator's language. */
 export async function tour(shop: Operator, visit: (name: string) => Promise<void>) {
   const at: At = async (name, landmark) => {
-    await landmark.waitFor();
+    // A trial waits until it is in view, still and uncovered, as it is not while a sheet or the drawer slides.
+    await landmark.hover({ trial: true });
     await visit(name);
   };
   await at('dashboard', shop.button(shop.beginning('Open jobs')));

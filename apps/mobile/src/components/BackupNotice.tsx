@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { formatDate, t } from '@parchi/rules';
+import { formatDate, reworded, t } from '@parchi/rules';
 import { Button, Notice } from '@parchi/widgets';
 
 import { backupApi, type BackupState, isBackupOld, roomOf } from '../store/backupApi';
 import { useAppSelector } from '../store/store';
 
 export const failureText = ({ message }: NonNullable<BackupState['failed']>) =>
-  message ? t('The last backup failed. {message}', { message }) : t('The last backup did not finish.');
+  message
+    ? t('The last backup failed. {message}', { message: reworded(message) })
+    : t('The last backup did not finish.');
 
 export function roomWarning(last: BackupState['last']) {
   if (!last || roomOf(last) === 'plenty') return null;

@@ -1,4 +1,4 @@
-import { t } from '@parchi/rules';
+import { reworded, t } from '@parchi/rules';
 import { Notice } from '@parchi/widgets';
 
 import { backupApi } from '../store/backupApi';
@@ -14,7 +14,7 @@ export function PhotosToCome() {
     <Notice
       tone={holdUp ? 'warning' : 'info'}
       icon="cloud-download-outline"
-      text={holdUp ? `${text} ${holdUp}` : text}
+      text={holdUp ? `${text} ${reworded(holdUp)}` : text}
     />
   );
 }

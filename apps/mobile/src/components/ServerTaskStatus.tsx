@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { msg, t, translated } from '@parchi/rules';
+import { msg, reworded, t, translated } from '@parchi/rules';
 import { Button, HStack, Notice, Progress, Spinner, Text } from '@parchi/widgets';
 
 import { dropServerTask, retryServerTask, type ServerTaskName, type Step } from '../store/serverTasks';
@@ -25,9 +25,9 @@ export function ServerTaskStatus({ name }: { name: ServerTaskName }) {
 
   if (task.phase !== 'working') {
     return task.phase === 'failed' ? (
-      <Notice tone="danger" text={task.message} />
+      <Notice tone="danger" text={reworded(task.message)} />
     ) : (
-      <Notice tone="warning" icon="wifi-off" text={task.message}>
+      <Notice tone="warning" icon="wifi-off" text={reworded(task.message)}>
         <HStack>
           <Button label={t('Try again')} look="plain" onPress={() => retryServerTask(name)} />
           {cancel}

@@ -56,6 +56,12 @@ export const t = <Text extends string>(message: Message | Literal<Text>, values?
 export const msg = <Text extends string>(message: Literal<Text>, context?: string) =>
   (context ? `${message}|${context}` : message) as string as Message;
 
+/** Words that were kept as text, such as a failure's, in the app's language now. Unknown ones stay as they are. */
+export function reworded(text: string) {
+  const entry = Object.entries(hindi).find((wordings) => wordings.includes(text));
+  return entry ? t(entry[0] as Message) : text;
+}
+
 /** A table whose entries are translated each time that they are read. */
 export function translated<Key extends string>(messages: Record<Key, Message>) {
   const table = {} as Readonly<Record<Key, string>>;

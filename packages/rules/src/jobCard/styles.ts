@@ -42,7 +42,7 @@ section { margin-top: 2.6mm; }
 
 header.row { align-items: center; padding: 0 1mm 3.5mm 0; }
 .number { align-items: center; padding: 1.5mm 4mm 1.5mm 3mm; border: 0.45mm solid; border-radius: 1.5mm; }
-.number b { font-size: 14pt; line-height: 1.25; }
+.number p:not(.small) b { font-size: 14pt; line-height: 1.25; }
 
 .heading { align-items: baseline; margin-bottom: 0.8mm; border-bottom: 0.3mm solid; break-after: avoid; }
 .checks { display: grid; grid-template: repeat(6, auto) / 1fr 1fr; grid-auto-flow: column; column-gap: 5mm; }

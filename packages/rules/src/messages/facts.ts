@@ -1,4 +1,4 @@
-import { lastMidnight } from '../dates';
+import { dateIn, lastMidnight } from '../dates';
 import { formatMoney } from '../input/money';
 import { problemIn } from '../intake/problems';
 import { findingOf } from '../job/approval';
@@ -42,7 +42,7 @@ const dayStillPromised = ({ promisedDay, status }: MessageSubject, now: Instant)
 
 export function factsOf(job: MessageSubject, shop: Sender, wording: Wording, now: Instant): Facts {
   const { locale, words } = wording;
-  const date = (day: Instant | null) => (day === null ? null : words.date(day));
+  const date = (day: Instant | null) => (day === null ? null : dateIn(day, locale));
   const waited = daysInStatus(job, now);
   return {
     customerName: job.customerName,

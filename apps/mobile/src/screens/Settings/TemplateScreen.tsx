@@ -63,7 +63,7 @@ export function TemplateScreen({ route }: ScreenProps<'Template'>) {
         ))}
       </ChipGroup>
       <Card title={t('Preview, with an example job')}>
-        <Text>{renderMessage(written, exampleJob(kind, shop, now), shop, now)}</Text>
+        <Text>{renderMessage(written, exampleJob(kind, shop, now, written.language), shop, now)}</Text>
       </Card>
       <Button label={t('Reset to default')} icon="restore" onPress={() => field.onChangeText(standard)} />
     </SettingsForm>

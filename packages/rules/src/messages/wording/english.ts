@@ -1,5 +1,3 @@
-import { formatDate } from '../../dates';
-
 import { signed, type Wording } from './parts';
 
 const ESTIMATE = 'Estimate: {estimate}';
@@ -117,6 +115,5 @@ export const ENGLISH: Wording = {
     noEstimate: 'To be confirmed after inspection',
     noFaults: 'None',
     days: (count) => (count === 1 ? '1 day' : `${count} days`),
-    date: formatDate,
   },
 };

@@ -1,7 +1,4 @@
 // Model-made.
-import { format } from 'date-fns/format';
-import { hi } from 'date-fns/locale/hi';
-
 import { signed, type Wording } from './parts';
 
 const ESTIMATE = 'अनुमानित खर्च: {estimate}';
@@ -119,6 +116,5 @@ export const HINDI: Wording = {
     noEstimate: 'जाँच के बाद बताएँगे',
     noFaults: 'कोई नहीं',
     days: (count) => `${count} दिन`,
-    date: (day) => format(day, 'd MMMM yyyy', { locale: hi }),
   },
 };

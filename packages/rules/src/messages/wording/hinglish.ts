@@ -1,6 +1,4 @@
 // Model-made.
-import { formatDate } from '../../dates';
-
 import { signed, type Wording } from './parts';
 
 const ESTIMATE = 'Estimate: {estimate}';
@@ -126,6 +124,5 @@ export const HINGLISH: Wording = {
     noEstimate: 'Check karke batayenge',
     noFaults: 'Koi nahin',
     days: (count) => `${count} din`,
-    date: formatDate,
   },
 };

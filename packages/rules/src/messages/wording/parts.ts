@@ -1,9 +1,9 @@
 import type { Locale } from '../../i18n/translate';
-import type { Instant, MessageKind } from '../../model';
+import type { MessageKind } from '../../model';
 
 /** All that one language says to a customer. */
 export interface Wording {
-  /** The catalogue that built-in problems, checks and items are named from. */
+  /** The language of its dates, and of built-in problems, checks and items. */
   locale: Locale;
   templates: Record<MessageKind, string>;
   /** A message about several jobs: its opening, then a line for each job, then the total. */
@@ -23,7 +23,6 @@ export interface Wording {
     noEstimate: string;
     noFaults: string;
     days(count: number): string;
-    date(day: Instant): string;
   };
 }
 
