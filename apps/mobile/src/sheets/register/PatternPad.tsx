@@ -75,15 +75,16 @@ export function PatternPad({ pattern, onChange }: { pattern: string; onChange: (
       <View role="group" aria-label={t('Pattern')} collapsable={false} style={styles.pad}>
         <Lines pattern={pattern} />
         {DOTS.map((dot) => (
-          <Touchable
-            key={dot}
-            aria-label={t('Dot {dot}', { dot })}
-            aria-pressed={placeIn(pattern, dot) > 0}
-            onPress={() => onChange(withDot(pattern, dot))}
-            style={styles.cell}
-          >
+          // The figure is the dot's place in the stroke and not its name, so it stays outside the button.
+          <View key={dot} style={styles.cell}>
             <Dot place={placeIn(pattern, dot)} />
-          </Touchable>
+            <Touchable
+              aria-label={t('Dot {dot}', { dot })}
+              aria-pressed={placeIn(pattern, dot) > 0}
+              onPress={() => onChange(withDot(pattern, dot))}
+              style={StyleSheet.absoluteFill}
+            />
+          </View>
         ))}
       </View>
     </GestureDetector>
