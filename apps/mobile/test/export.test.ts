@@ -31,7 +31,9 @@ async function shopOf(jobs) {
 }
 
 // As on Hermes.
-beforeAll(() => ['CompressionStream', 'DecompressionStream'].forEach((name) => delete globalThis[name]));
+beforeAll(() =>
+  ['CompressionStream', 'DecompressionStream'].forEach((name) => Reflect.deleteProperty(globalThis, name)),
+);
 afterEach(() => jest.restoreAllMocks());
 beforeEach(() => jest.mocked(shareAsync).mockClear());
 

@@ -74,7 +74,9 @@ test('a name is found first by the texts that it holds', async () => {
         const holding = names.flatMap((name, index) => (foldText(name).includes(foldText(typed)) ? `${index}` : []));
         const found = await listIds(database, 'all', typed);
         // Only letters have a sound, by which more names may follow.
-        expect(/[^xरामü]/i.test(typed) ? found : found.slice(0, holding.length)).toEqual(holding.reverse());
+        expect(/[^xü\p{Script=Devanagari}]/iu.test(typed) ? found : found.slice(0, holding.length)).toEqual(
+          holding.reverse(),
+        );
       },
     ),
     { seed: 1, numRuns: 1000 },

@@ -1,5 +1,5 @@
 // The export's two sheets. A lock is in no type here, since it is never loaded with a job.
-import { msg, type Message } from './i18n/translate';
+import { type Message, msg } from './i18n/translate';
 import { phoneOf, secondPhoneOf } from './input/writtenPhone';
 import type { JobFields } from './intake/fieldValues';
 import { problemIn } from './intake/problems';

@@ -9,9 +9,9 @@ import {
   type Instant,
   isLate,
   type JobSummary,
+  msg,
   problemIn,
   STAGE_LABELS,
-  msg,
   t,
 } from '@parchi/rules';
 import { HStack, ListRow, Text } from '@parchi/widgets';

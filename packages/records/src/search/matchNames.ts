@@ -42,10 +42,10 @@ export async function matchNames(session: Session, typed: string, limit: number)
     // A name is in the text of the job that last used it. One that no job has is under 0.
     const rows = await walkCandidates({
       sieve,
-      words: words.map((word) => within(word, parts)),
+      words: words.map((word) => ({ needles: within(word, parts) })),
       before: Number.MAX_SAFE_INTEGER,
       limit,
-      test: (keys, [from], wanted) =>
+      test: (keys, wanted, from) =>
         session.all<NameMatch>(
           `SELECT DISTINCT customers.id, phone, writtenPhone,
              iif(used.name IN (SELECT value FROM json_each(formerNames)), customers.name, used.name) AS name

@@ -1,17 +1,15 @@
-import type { SearchWord } from '@parchi/rules';
-
 import { clause, type Clause } from './clause';
-import type { openSieve } from './openSieve';
+import type { openSieve, SievedWord } from './openSieve';
 
 const FIRST_CANDIDATES = 128;
 
 interface Walk<Row> {
   sieve: ReturnType<typeof openSieve>;
-  words: SearchWord[];
+  words: SievedWord[];
   before: number;
   limit: number;
-  /** `keys` is a query for the jobs worth testing, of all that lie from `from` to just below `to`. */
-  test(keys: Clause, range: [from: number, to: number], wanted: number): Promise<Row[]>;
+  /** `keys` is a query for the jobs worth testing, of all from `from` up to the stride before. */
+  test(keys: Clause, wanted: number, from: number): Promise<Row[]>;
 }
 
 /** Goes back through what the sieve lets through, and the jobs that it does not know yet, in ever longer strides. */
@@ -26,7 +24,7 @@ export async function walkCandidates<Row>({ sieve, words, before, limit, test }:
       from,
       to,
     );
-    rows.push(...(await test(keys, [from, to], limit - rows.length)));
+    rows.push(...(await test(keys, limit - rows.length, from)));
     to = from;
   }
   return rows;

@@ -30,6 +30,6 @@ const withoutAccents = (latin: string) => latin.replace(/[^ṃṛ]+/g, (letters)
 
 /** Equal for the usual spellings of one folded word of a name, in any Indian script. Empty if it has digits or signs. */
 export function soundOf(word: string) {
-  if (/[^a-z'\u0900-\u0d7f]/.test(word)) return '';
+  if (/[^\u0900-\u0d7fa-z']/.test(word)) return '';
   return FOLDS.reduce((sound, [spelling, one]) => sound.replace(spelling, one), withoutAccents(inLatinLetters(word)));
 }
