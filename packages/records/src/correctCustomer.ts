@@ -6,12 +6,13 @@ import { firstRow, type Session, updateRow } from './database/session';
 import { selectFactsWhere } from './derived';
 import { logEventsOf } from './jobs/changeJob';
 import { followJobs, renameCustomer } from './jobs/jobCustomer';
+import { reschedule, selectScheduleWhere } from './jobs/jobReminders';
 import { followNames } from './search/nameIndex';
 import { indexForSearch } from './search/searchIndex';
 
 const JOBS_AT_ONCE = 1000;
 
-/** Before the number itself changes: each job's log says so, and its search follows. */
+/** Before the number itself changes: each job's log says so, and its search and reminders follow. */
 async function renumberJobs(session: Session, customer: number, phone: string) {
   const batch = `jobs.key IN (SELECT key FROM jobs WHERE customer = ? AND key > ? ORDER BY key LIMIT ${JOBS_AT_ONCE})`;
   for (let after = -1; ;) {
@@ -27,12 +28,15 @@ async function renumberJobs(session: Session, customer: number, phone: string) {
     );
     after = Math.max(...jobs.map(({ key }) => key));
   }
+  const schedule = () => selectScheduleWhere(session, 'customer = ?', [customer]);
+  const reminders = await schedule();
   // A message that went to another number told this customer nothing.
   await session.all(
     `UPDATE jobs SET updatedAt = ?, told = told AND (messagePhone IS NOT NULL OR status IN ('delivered', 'cancelled'))
      WHERE customer = ?`,
     [session.now, customer],
   );
+  await reschedule(session, reminders, await schedule());
 }
 
 /** Whether a number has WhatsApp stays with the number. A chosen language is the person's, and comes along. */

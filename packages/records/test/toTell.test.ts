@@ -133,3 +133,16 @@ test('a long round comes in pages, with each job once', async () => {
   }
   expect(ids.size).toBe(65);
 });
+
+test('a corrected number puts a ready job back on the round, and its delivery leaves no reminder', async () => {
+  const { clock, database, save, move, send, round } = await openRound();
+  await save('a');
+  await move('a', 'ready');
+  await send('a', 'ready');
+  const [{ id, name }] = (await records.listCustomers(database, null)).customers;
+  await records.correctCustomer(database, { id, name, phone: '919000011111', writtenPhone: null });
+  expect(await round()).toEqual(['a: Ready today, not told']);
+  await move('a', 'delivered');
+  clock.now += 4 * DAY;
+  expect(await round()).toEqual([]);
+});

@@ -1,6 +1,6 @@
 import { type Reminder, type ReminderFacts, type ReminderKind, remindersOf } from '@parchi/rules';
 
-import type { SqlDriver } from '../database/driver';
+import type { SqlDriver, SqlValue } from '../database/driver';
 import { jsonRows } from '../database/jsonRows';
 import type { Session } from '../database/session';
 import type { Scheduled } from '../reminders';
@@ -35,17 +35,18 @@ const FACTS = jsonObjectOf(
 );
 
 /** The reminders that these jobs call for. A job that is settled and gone has none, and is not read. */
-export async function selectSchedule(sql: SqlDriver, firstKey: number, lastKey: number) {
-  const source = `jobs WHERE key BETWEEN ? AND ? AND (owing OR (status != 'delivered' AND returnedAt IS NULL))`;
-  return (await jsonRows<Parameters<typeof scheduleOf>[0]>(sql, FACTS, source, [firstKey, lastKey])).flatMap(
-    scheduleOf,
-  );
+export async function selectScheduleWhere(sql: SqlDriver, condition: string, params: SqlValue[]) {
+  const source = `jobs WHERE ${condition} AND (owing OR (status != 'delivered' AND returnedAt IS NULL))`;
+  return (await jsonRows<Parameters<typeof scheduleOf>[0]>(sql, FACTS, source, params)).flatMap(scheduleOf);
 }
+
+export const selectSchedule = (sql: SqlDriver, firstKey: number, lastKey: number) =>
+  selectScheduleWhere(sql, 'key BETWEEN ? AND ?', [firstKey, lastKey]);
 
 /** Tells the Notifier only what has changed. */
 export async function reschedule({ notifier }: Session, before: Scheduled[], after: Scheduled[]) {
-  for (const { id } of before) if (!after.some((kept) => kept.id === id)) await notifier.cancel(id);
-  for (const { id, at, text } of after) {
-    if (!before.some((old) => old.id === id && old.at === at)) await notifier.schedule(id, at, text);
-  }
+  const dueAt = new Map(before.map(({ id, at }) => [id, at]));
+  const kept = new Set(after.map(({ id }) => id));
+  for (const { id } of before) if (!kept.has(id)) await notifier.cancel(id);
+  for (const { id, at, text } of after) if (dueAt.get(id) !== at) await notifier.schedule(id, at, text);
 }
