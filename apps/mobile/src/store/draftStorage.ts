@@ -1,13 +1,14 @@
 import { createListenerMiddleware } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
-import { storeDrafts, storeMessageEdits } from '@parchi/records';
+import { getMessageEdits, storeDrafts, storeMessageEdits } from '@parchi/records';
 import { isBlankDraft } from '@parchi/rules';
 
 import { draftActions } from './drafts';
 import type { Services } from './endpoints';
 import { failureOf } from './failure';
 import type { AppDispatch, AppState, Thunk } from './store';
+import { messageEditsLoaded } from './messageEdits';
 
 /** Gives a thunk that stores a part of the state, unless the database holds it as it is already. */
 function storing<Item>(
@@ -33,6 +34,12 @@ const drafts = storing(
 const messageEdits = storing((state) => state.messageEdits, storeMessageEdits);
 
 export const flushDrafts = () => drafts.flush;
+
+/** After the records have changed the stored edits, which the next write would otherwise undo. */
+export const reloadMessageEdits =
+  (): Thunk =>
+  async (dispatch, _getState, { database }) =>
+    void dispatch(messageEditsLoaded(await getMessageEdits(database)));
 
 /** Says that the state was just loaded from the database, so that a start writes nothing. */
 export const markDraftsStored = (): Thunk<void> => (dispatch) => {

@@ -6,6 +6,7 @@ import { draftActions, type DraftKind } from './drafts';
 import { tidyFiles, withFiles } from './photos';
 import { recordsApi } from './recordsApi';
 import type { Thunk } from './store';
+import { reloadMessageEdits } from './draftStorage';
 
 /** Brings in what the shop knows of the draft's number, unless that number changes meanwhile. */
 export const lookUpNumber =
@@ -54,5 +55,7 @@ export const saveDraft =
       if (flaw) return flaw;
       const { saveJob, correctIntake } = recordsApi.endpoints;
       await dispatch((draft.editing ? correctIntake : saveJob).initiate(intake, { track: false })).unwrap();
+      // A lock that left the problem was blotted out of them.
+      if (draft.editing) await dispatch(reloadMessageEdits());
       return undefined;
     });

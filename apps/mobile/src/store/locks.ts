@@ -1,9 +1,9 @@
-import { getLock, getMessageEdits, moveLockFromProblem } from '@parchi/records';
+import { getLock, moveLockFromProblem } from '@parchi/records';
 import type { Lock } from '@parchi/rules';
 
-import { messageEditsLoaded } from './messageEdits';
 import { loadJob, recordsApi } from './recordsApi';
 import type { Thunk } from './store';
+import { reloadMessageEdits } from './draftStorage';
 
 /** No query, so that the lock is in no cache and in memory only while it is shown. */
 export const loadLock =
@@ -15,7 +15,7 @@ export const moveLock =
   (jobId: string): Thunk =>
   async (dispatch, _getState, { database }) => {
     await moveLockFromProblem(database, { jobId });
-    dispatch(messageEditsLoaded(await getMessageEdits(database)));
+    await dispatch(reloadMessageEdits());
     await dispatch(loadJob(jobId));
     dispatch(recordsApi.util.invalidateTags(['Jobs']));
   };

@@ -8,11 +8,11 @@ import { adoptPassphrase, toolsFor, withShop } from './backupTools';
 import { draftActions } from './drafts';
 import { TAGS } from './endpoints';
 import { logError } from './errorLog';
-import { messageEditsLoaded } from './messageEdits';
 import { tidyFiles } from './photos';
 import { FRESH, recordsApi } from './recordsApi';
 import { dropServerTask, runServerTask, type ServerTask } from './serverTasks';
 import type { Thunk } from './store';
+import { reloadMessageEdits } from './draftStorage';
 
 export type RestorePreview = Pick<records.StagedRestore, 'manifest' | 'jobsLost'>;
 
@@ -39,14 +39,12 @@ export const receivePhotos =
     await dispatch(tidyFiles());
   };
 
-const showRestoredShop =
-  (): Thunk =>
-  async (dispatch, _getState, { database }) => {
-    dispatch(draftActions.closed('edit'));
-    dispatch(messageEditsLoaded(await records.getMessageEdits(database)));
-    await dispatch(recordsApi.endpoints.shop.initiate(undefined, FRESH));
-    dispatch(recordsApi.util.invalidateTags([...TAGS]));
-  };
+const showRestoredShop = (): Thunk => async (dispatch) => {
+  dispatch(draftActions.editsDropped());
+  await dispatch(reloadMessageEdits());
+  await dispatch(recordsApi.endpoints.shop.initiate(undefined, FRESH));
+  dispatch(recordsApi.util.invalidateTags([...TAGS]));
+};
 
 async function keepPassphraseOf({ secrets, isNewest }: RestoreRequest) {
   if (isNewest || !(await loadBackupKey(secrets.code))) await adoptPassphrase(secrets);
