@@ -1,15 +1,14 @@
 import type { JobFilter } from '@parchi/rules';
 
 import { reading } from './database/operation';
-import { firstRow } from './database/session';
+import { selectNumber } from './database/session';
 import { selectionOf } from './jobs/filters';
 import { PAID } from './jobs/selectJob';
 
 export const getDashboard = reading(async (session) => {
-  const figure = async (filter: JobFilter, measure = 'count(*)') => {
+  const figure = (filter: JobFilter, measure = 'count(*)') => {
     const { table, condition, params } = selectionOf(filter, session.now);
-    const query = `SELECT ${measure} AS figure FROM ${table} WHERE ${condition}`;
-    return (await firstRow<{ figure: number | null }>(session, query, params))?.figure ?? 0;
+    return selectNumber(session, `SELECT ${measure} FROM ${table} WHERE ${condition}`, params);
   };
   const [open, ready, today, dues] = await Promise.all([
     figure('open'),

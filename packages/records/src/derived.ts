@@ -2,13 +2,13 @@
 import { amountDue, type JobAmounts, type JobFields, repairKey } from '@parchi/rules';
 
 import type { SqlDriver, SqlValue } from './database/driver';
-import { jsonRows } from './database/jsonRows';
+import { jsonObjectOf, jsonRows } from './database/jsonRows';
 import type { OnProgress } from './database/migrations';
-import { firstRow } from './database/session';
+import { selectNumber } from './database/session';
 import { countHabits } from './habits';
 import { selectSchedule } from './jobs/jobReminders';
 import { storePaymentKinds } from './jobs/paymentKinds';
-import { FIELD_VALUES, jsonObjectOf, PAID } from './jobs/selectJob';
+import { FIELD_VALUES, PAID } from './jobs/selectJob';
 import { storeReminders } from './reminders';
 import { indexAllNames } from './search/nameIndex';
 import { indexSegment } from './search/searchIndex';
@@ -50,7 +50,7 @@ export async function storeDerivedColumns(sql: SqlDriver, jobs: JobFacts[]) {
 /** Runs after every migration and restore, so that a better rule never leaves old rows behind. */
 export async function rebuildDerived(sql: SqlDriver, onProgress?: OnProgress) {
   await sql.exec(DERIVED_TABLES.map((table) => `DELETE FROM ${table}`).join('; '));
-  const lastKey = (await firstRow<{ key: number | null }>(sql, 'SELECT max(key) AS key FROM jobs'))?.key ?? -1;
+  const lastKey = await selectNumber(sql, 'SELECT coalesce(max(key), -1) FROM jobs');
   await indexAllNames(sql);
   for (let first = 0; first <= lastKey; first += SEGMENT) {
     const jobs = await selectJobFacts(sql, first, first + SEGMENT - 1);

@@ -1,16 +1,15 @@
 import type { ExportedJob, ExportedPayment } from '@parchi/rules';
 
-import { jsonRows } from './database/jsonRows';
+import { jsonObjectOf, jsonRows } from './database/jsonRows';
 import { reading } from './database/operation';
-import { firstRow } from './database/session';
-import { FIELD_VALUES, jsonObjectOf, PAID } from './jobs/selectJob';
+import { selectNumber } from './database/session';
+import { FIELD_VALUES, PAID } from './jobs/selectJob';
 
 const PAGE_SIZE = 250;
 
-export const countExportedRows = reading(async (session) => {
-  const sum = 'SELECT (SELECT count(*) FROM jobs) + (SELECT count(*) FROM payments) AS total';
-  return (await firstRow<{ total: number }>(session, sum))?.total ?? 0;
-});
+export const countExportedRows = reading((session) =>
+  selectNumber(session, 'SELECT (SELECT count(*) FROM jobs) + (SELECT count(*) FROM payments)'),
+);
 
 /** Reads the page that follows a key, in the order of entry. Each page is a turn of its own in the queue. */
 const pagesOf = <Row>(table: string, row: string, joined: string) =>

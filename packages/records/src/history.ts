@@ -11,7 +11,8 @@ import {
 
 import { reading } from './database/operation';
 import { firstRow } from './database/session';
-import { jsonObjectOf, selectJob, selectSummaries } from './jobs/selectJob';
+import { selectJob, selectSummaries } from './jobs/selectJob';
+import { jsonObjectOf } from './database/jsonRows';
 
 const MAX_RECENT_JOBS = 30;
 const MAX_DEVICE_JOBS = 3;

@@ -1,7 +1,7 @@
 import type { JobSummary, Reminder } from '@parchi/rules';
 
 import { reading } from './database/operation';
-import { firstRow } from './database/session';
+import { selectNumber } from './database/session';
 import { parseReminderId } from './jobs/jobReminders';
 import { selectSummaries } from './jobs/selectJob';
 
@@ -12,12 +12,9 @@ export interface DueReminder extends Pick<Reminder, 'kind' | 'since'> {
 
 const PAGE_SIZE = 30;
 
-export const countToTell = reading(async (session) => {
-  const row = await firstRow<{ count: number }>(session, 'SELECT count(*) AS count FROM reminders WHERE at <= ?', [
-    session.now,
-  ]);
-  return row?.count ?? 0;
-});
+export const countToTell = reading((session) =>
+  selectNumber(session, 'SELECT count(*) FROM reminders WHERE at <= ?', [session.now]),
+);
 
 /** The day's round, longest waiting first. Pass `next` as `after` for the following page. */
 export const listToTell = reading(async (session, after: string | null) => {

@@ -19,7 +19,7 @@ export interface ShopTools extends BackupTools {
   fileSize(filePath: string): Promise<number | null>;
 }
 
-interface Order extends Attempt {
+interface BackupPlan extends Attempt {
   key: BackupKey;
   /** The server's newest backup, which this one follows. */
   replaces?: string;
@@ -39,8 +39,8 @@ function* copyEntries(photos: (SnapshotPhoto & { sizeBytes: number })[]): Genera
 }
 
 /** Sends the photos that the server lacks and that fit, and then the records, which name them. */
-export async function backUpShop(database: Database, tools: ShopTools, order: Order) {
-  const { code, limitBytes } = order;
+export async function backUpShop(database: Database, tools: ShopTools, plan: BackupPlan) {
+  const { code, limitBytes } = plan;
   const release = holdLooseFiles(database);
   try {
     const { manifest, revision, pages } = await takeSnapshot(database, (part) => tools.onProgress('encrypting', part));
@@ -59,7 +59,7 @@ export async function backUpShop(database: Database, tools: ShopTools, order: Or
     const read = async ({ awaited, filePath }: SnapshotPhoto) => (awaited ? null : tools.readFile(filePath));
     const { stored, ...absent } = await sendPhotos(tools, { code, photos, roomBytes: limitBytes - recordsBytes, read });
     const backup = await sendRecords(tools, {
-      ...order,
+      ...plan,
       jobCount: manifest.jobCount,
       entries: [...entries, ...copyEntries(stored)],
       photoNames: stored.map(({ name }) => name),

@@ -1,5 +1,5 @@
 import { reading, writing } from '../database/operation';
-import { firstRow, type Session } from '../database/session';
+import { firstRow, selectNumber, type Session } from '../database/session';
 import { selectCodes } from '../premium/recoveryCodes';
 
 import { type BackupState, type LastBackup, type Room, roomOf } from './backupRules';
@@ -55,6 +55,4 @@ export const markRoomSeen = writing(async (session, room: Room) => {
   await session.all('UPDATE backup_state SET seenRoom = ?', [room]);
 });
 
-export const countJobs = reading(
-  async (session) => (await firstRow<{ count: number }>(session, 'SELECT count(*) AS count FROM jobs'))?.count ?? 0,
-);
+export const countJobs = reading((session) => selectNumber(session, 'SELECT count(*) FROM jobs'));

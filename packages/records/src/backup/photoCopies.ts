@@ -2,9 +2,9 @@ import { type BackupCrypto, createPhotoCopy, expand, type PhotoCopy } from '@par
 
 import type { Database } from '../database/database';
 import type { SqlDriver } from '../database/driver';
-import { firstRow } from '../database/session';
 
-import type { Page } from './snapshot';
+import type { SnapshotPage } from './snapshot';
+import { jsonRows } from '../database/jsonRows';
 
 export interface SnapshotPhoto extends PhotoCopy {
   id: string;
@@ -21,18 +21,21 @@ export const storeCopies = (sql: SqlDriver, json: string) =>
   sql.all('INSERT OR REPLACE INTO photo_copies SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)', [json]);
 
 async function selectKnown(sql: SqlDriver, ids: string[]) {
-  const row = await firstRow<{ json: string }>(
+  const known = await jsonRows<Known>(
     sql,
-    `SELECT json_group_array(json_array(id, name, secret, absent_photos.id IS NOT NULL)) AS json
-     FROM photo_copies LEFT JOIN absent_photos USING (id) WHERE id IN (SELECT value FROM json_each(?))`,
+    'json_array(id, name, secret, absent_photos.id IS NOT NULL)',
+    'photo_copies LEFT JOIN absent_photos USING (id) WHERE id IN (SELECT value FROM json_each(?))',
     [JSON.stringify(ids)],
   );
-  const known: Known[] = JSON.parse(row?.json ?? '[]');
   return new Map(known.map(([id, name, secret, awaited]) => [id, { name, secret, awaited: awaited === 1 }]));
 }
 
 /** A photo's name and key are on record before it is sent, so that it is sent once however often a backup is cut. */
-async function photosOn(database: Database, crypto: BackupCrypto, { table, bytes }: Page): Promise<SnapshotPhoto[]> {
+async function photosOn(
+  database: Database,
+  crypto: BackupCrypto,
+  { table, bytes }: SnapshotPage,
+): Promise<SnapshotPhoto[]> {
   const rows: unknown[][] = JSON.parse(expand(bytes));
   const found = rows.map((row) => {
     const valueOf = (column: string) => row[table.columns.indexOf(column)];
@@ -55,7 +58,7 @@ async function photosOn(database: Database, crypto: BackupCrypto, { table, bytes
 }
 
 /** Those that only the server has come first, so that no limit drops them. Then the newest. */
-export async function listSnapshotPhotos(database: Database, crypto: BackupCrypto, pages: Page[]) {
+export async function listSnapshotPhotos(database: Database, crypto: BackupCrypto, pages: SnapshotPage[]) {
   const photos: SnapshotPhoto[] = [];
   for (const page of pages) if (page.table.name === 'photos') photos.push(...(await photosOn(database, crypto, page)));
   return photos

@@ -12,14 +12,14 @@ const FIRST_PAGE_ROWS = 16;
 /** Small, since a save may have to wait for one page to be read and compressed. */
 const PAGE_LENGTH = 24_000;
 
-export interface Page extends KeyRange {
+export interface SnapshotPage extends KeyRange {
   table: Table;
   bytes: Bytes;
 }
 
 /** Reads a table one page to a turn, so that other work goes on in between. */
-async function readTable(database: Database, table: Table, onPage: () => void) {
-  const pages: Page[] = [];
+async function selectPages(database: Database, table: Table, onPage: () => void) {
+  const pages: SnapshotPage[] = [];
   let from: SqlValue = null;
   let rows = FIRST_PAGE_ROWS;
   do {
@@ -34,7 +34,7 @@ async function readTable(database: Database, table: Table, onPage: () => void) {
   return pages;
 }
 
-async function findStale(sql: SqlDriver, pagesOf: Map<string, Page[]>) {
+async function findStale(sql: SqlDriver, pagesOf: Map<string, SnapshotPage[]>) {
   const stale = new Set(UNWATCHED_TABLES.flatMap((name) => pagesOf.get(name) ?? []));
   for (const { tableName, rowKey } of await takeChanges(sql)) {
     const page = pagesOf.get(tableName)?.findLast(({ from }) => from === null || (rowKey !== null && from <= rowKey));
@@ -43,7 +43,7 @@ async function findStale(sql: SqlDriver, pagesOf: Map<string, Page[]>) {
   return stale;
 }
 
-async function readAgain(sql: SqlDriver, page: Page) {
+async function selectAgain(sql: SqlDriver, page: SnapshotPage) {
   page.bytes = compress((await selectPage(sql, page.table, page)).json);
 }
 
@@ -65,15 +65,15 @@ async function selectTotals(sql: SqlDriver) {
 export async function takeSnapshot(database: Database, onProgress: (fraction: number) => void) {
   const tables = await database.read(describeBackedUpTables);
   await database.write((session) => installWatch(session).then(() => takeChanges(session)));
-  const pagesOf = new Map<string, Page[]>();
+  const pagesOf = new Map<string, SnapshotPage[]>();
   for (const table of tables) {
-    pagesOf.set(table.name, await readTable(database, table, () => onProgress(pagesOf.size / tables.length)));
+    pagesOf.set(table.name, await selectPages(database, table, () => onProgress(pagesOf.size / tables.length)));
   }
   for (const page of await database.read((session) => findStale(session, pagesOf))) {
-    await database.read((session) => readAgain(session, page));
+    await database.read((session) => selectAgain(session, page));
   }
   const { revision, ...totals } = await database.read(async (session) => {
-    for (const page of await findStale(session, pagesOf)) await readAgain(session, page);
+    for (const page of await findStale(session, pagesOf)) await selectAgain(session, page);
     return selectTotals(session);
   });
   const manifest: Manifest = { ...totals, columns: Object.fromEntries(tables.map((one) => [one.name, one.columns])) };

@@ -2,7 +2,7 @@ import { BackendError, type Entry, expand, type Secrets, type StoredBackup } fro
 
 import type { Database } from '../database/database';
 import { MIGRATIONS } from '../database/migrations';
-import { firstRow } from '../database/session';
+import { selectNumber } from '../database/session';
 import { holdLooseFiles } from '../photoFiles';
 
 import { countJobs } from './backupState';
@@ -25,14 +25,12 @@ async function countJobsLost(database: Database, tools: ShopTools, { columns }: 
   let lost = await countJobs(database);
   const pages = lost > 0 ? rows.filter(({ name }) => name === `${ROWS}jobs`) : [];
   for (const [nth, { bytes }] of pages.entries()) {
-    const shared = await database.read((session) =>
-      firstRow<{ count: number }>(
-        session,
-        'SELECT count(*) AS count FROM jobs WHERE id IN (SELECT value ->> ? FROM json_each(?))',
-        [columns.jobs?.indexOf('id') ?? 0, expand(bytes)],
-      ),
+    lost -= await database.read((session) =>
+      selectNumber(session, 'SELECT count(*) FROM jobs WHERE id IN (SELECT value ->> ? FROM json_each(?))', [
+        columns.jobs?.indexOf('id') ?? 0,
+        expand(bytes),
+      ]),
     );
-    lost -= shared?.count ?? 0;
     tools.onProgress('checking', nth / pages.length);
   }
   return lost;

@@ -6,3 +6,9 @@ export async function jsonRows<Row>(sql: SqlDriver, row: string, source: string,
   const found = await firstRow<{ json: string }>(sql, `SELECT json_group_array(${row}) AS json FROM ${source}`, params);
   return JSON.parse(found?.json ?? '[]');
 }
+
+/** A JSON object of columns under their own names, and of any other expressions under the names given. */
+export function jsonObjectOf(columns: string[], named: Record<string, string> = {}) {
+  const pairs = [...columns.map((column) => [column, column]), ...Object.entries(named)];
+  return `json_object(${pairs.map(([name, value]) => `'${name}', ${value}`).join(', ')})`;
+}

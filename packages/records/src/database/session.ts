@@ -16,6 +16,10 @@ export type Columns = Record<string, SqlValue>;
 export const firstRow = async <Row>(sql: SqlDriver, query: string, params?: SqlValue[]): Promise<Row | undefined> =>
   (await sql.all<Row>(query, params))[0];
 
+/** The one number that a query gives, such as a count or a sum. Null, as over no rows, is 0. */
+export const selectNumber = async (sql: SqlDriver, query: string, params?: SqlValue[]) =>
+  Object.values((await firstRow<Record<string, number | null>>(sql, query, params)) ?? {})[0] ?? 0;
+
 export const marks = (count: number) => '?, '.repeat(count).slice(0, -2);
 
 /** Table and column names come from the code alone; every value is bound. */

@@ -6,8 +6,8 @@ import { updateRow } from '../database/session';
 import { changeJob, logEvents } from './changeJob';
 import { awaitApproval } from './estimate';
 
-type Message = Extract<JobEvent, { kind: 'message' }>;
-export type Contact = Omit<Message, 'amount'> | Extract<JobEvent, { kind: 'call' }>;
+type MessageEntry = Extract<JobEvent, { kind: 'message' }>;
+export type Contact = Omit<MessageEntry, 'amount'> | Extract<JobEvent, { kind: 'call' }>;
 
 /** Logs a message or call on each job that it was about, with the price that the job had then. */
 export const logContact = writing(async (session, { jobIds, contact }: { jobIds: string[]; contact: Contact }) => {

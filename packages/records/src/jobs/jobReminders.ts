@@ -1,11 +1,11 @@
 import { type Reminder, type ReminderFacts, type ReminderKind, remindersOf } from '@parchi/rules';
 
 import type { SqlDriver, SqlValue } from '../database/driver';
-import { jsonRows } from '../database/jsonRows';
+import { jsonObjectOf, jsonRows } from '../database/jsonRows';
 import type { Session } from '../database/session';
 import type { Scheduled } from '../reminders';
 
-import { jsonObjectOf, PAID } from './selectJob';
+import { PAID } from './selectJob';
 
 const TIME_DIGITS = 14;
 

@@ -12,6 +12,7 @@ import {
 import type { SqlValue } from '../database/driver';
 import { reading } from '../database/operation';
 import { firstRow, type Session } from '../database/session';
+import { jsonObjectOf } from '../database/jsonRows';
 
 export type KeyedSummary = JobSummary & { key: number };
 type Stored<Row> = Omit<Row, 'told'> & { told: number };
@@ -38,12 +39,6 @@ export const FIELD_VALUES = Object.fromEntries(
     isJson ? `json(${table}.${column})` : `${table}.${column}`,
   ]),
 );
-
-/** A JSON object of columns under their own names, and of any other expressions under the names given. */
-export function jsonObjectOf(columns: string[], named: Record<string, string> = {}) {
-  const pairs = [...columns.map((column) => [column, column]), ...Object.entries(named)];
-  return `json_object(${pairs.map(([name, value]) => `'${name}', ${value}`).join(', ')})`;
-}
 
 /** A job's rows of another table, as one JSON column. */
 const partsIn = (table: string, row: string, order: string) =>

@@ -2,7 +2,7 @@ import { nameEntry } from '@parchi/rules';
 
 import type { SqlDriver } from '../database/driver';
 import { jsonRows } from '../database/jsonRows';
-import { firstRow } from '../database/session';
+import { firstRow, selectNumber } from '../database/session';
 
 type NameUse = [customer: number, name: string];
 
@@ -49,7 +49,7 @@ export async function followNames(sql: SqlDriver, customer: number, names: strin
 }
 
 export async function indexAllNames(sql: SqlDriver) {
-  const lastKey = (await firstRow<{ key: number | null }>(sql, 'SELECT max(key) AS key FROM customers'))?.key ?? -1;
+  const lastKey = await selectNumber(sql, 'SELECT coalesce(max(key), -1) FROM customers');
   for (let first = 0; first <= lastKey; first += CUSTOMERS_AT_ONCE) {
     const range = [first, first + CUSTOMERS_AT_ONCE - 1];
     const uses = await jsonRows<NameUse>(

@@ -1,15 +1,14 @@
 import { type SearchEntry, searchEntry } from '@parchi/rules';
 
 import type { SqlDriver } from '../database/driver';
-import { jsonRows } from '../database/jsonRows';
+import { jsonObjectOf, jsonRows } from '../database/jsonRows';
 import type { JobFacts } from '../derived';
-import { jsonObjectOf } from '../jobs/selectJob';
 
 import { ENTRY_PARTS } from './grams';
 import { SEGMENT, storeSieve } from './sieve';
 
 /** A new or changed job waits outside the sieve, where every search tests it, so that a save writes one short row. */
-export const SIEVE_EVERY = SEGMENT / 2;
+const SIEVE_EVERY = SEGMENT / 2;
 
 type Entry = SearchEntry & { job: number };
 
