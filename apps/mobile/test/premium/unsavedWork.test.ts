@@ -9,6 +9,7 @@ import { draftActions } from '../../src/store/drafts';
 import { saveDraft } from '../../src/store/intake';
 import { messageEdited } from '../../src/store/messageEdits';
 import { tidyFiles } from '../../src/store/photos';
+import { recordsApi } from '../../src/store/recordsApi';
 
 import { openPremiumPhone, restoreOn, secrets, until } from './backupPhone';
 
@@ -17,6 +18,9 @@ beforeEach(async () => {
   freshServer();
   phone = await openPremiumPhone();
 });
+
+// Its cache would otherwise keep a timer running.
+afterEach(() => phone.dispatch(recordsApi.util.resetApiState()));
 
 async function openEdit(jobId, typed = {}) {
   await saveJob(phone.database, intakeOf(jobId, typed));
