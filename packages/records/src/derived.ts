@@ -10,9 +10,9 @@ import { selectSchedule } from './jobs/jobReminders';
 import { storePaymentKinds } from './jobs/paymentKinds';
 import { FIELD_VALUES, PAID } from './jobs/selectJob';
 import { storeReminders } from './reminders';
+import { SEGMENT } from './search/bits';
 import { indexAllNames } from './search/nameIndex';
 import { indexSegment } from './search/searchIndex';
-import { SEGMENT } from './search/sieve';
 
 /** All that the derived data of a job follows from. */
 export type JobFacts = JobFields & JobAmounts & { key: number; jobNumber: string };

@@ -4,7 +4,7 @@ import { seededRandom } from '@parchi/sample';
 
 import { correctIntake, deleteJob, findCustomers, listJobs, saveJob } from '../src';
 import { rebuildDerived } from '../src/derived';
-import { SEGMENT } from '../src/search/sieve';
+import { SEGMENT } from '../src/search/bits';
 
 import { intakeOf, openTestShop } from './support/testShop';
 

@@ -1,4 +1,8 @@
-import { BITS, NO_BITS, SEGMENT, WIDTH } from './sieve';
+/** Bits are stored as text, six to a character, because the driver binds no blobs. */
+export const BITS = 6;
+export const NO_BITS = 2 ** BITS;
+export const WIDTH = 340;
+export const SEGMENT = BITS * WIDTH;
 
 /** The digits of the segment's number before each row that is read. */
 export const LABEL = 6;
@@ -8,12 +12,13 @@ export type Bits = Uint8Array;
 
 export function decoded(rows: string): Bits {
   const bytes = new TextEncoder().encode(rows);
-  const starts = Array.from({ length: rows.length / (LABEL + WIDTH) }, (_, row) => row * (LABEL + WIDTH));
-  const segments = starts.map((start) => Number(rows.slice(start, start + LABEL)));
-  const bits = new Uint8Array((Math.max(...segments) + 1) * WIDTH);
-  starts.forEach((start, row) =>
-    bits.set(bytes.subarray(start + LABEL, start + LABEL + WIDTH), (segments[row] ?? 0) * WIDTH),
-  );
+  const segmentAt = (start: number) => Number(rows.slice(start, start + LABEL));
+  let last = 0;
+  for (let start = 0; start < rows.length; start += LABEL + WIDTH) last = Math.max(last, segmentAt(start));
+  const bits = new Uint8Array((last + 1) * WIDTH);
+  for (let start = 0; start < rows.length; start += LABEL + WIDTH) {
+    bits.set(bytes.subarray(start + LABEL, start + LABEL + WIDTH), segmentAt(start) * WIDTH);
+  }
   return bits;
 }
 
@@ -41,13 +46,15 @@ export function combined(given: Bits[], how: 'and' | 'or'): Bits {
   return new Uint8Array(result.buffer);
 }
 
+const FOUR_CHARACTERS = (NO_BITS - 1) * 0x01010101;
+
 export function newestIn(bits: Bits, before: number, count: number) {
   const jobs: number[] = [];
-  for (let at = Math.min(bits.length - 1, Math.floor(before / BITS)); at >= 0; at--) {
-    const six = (bits[at] ?? 0) & (NO_BITS - 1);
-    for (let bit = BITS - 1; six !== 0 && bit >= 0; bit--) {
-      const job = at * BITS + bit;
-      if (six & (1 << bit) && job < before && jobs.push(job) === count) return jobs;
+  const fours = new Int32Array(bits.buffer);
+  for (let four = Math.min(fours.length - 1, Math.floor(before / BITS / 4)); four >= 0; four--) {
+    if (((fours[four] ?? 0) & FOUR_CHARACTERS) === 0) continue;
+    for (let job = Math.min(before, (four + 1) * 4 * BITS) - 1; job >= four * 4 * BITS; job--) {
+      if ((bits[Math.floor(job / BITS)] ?? 0) & (1 << (job % BITS)) && jobs.push(job) === count) return jobs;
     }
   }
   return jobs;

@@ -5,8 +5,7 @@ const CLASSES = 136;
 const FIRST_PAIR = CLASSES;
 const FIRST_TRIPLE = FIRST_PAIR + CLASSES * CLASSES;
 const PER_PART = FIRST_TRIPLE + 512;
-const MOST_PER_NEEDLE = 6;
-const MOST_TRIPLES = 4;
+const LEAST_PAIRS = 2;
 
 /** `shortest` is the least length of a needle for that part. Its triples share 2 ** `hashBits` numbers. */
 const PARTS = {
@@ -40,12 +39,12 @@ function spreadOver(grams: number[], most: number) {
 }
 
 /** A few of the grams that an entry with this needle must have. */
-export function gramsOf({ part, text }: Needle) {
+export function gramsOf({ part, text }: Needle, most: number) {
   const grams = new Set<number>();
   forEachGram(part, text, (gram) => grams.add(gram));
   const between = (from: number, to: number) =>
     [...grams].filter((gram) => gram % PER_PART >= from && gram % PER_PART < to);
-  const triples = spreadOver(between(FIRST_TRIPLE, PER_PART), MOST_TRIPLES);
-  const pairs = spreadOver(between(FIRST_PAIR, FIRST_TRIPLE), MOST_PER_NEEDLE - triples.length);
-  return [...pairs, ...triples, ...between(0, FIRST_PAIR)].slice(0, MOST_PER_NEEDLE);
+  const triples = spreadOver(between(FIRST_TRIPLE, PER_PART), most - LEAST_PAIRS);
+  const pairs = spreadOver(between(FIRST_PAIR, FIRST_TRIPLE), most - triples.length);
+  return [...pairs, ...triples, ...between(0, FIRST_PAIR)].slice(0, most);
 }

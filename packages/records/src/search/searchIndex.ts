@@ -4,8 +4,9 @@ import type { SqlDriver } from '../database/driver';
 import { jsonObjectOf, jsonRows } from '../database/jsonRows';
 import type { JobFacts } from '../derived';
 
+import { SEGMENT } from './bits';
 import { ENTRY_PARTS } from './grams';
-import { SEGMENT, storeSieve } from './sieve';
+import { storeSieve } from './sieve';
 
 /** A new or changed job waits outside the sieve, where every search tests it, so that a save writes one short row. */
 const SIEVE_EVERY = SEGMENT / 2;

@@ -6,13 +6,8 @@ import type { SearchEntry } from '@parchi/rules';
 
 import type { SqlDriver } from '../database/driver';
 
+import { BITS, NO_BITS, SEGMENT, WIDTH } from './bits';
 import { ENTRY_PARTS, forEachGram, GRAM_COUNT } from './grams';
-
-/** Bits are stored as text, six to a character, because the driver binds no blobs. */
-export const BITS = 6;
-export const NO_BITS = 2 ** BITS;
-export const WIDTH = 340;
-export const SEGMENT = BITS * WIDTH;
 
 type Row = SearchEntry & { job: number };
 
