@@ -39,7 +39,9 @@ function spreadOver(grams: number[], most: number) {
 }
 
 /** A few of the grams that an entry with this needle must have. */
-export function gramsOf({ part, text }: Needle, most: number) {
+export function gramsOf({ part, text }: Needle) {
+  // Each gram costs a read. Digits need more of them, since every job has thirty.
+  const most = /\d/.test(text) ? 6 : 4;
   const grams = new Set<number>();
   forEachGram(part, text, (gram) => grams.add(gram));
   const between = (from: number, to: number) =>

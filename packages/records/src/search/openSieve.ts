@@ -5,10 +5,6 @@ import type { SqlDriver } from '../database/driver';
 import { type Bits, bitsOf, combined, decoded, LABEL, newestIn } from './bits';
 import { gramsOf } from './grams';
 
-/** Each gram costs a read, and words rule jobs out for one another. */
-const GRAMS_ALONE = 6;
-const GRAMS_AMONG_WORDS = 4;
-
 export interface SievedWord {
   needles: Needle[];
   /** Jobs to let through whatever their text. */
@@ -24,8 +20,8 @@ export function openSieve(sql: SqlDriver) {
   const known = new Map<Needle, Bits>();
   const none = new Uint8Array();
 
-  async function readNeedles(needles: Needle[], gramsEach: number) {
-    const grams = new Map(needles.map((needle) => [needle, gramsOf(needle, gramsEach)]));
+  async function readNeedles(needles: Needle[]) {
+    const grams = new Map(needles.map((needle) => [needle, gramsOf(needle)]));
     const found = await sql.all<{ gram: number; rows: string }>(GRAM_ROWS, [
       JSON.stringify([...grams.values()].flat()),
     ]);
@@ -43,7 +39,7 @@ export function openSieve(sql: SqlDriver) {
   /** The newest `count` sieved jobs below `before` that may match. */
   return async function candidates(words: SievedWord[], before: number, count: number) {
     const unread = words.flatMap(({ needles }) => needles).filter((needle) => !known.has(needle));
-    if (unread.length > 0) await readNeedles(unread, words.length > 1 ? GRAMS_AMONG_WORDS : GRAMS_ALONE);
+    if (unread.length > 0) await readNeedles(unread);
     const ofWord = ({ needles, also }: SievedWord) =>
       combined([...needles.map((needle) => known.get(needle) ?? none), bitsOf(also)], 'or');
     return newestIn(combined(words.map(ofWord), 'and'), before, count);
