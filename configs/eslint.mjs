@@ -77,7 +77,11 @@ export default tseslint.config(
   {
     files: ['{apps/mobile,packages/widgets}/src/**'],
     plugins: { 'react-hooks': reactHooks },
-    rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+    rules: {
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+      'react-hooks/purity': 'error',
+    },
   },
   {
     files: ['**/test/**', '**/*.js', '**/*.cjs'],

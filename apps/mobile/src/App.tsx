@@ -1,26 +1,21 @@
 import './device/pluralRules';
 
-import { NotoSans_400Regular } from '@expo-google-fonts/noto-sans/400Regular';
-import { NotoSans_600SemiBold } from '@expo-google-fonts/noto-sans/600SemiBold';
 import { loadAsync } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { ThemeProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
 import { t } from '@parchi/rules';
-import { Button, colors, EmptyState, fonts, iconFont, paperTheme, Progress } from '@parchi/widgets';
+import { Button, colors, EmptyState, fontFiles, KeyboardProvider, paperTheme, Progress } from '@parchi/widgets';
 
 import { RootNavigator } from './navigation/RootNavigator';
 import { failureOf } from './store/failure';
 import { openStore, runBackgroundWork } from './store/openStore';
 import type { AppStore } from './store/store';
-
-const FONT_FILES = { [fonts.regular]: NotoSans_400Regular, [fonts.bold]: NotoSans_600SemiBold, ...iconFont };
 
 function Startup() {
   const [{ store, failure, upgraded }, setOutcome] = useState<{
@@ -29,7 +24,7 @@ function Startup() {
     upgraded?: number;
   }>({});
   const start = () =>
-    void Promise.all([openStore((fraction) => setOutcome({ upgraded: fraction })), loadAsync(FONT_FILES)]).then(
+    void Promise.all([openStore((fraction) => setOutcome({ upgraded: fraction })), loadAsync(fontFiles)]).then(
       ([opened]) => setOutcome({ store: opened }),
       (error: unknown) => setOutcome({ failure: failureOf(error).message }),
     );

@@ -1,19 +1,18 @@
 import { type ReactNode, type Ref, useContext, useId, useImperativeHandle, useRef, useState } from 'react';
-import { TextInput as NativeInput, StyleSheet, View } from 'react-native';
-import { TextInput, type TextInputProps } from 'react-native-paper';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { t } from '@parchi/rules';
 
 import { IconButton } from './Button';
 import { Text } from './Text';
-import { colors, radius, space, TOUCH_TARGET } from './theme';
+import { colors, fonts, radius, space, TOUCH_TARGET } from './theme';
 import { RoomContext } from './useFieldRoom';
 
 export interface Focusable {
   focus(): void;
 }
 
-export interface FieldProps extends Omit<TextInputProps, 'error' | 'label' | 'ref' | 'style'> {
+export interface FieldProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<Focusable>;
   label: string;
   value: string;
@@ -31,10 +30,11 @@ export interface FieldProps extends Omit<TextInputProps, 'error' | 'label' | 're
   roomBelow?: number;
 }
 
+/** Drawn here, since Paper's input clips its label at large text sizes, and is slow at every key. */
 export function Field(props: FieldProps) {
   const { ref, label, error, warning, confirmation, hint, beside, clearable, roomBelow, ...input } = props;
   const askForRoom = useContext(RoomContext);
-  const box = useRef<NativeInput>(null);
+  const box = useRef<TextInput>(null);
   // Where a page makes room for the field, a browser must not first put it in the middle.
   const focus = () => (box.current as Pick<HTMLElement, 'focus'> | null)?.focus({ preventScroll: askForRoom !== null });
   useImperativeHandle(ref, () => ({ focus }));
@@ -52,7 +52,6 @@ export function Field(props: FieldProps) {
 
   return (
     <View>
-      {/* Paper's own floating label is clipped at large text sizes. */}
       <Text
         aria-hidden
         kind="note"
@@ -63,12 +62,12 @@ export function Field(props: FieldProps) {
       </Text>
       <View style={styles.row}>
         <View style={styles.box}>
+          <View style={[styles.outline, focused && styles.focused, Boolean(error) && styles.wrong]} />
           <TextInput
-            mode="outlined"
+            ref={box}
             aria-label={label}
             aria-invalid={Boolean(error)}
             aria-describedby={remark ? remarkId : undefined}
-            error={Boolean(error)}
             autoComplete="off"
             maxFontSizeMultiplier={2}
             // Return moves on without dropping the keyboard. A browser needs blurOnSubmit for that in a text area.
@@ -77,8 +76,10 @@ export function Field(props: FieldProps) {
               submitBehavior: 'submit',
               blurOnSubmit: !!input.multiline,
             })}
-            // Paper shows a placeholder only after a delay.
-            render={(native) => <NativeInput {...native} ref={box} placeholderTextColor={colors.secondary} />}
+            placeholderTextColor={colors.secondary}
+            cursorColor={colors.primary}
+            selectionColor={colors.accent}
+            underlineColorAndroid="transparent"
             {...input}
             placeholder={floats ? input.placeholder : label}
             onFocus={(event) => {
@@ -90,8 +91,7 @@ export function Field(props: FieldProps) {
               setFocused(false);
               input.onBlur?.(event);
             }}
-            style={styles.input}
-            contentStyle={[input.multiline && styles.lines, showsClear && styles.besideClear, input.contentStyle]}
+            style={[styles.input, input.multiline && styles.lines, showsClear && styles.besideClear]}
           />
           {showsClear && (
             <IconButton
@@ -137,11 +137,31 @@ const styles = StyleSheet.create({
   },
   unseen: { opacity: 0 },
   box: { flex: 1 },
-  input: { backgroundColor: colors.card },
+  outline: {
+    position: 'absolute',
+    inset: 0,
+    borderWidth: 1,
+    borderRadius: radius.control,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  focused: { borderWidth: 2, borderColor: colors.primary },
+  wrong: { borderWidth: 2, borderColor: colors.danger },
+  input: {
+    // A browser would otherwise draw the outline over the text, and one of its own around it.
+    position: 'relative',
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    minHeight: 56,
+    paddingHorizontal: space.l,
+    paddingVertical: 0,
+    fontFamily: fonts.regular,
+    fontSize: 16,
+    color: colors.text,
+  },
   // Tall enough for Devanagari's marks above and below.
-  lines: { lineHeight: 23 },
-  // A margin, since Paper's own padding wins in a browser.
-  besideClear: { marginRight: TOUCH_TARGET - space.l - space.xs },
+  lines: { lineHeight: 23, paddingVertical: 14, textAlignVertical: 'top' },
+  besideClear: { paddingRight: TOUCH_TARGET - space.xs },
   clear: { position: 'absolute', right: 0, top: 4 },
   remark: { paddingHorizontal: space.xs, paddingTop: 2 },
 });

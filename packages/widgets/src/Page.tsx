@@ -1,13 +1,9 @@
 import { type ReactNode, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  type KeyboardAwareScrollViewRef,
-  KeyboardStickyView,
-} from 'react-native-keyboard-controller';
-import { Appbar } from 'react-native-paper';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
 import { Text } from './Text';
 import { colors, readableColumn, space, TOUCH_TARGET } from './theme';
 import { RoomContext, useFieldRoom } from './useFieldRoom';
@@ -40,7 +36,7 @@ export function Page({ title, subject, leading, actions, pinned, footer, list, c
   return (
     <View style={[styles.page, !footer && { paddingBottom: bottom }]}>
       <View style={[styles.top, { paddingTop: top }]}>
-        <Appbar style={[styles.column, styles.bar, Boolean(subject) && styles.low]}>
+        <View style={[styles.column, styles.bar, Boolean(subject) && styles.low]}>
           {leading}
           {subject ? (
             <View role="heading" aria-level={1} aria-label={title} style={styles.fill}>
@@ -58,7 +54,7 @@ export function Page({ title, subject, leading, actions, pinned, footer, list, c
             </Text>
           )}
           {actions}
-        </Appbar>
+        </View>
         {pinned && <View style={styles.column}>{pinned}</View>}
       </View>
       {list ? (
@@ -93,7 +89,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: readableColumn,
   top: { borderBottomWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
-  bar: { height: 'auto', minHeight: TOUCH_TARGET + space.s },
+  bar: { flexDirection: 'row', alignItems: 'center', minHeight: TOUCH_TARGET + space.s, paddingHorizontal: space.xs },
   low: { minHeight: TOUCH_TARGET },
   indented: { paddingLeft: space.m },
   content: { flexGrow: 1, gap: space.s, padding: space.m },

@@ -1,7 +1,10 @@
 export { Button, IconButton } from './Button';
 export { EmptyState, Spinner } from './EmptyState';
 export { Field, type FieldProps, type Focusable } from './Field';
-export { ThemedIcon, iconFont, type IconName } from './ThemedIcon';
+export { ThemedIcon, type IconName } from './ThemedIcon';
+export { fontFiles, textFontFiles } from './fontFiles';
+export { KeyboardProvider, useKeyboardState } from './keyboard';
+export { paperTheme } from './paperTheme';
 export { LabelledValue, Heading, Card, HStack } from './layout';
 export { ListRow } from './ListRow';
 export { Notice } from './Notice';

@@ -1,5 +1,3 @@
-import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
-
 export const colors = {
   primary: '#18435A',
   onPrimary: '#ffffff',
@@ -31,26 +29,3 @@ export const TOUCH_TARGET = 48;
 
 /** Keeps content to a readable width on a wide screen. */
 export const readableColumn = { width: '100%', maxWidth: 640, alignSelf: 'center' } as const;
-
-/** Paper's Babel plugin knows its light theme only as DefaultTheme. Any name unknown to it bundles all of Paper. */
-export const paperTheme: MD3Theme = {
-  ...DefaultTheme,
-  // An input would otherwise animate, at every key, a label that Field draws itself.
-  animation: { scale: 0 },
-  roundness: radius.control,
-  fonts: configureFonts({ config: { fontFamily: fonts.regular, fontWeight: '400', letterSpacing: 0 } }),
-  colors: {
-    ...DefaultTheme.colors,
-    primary: colors.primary,
-    background: colors.card,
-    surface: colors.card,
-    surfaceVariant: colors.band,
-    onSurface: colors.text,
-    onSurfaceVariant: colors.secondary,
-    outline: colors.outline,
-    error: colors.danger,
-    backdrop: colors.scrim,
-    inverseSurface: colors.text,
-    inverseOnSurface: colors.onPrimary,
-  },
-};

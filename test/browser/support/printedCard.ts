@@ -13,7 +13,7 @@ prepareZXingModule({
 });
 
 const fontUrl = (weight) =>
-  `data:font/ttf;base64,${readFileSync(require.resolve(`@expo-google-fonts/noto-sans/${weight}/NotoSans_${weight}.ttf`), 'base64')}`;
+  `data:font/ttf;base64,${readFileSync(require.resolve(`@parchi/widgets/fonts/NotoSans_${weight}.ttf`), 'base64')}`;
 
 export const cardHtml = (job: Job, shop: ShopDetails) =>
   jobCardHtml(job, shop, { regular: fontUrl('400Regular'), semiBold: fontUrl('600SemiBold') });

@@ -5,6 +5,7 @@ import { formatDateTime, type Instant } from '@parchi/rules';
 import { Button, HStack, Text } from '@parchi/widgets';
 
 import { pickerWords } from './pickerWords';
+import { useNow } from '../hooks/useNow';
 
 export interface DateTimeFieldProps {
   label: string;
@@ -14,7 +15,7 @@ export interface DateTimeFieldProps {
 }
 
 export function DateTimeField({ label, value, onChange }: DateTimeFieldProps) {
-  const picker = { value: new Date(value), maximumDate: new Date() };
+  const picker = { value: new Date(value), maximumDate: new Date(useNow()) };
   const report = (_event: unknown, picked: Date) => onChange(picked.getTime());
 
   // Android has no single dialog for both.

@@ -1,8 +1,7 @@
-import { NotoSans_400Regular } from '@expo-google-fonts/noto-sans/400Regular';
-import { NotoSans_600SemiBold } from '@expo-google-fonts/noto-sans/600SemiBold';
 import { Asset } from 'expo-asset';
 
 import { type Job, jobCardHtml, type Shop } from '@parchi/rules';
+import { textFontFiles } from '@parchi/widgets';
 
 type DataUrlOf = (uri: string) => Promise<string>;
 
@@ -15,8 +14,8 @@ async function inline(font: number, dataUrlOf: DataUrlOf) {
 /** The card with the app's own fonts inside it. Each platform has its own way to turn a file into a data: URL. */
 export async function jobCardPage(job: Job, shop: Shop, dataUrlOf: DataUrlOf) {
   const [regular, semiBold] = await Promise.all([
-    inline(NotoSans_400Regular, dataUrlOf),
-    inline(NotoSans_600SemiBold, dataUrlOf),
+    inline(textFontFiles.regular, dataUrlOf),
+    inline(textFontFiles.bold, dataUrlOf),
   ]);
   return jobCardHtml(job, shop, { regular, semiBold });
 }

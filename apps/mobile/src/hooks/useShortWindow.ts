@@ -1,5 +1,6 @@
 import { useWindowDimensions } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { useKeyboardState } from '@parchi/widgets';
 
 const SHORT = 600;
 

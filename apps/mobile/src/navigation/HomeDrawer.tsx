@@ -19,8 +19,8 @@ export function HomeDrawer() {
       screenLayout={screenShell}
       screenOptions={{ headerShown: false, drawerType: 'front', drawerStyle: { width: 280 } }}
     >
-      {Object.entries(DRAWER_SCREENS).map(([name, { component }]) => (
-        <Drawer.Screen key={name} name={name as keyof DrawerParams} component={component} />
+      {Object.entries(DRAWER_SCREENS).map(([name, { getComponent }]) => (
+        <Drawer.Screen key={name} name={name as keyof DrawerParams} getComponent={getComponent} />
       ))}
     </Drawer.Navigator>
   );

@@ -46,8 +46,12 @@ export function RootNavigator() {
         {isSetUp && <Stack.Screen name="Home" component={HomeDrawer} />}
         {Object.entries(STACK_SCREENS)
           .filter(([, { shown }]) => shown === 'always' || isSetUp !== (shown === 'beforeSetup'))
-          .map(([name, { component }]) => (
-            <Stack.Screen key={name} name={name as keyof StackParams} component={component as ComponentType} />
+          .map(([name, { getComponent }]) => (
+            <Stack.Screen
+              key={name}
+              name={name as keyof StackParams}
+              getComponent={getComponent as () => ComponentType}
+            />
           ))}
       </Stack.Navigator>
     </NavigationContainer>

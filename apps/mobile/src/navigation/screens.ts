@@ -30,42 +30,48 @@ import type { DrawerParams, ScreenProps, StackParams } from './routes';
 interface StackEntry<Name extends keyof StackParams> {
   /** The browser's address for the screen. */
   path: string;
-  component: ComponentType<ScreenProps<Name>>;
+  /** A function, so that the screen's modules run only when it is first shown. */
+  getComponent: () => ComponentType<ScreenProps<Name>>;
   /** Most screens need a shop that is set up. */
   shown?: 'beforeSetup' | 'always';
 }
 
 export const DRAWER_SCREENS: Record<
   keyof DrawerParams,
-  { title: Message; path: string; icon: IconName; component: ComponentType }
+  { title: Message; path: string; icon: IconName; getComponent: () => ComponentType }
 > = {
-  Dashboard: { title: msg('Dashboard'), path: '', icon: 'view-dashboard-outline', component: ShopDashboardScreen },
-  Jobs: { title: msg('Jobs'), path: 'jobs', icon: 'clipboard-list-outline', component: JobsScreen },
+  Dashboard: {
+    title: msg('Dashboard'),
+    path: '',
+    icon: 'view-dashboard-outline',
+    getComponent: () => ShopDashboardScreen,
+  },
+  Jobs: { title: msg('Jobs'), path: 'jobs', icon: 'clipboard-list-outline', getComponent: () => JobsScreen },
   Customers: {
     title: msg('Customers'),
     path: 'customers',
     icon: 'account-multiple-outline',
-    component: CustomersScreen,
+    getComponent: () => CustomersScreen,
   },
-  Settings: { title: msg('Settings'), path: 'settings', icon: 'tune', component: SettingsMenuScreen },
+  Settings: { title: msg('Settings'), path: 'settings', icon: 'tune', getComponent: () => SettingsMenuScreen },
 };
 
 export const STACK_SCREENS: { [Name in Exclude<keyof StackParams, 'Home'>]: StackEntry<Name> } = {
-  Setup: { path: 'setup', component: SetupScreen, shown: 'beforeSetup' },
-  NewJob: { path: 'new', component: NewJobScreen },
-  Job: { path: 'jobs/:jobId', component: JobScreen },
-  EditIntake: { path: 'jobs/:jobId/edit', component: EditIntakeScreen },
-  Customer: { path: 'customers/:customerId', component: CustomerScreen },
-  Scan: { path: 'scan', component: ScanScreen },
-  ToTell: { path: 'tell', component: ToTellScreen },
-  DayMoney: { path: 'money', component: DayMoneyScreen },
-  ShopDetails: { path: 'settings/shop', component: ShopDetailsScreen },
-  ChecklistLabels: { path: 'settings/checklist', component: ChecklistLabelsScreen },
-  Warranty: { path: 'settings/warranty', component: WarrantyScreen },
-  Messages: { path: 'settings/messages', component: MessagesScreen },
-  Template: { path: 'settings/messages/:kind', component: TemplateScreen },
-  Export: { path: 'settings/export', component: ExportScreen },
-  Premium: { path: 'premium', component: PremiumScreen },
-  Backup: { path: 'backup', component: BackupScreen },
-  Restore: { path: 'restore', component: RestoreScreen, shown: 'always' },
+  Setup: { path: 'setup', getComponent: () => SetupScreen, shown: 'beforeSetup' },
+  NewJob: { path: 'new', getComponent: () => NewJobScreen },
+  Job: { path: 'jobs/:jobId', getComponent: () => JobScreen },
+  EditIntake: { path: 'jobs/:jobId/edit', getComponent: () => EditIntakeScreen },
+  Customer: { path: 'customers/:customerId', getComponent: () => CustomerScreen },
+  Scan: { path: 'scan', getComponent: () => ScanScreen },
+  ToTell: { path: 'tell', getComponent: () => ToTellScreen },
+  DayMoney: { path: 'money', getComponent: () => DayMoneyScreen },
+  ShopDetails: { path: 'settings/shop', getComponent: () => ShopDetailsScreen },
+  ChecklistLabels: { path: 'settings/checklist', getComponent: () => ChecklistLabelsScreen },
+  Warranty: { path: 'settings/warranty', getComponent: () => WarrantyScreen },
+  Messages: { path: 'settings/messages', getComponent: () => MessagesScreen },
+  Template: { path: 'settings/messages/:kind', getComponent: () => TemplateScreen },
+  Export: { path: 'settings/export', getComponent: () => ExportScreen },
+  Premium: { path: 'premium', getComponent: () => PremiumScreen },
+  Backup: { path: 'backup', getComponent: () => BackupScreen },
+  Restore: { path: 'restore', getComponent: () => RestoreScreen, shown: 'always' },
 };

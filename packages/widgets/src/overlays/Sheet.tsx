@@ -1,12 +1,11 @@
-import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
-import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '@parchi/rules';
 
 import { IconButton } from '../Button';
+import { useKeyboardState } from '../keyboard';
 import { Text } from '../Text';
 import { colors, radius, readableColumn, space } from '../theme';
 
@@ -14,6 +13,7 @@ import { Overlay } from './Overlay';
 import { useOnDismiss } from './Presenter';
 import { useAskToDiscard } from './Question';
 import { Scrim } from './Scrim';
+import { SheetFrame } from './SheetFrame';
 
 interface Props {
   title: string;
@@ -25,10 +25,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** A browser would scroll to the focused field while it is still below the screen. */
-const NO_SLIDE = { animateOnMount: false, animationConfigs: { duration: 0 } };
-
-/** A bottom sheet as tall as its content. It does not drag, so that scrolling a long text never closes it. */
+/** A bottom sheet as tall as its content. */
 export function Sheet({ title, footer, holdsInput, onClose, children }: Props) {
   const askToDiscard = useAskToDiscard();
   async function dismiss() {
@@ -47,32 +44,20 @@ export function Sheet({ title, footer, holdsInput, onClose, children }: Props) {
   return (
     <Overlay label={title} onClose={dismiss}>
       <Scrim onPress={holdsInput ? undefined : onClose} />
-      <BottomSheet
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        handleComponent={null}
-        backgroundComponent={null}
-        enableContentPanningGesture={false}
-        overDragResistanceFactor={0}
-        {...(Platform.OS === 'web' && NO_SLIDE)}
-        topInset={top}
-      >
-        <BottomSheetView>
-          <View style={[styles.sheet, room]}>
-            <View style={styles.header}>
-              <Text role="heading" aria-level={2} kind="title">
-                {title}
-              </Text>
-              <IconButton label={t('Close')} icon="close" onPress={dismiss} />
-            </View>
-            <ScrollView keyboardShouldPersistTaps="handled" style={styles.body} contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-            <View style={styles.footer}>{footer}</View>
+      <SheetFrame topInset={top}>
+        <View style={[styles.sheet, room]}>
+          <View style={styles.header}>
+            <Text role="heading" aria-level={2} kind="title">
+              {title}
+            </Text>
+            <IconButton label={t('Close')} icon="close" onPress={dismiss} />
           </View>
-        </BottomSheetView>
-      </BottomSheet>
+          <ScrollView keyboardShouldPersistTaps="handled" style={styles.body} contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          <View style={styles.footer}>{footer}</View>
+        </View>
+      </SheetFrame>
     </Overlay>
   );
 }

@@ -20,13 +20,14 @@ import { MoneyPanel } from './components/MoneyPanel';
 import { RegisterPanel } from './components/RegisterPanel';
 import { StatusPanel } from './components/StatusPanel';
 import { Totals } from './components/Totals';
+import { useNow } from '../../hooks/useNow';
 
 const LARGE_TEXT = 1.5;
 
 const JobDetail = memo(function JobDetail({ job }: { job: Job }) {
   const openMessage = useMessageSheet();
   const openPayment = usePaymentSheet();
-  const offered = offeredMessage(job, Date.now());
+  const offered = offeredMessage(job, useNow());
   const offer = offered && (
     <Notice tone="good" icon="whatsapp" text={t('Tell the customer: {status}', { status: STAGE_LABELS[offered] })}>
       <Button look="plain" label={t('Preview message')} onPress={() => openMessage(job.id, offered)} />

@@ -22,6 +22,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { recordsApi } from '../../store/recordsApi';
 
 import { SettingsForm } from './SettingsForm';
+import { useNow } from '../../hooks/useNow';
 
 const parseForm = defineForm({ template: parseTemplate });
 
@@ -33,7 +34,7 @@ export function TemplateScreen({ route }: ScreenProps<'Template'>) {
   const field = form.field('template');
   const standard = defaultTemplate(shop.language, kind);
   const written = writtenTemplate(field.value, shop);
-  const now = Date.now();
+  const now = useNow();
   const cursor = useRef<number>(undefined);
 
   function insert(placeholder: string) {

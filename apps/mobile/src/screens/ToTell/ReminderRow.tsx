@@ -6,6 +6,7 @@ import { colors, HStack, IconButton, type IconName, ListRow, Text, type Tone } f
 
 import { useOpenJob } from '../../hooks/useOpenJob';
 import { useMessageSheet } from '../../sheets/message/useMessageSheet';
+import { useNow } from '../../hooks/useNow';
 
 const LOOKS: Record<ReminderKind, { icon: IconName; tone: Tone }> = {
   ready: { icon: 'check-circle-outline', tone: 'good' },
@@ -20,6 +21,7 @@ export function ReminderRow({ reminder }: { reminder: DueReminder }) {
   const { job, kind } = reminder;
   const openMessage = useMessageSheet();
   const openJob = useOpenJob();
+  const now = useNow();
   const due = amountDue(job);
   return (
     <View style={styles.row}>
@@ -35,7 +37,7 @@ export function ReminderRow({ reminder }: { reminder: DueReminder }) {
             {job.jobNumber} · {deviceTitle(job)}
           </Text>
           <Text kind="label" tone={LOOKS[kind].tone}>
-            {describeReminder(reminder, Date.now())}
+            {describeReminder(reminder, now)}
           </Text>
         </ListRow>
       </View>

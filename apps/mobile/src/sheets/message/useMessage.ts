@@ -19,6 +19,7 @@ import { useShop } from '../../hooks/useShop';
 import { isAbout, messageEditDropped, messageEdited } from '../../store/messageEdits';
 import { recordsApi } from '../../store/recordsApi';
 import { useAppDispatch, useAppSelector } from '../../store/store';
+import { useNow } from '../../hooks/useNow';
 
 export type Message = ReturnType<typeof useMessage>;
 
@@ -26,7 +27,7 @@ export type Message = ReturnType<typeof useMessage>;
 export function useMessage(job: Job, opensOn?: MessageKind) {
   const shop = useShop();
   const dispatch = useAppDispatch();
-  const now = Date.now();
+  const now = useNow();
   const [choice, setChoice] = useState({ kind: opensOn ?? fittingMessage(job, now), setsStatus: false, joins: false });
   const { kind, setsStatus, joins } = choice;
   const subject = { jobId: job.id, kind };

@@ -22,6 +22,7 @@ import { useForm } from '../../hooks/useForm';
 import { recordsApi } from '../../store/recordsApi';
 
 import { AmountFields } from './AmountFields';
+import { useNow } from '../../hooks/useNow';
 
 const WORDS = {
   payment: {
@@ -40,8 +41,9 @@ const WORDS = {
 
 function PaymentSheet({ job, direction, close }: { job: Job; direction: Direction; close: () => void }) {
   const words = WORDS[direction];
-  const blank = { amount: '', method: 'cash', note: '', paidAt: Date.now() } as const;
-  const form = useForm(paymentForm(direction, job, Date.now()), blank);
+  const now = useNow();
+  const blank = { amount: '', method: 'cash', note: '', paidAt: now } as const;
+  const form = useForm(paymentForm(direction, job, now), blank);
   const [id] = useState(() => newId());
   const [reprices, setReprices] = useState(direction === 'payment');
   const [store] = recordsApi.endpoints[direction === 'payment' ? 'addPayment' : 'giveRefund'].useMutation();

@@ -1,7 +1,8 @@
-import { daysAfter, formatDay, type Instant, lastMidnight, msg, t } from '@parchi/rules';
+import { daysAfter, formatDay, type Instant, msg, t } from '@parchi/rules';
 import { Chip, ChipGroup } from '@parchi/widgets';
 
 import { useDayPicker } from './useDayPicker';
+import { useToday } from '../../hooks/useToday';
 
 const USUAL = [
   { label: msg('Today'), days: 0 },
@@ -17,7 +18,7 @@ interface Props {
 
 export function PromisedDayChips({ value, onChange }: Props) {
   const pickDay = useDayPicker();
-  const today = lastMidnight(Date.now());
+  const today = useToday();
   const usual = USUAL.map(({ label, days }) => ({ label: t(label), day: daysAfter(today, days) }));
   const other =
     value === null || usual.some(({ day }) => day === value) ? [] : [{ label: formatDay(value), day: value }];

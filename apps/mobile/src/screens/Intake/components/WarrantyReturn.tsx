@@ -4,12 +4,13 @@ import { chooseWarranty, describeWarranty, dropWarranty, isUnderWarranty, type P
 import { Chip, HStack, space, Text } from '@parchi/widgets';
 
 import { useDraft, useIntake } from '../draftContext';
+import { useNow } from '../../../hooks/useNow';
 
 /** One tap takes the device in at no charge, and another takes that back. Edit intake can only undo the link. */
 export function WarrantyReturn({ earlier }: { earlier: PastJob[] }) {
   const { kind, change, current } = useIntake();
   const linked = useDraft(({ warrantyOf }) => warrantyOf);
-  const now = Date.now();
+  const now = useNow();
   const delivered = earlier.filter(({ status }) => status === 'delivered');
   const covering = kind === 'fresh' ? delivered.find((job) => isUnderWarranty(job, now)) : undefined;
   const described = covering ?? delivered[0];

@@ -14,6 +14,7 @@ import { Button, Card, HStack, LabelledValue, Text } from '@parchi/widgets';
 
 import { useNewJob } from '../../../hooks/useNewJob';
 import { recordsApi } from '../../../store/recordsApi';
+import { useNow } from '../../../hooks/useNow';
 
 function Imei({ label, value }: { label: string; value: string }) {
   const doubt = parseImei(value).warning;
@@ -42,7 +43,7 @@ function WarrantyLink({ jobNumber }: { jobNumber: string }) {
 export function DevicePanel({ job }: { job: Job }) {
   const navigation = useNavigation();
   const startJob = useNewJob();
-  const now = Date.now();
+  const now = useNow();
   const warranty = describeWarranty(job, now);
   const First = job.deviceKind === 'laptop' ? LabelledValue : Imei;
   return (

@@ -7,6 +7,7 @@ import { usePromisedDaySheet } from '../../../sheets/register/usePromisedDayShee
 import { LockOnJob } from './LockOnJob';
 import { PrivateNoteSheet } from './PrivateNoteSheet';
 import { RegisterRow } from './RegisterRow';
+import { useNow } from '../../../hooks/useNow';
 
 /** The promised day, the items, the lock and the private note. Those that a job lacks take one line between them. */
 export function RegisterPanel({ job }: { job: Job }) {
@@ -14,6 +15,7 @@ export function RegisterPanel({ job }: { job: Job }) {
   const askDay = usePromisedDaySheet();
   const movePromise = useAction(t('The promised day was not changed'), () => askDay(job));
   const editNote = () => present((close) => <PrivateNoteSheet job={job} close={close} />);
+  const now = useNow();
   const { promisedDay, leftItems, privateNote } = job;
   const canPromise = isUnfinished(job.status);
   const itemsChangedAt = lastChangeOf(job.log, 'items');
@@ -28,7 +30,7 @@ export function RegisterPanel({ job }: { job: Job }) {
         >
           <HStack>
             <Text>{formatDay(promisedDay)}</Text>
-            {isLate(job, Date.now()) && (
+            {isLate(job, now) && (
               <Text kind="label" tone="danger">
                 {t('Late')}
               </Text>
