@@ -35,6 +35,12 @@ test.each([
   ['a debt of a week', jobWith({ status: 'delivered', told: false }), 7, 'payment'],
   ['a settled delivery', jobWith({ status: 'delivered', paid: 200000 }), 7, null],
   ['a missed promise', jobWith({ status: 'in_repair', promisedDay: day(1) }), 3, 'late'],
+  [
+    'a promise missed for want of an answer',
+    jobWith({ promisedDay: day(1), approvalAskedAt: day(0) }, message('approval')),
+    3,
+    'approval',
+  ],
   ['a promise put off', jobWith({ promisedDay: day(4) }, promise(day(1), day(4))), 3, 'late'],
   ['a first promise', jobWith({ promisedDay: day(4) }, promise(null, day(4))), 0, null],
 ])('the banner and the sheet agree on %s', (_case, job, days, kind) => {
@@ -45,7 +51,7 @@ test.each([
 
 test.each([
   [jobWith({ status: 'in_repair' }), 'in_repair'],
-  [jobWith({ approvalAskedAt: day(0) }, message('approval')), 'approval'],
+  [jobWith({ approvalAskedAt: day(4) }, message('approval', 4)), 'approval'],
   [jobWith({ status: 'ready' }, message('collect', 4)), 'collect'],
   [jobWith({ status: 'delivered' }), 'payment'],
 ])('with no banner, the sheet opens on what is likely to be wanted (%#)', (job, kind) => {

@@ -64,7 +64,16 @@ describe.each(LANGUAGES)('the %s defaults', (language) => {
   });
 
   test('a refund is named, never shown as a negative or a due', () => {
-    expect(compose('ready', { paid: 250000 })).toMatch(/(Refund due|refund|रिफ़ंड) ₹500\.00/);
+    const jobs = [sampleJob({ paid: 250000 }), sampleJob()];
+    expect(compose('ready', jobs[0])).toMatch(/^(Refund due|Aapka refund|आपका रिफ़ंड) ₹500\.00$/m);
+    expect(composeFor({ kind: 'ready', jobs, shop: sampleShop({ language }), now: RECEIVED_AT })).toMatch(
+      /M31 – (Refund due|Aapka refund|आपका रिफ़ंड) ₹500\.00$/m,
+    );
+  });
+
+  test('a warranty return names the job that covers it', () => {
+    expect(compose('received', { warrantyOf: 'JOB-00007' })).toMatch(/^(?=.*JOB-00007).*(warranty|वारंटी)/m);
+    expect(compose('received')).not.toMatch(/warranty|वारंटी/);
   });
 
   test.each([

@@ -4,7 +4,7 @@ import { requiredText, wellFormed } from '../input/text';
 import type { Instant, Language, MessageKind } from '../model';
 
 import { factsOf, type MessageSubject, type Sender } from './facts';
-import { fillTemplate, languageOfTemplate } from './template';
+import { fillTemplate, languageOfTemplate, fittedTo } from './template';
 import { WORDING } from './wording';
 
 export const defaultTemplate = (language: Language, kind: MessageKind) => WORDING[language].templates[kind];
@@ -29,11 +29,17 @@ export function templateOf(shop: Sender, kind: MessageKind, chosen: Language | n
 
 export function renderMessage({ text, language }: Template, job: MessageSubject, shop: Sender, now: Instant) {
   const wording = WORDING[language];
-  return fillTemplate(text, factsOf(job, shop, wording, now), { ...wording.standIns, paid: formatMoney(0) });
+  return fillTemplate(text, factsOf(job, shop, wording, now), {
+    ...wording.standIns,
+    paid: formatMoney(0),
+  });
 }
 
-export const composeMessage = (kind: MessageKind, job: MessageSubject, shop: Sender, now: Instant) =>
-  renderMessage(templateOf(shop, kind, job.customerLanguage), job, shop, now);
+export function composeMessage(kind: MessageKind, job: MessageSubject, shop: Sender, now: Instant) {
+  const { text, language } = templateOf(shop, kind, job.customerLanguage);
+  const isBuiltIn = text === defaultTemplate(language, kind);
+  return renderMessage({ text: isBuiltIn ? fittedTo(job, text) : text, language }, job, shop, now);
+}
 
 export const parseMessage = requiredText('message', msg('Write a message first.'));
 

@@ -28,6 +28,7 @@ export function exampleJob(kind: MessageKind, shop: Shop, now: Instant, language
     promisedDay: daysAfter(now, 1),
     deliveredAt: status === 'delivered' ? now : null,
     warrantyDays: shop.warrantyDays,
+    warrantyOf: formatJobNumber(shop.jobPrefix, 7),
     log: [
       {
         id: 'estimate',

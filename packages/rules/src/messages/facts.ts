@@ -28,6 +28,7 @@ export type MessageSubject = JobAmounts &
     | 'promisedDay'
     | 'deliveredAt'
     | 'warrantyDays'
+    | 'warrantyOf'
     | 'log'
   >;
 export type Sender = Pick<Shop, 'name' | 'phone' | 'upiId' | 'language' | 'templates'>;
@@ -59,6 +60,7 @@ export function factsOf(job: MessageSubject, shop: Sender, wording: Wording, now
     promisedDay: date(dayStillPromised(job, now)),
     waited: waited > 0 ? words.days(waited) : null,
     warrantyEnd: date(warrantyEnd(job)),
+    warrantyOf: job.warrantyOf,
     upiId: amountToCollect(job) > 0 ? shop.upiId : null,
     shopName: shop.name,
     shopPhone: shop.phone,

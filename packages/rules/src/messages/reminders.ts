@@ -42,10 +42,11 @@ export function waitsOf(job: ReminderFacts): Reminder[] {
   if (status === 'delivered' && amountDue(job) > 0) {
     waits.push({ kind: 'payment', since, dueAt: morningAfter(since, OWING_AFTER_DAYS) });
   }
+  // Before lateness: work that waits for the customer's answer calls for no apology first.
+  if (askedAt !== null) waits.push({ kind: 'approval', since: askedAt, dueAt: daysAfter(askedAt, 1) });
   if (promisedDay !== null && isUnfinished(status)) {
     waits.push({ kind: 'late', since: promisedDay, dueAt: morningAfter(promisedDay, 1) });
   }
-  if (askedAt !== null) waits.push({ kind: 'approval', since: askedAt, dueAt: daysAfter(askedAt, 1) });
   return waits;
 }
 

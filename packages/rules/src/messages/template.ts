@@ -4,7 +4,8 @@ import { msg, t } from '../i18n/translate';
 import { contained } from '../input/direction';
 import { parserOf, refusing } from '../input/form';
 import { requiredText } from '../input/text';
-import { type Language, MESSAGE_KINDS, type Shop } from '../model';
+import { amountToRefund } from '../job/balance';
+import { type JobAmounts, type Language, MESSAGE_KINDS, type Shop } from '../model';
 import { withDefaults } from '../stored';
 
 export const PLACEHOLDERS = [
@@ -21,6 +22,7 @@ export const PLACEHOLDERS = [
   'promisedDay',
   'waited',
   'warrantyEnd',
+  'warrantyOf',
   'upiId',
   'shopName',
   'shopPhone',
@@ -57,6 +59,10 @@ export const fillTemplate = (template: string, facts: Facts, standIns: Facts = {
       const name = placeholderNamed(inside);
       return name ? contained(facts[name] || standIns[name] || '') : written;
     });
+
+/** In the built-in wording a refund names itself: "Refund due ₹300.00", with no "Balance:" before it. */
+export const fittedTo = (job: JobAmounts, template: string) =>
+  amountToRefund(job) > 0 ? template.replace(/^.*: (?=\{balance\}$)/gm, '') : template;
 
 const HINGLISH_WORDS =
   /\b(hai|hain|aap|aapk[aeio]|apk[aeio]|apna|hum|humein|hamar[aei]|k[aeio]|mein|gay[ai]|kripya|karein|baaki|baki|taiyar|liye|nahin?)\b/gi;

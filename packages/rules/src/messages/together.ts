@@ -4,7 +4,7 @@ import type { Instant, JobAmounts, MessageKind, Paise } from '../model';
 
 import { composeMessage, templateOf } from './compose';
 import { factsOf, type MessageSubject, type Sender } from './facts';
-import { fillTemplate } from './template';
+import { fillTemplate, fittedTo } from './template';
 import { WORDING } from './wording';
 import { type Detail, SIGN_OFF } from './wording/parts';
 
@@ -17,7 +17,7 @@ export interface Occasion<Subject = MessageSubject> {
 }
 
 const DETAILS: Record<MessageKind, Detail[]> = {
-  received: ['problem', 'faults', 'leftItems', 'promisedDay', 'balance'],
+  received: ['warrantyOf', 'problem', 'faults', 'leftItems', 'promisedDay', 'balance'],
   in_repair: ['promisedDay', 'balance'],
   waiting_parts: ['promisedDay', 'balance'],
   ready: ['balance'],
@@ -49,7 +49,7 @@ function composeTogether(occasion: Occasion) {
   const { openings, details, totalDue, totalPrice, upi, reply } = wording.together;
   const lineOf = (job: MessageSubject) =>
     ['{jobNumber}, {device}', ...DETAILS[kind].map((name) => details[name])]
-      .map((part) => fillTemplate(part, factsOf(job, shop, wording, now)).replace(/\s*\n\s*/g, ', '))
+      .map((part) => fillTemplate(fittedTo(job, part), factsOf(job, shop, wording, now)).replace(/\s*\n\s*/g, ', '))
       .filter(Boolean)
       .join(' – ');
 

@@ -14,6 +14,7 @@ export const ENGLISH: Wording = {
   templates: {
     received: signed(
       hello('we have received your {device}. Your job number is {jobNumber}.'),
+      'It has come back under the warranty of {warrantyOf}.',
       'Problem: {problem}',
       'Faults noted at intake: {faults}',
       'Left with the device: {leftItems}',
@@ -100,6 +101,7 @@ export const ENGLISH: Wording = {
       estimate: 'estimate: {estimate}',
       promisedDay: 'expected by {promisedDay}',
       waited: 'waiting for {waited}',
+      warrantyOf: 'warranty return of {warrantyOf}',
       warrantyEnd: 'warranty until {warrantyEnd}',
       balance: 'balance: {balance}',
     },

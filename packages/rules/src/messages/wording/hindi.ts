@@ -15,6 +15,7 @@ export const HINDI: Wording = {
   templates: {
     received: signed(
       hello('आपका {device} हमें मिल गया है। आपका जॉब नंबर {jobNumber} है।'),
+      'यह {warrantyOf} की वारंटी में वापस आया है।',
       'समस्या: {problem}',
       'जमा करते समय मिली खराबियाँ: {faults}',
       'साथ में जमा सामान: {leftItems}',
@@ -101,6 +102,7 @@ export const HINDI: Wording = {
       estimate: 'अनुमानित खर्च: {estimate}',
       promisedDay: '{promisedDay} तक तैयार होने की उम्मीद',
       waited: '{waited} से रखा है',
+      warrantyOf: '{warrantyOf} की वारंटी में',
       warrantyEnd: '{warrantyEnd} तक वारंटी',
       balance: 'बाकी रकम: {balance}',
     },

@@ -15,6 +15,7 @@ export const HINGLISH: Wording = {
   templates: {
     received: signed(
       hello('aapka {device} humein mil gaya hai. Aapka job number {jobNumber} hai.'),
+      'Yeh {warrantyOf} ki warranty mein wapas aaya hai.',
       'Problem: {problem}',
       'Jama karte samay mile faults: {faults}',
       'Saath mein jama samaan: {leftItems}',
@@ -109,6 +110,7 @@ export const HINGLISH: Wording = {
       estimate: 'estimate: {estimate}',
       promisedDay: '{promisedDay} tak ready hone ki ummeed',
       waited: '{waited} se rakha hai',
+      warrantyOf: '{warrantyOf} ki warranty mein',
       warrantyEnd: '{warrantyEnd} tak warranty',
       balance: 'balance: {balance}',
     },

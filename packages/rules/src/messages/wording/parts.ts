@@ -27,7 +27,16 @@ export interface Wording {
 }
 
 export type Detail =
-  'problem' | 'faults' | 'leftItems' | 'finding' | 'estimate' | 'promisedDay' | 'waited' | 'warrantyEnd' | 'balance';
+  | 'problem'
+  | 'faults'
+  | 'leftItems'
+  | 'finding'
+  | 'estimate'
+  | 'promisedDay'
+  | 'waited'
+  | 'warrantyEnd'
+  | 'warrantyOf'
+  | 'balance';
 
 export const SIGN_OFF = '{shopName}, {shopPhone}';
 
