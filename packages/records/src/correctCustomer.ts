@@ -3,7 +3,7 @@ import { type CustomerDetails, fieldCorrections } from '@parchi/rules';
 import { type CustomerListing, LISTING, missingCustomer } from './customers';
 import { writing } from './database/operation';
 import { firstRow, type Session, updateRow } from './database/session';
-import { selectFactsWhere } from './derived';
+import { type JobFacts, selectFactsWhere } from './derived';
 import { logEventsOf } from './jobs/changeJob';
 import { followJobs, renameCustomer } from './jobs/jobCustomer';
 import { reschedule, selectScheduleWhere } from './jobs/jobReminders';
@@ -13,14 +13,17 @@ import { indexForSearch } from './search/searchIndex';
 const JOBS_AT_ONCE = 1000;
 
 /** Before the number itself changes: each job's log says so, and its search and reminders follow. */
-async function renumberJobs(session: Session, customer: number, phone: string) {
+async function renumberJobs(session: Session, was: CustomerListing, { phone, writtenPhone }: CustomerDetails) {
+  const customer = was.key;
+  const logged = (job: JobFacts) =>
+    fieldCorrections({ ...job, writtenPhone: was.writtenPhone }, { phone, writtenPhone });
   const batch = `jobs.key IN (SELECT key FROM jobs WHERE customer = ? AND key > ? ORDER BY key LIMIT ${JOBS_AT_ONCE})`;
   for (let after = -1; ;) {
     const jobs = await selectFactsWhere(session, batch, [customer, after]);
     if (jobs.length === 0) break;
     await logEventsOf(
       session,
-      jobs.flatMap((job) => fieldCorrections(job, { phone }).map((event) => [job.key, event] as const)),
+      jobs.flatMap((job) => logged(job).map((event) => [job.key, event] as const)),
     );
     await indexForSearch(
       session,
@@ -81,7 +84,7 @@ export const correctCustomer = writing(async (session, correction: CustomerCorre
   if (other && other.id !== correction.mergeInto) return { id: was.id, heldBy: other };
 
   const kept = other ?? was;
-  if (phone !== was.phone) await renumberJobs(session, was.key, phone);
+  if (phone !== was.phone) await renumberJobs(session, was, correction);
   if (other) await merge(session, was, other);
   else
     await updateRow(session, 'customers', was.key, {

@@ -1,4 +1,12 @@
-import { blankDraft, chooseCustomer, draftOfJob, parseIntake, phoneOf, secondPhoneOf } from '@parchi/rules';
+import {
+  blankDraft,
+  chooseCustomer,
+  describeLogEntry,
+  draftOfJob,
+  parseIntake,
+  phoneOf,
+  secondPhoneOf,
+} from '@parchi/rules';
 import { openSqlite } from '@parchi/sample';
 
 import * as records from '../src';
@@ -95,4 +103,30 @@ test('a direction override that release 1.0 stored is gone after the upgrade', a
   expect(job.customerName).toBe('Ravi');
   const stored = [job, await records.getShop(database), (await records.findCustomers(database, '3210')).customers];
   expect(JSON.stringify(stored)).not.toContain('\u202e');
+});
+
+test('the log shows a corrected landline as it was typed', async () => {
+  const { database, save } = await openTestShop();
+  const job = await save('a', { phone: '918041234567', writtenPhone: '080-4123 4567' });
+  const draft = { ...draftOfJob(job), phone: '080-4123 4568', messagePhone: '079-26581234' };
+  await records.correctIntake(database, parseIntake(draft).intake);
+  const [{ id }] = (await records.findCustomers(database, '4568')).customers;
+  await records.correctCustomer(database, { id, name: 'Ravi', phone: '918041234569', writtenPhone: '080 4123 4569' });
+  const { log } = await getJob(database, 'a');
+  expect(log.slice(-2).map((entry) => describeLogEntry(entry).detail)).toEqual([
+    'Phone: 080-4123 4567 to 080-4123 4568\nSecond number: none to 079-26581234',
+    'Phone: 080-4123 4568 to 080 4123 4569',
+  ]);
+});
+
+test('jobs under the two names of a merged customer go in one message, and a relative’s still does not', async () => {
+  const { database, save } = await openTestShop();
+  const { phone } = await save('a', { name: 'Raju Mobiles' });
+  await save('relative', { name: 'Sita' });
+  await save('b', { name: 'Raju', phone: '919000000001' });
+  const idOf = async (number) => (await records.findCustomers(database, number)).customers[0].id;
+  const merge = { id: await idOf('9000000001'), mergeInto: await idOf(phone), name: 'Raju', phone };
+  await records.correctCustomer(database, merge);
+  const companions = async (jobId) => (await getCompanions(database, { jobId, kind: 'received' })).map(({ id }) => id);
+  expect(await Promise.all(['a', 'b', 'relative'].map(companions))).toEqual([['b'], ['a'], []]);
 });

@@ -20,14 +20,20 @@ const CANDIDATES = {
   payment: `${among(['delivered'])} AND owing`,
 } as Record<MessageKind, string>;
 
+/** The customer's name, or one that they had before a correction or a merge. */
+const isOwnName = (column: string) => `${column} COLLATE NOCASE IN (SELECT value FROM json_each(ownNames))`;
+
 /** The other jobs that could share a job's message. A relative on the same number gets a message of their own. */
 export const getCompanions = reading(async (session, { jobId, kind }: { jobId: string; kind: MessageKind }) => {
   const rows = await session.all<{ id: string }>(
-    `SELECT id FROM (SELECT key AS lead, customer AS owner, customerName AS name, messagePhone AS second FROM jobs WHERE id = ?)
+    `SELECT id FROM (SELECT jobs.key AS lead, customer AS owner, customerName AS addressee, messagePhone AS second,
+       json_insert(formerNames, '$[#]', name) AS ownNames
+       FROM jobs JOIN customers ON customers.key = customer WHERE jobs.id = ?)
      CROSS JOIN jobs ON key IN (
        SELECT key FROM jobs WHERE customer = owner AND (owing OR status NOT IN ('delivered', 'cancelled'))
        UNION ALL SELECT key FROM (SELECT key FROM jobs WHERE customer = owner ORDER BY key DESC LIMIT ${RECENT_JOBS}))
-     WHERE key != lead AND customerName = name COLLATE NOCASE AND messagePhone IS second AND ${CANDIDATES[kind]}
+     WHERE key != lead AND messagePhone IS second AND ${CANDIDATES[kind]}
+       AND (customerName = addressee COLLATE NOCASE OR (${isOwnName('addressee')} AND ${isOwnName('customerName')}))
      ORDER BY key LIMIT ${MAX_COMPANIONS}`,
     [jobId],
   );

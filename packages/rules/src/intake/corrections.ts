@@ -2,7 +2,7 @@ import { type ChecklistChange, checklistChangeInWords, checklistChanges } from '
 import { t } from '../i18n/translate';
 import type { JobEvent } from '../job/events';
 import { SLOT_LABELS } from '../labels';
-import type { Job, Photo, PhotoSlot } from '../model';
+import type { Job, Photo, PhotoSlot, WrittenPhones } from '../model';
 
 import {
   FIELD_LIST,
@@ -16,7 +16,7 @@ import type { Intake } from './parseIntake';
 
 /** One thing that an edit changed. Release 1.0 logged a finished sentence instead. */
 export type Correction =
-  | { field: IntakeField; from: unknown; to: unknown }
+  | { field: IntakeField; from: unknown; to: unknown; writtenFrom?: string; writtenTo?: string }
   | ChecklistChange
   | { field: 'photo'; from: PhotoSlot; to: null }
   | { field: 'photo'; from: null; to: PhotoSlot }
@@ -27,14 +27,32 @@ const differs = ({ from, to }: { from: unknown; to: unknown }) => !isSameValue(f
 const slotsMissingFrom = (photos: Photo[], others: Photo[]) =>
   photos.filter(({ id }) => !others.some((other) => other.id === id)).map(({ slot }) => slot);
 
-export function fieldCorrections(job: JobFields, values: Partial<IntakeValues>): JobEvent[] {
+type Written = Partial<WrittenPhones>;
+
+const WRITTEN_AS: Partial<Record<IntakeField, keyof Written>> = {
+  phone: 'writtenPhone',
+  messagePhone: 'writtenMessagePhone',
+};
+
+/** A number is logged in the form in which it was shown, which its digits alone cannot give back. */
+function writtenForms(field: IntakeField, before: Written, after: Written) {
+  const key = WRITTEN_AS[field];
+  return key && { writtenFrom: before[key] ?? undefined, writtenTo: after[key] ?? undefined };
+}
+
+export function fieldCorrections(job: JobFields & Written, values: Partial<IntakeValues> & Written): JobEvent[] {
   return (['details', 'promise', 'items'] as const)
     .map((kind) => ({
       kind,
       changes: JOB_FIELDS.filter(
         ({ name, logged, logKind = 'details' }) => logged && logKind === kind && name in values,
       )
-        .map(({ name, column }) => ({ field: name, from: job[column], to: values[name] }))
+        .map(({ name, column }) => ({
+          field: name,
+          from: job[column],
+          to: values[name],
+          ...writtenForms(name, job, values),
+        }))
         .filter(differs),
     }))
     .filter(({ changes }) => changes.length > 0);
@@ -73,5 +91,11 @@ export function describeCorrection(correction: Correction) {
       : t('{slot} photo added', { slot: SLOT_LABELS[correction.to] });
   }
   const spec = FIELD_LIST.find(({ name }) => name === correction.field);
-  return spec ? wordChange(t(spec.label), spec.show(correction.from), spec.show(correction.to)) : correction.field;
+  if (!spec) return correction.field;
+  const shown = (value: unknown, written?: string) => (value && written ? written : spec.show(value));
+  return wordChange(
+    t(spec.label),
+    shown(correction.from, correction.writtenFrom),
+    shown(correction.to, correction.writtenTo),
+  );
 }
