@@ -256,3 +256,13 @@ test('an unsaved correction does not undo what was changed on the job meanwhile'
   const resumed = resumeCorrection(act(edit(), ['name', 'Asha Rao']), sampleJob({ privateNote: 'Tray 4' }));
   expect(resumed).toMatchObject({ name: 'Asha Rao', privateNote: 'Tray 4' });
 });
+
+test.each([
+  [{ imei: IMEI }, '868932036356090', { imei2: '868932036356090', problem: '' }],
+  [{ imei: IMEI }, IMEI, { imei2: '', problem: '' }],
+  [{ imei: IMEI }, '868932036356091', { imei2: '', problem: '868932036356091' }],
+  [{ imei: IMEI }, 'Shows 868932036356090', { imei2: '', problem: 'Shows 868932036356090' }],
+  [{ imei: '' }, IMEI, { imei2: '', problem: IMEI }],
+])('with %j, a scanner’s %s in Problem gives %j', (typed, problem, expected) => {
+  expect(changeDraft({ ...blankDraft('a'), ...typed }, { problem })).toMatchObject({ ...typed, ...expected });
+});

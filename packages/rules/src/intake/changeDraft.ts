@@ -1,5 +1,5 @@
 // What the operator chose stays, whatever happens to the number. What was only prefilled follows the number.
-import { twoImeisIn } from '../input/imei';
+import { imeisInCode, twoImeisIn } from '../input/imei';
 import { parsePhone } from '../input/phone';
 
 import { blankDraft, draftFields, type IntakeDraft, isBlankDraft } from './draft';
@@ -40,6 +40,12 @@ function afterStep(draft: IntakeDraft, step: IntakeDraft['step']): DraftChanges 
   return goesOn || goesBeyondCustomer(draft) ? { brand, model } : {};
 }
 
+/** A scanner that acts as a keyboard sends Return after the first IMEI, so the second arrives as the problem. */
+function afterProblem({ imei, imei2 }: IntakeDraft, problem: string): DraftChanges {
+  const both = imei2 === '' && imeisInCode(problem)[0] === problem && twoImeisIn(`${imei} ${problem}`);
+  return both ? { ...both, problem: '' } : {};
+}
+
 function editedBy(changed: IntakeDraft, draft: IntakeDraft) {
   const names = FIELD_LIST.map(({ name }) => name).filter((name) => changed[name] !== draft[name]);
   return draft.edited && [...new Set([...draft.edited, ...names])];
@@ -47,13 +53,14 @@ function editedBy(changed: IntakeDraft, draft: IntakeDraft) {
 
 /** The one way in which a draft's fields and step change. */
 export function changeDraft(draft: IntakeDraft, changes: DraftChanges): IntakeDraft {
-  const { phone, step, imei, imei2 } = changes;
+  const { phone, step, imei, imei2, problem } = changes;
   const changed = {
     ...draft,
     ...(phone !== undefined && afterPhone(draft, phone)),
     ...(step !== undefined && afterStep(draft, step)),
     ...changes,
     ...twoImeisIn(imei ?? imei2 ?? ''),
+    ...(problem !== undefined && afterProblem(draft, problem)),
   };
   const movesPrefill = (['known', 'name', 'model'] as const).some((part) => changed[part] !== draft[part]);
   return { ...changed, edited: editedBy(changed, draft), prefill: movesPrefill ? prefillOf(changed) : changed.prefill };

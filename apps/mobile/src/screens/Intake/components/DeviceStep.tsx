@@ -19,10 +19,18 @@ const SHORT_CHIP_ROWS = 3;
 
 /** In a short window a chosen device folds into the app bar, until the operator goes back to choosing it. */
 export function DeviceStep({ choosing }: { choosing: boolean }) {
-  const { kind, focus } = useIntake();
+  const { kind, focus, current, next } = useIntake();
   const isNew = kind === 'fresh';
   const isShort = useShortWindow();
   const hasModel = useDraft((draft) => draftFields(draft).model !== '');
+
+  function leaveProblem() {
+    // A scanner ends each code with Return, which must not skip the problem.
+    if (current().problem === '') focus('problem');
+    else if (isNew) focus('estimatedCost');
+    else next();
+  }
+
   return (
     <>
       {(!isShort || choosing || !hasModel) && (
@@ -34,7 +42,7 @@ export function DeviceStep({ choosing }: { choosing: boolean }) {
       )}
       <ImeiFields />
       <EarlierJobs />
-      <DraftField name="problem" then={isNew ? 'estimatedCost' : undefined} multiline clearable autoCorrect />
+      <DraftField name="problem" onSubmitEditing={leaveProblem} multiline clearable autoCorrect />
       <LockOffer />
       <ProblemChips
         rows={isShort ? SHORT_CHIP_ROWS : undefined}
