@@ -48,3 +48,9 @@ export function lockInProblem(problem: string) {
   }
   return null;
 }
+
+/** Whether a text quotes the lock that is in a problem. */
+export function showsLock(text: string, problem: string) {
+  const found = lockInProblem(problem);
+  return found !== null && text.includes(found.written);
+}

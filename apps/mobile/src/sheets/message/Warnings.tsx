@@ -1,6 +1,7 @@
-import { describeStale, doubtAboutRecipient, isLate, t } from '@parchi/rules';
+import { describeStale, doubtAboutRecipient, isLate, showsLock, t } from '@parchi/rules';
 import { Button, Notice } from '@parchi/widgets';
 
+import { JobLockNotice } from '../../components/JobLockNotice';
 import { useAction } from '../../hooks/useAction';
 import { useEstimateSheet } from '../money/EstimateSheet';
 import { usePromisedDaySheet } from '../register/usePromisedDaySheet';
@@ -13,9 +14,11 @@ export function Warnings({ message }: { message: Message }) {
   const openEstimate = useEstimateSheet();
   const openPromisedDay = useAction(t('The promised day was not changed'), usePromisedDaySheet());
   const doubt = doubtAboutRecipient(job);
+  const exposed = [job, ...message.companions].find(({ problem }) => showsLock(message.text, problem));
   return (
     <>
       {error && <Notice tone="danger" text={error} />}
+      {exposed && <JobLockNotice job={exposed} />}
       {doubt && <Notice tone="warning" text={doubt} />}
       {stale.length > 0 && (
         <Notice tone="warning" text={describeStale(stale)}>

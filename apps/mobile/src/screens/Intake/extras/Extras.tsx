@@ -1,4 +1,4 @@
-import { daysAfter, formatDay, lastMidnight, t } from '@parchi/rules';
+import { daysAfter, deviceHasLeft, formatDay, isUnfinished, lastMidnight, t } from '@parchi/rules';
 import { Chip, ChipGroup, Heading } from '@parchi/widgets';
 
 import { useAction } from '../../../hooks/useAction';
@@ -9,6 +9,7 @@ import { loadLock } from '../../../store/locks';
 import { useAppDispatch } from '../../../store/store';
 import { DraftField } from '../components/DraftField';
 import { useDraft, useIntake } from '../draftContext';
+import { useCorrectedJob } from '../useCorrectedJob';
 
 function LockChip() {
   const { change } = useIntake();
@@ -40,18 +41,23 @@ function IntakeDayChip() {
 function PromisedDay() {
   const { change } = useIntake();
   const promisedDay = useDraft((draft) => draft.promisedDay);
-  return <PromisedDayChips value={promisedDay} onChange={(day) => change({ promisedDay: day })} />;
+  return (
+    <>
+      <Heading>{t('Promised day')}</Heading>
+      <PromisedDayChips value={promisedDay} onChange={(day) => change({ promisedDay: day })} />
+    </>
+  );
 }
 
 /** What a counter may also write down. It all stands below the fields that every intake fills. */
 export function Extras() {
+  const job = useCorrectedJob();
   return (
     <>
-      <Heading>{t('Promised day')}</Heading>
-      <PromisedDay />
+      {(!job || isUnfinished(job.status)) && <PromisedDay />}
       <Heading>{t('Only for the shop')}</Heading>
       <ChipGroup label={t('Only for the shop')}>
-        <LockChip />
+        {!(job && deviceHasLeft(job)) && <LockChip />}
         <IntakeDayChip />
       </ChipGroup>
       <DraftField

@@ -1,11 +1,20 @@
-import { lockInProblem } from '@parchi/rules';
+import { deviceHasLeft, lockInProblem } from '@parchi/rules';
 
 import { LockInProblemNotice } from '../../../components/LockInProblemNotice';
 import { useDraft, useIntake } from '../draftContext';
+import { useCorrectedJob } from '../useCorrectedJob';
 
 export function LockOffer() {
   const { change } = useIntake();
   const problem = useDraft(({ problem }) => (lockInProblem(problem) ? problem : ''));
+  const job = useCorrectedJob();
   const found = lockInProblem(problem);
-  return found && <LockInProblemNotice onMove={() => change({ lock: found.lock, problem: found.rest })} />;
+  return (
+    found && (
+      <LockInProblemNotice
+        erases={job && deviceHasLeft(job)}
+        onMove={() => change({ lock: found.lock, problem: found.rest })}
+      />
+    )
+  );
 }

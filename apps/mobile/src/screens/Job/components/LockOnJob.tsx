@@ -1,10 +1,10 @@
-import { deviceHasLeft, type Job, type Lock, lockInProblem, t } from '@parchi/rules';
+import { type Job, type Lock, t } from '@parchi/rules';
 import { Button, Sheet, Text, usePresent } from '@parchi/widgets';
 
-import { LockInProblemNotice } from '../../../components/LockInProblemNotice';
+import { JobLockNotice } from '../../../components/JobLockNotice';
 import { useAction } from '../../../hooks/useAction';
 import { PatternPicture } from '../../../sheets/register/PatternPad';
-import { loadLock, moveLock } from '../../../store/locks';
+import { loadLock } from '../../../store/locks';
 import { useAppDispatch } from '../../../store/store';
 
 import { RegisterRow } from './RegisterRow';
@@ -23,7 +23,6 @@ function ShownLock({ lock: { kind, secret }, close }: { lock: Lock; close: () =>
 export function LockOnJob({ job }: { job: Job }) {
   const dispatch = useAppDispatch();
   const present = usePresent();
-  const move = useAction(t('The lock was not moved'), () => dispatch(moveLock(job.id)));
   const show = useAction(t('The lock could not be opened'), async () => {
     const lock = await dispatch(loadLock(job.id));
     if (lock) await present((close) => <ShownLock lock={lock} close={close} />);
@@ -31,7 +30,7 @@ export function LockOnJob({ job }: { job: Job }) {
 
   return (
     <>
-      {lockInProblem(job.problem) && <LockInProblemNotice erases={deviceHasLeft(job)} onMove={move} />}
+      <JobLockNotice job={job} />
       {job.hasLock && (
         <RegisterRow
           icon="lock-outline"
