@@ -49,9 +49,7 @@ interface GroupProps {
 function inColumns(children: ReactNode, rows: number) {
   const pills = Children.toArray(children);
   return Array.from({ length: Math.ceil(pills.length / rows) }, (_, column) => (
-    <View key={column} style={styles.column}>
-      {pills.slice(column * rows, (column + 1) * rows)}
-    </View>
+    <View key={column}>{pills.slice(column * rows, (column + 1) * rows)}</View>
   ));
 }
 
@@ -133,7 +131,6 @@ const styles = StyleSheet.create({
   },
   chosen: { backgroundColor: colors.primary, borderColor: colors.primary },
   row: { flexDirection: 'row', columnGap: 6 },
-  column: { alignItems: 'flex-start' },
   wrapped: { flexWrap: 'wrap' },
   line: { flexGrow: 0, flexShrink: 0 },
 });

@@ -12,6 +12,7 @@ import { Button, CheckboxRow, ChipChoice, Field, HStack, Notice, Sheet, Text } f
 
 import { Loaded } from '../../components/Loaded';
 import { useAction } from '../../hooks/useAction';
+import { useShortWindow } from '../../hooks/useShortWindow';
 import { recordsApi } from '../../store/recordsApi';
 
 import { SendBar } from './SendBar';
@@ -26,6 +27,7 @@ interface Props {
 function Composer({ job, opensOn, onClose }: Props & { job: Job }) {
   const message = useMessage(job, opensOn);
   const contact = useContact(message, onClose);
+  const isShort = useShortWindow();
   const [setReach] = recordsApi.useSetReachMutation();
   const remember = useAction(t('The change was not saved'), (reach: Reach) =>
     setReach({ jobId: job.id, ...reach }).unwrap(),
@@ -42,6 +44,7 @@ function Composer({ job, opensOn, onClose }: Props & { job: Job }) {
         options={message.kinds}
         labels={STAGE_LABELS}
         value={message.kind}
+        oneLine={isShort}
         onChange={message.choose}
       />
       <Text kind="label">{t('To {name}, {phone}', { name: job.customerName, phone: shownRecipientOf(job) })}</Text>

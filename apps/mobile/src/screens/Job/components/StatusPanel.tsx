@@ -23,6 +23,7 @@ export function StatusPanel({ job }: { job: Job }) {
   const present = usePresent();
   const changeStatus = useStatusChange();
   const { icon, tone } = STATUS_LOOK[job.status];
+  const secondPhone = secondPhoneOf(job);
   const choices = STAGES.filter((stage) => canMove(job.status, stage));
 
   const chooseStatus = () =>
@@ -50,10 +51,8 @@ export function StatusPanel({ job }: { job: Job }) {
       <Text selectable kind="title">
         {job.customerName}
       </Text>
-      <Text selectable>
-        {phoneOf(job)}
-        {job.messagePhone ? ` · ${t('messages to {phone}', { phone: secondPhoneOf(job) ?? '' })}` : ''}
-      </Text>
+      <Text selectable>{phoneOf(job)}</Text>
+      {secondPhone && <Text selectable>{t('Messages to {phone}', { phone: secondPhone })}</Text>}
       <Text kind="caption" tone="secondary">
         {t('Taken in {date}', { date: formatDateTime(job.createdAt) })}
       </Text>
