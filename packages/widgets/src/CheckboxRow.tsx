@@ -1,8 +1,8 @@
-import { StyleSheet, View } from 'react-native';
-import { Checkbox } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
 
 import { Text } from './Text';
 import { space } from './theme';
+import { ThemedIcon } from './ThemedIcon';
 import { Touchable } from './Touchable';
 
 interface Props {
@@ -11,21 +11,15 @@ interface Props {
   onChange: (now: boolean) => void;
 }
 
-/** The row is the control, since Paper's box is smaller than a thumb and hides its state from a browser. */
-const DECORATION = { 'aria-hidden': true, inert: true };
-
 export function CheckboxRow({ label, ticked, onChange }: Props) {
   return (
     <Touchable role="checkbox" aria-checked={ticked} onPress={() => onChange(!ticked)} style={styles.row}>
-      <View {...DECORATION} style={styles.box}>
-        <Checkbox.Android status={ticked ? 'checked' : 'unchecked'} />
-      </View>
+      <ThemedIcon name={ticked ? 'checkbox-marked' : 'checkbox-blank-outline'} size={24} />
       <Text>{label}</Text>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: space.xs },
-  box: { marginLeft: -6, pointerEvents: 'none' },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: space.s },
 });

@@ -46,5 +46,5 @@ const SHOWN = { minHeight: TOUCH_TARGET, color: colors.text, fontFamily: fonts.r
 const styles = StyleSheet.create({
   box: { maxWidth: '100%', borderWidth: 2, borderColor: 'transparent', borderRadius: radius.control },
   focused: { borderColor: colors.primary },
-  words: { alignContent: 'center', minHeight: TOUCH_TARGET, paddingHorizontal: space.s },
+  words: { flexWrap: 'nowrap', minHeight: TOUCH_TARGET, paddingHorizontal: space.s },
 });
