@@ -1,4 +1,4 @@
-import { daysAfter, type Instant, lastMidnight, type Payment, takingsOf } from '@parchi/rules';
+import { type Instant, lastMidnight, midnightAfter, type Payment, takingsOf } from '@parchi/rules';
 
 import { reading } from './database/operation';
 import { selectNumber } from './database/session';
@@ -17,7 +17,7 @@ const ROW = jsonObjectOf(['amount', 'method', 'kind', 'paidAt', 'note', 'jobNumb
   jobId: 'jobs.id',
 });
 
-const boundsOf = (at: Instant) => [lastMidnight(at), daysAfter(lastMidnight(at), 1)];
+const boundsOf = (at: Instant) => [lastMidnight(at), midnightAfter(at, 1)];
 
 export const getTakenToday = reading((session) =>
   selectNumber(session, `SELECT sum(${SIGNED_AMOUNT}) FROM payments WHERE ${ON_DAY}`, boundsOf(session.now)),

@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { hi } from 'date-fns/locale/hi';
 import { startOfDay } from 'date-fns/startOfDay';
@@ -32,3 +33,12 @@ export const lastMidnight = (now: Instant): Instant => startOfDay(now).getTime()
 export const formatDateTime = (at: Instant) =>
   at === lastMidnight(at) ? formatDate(at) : written(at, `${style().date}, ${style().time(at)}`);
 export const daysAfter = (at: Instant, days: number): Instant => addDays(at, days).getTime();
+
+/** The start of the day that lies so many days on. */
+export const midnightAfter = (at: Instant, days: number) => daysAfter(lastMidnight(at), days);
+
+/** By the calendar, so that last night is one day ago. */
+export const daysSince = (at: Instant, now: Instant) => differenceInCalendarDays(now, at);
+
+/** An earlier date is a year that is still being typed. */
+export const EARLIEST_DATE: Instant = new Date(2000, 0, 1).getTime();

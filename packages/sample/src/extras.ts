@@ -1,4 +1,4 @@
-import { daysAfter, type Instant, type Intake, lastMidnight, type Lock } from '@parchi/rules';
+import { type Instant, type Intake, type Lock, midnightAfter } from '@parchi/rules';
 
 import type { Random } from './random';
 
@@ -18,7 +18,7 @@ export function drawExtras({ deviceKind }: Pick<Intake, 'deviceKind'>, at: Insta
   return {
     lock: chance(0.3) ? drawLock() : null,
     leftItems: chance(deviceKind === 'laptop' ? 0.8 : 0.25) ? pick(ITEMS[deviceKind]) : [],
-    promisedDay: chance(0.5) ? daysAfter(lastMidnight(at), pick([0, 1, 1, 3])) : null,
+    promisedDay: chance(0.5) ? midnightAfter(at, pick([0, 1, 1, 3])) : null,
     privateNote: chance(0.15) ? `Tray ${between(1, 24)}` : '',
     takenInOn: null,
   };

@@ -1,18 +1,18 @@
 import { startOfMinute } from 'date-fns/startOfMinute';
 
-import { formatDateTime } from '../dates';
+import { EARLIEST_DATE, formatDateTime } from '../dates';
 import { t } from '../i18n/translate';
 import type { Instant } from '../model';
 
 import { parserOf, picked, refusing } from './form';
 
-const EARLIEST = new Date(2000, 0, 1).getTime();
-
 /** A date field gives NaN while it is incomplete. */
 export const paymentDateParser = (now: Instant) =>
   parserOf<Instant, Instant>(
     picked<Instant>()
-      .schema.test(refusing((at: Instant) => !(at >= EARLIEST) && t('Enter the whole date and time of the payment.')))
+      .schema.test(
+        refusing((at: Instant) => !(at >= EARLIEST_DATE) && t('Enter the whole date and time of the payment.')),
+      )
       .test(refusing((at: Instant) => at > now && t('A payment cannot be dated in the future.'))),
   );
 

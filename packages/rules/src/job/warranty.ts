@@ -1,4 +1,4 @@
-import { daysAfter, formatDate, lastMidnight } from '../dates';
+import { formatDate, lastMidnight, midnightAfter } from '../dates';
 import { t } from '../i18n/translate';
 import { defineForm, parserOf, refusing, typedAs } from '../input/form';
 import { plainText } from '../input/text';
@@ -10,7 +10,7 @@ type Covered = Pick<Job, 'deliveredAt' | 'warrantyDays'>;
 
 /** The start of the last day that a delivered job is covered on, or null where it has no warranty. */
 export const warrantyEnd = ({ deliveredAt, warrantyDays }: Covered): Instant | null =>
-  deliveredAt !== null && warrantyDays > 0 ? daysAfter(lastMidnight(deliveredAt), warrantyDays) : null;
+  deliveredAt !== null && warrantyDays > 0 ? midnightAfter(deliveredAt, warrantyDays) : null;
 
 export function isUnderWarranty(job: Covered, now: Instant) {
   const end = warrantyEnd(job);

@@ -1,5 +1,4 @@
 // Which message a job calls for.
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import { approvalOf } from '../job/approval';
 import { amountDue } from '../job/balance';
@@ -10,9 +9,10 @@ import { type Instant, type Job, type MessageKind, STAGES, type Status } from '.
 import { isLate, isUnfinished } from '../register/days';
 
 import { type Reminder, remindersOf, waitsOf } from './reminders';
+import { daysSince } from '../dates';
 
 export const daysInStatus = ({ log }: Pick<Job, 'log'>, now: Instant) =>
-  differenceInCalendarDays(now, lastChangeOf(log, 'status') ?? now);
+  daysSince(lastChangeOf(log, 'status') ?? now, now);
 
 const isContact = ({ kind }: LogEntry) => kind === 'message' || kind === 'call';
 const awaitsCollection = (job: Job) => job.status === 'ready' || awaitsReturn(job);

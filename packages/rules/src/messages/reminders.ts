@@ -1,13 +1,13 @@
 // When a customer is next to be told something, and why. The To tell list and a job's banner both follow this.
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
-import { daysAfter, lastMidnight } from '../dates';
+import { daysAfter, daysSince, midnightAfter } from '../dates';
 import { msg, t } from '../i18n/translate';
 import { amountDue } from '../job/balance';
 import { awaitsReturn, UNCOLLECTED_AFTER_DAYS } from '../job/status';
 import type { Instant, JobAmounts, JobSummary, MessageKind } from '../model';
 import { isUnfinished } from '../register/days';
 
+// Days are counted by the calendar, so that the morning's round holds all of that day.
 const OWING_AFTER_DAYS = 7;
 const REST_DAYS = 3;
 
@@ -27,9 +27,6 @@ export type ReminderFacts = JobAmounts &
     log: { kind: string; at: Instant; about?: MessageKind | null }[];
   };
 
-/** Days are counted by the calendar, so that the morning's round holds all of that day. */
-const morningAfter = (at: Instant, days: number) => daysAfter(lastMidnight(at), days);
-
 /** What the customer or the shop is waiting for, whatever reminders were sent. */
 export function waitsOf(job: ReminderFacts): Reminder[] {
   const { status, told, promisedDay, approvalAskedAt: askedAt, log } = job;
@@ -37,15 +34,15 @@ export function waitsOf(job: ReminderFacts): Reminder[] {
   const waits: Reminder[] = [];
   if (status === 'ready' && !told) waits.push({ kind: 'ready', since, dueAt: 0 });
   else if (status === 'ready' || awaitsReturn(job)) {
-    waits.push({ kind: 'collect', since, dueAt: morningAfter(since, UNCOLLECTED_AFTER_DAYS) });
+    waits.push({ kind: 'collect', since, dueAt: midnightAfter(since, UNCOLLECTED_AFTER_DAYS) });
   }
   if (status === 'delivered' && amountDue(job) > 0) {
-    waits.push({ kind: 'payment', since, dueAt: morningAfter(since, OWING_AFTER_DAYS) });
+    waits.push({ kind: 'payment', since, dueAt: midnightAfter(since, OWING_AFTER_DAYS) });
   }
   // Before lateness: work that waits for the customer's answer calls for no apology first.
   if (askedAt !== null) waits.push({ kind: 'approval', since: askedAt, dueAt: daysAfter(askedAt, 1) });
   if (promisedDay !== null && isUnfinished(status)) {
-    waits.push({ kind: 'late', since: promisedDay, dueAt: morningAfter(promisedDay, 1) });
+    waits.push({ kind: 'late', since: promisedDay, dueAt: midnightAfter(promisedDay, 1) });
   }
   return waits;
 }
@@ -54,7 +51,7 @@ export function waitsOf(job: ReminderFacts): Reminder[] {
 export const remindersOf = (job: ReminderFacts) =>
   waitsOf(job).map((wait): Reminder => {
     const chased = job.log.filter(({ kind, about, at }) => at > wait.since && (kind === 'call' || about === wait.kind));
-    return { ...wait, dueAt: Math.max(wait.dueAt, ...chased.slice(-1).map(({ at }) => morningAfter(at, REST_DAYS))) };
+    return { ...wait, dueAt: Math.max(wait.dueAt, ...chased.slice(-1).map(({ at }) => midnightAfter(at, REST_DAYS))) };
   });
 
 const REASONS = {
@@ -66,4 +63,4 @@ const REASONS = {
 };
 
 export const describeReminder = ({ kind, since }: Pick<Reminder, 'kind' | 'since'>, now: Instant) =>
-  t(REASONS[kind], { days: Math.max(0, differenceInCalendarDays(now, since)) });
+  t(REASONS[kind], { days: Math.max(0, daysSince(since, now)) });

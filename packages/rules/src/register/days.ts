@@ -1,19 +1,21 @@
 import { number } from 'yup';
 
-import { formatDate, lastMidnight } from '../dates';
+import { EARLIEST_DATE, formatDate, lastMidnight } from '../dates';
 import { t } from '../i18n/translate';
 import { parserOf, picked, refusing } from '../input/form';
 import type { FieldInput } from '../intake/field';
 import { isOpen } from '../job/status';
 import type { Instant, JobSummary } from '../model';
 
-const [EARLIEST, LATEST] = [new Date(2000, 0, 1).getTime(), new Date(2100, 0, 1).getTime()];
+const LATEST_DATE = new Date(2100, 0, 1).getTime();
 
 /** A date field gives NaN while it is incomplete. */
-export const dayParser = (latest = LATEST) =>
+export const dayParser = (latest = LATEST_DATE) =>
   parserOf<Instant | null, Instant | null>(
     picked<Instant | null>()
-      .schema.test(refusing((day: Instant) => !(day >= EARLIEST && day <= LATEST) && t('Enter the whole date.')))
+      .schema.test(
+        refusing((day: Instant) => !(day >= EARLIEST_DATE && day <= LATEST_DATE) && t('Enter the whole date.')),
+      )
       .test(refusing((day: Instant) => day > latest && t('Choose {date} or earlier.', { date: formatDate(latest) }))),
   );
 
