@@ -1,6 +1,6 @@
 import {
-  BUILT_IN_CHECKLISTS,
   type MessageKind,
+  parseStoredChecklists,
   parseStoredTemplates,
   type Shop,
   type ShopDetails,
@@ -44,7 +44,7 @@ async function findShop(session: Session): Promise<Shop | null> {
   return row
     ? {
         ...row,
-        checklists: { ...BUILT_IN_CHECKLISTS, ...JSON.parse(row.checklists) },
+        checklists: parseStoredChecklists(JSON.parse(row.checklists)),
         templates: parseStoredTemplates(JSON.parse(row.templates)),
       }
     : null;

@@ -1,10 +1,13 @@
 import {
   blankDraft,
+  BUILT_IN_CHECKLISTS,
   describeLogEntry,
   parseIntake,
+  parseStoredChecklists,
   parseStoredDraft,
   parseStoredEdit,
   parseStoredEvent,
+  parseStoredLock,
   parseStoredTemplates,
 } from '../src';
 
@@ -34,4 +37,10 @@ test('a log entry, an edit and the templates read the same way', () => {
   expect(describeLogEntry(entry)).toEqual({ title: 'Intake corrected', detail: '' });
   expect(parseStoredEdit({ jobId: 'job', kind: 'ready', text: 'Come' })).toMatchObject({ kind: 'ready', text: 'Come' });
   expect(parseStoredTemplates(null)).toEqual({});
+});
+
+test('a stored checklist or lock that lacks a part gets its default, and keeps the rest', () => {
+  const phone = BUILT_IN_CHECKLISTS.phone.with(0, { id: null, label: 'Face ID' });
+  expect(parseStoredChecklists({ phone, laptop: [] })).toEqual({ phone, laptop: BUILT_IN_CHECKLISTS.laptop });
+  expect(parseStoredLock({ secret: ' 0042 ' })).toEqual({ kind: 'text', secret: ' 0042 ' });
 });

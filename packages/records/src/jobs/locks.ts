@@ -1,4 +1,4 @@
-import { deviceHasLeft, type JobSummary, type Lock, type LockEntry } from '@parchi/rules';
+import { deviceHasLeft, type JobSummary, type Lock, type LockEntry, parseStoredLock } from '@parchi/rules';
 
 import { reading } from '../database/operation';
 import { firstRow, type Session } from '../database/session';
@@ -45,5 +45,5 @@ export const getLock = reading(async (session, jobId: string): Promise<Lock | nu
     'SELECT lock FROM locks JOIN jobs ON jobs.key = job WHERE jobs.id = ?',
     [jobId],
   );
-  return row ? JSON.parse(row.lock) : null;
+  return row ? parseStoredLock(JSON.parse(row.lock)) : null;
 });

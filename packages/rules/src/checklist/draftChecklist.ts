@@ -1,10 +1,10 @@
-import { array, type InferType, mixed, object, string } from 'yup';
+import { array, type InferType, object, string } from 'yup';
 
 import { PROBLEM_IDS } from '../intake/builtInProblems';
 import { CHECK_STATES, type Job } from '../model';
 
 import { DEVICE_KINDS } from './deviceKind';
-import { BUILT_IN_CHECKLISTS, type Checklists, itemOf, keyed } from './items';
+import { BUILT_IN_CHECKLISTS, checklistsSchema, itemOf, keyed } from './items';
 
 const markSchema = object({
   /** The key of the item as it was labelled when the mark was made. */
@@ -18,14 +18,11 @@ const markSchema = object({
 });
 export type Mark = InferType<typeof markSchema>;
 
-const isChecklists = (value: unknown): value is Checklists =>
-  DEVICE_KINDS.every((kind) => Object(value)[kind]?.length === BUILT_IN_CHECKLISTS[kind].length);
-
 /** What the operator did. What the rows show is worked out from this and the problem, by `draftChecks`. */
 export const draftChecklistSchema = object({
   /** Null while the model chooses the set. */
   kind: string().oneOf(DEVICE_KINDS).nullable().default(null),
-  sets: mixed(isChecklists).default(BUILT_IN_CHECKLISTS),
+  sets: checklistsSchema,
   marks: array(markSchema).default([]),
   /** The chips that were tapped. The same words, when typed, claim nothing. */
   tapped: array(string().oneOf(PROBLEM_IDS).required()).default([]),

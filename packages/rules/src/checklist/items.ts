@@ -1,6 +1,9 @@
+import { mixed, object } from 'yup';
+
 import { getLocale, type Locale, msg, translate } from '../i18n/translate';
 
 import type { DeviceKind } from './deviceKind';
+import { withDefaults } from '../stored';
 
 const WORDING = {
   power: msg('Power'),
@@ -48,6 +51,16 @@ export const BUILT_IN_CHECKLISTS: Checklists = {
   phone: BUILT_IN_IDS.phone.map(builtIn),
   laptop: BUILT_IN_IDS.laptop.map(builtIn),
 };
+
+const setSchema = (kind: DeviceKind) =>
+  mixed((items): items is CheckItem[] => Array.isArray(items) && items.length === BUILT_IN_IDS[kind].length).default(
+    BUILT_IN_CHECKLISTS[kind],
+  );
+
+export const checklistsSchema = object({ phone: setSchema('phone'), laptop: setSchema('laptop') });
+
+/** A set that the shop has never saved is the built-in one. */
+export const parseStoredChecklists = (stored: unknown): Checklists => withDefaults(checklistsSchema, stored);
 
 export const checkLabel = (item: CheckItem, locale: Locale = getLocale()) =>
   item.label === null ? translate(locale, WORDING[item.id]) : item.label;

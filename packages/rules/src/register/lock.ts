@@ -1,14 +1,24 @@
-import { mixed } from 'yup';
+import { mixed, object, string } from 'yup';
 
 import { defineForm, parserOf, picked, refusing, typedAs } from '../input/form';
 import { tooLong, wellFormed } from '../input/text';
 import type { FieldInput } from '../intake/field';
+import { withDefaults } from '../stored';
 
 /** A pattern's secret is its dots in order, numbered as on a keypad. */
 export interface Lock {
   kind: 'text' | 'pattern';
   secret: string;
 }
+
+const lockSchema = object({
+  kind: string()
+    .oneOf(['text', 'pattern'] as const)
+    .default('text'),
+  secret: string().default(''),
+});
+
+export const parseStoredLock = (stored: unknown): Lock => withDefaults(lockSchema, stored);
 
 /** Edit intake opens with "kept", so that a stored lock is not copied into a draft. */
 export type LockEntry = Lock | 'kept' | null;
