@@ -4,7 +4,7 @@ import { resolve } from 'node:path';
 import { databasePath, openDatabase } from './services/database';
 import { createLedger } from './services/ledger';
 import { rupees } from './services/upiLink';
-import { type Env, readSettings } from './settings';
+import { type Env, parseSettings } from './settings';
 import { bankReferenceSchema, txnIdSchema, valid } from './validation/requests';
 
 /** The owner's way to confirm money seen on the bank statement. Safe beside a running server. */
@@ -16,7 +16,7 @@ export async function confirmPayment(
 ): Promise<string> {
   const txnId = valid(txnIdSchema, typedTxnId);
   const bankReference = valid(bankReferenceSchema, typedReference);
-  const { dataDir } = readSettings(env);
+  const { dataDir } = parseSettings(env);
   if (!existsSync(databasePath(dataDir))) throw new Error(`No server data is in ${resolve(dataDir)}. Set DATA_DIR.`);
   const db = openDatabase(dataDir);
   try {

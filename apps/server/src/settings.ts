@@ -43,7 +43,7 @@ const schema = object({
 
 const NEEDED_TO_SELL = ['MERCHANT_UPI_ID', 'PRICE_MONTHLY', 'PRICE_YEARLY', 'PRICE_LIFETIME'] as const;
 
-function readMerchant(values: ReturnType<typeof schema.validateSync>): Merchant | null {
+function parseMerchant(values: ReturnType<typeof schema.validateSync>): Merchant | null {
   const missing = NEEDED_TO_SELL.filter((name) => !values[name]);
   if (missing.length === NEEDED_TO_SELL.length) return null;
   if (!values.MERCHANT_UPI_ID || missing.length > 0) throw new Error(`To sell Premium, also set ${missing.join(', ')}`);
@@ -62,7 +62,7 @@ function readMerchant(values: ReturnType<typeof schema.validateSync>): Merchant 
   };
 }
 
-export function readSettings(env: Env) {
+export function parseSettings(env: Env) {
   const given = Object.keys(schema.fields).map((name) => [name, env[name]?.trim() || undefined]);
   const values = schema.validateSync(Object.fromEntries(given));
   return {
@@ -74,8 +74,8 @@ export function readSettings(env: Env) {
     requestTimeoutMs: values.REQUEST_TIMEOUT_SECONDS * 1000,
     backupLimitBytes: Math.round(values.BACKUP_LIMIT_GB * 1e9),
     bankSecret: values.BANK_SECRET,
-    merchant: readMerchant(values),
+    merchant: parseMerchant(values),
   };
 }
 
-export type Settings = ReturnType<typeof readSettings>;
+export type ServerSettings = ReturnType<typeof parseSettings>;

@@ -1,6 +1,6 @@
 import Sqlite from 'better-sqlite3';
 
-import { readSettings } from '../src/settings';
+import { parseSettings } from '../src/settings';
 
 import { newCode, serve, SHOP_ENV } from './support/serve';
 
@@ -63,7 +63,7 @@ test('a newer release’s data is refused', async () => {
 });
 
 test('the defaults are loopback, no sales and no proxy', () => {
-  expect(readSettings({ PORT: '' })).toMatchObject({
+  expect(parseSettings({ PORT: '' })).toMatchObject({
     host: '127.0.0.1',
     port: 8091,
     merchant: null,
@@ -80,5 +80,5 @@ test.each([
   [{ AUTOPAY: 'true', BANK_SECRET: '' }, /AUTOPAY needs BANK_SECRET/],
   [{ BACKUP_LIMIT_GB: '1' }, /BACKUP_LIMIT_GB/],
 ])('the setting %j stops the server with its name', (change, message) => {
-  expect(() => readSettings({ ...SHOP_ENV, ...change })).toThrow(message);
+  expect(() => parseSettings({ ...SHOP_ENV, ...change })).toThrow(message);
 });

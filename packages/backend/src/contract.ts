@@ -21,7 +21,7 @@ export const orderSchema = object({
     .matches(/^upi:\/\/(pay|mandate)\?/)
     .required(),
 });
-export type Order = InferType<typeof orderSchema>;
+export type PaymentOrder = InferType<typeof orderSchema>;
 
 export const statusSchema = object({
   status: string()
@@ -45,4 +45,4 @@ export const accountSchema = object({
   backups: array(storedBackupSchema).required(),
   backupLimitBytes: whole,
 });
-export type Account = InferType<typeof accountSchema>;
+export type AccountStatus = InferType<typeof accountSchema>;

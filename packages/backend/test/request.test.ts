@@ -1,4 +1,4 @@
-import { readUpiLink } from '@parchi/backend';
+import { parseUpiLink } from '@parchi/backend';
 
 import { parseReply, withStallTimeout } from '../src/client/request';
 import { statusSchema } from '../src/contract';
@@ -27,6 +27,6 @@ test('a call that ignores its signal is still cancelled', async () => {
 });
 
 test('a link’s amount is read as a UPI app reads it', () => {
-  expect(readUpiLink('upi://mandate?fam=1.00&am=799.50&amrule=EXACT')).toEqual({ amount: 79950, autoPay: true });
-  expect(readUpiLink('upi://pay?am=99.00')).toEqual({ amount: 9900, autoPay: false });
+  expect(parseUpiLink('upi://mandate?fam=1.00&am=799.50&amrule=EXACT')).toEqual({ amount: 79950, autoPay: true });
+  expect(parseUpiLink('upi://pay?am=99.00')).toEqual({ amount: 9900, autoPay: false });
 });

@@ -17,7 +17,6 @@ export const CHECK_STATES = ['ok', 'faulty', 'unchecked'] as const;
 export const PAYMENT_METHODS = ['cash', 'upi', 'card', 'other'] as const;
 export const LANGUAGES = ['english', 'hindi', 'hinglish'] as const;
 
-export type Stage = (typeof STAGES)[number];
 export type Status = (typeof STATUSES)[number];
 export type MessageKind = (typeof MESSAGE_KINDS)[number];
 export type PhotoSlot = (typeof PHOTO_SLOTS)[number];

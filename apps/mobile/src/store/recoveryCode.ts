@@ -1,4 +1,4 @@
-import type { Account } from '@parchi/backend';
+import type { AccountStatus } from '@parchi/backend';
 import * as records from '@parchi/records';
 import { Refusal, t } from '@parchi/rules';
 
@@ -8,7 +8,7 @@ import { backupStore } from './server';
 import { runServerTask } from './serverTasks';
 import type { Thunk } from './store';
 
-export type FoundCode = Account & { code: string };
+export type FoundCode = AccountStatus & { code: string };
 
 /** Changes nothing, on this phone or on the server. */
 export const lookUpCode = (code: string): Thunk<Promise<FoundCode | undefined>> =>

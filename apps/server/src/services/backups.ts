@@ -1,6 +1,6 @@
 import { open } from 'node:fs/promises';
 
-import { type Account, NO_BACKUP, type StoredBackup } from '@parchi/backend';
+import { type AccountStatus, NO_BACKUP, type StoredBackup } from '@parchi/backend';
 
 import { ApiError } from '../apiError';
 import type { RecordsPiece } from '../validation/uploads';
@@ -58,7 +58,7 @@ export function createBackups(db: Database, ledger: Ledger, folder: RecordsFolde
   });
 
   return {
-    describe: (account: string): Account => ({
+    describe: (account: string): AccountStatus => ({
       ...ledger.standing(account),
       backups: select.all(account).map(listing),
       backupLimitBytes: limitBytes,

@@ -1,5 +1,5 @@
 import { createLog } from '../log';
-import type { Settings } from '../settings';
+import type { ServerSettings } from '../settings';
 
 import { createBackups } from './backups';
 import { openDatabase } from './database';
@@ -9,7 +9,7 @@ import { createPhotos } from './photos';
 import { createRecordsFolder } from './recordsFolder';
 import { createSales } from './sales';
 
-export function createServices(settings: Settings) {
+export function createServices(settings: ServerSettings) {
   const db = openDatabase(settings.dataDir);
   const ledger = createLedger(db);
   const records = createRecordsFolder(settings.dataDir, () => db.open);

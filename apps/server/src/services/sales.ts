@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
-import { type Offer, type Order, PAID_PLANS, type PaidPlan } from '@parchi/backend';
+import { type Offer, type PaymentOrder, PAID_PLANS, type PaidPlan } from '@parchi/backend';
 
 import { ApiError } from '../apiError';
 import type { Merchant } from '../settings';
@@ -28,7 +28,7 @@ export function createSales(db: Database, merchant: Merchant | null) {
 
   return {
     offers: () => PAID_PLANS.map(offerFor),
-    start(account: string, plan: PaidPlan, caller: string): Order {
+    start(account: string, plan: PaidPlan, caller: string): PaymentOrder {
       const offer = offerFor(plan);
       checkLimits(account, caller);
       const txnId = `PCH${randomBytes(12).toString('hex').toUpperCase()}`;

@@ -2,7 +2,7 @@ import { object } from 'yup';
 
 import { BACKUP_HEADERS, heldPhotosSchema, NO_BACKUP, receivedSchema, storedBackupSchema } from '../backupContract';
 import type { StoredBackup } from '../backupContract';
-import { type Account, accountSchema } from '../contract';
+import { type AccountStatus, accountSchema } from '../contract';
 import { BackendError } from '../errors';
 import { type Bytes, joinBytes, splitByLength, totalLength } from '../format/bytes';
 
@@ -26,7 +26,7 @@ export interface SealedPhoto {
 
 /** Every call carries a bounded piece, so nothing needs a scratch file and a cut costs one piece. */
 export interface BackupStore {
-  account(code: string, signal?: AbortSignal): Promise<Account>;
+  account(code: string, signal?: AbortSignal): Promise<AccountStatus>;
   /** How much one call should carry on the present link. */
   pieceBytes(): number;
   /** Sends the piece that starts at `offset`. Gives where the next must start, or the backup once it is whole. */
@@ -96,8 +96,8 @@ export function createBackupStore(server: ServerAddress): BackupStore {
       return piece;
     },
     async listPhotos(code, signal) {
-      const patient = { stallTimeoutMs: LONGEST_LIST_MS, ...server };
-      return new Map((await request(patient, `/backup/${code}/photos`, heldPhotosSchema, { signal })).photos);
+      const withLongWait = { stallTimeoutMs: LONGEST_LIST_MS, ...server };
+      return new Map((await request(withLongWait, `/backup/${code}/photos`, heldPhotosSchema, { signal })).photos);
     },
     async putPhotos(code, photos, signal) {
       const headers = {

@@ -1,7 +1,7 @@
 import { parsePaymentAmount } from '@parchi/rules';
 
 import {
-  type Order,
+  type PaymentOrder,
   orderSchema,
   type PaidPlan,
   type PriceList,
@@ -36,7 +36,7 @@ export interface Payer {
   listUpiApps(): Promise<UpiApp[]>;
   openUpiApp(app: UpiApp, link: string): Promise<void>;
   recoveryCode(): Promise<string>;
-  remember(order: Order, plan: PaidPlan): Promise<void>;
+  remember(order: PaymentOrder, plan: PaidPlan): Promise<void>;
 }
 
 /** `signal` cancels whichever call is under way. */
@@ -57,7 +57,7 @@ export const createPaymentGateway = (server: ServerAddress, payer: Payer, signal
 });
 
 /** What a link asks for, as a UPI app will read it. */
-export const readUpiLink = (link: string) => ({
+export const parseUpiLink = (link: string) => ({
   amount: parsePaymentAmount(/[?&]am=([\d.]+)/.exec(link)?.[1] ?? '').value,
   autoPay: link.startsWith('upi://mandate'),
 });

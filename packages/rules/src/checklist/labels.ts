@@ -23,10 +23,10 @@ export function itemsLabelled(labels: string[], kind: DeviceKind, locale: Locale
 }
 
 /** Two items are equal if either language would show them alike. */
-export function readAlike(one: CheckItem, other: CheckItem) {
+export function lookAlike(one: CheckItem, other: CheckItem) {
   const keyIn = (item: CheckItem, locale: Locale) => compactKey(checkLabel(item, locale));
   return keyIn(one, 'en') === keyIn(other, 'en') || keyIn(one, 'hi') === keyIn(other, 'hi');
 }
 
 export const hasEqualLabels = (items: CheckItem[]) =>
-  items.some((item, position) => items.findIndex((other) => readAlike(item, other)) < position);
+  items.some((item, position) => items.findIndex((other) => lookAlike(item, other)) < position);

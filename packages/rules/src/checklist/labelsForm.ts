@@ -3,7 +3,7 @@ import { requiredText } from '../input/text';
 
 import { DEVICE_KINDS, type DeviceKind } from './deviceKind';
 import { BUILT_IN_IDS, checkLabel, type Checklists } from './items';
-import { itemsLabelled, readAlike } from './labels';
+import { itemsLabelled, lookAlike } from './labels';
 
 type Typed = Record<string, string>;
 
@@ -34,7 +34,7 @@ export function parseChecklists(typed: Typed, before: Checklists) {
 
     for (const [position, item] of items.entries()) {
       const outranks = (at: number) => (kept[at] === kept[position] ? at < position : kept[at]);
-      const twin = items.findIndex((other, at) => outranks(at) && readAlike(item, other));
+      const twin = items.findIndex((other, at) => outranks(at) && lookAlike(item, other));
       const repeated = twin >= 0 && t('Item {number} already has this label.', { number: twin + 1 });
       const error = labels[position]?.error ?? repeated;
       if (error) errors[fieldName(kind, position)] = error;

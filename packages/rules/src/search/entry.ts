@@ -56,7 +56,7 @@ const asPhone = (phone: string): Parts => ({ text: nationalNumber(phone), common
 const asImei = (imei: string): Parts => ({ imeis: spaced([/^\d+$/.test(imei) ? imei : foldText(imei)]) });
 
 /** The searched fields that are more than plain text. */
-const READ_AS: Partial<Record<keyof JobFields, (value: string) => Parts>> = {
+const PARTS_BY_COLUMN: Partial<Record<keyof JobFields, (value: string) => Parts>> = {
   customerName: nameEntry,
   phone: asPhone,
   messagePhone: asPhone,
@@ -72,7 +72,7 @@ export function searchEntry(job: JobFields & { jobNumber: string }): SearchEntry
   const entry = { text: number.slice(number.lastIndexOf('-') + 1), sounds: '', imeis: '', common: number };
   for (const column of SEARCHED_COLUMNS) {
     if (!job[column]) continue;
-    const { text, common, sounds = '', imeis = '' } = (READ_AS[column] ?? asText)(String(job[column]));
+    const { text, common, sounds = '', imeis = '' } = (PARTS_BY_COLUMN[column] ?? asText)(String(job[column]));
     if (text) entry.text += `\n${text}`;
     if (common) entry.common += `\n${common}`;
     entry.sounds += sounds;

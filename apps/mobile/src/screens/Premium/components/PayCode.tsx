@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
-import { readUpiLink } from '@parchi/backend';
+import { parseUpiLink } from '@parchi/backend';
 import type { Purchase } from '@parchi/records';
 import { formatMoney, t } from '@parchi/rules';
 import { Button, HStack, Notice, Text } from '@parchi/widgets';
@@ -14,7 +14,7 @@ export function PayCode({ purchase: { link, txnId, plan }, sandbox }: { purchase
   const answer = useAction(t('The sandbox bank did not answer'), (event: 'paid' | 'failed') =>
     answerAsSandboxBank(txnId, event),
   );
-  const { amount, autoPay } = readUpiLink(link);
+  const { amount, autoPay } = parseUpiLink(link);
   return (
     <>
       <View style={styles.code}>
