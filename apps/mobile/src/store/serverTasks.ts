@@ -4,7 +4,7 @@ import { isOutage } from '@parchi/backend';
 
 import { onChanceToRetry } from '../device/connection';
 
-import { backOff, type Cost } from './backOff';
+import { backOff } from './backOff';
 import { failureOf } from './failure';
 import type { Thunk } from './store';
 
@@ -62,14 +62,15 @@ export const runServerTask =
     const { signal } = cancel;
     // Listening from the start catches a reconnection that comes while an attempt is still failing.
     let wake: (by: 'chance' | 'timer') => void = () => {};
-    let cost: Cost;
+    let tries = 0;
     const retry = () => wake('chance');
     const stopListening = onChanceToRetry(retry);
     running.set(name, { cancel, retry });
 
     function onProgress(step: Step, fraction: number) {
       if (signal.aborted) throw new Error('Cancelled');
-      if (step !== 'connecting') cost = 'dear';
+      // A transfer that has moved goes on from there, so its waits start afresh.
+      if (step === 'uploading' || step === 'downloading') tries = 0;
       const now = getState().serverTasks[name];
       const percent = Math.min(100, Math.floor(fraction * 100));
       if (now?.phase !== 'working' || now.step !== step || now.percent !== percent) {
@@ -78,16 +79,15 @@ export const runServerTask =
     }
 
     async function retrying<Answer>(call: () => Promise<Answer>) {
-      for (let tries = 0; ; tries++) {
+      for (;;) {
         const woken = new Promise<'chance' | 'timer'>((resolve) => (wake = resolve));
-        cost = 'cheap';
         try {
           return await call();
         } catch (error) {
           if (signal.aborted || !isOutage(error)) throw error;
           show({ phase: 'offline', message: error.message });
         }
-        const timer = setTimeout(wake, backOff(tries, cost), 'timer');
+        const timer = setTimeout(wake, backOff(tries++), 'timer');
         const wokenBy = await woken;
         clearTimeout(timer);
         // The timer's tries leave the notice in place, so that it does not flicker under the operator's thumb.

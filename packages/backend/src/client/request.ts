@@ -6,7 +6,7 @@ export interface ServerAddress {
   url: string | null;
   /** For development builds, which reach a laptop over Wi-Fi. */
   allowPlainHttp?: boolean;
-  /** How long a call may go without an answer, or a transfer without progress. */
+  /** How long a call may go without an answer. */
   stallTimeoutMs?: number;
 }
 
@@ -25,10 +25,10 @@ export function urlOf({ url, allowPlainHttp }: ServerAddress, path: string) {
   return url.replace(/\/+$/, '') + path;
 }
 
-/** Runs a network call, and gives up once it has been silent for too long. `alive` restarts the wait. */
+/** Runs a network call, and gives up once it has taken too long. */
 export async function withStallTimeout<T>(
   stallTimeoutMs: number,
-  call: (signal: AbortSignal, alive: () => void) => Promise<T>,
+  call: (signal: AbortSignal) => Promise<T>,
   cancel?: AbortSignal,
 ) {
   const controller = new AbortController();
@@ -37,16 +37,11 @@ export async function withStallTimeout<T>(
   const aborted = new Promise<never>((_, reject) =>
     controller.signal.addEventListener('abort', () => reject(new BackendError('unreachable'))),
   );
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const alive = () => {
-    clearTimeout(timer);
-    timer = setTimeout(abort, stallTimeoutMs);
-  };
-  alive();
+  const timer = setTimeout(abort, stallTimeoutMs);
   cancel?.addEventListener('abort', abort);
   if (cancel?.aborted) abort();
   try {
-    return await Promise.race([aborted, call(controller.signal, alive)]);
+    return await Promise.race([aborted, call(controller.signal)]);
   } catch (error) {
     throw error instanceof BackendError ? error : causedBy(error, 'unreachable');
   } finally {
