@@ -7,6 +7,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
 import { Text } from './Text';
 import { colors, readableColumn, space, TOUCH_TARGET } from './theme';
 import { RoomContext, useFieldRoom } from './useFieldRoom';
+import { ScrollerContext } from './usePageScroller';
 
 export interface PageProps {
   title: string;
@@ -67,7 +68,9 @@ export function Page({ title, subject, leading, actions, pinned, footer, list, c
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.column, styles.content]}
         >
-          <RoomContext value={askForRoom}>{children}</RoomContext>
+          <ScrollerContext value={scroller}>
+            <RoomContext value={askForRoom}>{children}</RoomContext>
+          </ScrollerContext>
         </KeyboardAwareScrollView>
       )}
       {footer && (

@@ -21,3 +21,4 @@ export * from './theme';
 export { CheckboxRow } from './CheckboxRow';
 export { Touchable } from './Touchable';
 export { Text } from './Text';
+export { usePageScroller } from './usePageScroller';

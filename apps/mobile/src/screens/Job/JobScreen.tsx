@@ -29,7 +29,11 @@ const JobDetail = memo(function JobDetail({ job }: { job: Job }) {
   const openPayment = usePaymentSheet();
   const offered = offeredMessage(job, useNow());
   const offer = offered && (
-    <Notice tone="good" icon="whatsapp" text={t('Tell the customer: {status}', { status: STAGE_LABELS[offered] })}>
+    <Notice
+      tone="good"
+      icon={job.noWhatsApp ? 'message-text-outline' : 'whatsapp'}
+      text={t('Tell the customer: {status}', { status: STAGE_LABELS[offered] })}
+    >
       <Button look="plain" label={t('Preview message')} onPress={() => openMessage(job.id, offered)} />
     </Notice>
   );

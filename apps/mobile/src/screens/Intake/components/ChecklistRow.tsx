@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type Ref, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -17,7 +17,7 @@ import { useDraft } from '../draftContext';
 import { checksOf, useDraftRule } from '../useChecklist';
 import { useIntakeInput } from '../useIntakeInput';
 
-export function ChecklistRow({ position }: { position: number }) {
+export function ChecklistRow({ position, ref }: { position: number; ref?: Ref<View> }) {
   const noteInput = useIntakeInput(`note${position}`);
   const apply = useDraftRule();
   const check = useDraft((draft) => checksOf(draft)[position]);
@@ -34,7 +34,7 @@ export function ChecklistRow({ position }: { position: number }) {
   }
 
   return (
-    <View style={[styles.item, awaited && styles.awaited]}>
+    <View ref={ref} style={[styles.item, awaited && styles.awaited]}>
       <HStack style={styles.row}>
         {by === 'chip' ? (
           <Touchable

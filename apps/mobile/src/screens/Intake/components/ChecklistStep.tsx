@@ -1,7 +1,8 @@
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CHECKLIST_NAMES, chooseChecklist, DEVICE_KINDS, deviceKindOf, t } from '@parchi/rules';
-import { ChipChoice, colors, space } from '@parchi/widgets';
+import { CHECKLIST_NAMES, chooseChecklist, DEVICE_KINDS, deviceKindOf, leftByRestOk, t } from '@parchi/rules';
+import { ChipChoice, colors, space, usePageScroller } from '@parchi/widgets';
 
 import { useDraft } from '../draftContext';
 import { checksOf, useDraftRule } from '../useChecklist';
@@ -12,8 +13,20 @@ export function ChecklistStep() {
   const apply = useDraftRule();
   const kind = useDraft(deviceKindOf);
   const keys = useDraft((draft) => checksOf(draft).map(({ key }) => key));
+  const firstLeft = useDraft((draft) => leftByRestOk(checksOf(draft))[0]?.key);
+  const isRestMarked = useDraft((draft) => checksOf(draft).some(({ by }) => by === 'rest'));
+
+  // Rest OK brings the first item that it left into view.
+  const scroller = usePageScroller();
+  const list = useRef<View>(null);
+  const leftRow = useRef<View>(null);
+  useEffect(() => {
+    if (!isRestMarked || !list.current) return;
+    leftRow.current?.measureLayout(list.current, (_x, y) => scroller?.current?.scrollTo({ y }));
+  }, [isRestMarked, scroller]);
+
   return (
-    <View style={styles.list}>
+    <View ref={list} style={styles.list}>
       <View style={styles.sets}>
         <ChipChoice
           label={t('Kind of device')}
@@ -24,7 +37,7 @@ export function ChecklistStep() {
         />
       </View>
       {keys.map((key, position) => (
-        <ChecklistRow key={key} position={position} />
+        <ChecklistRow key={key} position={position} ref={key === firstLeft ? leftRow : undefined} />
       ))}
     </View>
   );
