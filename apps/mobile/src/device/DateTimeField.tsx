@@ -4,8 +4,9 @@ import { Platform } from 'react-native';
 import { formatDateTime, type Instant } from '@parchi/rules';
 import { Button, HStack, Text } from '@parchi/widgets';
 
-import { pickerWords } from './pickerWords';
 import { useNow } from '../hooks/useNow';
+
+import { pickerWords } from './pickerWords';
 
 export interface DateTimeFieldProps {
   label: string;

@@ -17,12 +17,12 @@ import {
 import { Button, Card, Chip, ChipGroup, Field, Text } from '@parchi/widgets';
 
 import { useKeptForm } from '../../hooks/useKeptForm';
+import { useNow } from '../../hooks/useNow';
 import { useShop } from '../../hooks/useShop';
 import type { ScreenProps } from '../../navigation/routes';
 import { recordsApi } from '../../store/recordsApi';
 
 import { SettingsForm } from './SettingsForm';
-import { useNow } from '../../hooks/useNow';
 
 const parseForm = defineForm({ template: parseTemplate });
 
