@@ -95,3 +95,13 @@ test('text stays clear of the clear button, and a long word wraps', async ({ ope
     expect(x + width).toBeLessThanOrEqual(360);
   }
 });
+
+test('a scanner that types each IMEI and Return fills both, and leaves the focus on Problem', async ({ openShop }) => {
+  const shop = await openShop();
+  await shop.startJob({ problem: '' });
+  await shop.field('IMEI').focus();
+  await shop.page.keyboard.type(`${IMEI}\n${IMEI_2}\n`);
+  await expect(shop.field('Second IMEI')).toHaveValue(IMEI_2);
+  await expect(shop.field('Problem')).toHaveValue('');
+  await expect(shop.field('Problem')).toBeFocused();
+});

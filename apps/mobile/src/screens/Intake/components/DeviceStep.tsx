@@ -7,30 +7,22 @@ import { LockOffer } from '../extras/LockOffer';
 
 import { Amounts } from './Amounts';
 import { BrandChoice } from './BrandChoice';
-import { DraftField } from './DraftField';
 import { EarlierJobs } from './EarlierJobs';
 import { ImeiFields } from './ImeiFields';
 import { KnownDevices } from './KnownDevices';
 import { ModelField } from './ModelField';
 import { ProblemChips } from './ProblemChips';
+import { ProblemField } from './ProblemField';
 
 /** As many as stay in view above the estimate, so that a second problem can be tapped from there. */
 const SHORT_CHIP_ROWS = 3;
 
 /** In a short window a chosen device folds into the app bar, until the operator goes back to choosing it. */
 export function DeviceStep({ choosing }: { choosing: boolean }) {
-  const { kind, focus, current, next } = useIntake();
+  const { kind, focus } = useIntake();
   const isNew = kind === 'fresh';
   const isShort = useShortWindow();
   const hasModel = useDraft((draft) => draftFields(draft).model !== '');
-
-  function leaveProblem() {
-    // A scanner ends each code with Return, which must not skip the problem.
-    if (current().problem === '') focus('problem');
-    else if (isNew) focus('estimatedCost');
-    else next();
-  }
-
   return (
     <>
       {(!isShort || choosing || !hasModel) && (
@@ -42,7 +34,7 @@ export function DeviceStep({ choosing }: { choosing: boolean }) {
       )}
       <ImeiFields />
       <EarlierJobs />
-      <DraftField name="problem" onSubmitEditing={leaveProblem} multiline clearable autoCorrect />
+      <ProblemField />
       <LockOffer />
       <ProblemChips
         rows={isShort ? SHORT_CHIP_ROWS : undefined}
