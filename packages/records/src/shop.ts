@@ -1,4 +1,5 @@
 import {
+  getLocale,
   type MessageKind,
   parseStoredChecklists,
   parseStoredTemplates,
@@ -67,7 +68,7 @@ export const setUpShop = writing(async (session, details: ShopDetails) => {
       ...settingsIn(details),
       nextJobSeq: 1,
       checklists: '{}',
-      language: 'english',
+      language: getLocale() === 'hi' ? 'hindi' : 'english',
       templates: '{}',
     },
   ]);

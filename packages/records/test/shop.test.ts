@@ -1,4 +1,4 @@
-import { BUILT_IN_CHECKLISTS } from '@parchi/rules';
+import { BUILT_IN_CHECKLISTS, setLocale } from '@parchi/rules';
 
 import { getShop, setTemplate, setUpShop, updateShop } from '../src';
 
@@ -33,4 +33,10 @@ test('templates are edited and reset one at a time', async () => {
   await setTemplate(database, { kind: 'received', template: 'Got it' });
   await setTemplate(database, { kind: 'received', template: null });
   expect((await getShop(database)).templates).toStrictEqual({ ready: '{device} तैयार है' });
+});
+
+test('a shop that is set up in Hindi writes to its customers in Hindi, which its operator can read', async () => {
+  setLocale('hi');
+  const { database } = await openTestShop().finally(() => setLocale('en'));
+  expect((await getShop(database)).language).toBe('hindi');
 });
