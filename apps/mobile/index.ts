@@ -2,6 +2,8 @@ import { registerRootComponent } from 'expo';
 
 import { App } from './src/App';
 import { keepOnDevice } from './src/device/keepOnDevice';
+import { connectEarly } from './src/store/connection';
 
+connectEarly();
 keepOnDevice();
 registerRootComponent(App);

@@ -2,15 +2,8 @@ import { type Job, type Shop, t } from '@parchi/rules';
 
 import { jobCardPage } from './jobCardPage';
 
-async function fontUrl(uri: string) {
-  const font = await (await fetch(uri)).blob();
-  return new Promise<string>((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve(reader.result as string);
-    reader.onerror = () => reject(reader.error);
-    reader.readAsDataURL(font);
-  });
-}
+/** The page has these fonts already, and its service worker keeps them. */
+const fontUrl = async (uri: string) => new URL(uri, location.href).href;
 
 // Kept until the next card, since not every browser waits in `print` for its dialog to close.
 let lastFrame: HTMLIFrameElement | undefined;

@@ -3,19 +3,19 @@ import { Asset } from 'expo-asset';
 import { type Job, jobCardHtml, type Shop } from '@parchi/rules';
 import { textFontFiles } from '@parchi/widgets';
 
-type DataUrlOf = (uri: string) => Promise<string>;
+type UrlOf = (uri: string) => Promise<string>;
 
-async function inline(font: number, dataUrlOf: DataUrlOf) {
+async function locate(font: number, urlOf: UrlOf) {
   // The module's own Asset trusts a cached path that Android may have cleared since. A copy of it looks again.
   const { localUri, uri } = await new Asset(Asset.fromModule(font)).downloadAsync();
-  return dataUrlOf(localUri ?? uri);
+  return urlOf(localUri ?? uri);
 }
 
-/** The card with the app's own fonts inside it. Each platform has its own way to turn a file into a data: URL. */
-export async function jobCardPage(job: Job, shop: Shop, dataUrlOf: DataUrlOf) {
+/** The card in the app's own fonts. Each platform has its own kind of URL by which a printed page can reach a file. */
+export async function jobCardPage(job: Job, shop: Shop, urlOf: UrlOf) {
   const [regular, semiBold] = await Promise.all([
-    inline(textFontFiles.regular, dataUrlOf),
-    inline(textFontFiles.bold, dataUrlOf),
+    locate(textFontFiles.regular, urlOf),
+    locate(textFontFiles.bold, urlOf),
   ]);
   return jobCardHtml(job, shop, { regular, semiBold });
 }

@@ -8,6 +8,14 @@ import { recordsApi } from './recordsApi';
 import type { Thunk } from './store';
 import { reloadMessageEdits } from './draftStorage';
 
+/** What the shop knows of a number, or undefined if it could not be read. */
+export const readKnown =
+  (phone: string): Thunk<Promise<DraftChanges['known']>> =>
+  async (dispatch) => {
+    const { data } = await dispatch(recordsApi.endpoints.customerHistory.initiate(phone, { subscribe: false }));
+    return data ? knownFrom(data.people) : undefined;
+  };
+
 /** Brings in what the shop knows of the draft's number, unless that number changes meanwhile. */
 export const lookUpNumber =
   (kind: DraftKind): Thunk =>
@@ -15,9 +23,8 @@ export const lookUpNumber =
     const currentNumber = () => parsePhone(getState().drafts[kind]?.phone ?? '').value;
     const phone = currentNumber();
     if (phone === undefined) return;
-    const { data } = await dispatch(recordsApi.endpoints.customerHistory.initiate(phone, { subscribe: false }));
-    if (!data || phone !== currentNumber()) return;
-    dispatch(draftActions.changed({ kind, changes: { known: knownFrom(data.people) } }));
+    const known = await dispatch(readKnown(phone));
+    if (known && phone === currentNumber()) dispatch(draftActions.changed({ kind, changes: { known } }));
   };
 
 /** Sets the phone, and perhaps the name. The prefill of the number before goes at once, and this number's follows. */

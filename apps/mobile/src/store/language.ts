@@ -25,8 +25,8 @@ export function followLanguage(listener: () => void) {
 
 /** Until a language is kept, a new install takes the phone's, and a shop that has been in use stays in English. */
 export function startLanguage({ hasShop }: { hasShop: boolean }) {
-  const phones = hasShop ? undefined : asLocale(getLocales()[0].languageCode);
-  apply(asLocale(loadLanguage()) ?? phones ?? 'en');
+  const phones = () => (hasShop ? undefined : asLocale(getLocales()[0].languageCode));
+  apply(asLocale(loadLanguage()) ?? phones() ?? 'en');
 }
 
 /** Keeps the language that the app first started in. A full disk must not stop that start. */

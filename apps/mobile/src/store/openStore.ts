@@ -1,13 +1,10 @@
 import { getDrafts, getMessageEdits, openDatabase, watchForChanges } from '@parchi/records';
 
-import { hostSettings } from '../device/hostSettings';
 import { newId } from '../device/ids';
 import { discardOldSpool } from '../device/oldSpool';
-import { seedDatabase } from '../device/seedDatabase';
-import { claimSoleInstance } from '../device/soleInstance';
-import { openSqlite } from '../device/sqlite';
 
 import { followClock } from './clock';
+import { takeConnection } from './connection';
 import { draftActions, kindOfDraft } from './drafts';
 import { markDraftsStored } from './draftStorage';
 import { logError } from './errorLog';
@@ -19,14 +16,10 @@ import { recoverPhoto, tidyFiles } from './photos';
 import { recordsApi } from './recordsApi';
 import { type AppStore, createStore } from './store';
 
-const databaseName = hostSettings.demo ? `demo${hostSettings.seedUrl?.replace(/\W/g, '-')}.db` : 'parchi.db';
-
 /** Opens the database, and gives a store that holds the shop and any unfinished intake. */
 export async function openStore(onUpgradeProgress?: (fraction: number) => void) {
   startLanguage({ hasShop: false });
-  await claimSoleInstance();
-  await seedDatabase(databaseName);
-  const database = await openDatabase(await openSqlite(databaseName), {
+  const database = await openDatabase(await takeConnection(), {
     now: () => Date.now(),
     newId,
     onUpgradeProgress(fraction) {

@@ -5,7 +5,7 @@ import type { Markup } from './markup';
 /** A5, in points. */
 export const CARD_PAGE = { width: 420, height: 595, margin: 22 };
 
-/** As data: URLs, since a phone's print view can load no file. */
+/** URLs, which on a phone are data: ones, since its print view can load no file. */
 export interface CardFonts {
   regular: string;
   semiBold: string;

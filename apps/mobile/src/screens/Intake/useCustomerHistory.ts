@@ -1,3 +1,4 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { skipToken } from '@reduxjs/toolkit/query';
 
 import { parsePhone, personNamed } from '@parchi/rules';
@@ -6,8 +7,11 @@ import { recordsApi } from '../../store/recordsApi';
 
 import { useDraft, useDraftText } from './draftContext';
 
+/** Parsed once, though many selectors ask at every change of the store. */
+const numberOf = lruMemoize((typed: string) => parsePhone(typed).value);
+
 export function useCustomerHistory() {
-  const phone = useDraft((draft) => parsePhone(draft.phone).value);
+  const phone = useDraft((draft) => numberOf(draft.phone));
   return recordsApi.useCustomerHistoryQuery(phone ?? skipToken).currentData;
 }
 

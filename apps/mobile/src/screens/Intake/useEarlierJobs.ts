@@ -1,3 +1,4 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { skipToken } from '@reduxjs/toolkit/query';
 
 import { draftFields, jobsOnDevice, parseImei } from '@parchi/rules';
@@ -10,7 +11,11 @@ import { usePerson } from './useCustomerHistory';
 /** Dell’s service tags have seven characters. */
 const SHORTEST_SERIAL = 7;
 
-const lookedUp = (typed: string) => (typed.length < SHORTEST_SERIAL ? null : (parseImei(typed).value ?? null));
+/** Selectors ask at every change of the store, so both IMEIs are remembered. */
+const lookedUp = lruMemoize(
+  (typed: string) => (typed.length < SHORTEST_SERIAL ? null : (parseImei(typed).value ?? null)),
+  { maxSize: 2 },
+);
 
 /** This person's other jobs on the chosen model, the latest first. */
 export function useJobsOnModel() {

@@ -5,7 +5,7 @@ import type { PersonMatch } from '@parchi/records';
 import { chooseCustomer, parsePhone, phoneFragment, phoneOf, t, TEXT_LIMITS } from '@parchi/rules';
 import { ListRow, Text } from '@parchi/widgets';
 
-import { enterCustomer } from '../../../store/intake';
+import { readKnown } from '../../../store/intake';
 import { recordsApi } from '../../../store/recordsApi';
 import { useAppDispatch } from '../../../store/store';
 import { useDraft, useDraftText, useIntake } from '../draftContext';
@@ -19,7 +19,10 @@ function Matches({ label, matches, more }: { label: string; matches: PersonMatch
   if (matches.length === 0) return null;
 
   async function choose(match: PersonMatch) {
-    await dispatch(enterCustomer(kind, chooseCustomer(match)));
+    // Read first, so that the step which is left is not drawn again.
+    const known = await dispatch(readKnown(match.phone));
+    change(chooseCustomer(match));
+    if (known) change({ known });
     if (kind === 'fresh') change({ step: 'device' });
   }
 

@@ -1,4 +1,5 @@
 import { draftFields } from '@parchi/rules';
+import { BelowFold } from '@parchi/widgets';
 
 import { useShortWindow } from '../../../hooks/useShortWindow';
 import { useDraft, useIntake } from '../draftContext';
@@ -40,8 +41,10 @@ export function DeviceStep({ choosing }: { choosing: boolean }) {
         rows={isShort ? SHORT_CHIP_ROWS : undefined}
         onChosen={isNew ? () => focus('estimatedCost') : undefined}
       />
-      {isNew && <Amounts />}
-      <Extras />
+      <BelowFold>
+        {isNew && <Amounts />}
+        <Extras />
+      </BelowFold>
     </>
   );
 }

@@ -1,0 +1,25 @@
+import { hostSettings } from '../device/hostSettings';
+import { seedDatabase } from '../device/seedDatabase';
+import { claimSoleInstance } from '../device/soleInstance';
+import { openSqlite } from '../device/sqlite';
+
+const databaseName = hostSettings.demo ? `demo${hostSettings.seedUrl?.replace(/\W/g, '-')}.db` : 'parchi.db';
+
+async function connect() {
+  await claimSoleInstance();
+  await seedDatabase(databaseName);
+  return openSqlite(databaseName);
+}
+
+let early: ReturnType<typeof connect> | undefined;
+
+/** Lets SQLite start on its own thread while the app loads. Whoever takes the connection meets any failure. */
+export function connectEarly() {
+  (early = connect()).catch(() => undefined);
+}
+
+export function takeConnection() {
+  const connection = early ?? connect();
+  early = undefined;
+  return connection;
+}
