@@ -29,10 +29,20 @@ export function createPhotos(db: Database, ledger: Ledger, folder: PhotoFolder, 
        (SELECT value FROM backups, json_each(photo_names) WHERE account = @account)`,
   );
 
-  /** A stored photo never changes. Gives those that were already there. */
-  const record = db.transaction((account: string, photos: ArrivedPhoto[]) =>
+  const insertNew = db.transaction((account: string, photos: ArrivedPhoto[]) =>
     photos.filter((photo) => insert.run({ ...photo, account }).changes === 0),
   );
+
+  /** A stored photo never changes. Gives those that were already there. */
+  function record(account: string, photos: ArrivedPhoto[]) {
+    // These rows need outlast a power cut only once a backup names them, and that commit flushes them too.
+    db.pragma('synchronous = NORMAL');
+    try {
+      return insertNew.immediate(account, photos);
+    } finally {
+      db.pragma('synchronous = FULL');
+    }
+  }
 
   /** A photo whose file is gone or cut is forgotten, so that a phone which still has it sends it again. */
   async function read(account: string, photo?: ArrivedPhoto) {
@@ -50,7 +60,7 @@ export function createPhotos(db: Database, ledger: Ledger, folder: PhotoFolder, 
       if ((selectTotal.get(account) ?? 0) + sizeOf(declared) > PHOTOS_SHARE * limitBytes) {
         throw new ApiError('too_large', 'This shop has no room for more photos.');
       }
-      await folder.receive(account, declared, body, (photos) => record.immediate(account, photos));
+      await folder.receive(account, declared, body, (photos) => record(account, photos));
     },
     /** Each photo after its length, which is 0 for one that is not here. */
     async gather(account: string, names: string[]) {

@@ -1,5 +1,6 @@
 const SMALLEST_PIECE = 64_000;
-const LARGEST_PIECE = 2_000_000;
+/** Larger pieces are a little quicker on a fast link, and hold far more memory. */
+const LARGEST_PIECE = 1_000_000;
 const PIECE_SECONDS = 2;
 /** Until it is measured, the link is taken for a mobile plan that has run out of fast data. */
 const SLOW_BYTES_A_SECOND = 8_000;

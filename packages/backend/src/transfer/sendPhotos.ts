@@ -1,6 +1,7 @@
 import { LARGEST_PHOTO_BYTES, MOST_PHOTOS_A_CALL } from '../backupContract';
+import type { SealedPhoto } from '../client/backupStore';
 import { BackendError } from '../errors';
-import type { Bytes } from '../format/bytes';
+import { type Bytes, totalLength } from '../format/bytes';
 import { SEAL_BYTES } from '../format/cipher';
 import { type PhotoCopy, sealPhoto } from '../format/photoCopy';
 
@@ -30,20 +31,29 @@ async function sendLacking<Photo extends PhotoCopy>(
   let { roomBytes } = outgoing;
   let [done, missing, refused] = [0, 0, false];
 
-  async function send(batch: [Photo, Bytes][]) {
-    const seal = async ([photo, file]: [Photo, Bytes]) => ({ ...photo, parts: await sealPhoto(crypto, photo, file) });
+  /** Begun as soon as a file is read, so that only its sealed form waits in memory. */
+  function seal(photo: Photo, file: Bytes) {
+    const sealed = sealPhoto(crypto, photo, file).then((parts) => ({ name: photo.name, parts }));
+    // A failure is thrown when its batch is sent.
+    sealed.catch(() => {});
+    return sealed;
+  }
+
+  async function send(batch: Promise<SealedPhoto>[]) {
     try {
-      await store.putPhotos(code, await Promise.all(batch.map(seal)), signal);
-      for (const [{ name }, file] of batch) held.set(name, file.length + SEAL_BYTES);
+      const sealed = await Promise.all(batch);
+      await store.putPhotos(code, sealed, signal);
+      for (const { name, parts } of sealed) held.set(name, totalLength(parts));
+      done += sealed.length;
     } catch (error) {
       if (!isNoRoom(error)) throw error;
       refused = true;
     }
-    onProgress('uploading', (done += batch.length) / photos.length);
+    onProgress('uploading', done / photos.length);
   }
 
   await inLanes(async (start) => {
-    let batch: [Photo, Bytes][] = [];
+    let batch: Promise<SealedPhoto>[] = [];
     let batchBytes = 0;
     async function flush() {
       const full = batch;
@@ -61,7 +71,7 @@ async function sendLacking<Photo extends PhotoCopy>(
       roomBytes -= sizeBytes;
       fitting.push(photo);
       if (!file) done += 1;
-      else [batch, batchBytes] = [[...batch, [photo, file]], batchBytes + sizeBytes];
+      else [batch, batchBytes] = [[...batch, seal(photo, file)], batchBytes + sizeBytes];
       if (batchBytes >= store.pieceBytes() || batch.length === MOST_PHOTOS_A_CALL) await flush();
     }
     await flush();
