@@ -14,7 +14,7 @@ const forbid = (files, group, message) => ({
   },
 });
 const source = ['{apps,packages}/*/src/**/*.{ts,tsx}'];
-const interfaceParts = ['apps/mobile/src/{screens,navigation,components,hooks}/**'];
+const interfaceParts = ['apps/mobile/src/{screens,navigation,components,hooks,sheets}/**'];
 const platform = ['react', 'react-*', 'expo', 'expo-*', 'node:*'];
 
 export default tseslint.config(
@@ -90,12 +90,35 @@ export default tseslint.config(
   },
   forbid(['packages/rules/src/**'], ['@parchi/*', ...platform], 'Rules are pure: no React, no I/O, nothing of ours.'),
   forbid(['packages/records/src/**'], ['@parchi/widgets', '@parchi/backend', ...platform], 'Records use only rules.'),
+  forbid(
+    ['packages/records/src/backup/**'],
+    ['@parchi/widgets', ...platform],
+    'A backup also uses the backend, and no more.',
+  ),
   forbid(['packages/widgets/src/**'], ['@parchi/records', '@parchi/backend'], 'Widgets know nothing of storage.'),
   forbid(
     interfaceParts,
     ['@parchi/records', 'expo-sqlite'],
     'Data runs screen → store → records: go through the store.',
   ),
+  {
+    files: ['apps/mobile/src/{screens,components,hooks,sheets,store,device}/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          // Only the screens' folders have a capital.
+          patterns: [
+            {
+              regex: '^\\.\\./(.*/)?[A-Z]\\w*/',
+              caseSensitive: true,
+              message: 'What a screen shares belongs outside its folder.',
+            },
+          ],
+        },
+      ],
+    },
+  },
   {
     files: interfaceParts,
     rules: {
