@@ -1,12 +1,13 @@
 import type { CustomerListing } from '@parchi/records';
 import { parseCustomer, parsePhone, phoneOf, t } from '@parchi/rules';
-import { Button, Field, Sheet, useAsk } from '@parchi/widgets';
+import { Field, useAsk } from '@parchi/widgets';
 
 import { useAction } from '../../hooks/useAction';
 import { useForm } from '../../hooks/useForm';
 import { recordsApi } from '../../store/recordsApi';
 
 import { detailOf } from './customerDetail';
+import { FormSheet } from '../../components/FormSheet';
 
 interface Props {
   customer: CustomerListing;
@@ -41,11 +42,11 @@ export function EditCustomerSheet({ customer, close }: Props) {
   });
 
   return (
-    <Sheet
+    <FormSheet
       title={t('Edit customer')}
-      holdsInput={form.changed}
-      onClose={() => close()}
-      footer={<Button label={t('Save customer')} look="filled" onPress={submit} />}
+      form={form}
+      submit={{ label: t('Save customer'), onPress: submit }}
+      close={close}
     >
       <Field
         label={t('Name')}
@@ -63,6 +64,6 @@ export function EditCustomerSheet({ customer, close }: Props) {
         returnKeyType="done"
         onSubmitEditing={submit}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

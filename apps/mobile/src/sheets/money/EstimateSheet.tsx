@@ -1,9 +1,10 @@
 import { amountAsTyped, estimateForm, findingOf, formatBalance, isOpen, type Job, t } from '@parchi/rules';
-import { Button, Field, LabelledValue, Sheet, usePresent } from '@parchi/widgets';
+import { Field, LabelledValue, usePresent } from '@parchi/widgets';
 
 import { useAction } from '../../hooks/useAction';
 import { useForm } from '../../hooks/useForm';
 import { recordsApi } from '../../store/recordsApi';
+import { FormSheet } from '../../components/FormSheet';
 
 export const estimateWords = ({ status }: Job) =>
   status === 'cancelled'
@@ -24,12 +25,7 @@ function EstimateSheet({ job, close }: { job: Job; close: (saved?: true) => void
   const done = { returnKeyType: 'done', onSubmitEditing: save } as const;
 
   return (
-    <Sheet
-      title={title}
-      holdsInput={form.changed}
-      onClose={() => close()}
-      footer={<Button label={button} look="filled" onPress={save} />}
-    >
+    <FormSheet title={title} form={form} submit={{ label: button, onPress: save }} close={close}>
       <Field {...form.field('estimatedCost')} {...done} label={label} inputMode="decimal" autoFocus selectTextOnFocus />
       {isOpen(job.status) && (
         <Field
@@ -40,7 +36,7 @@ function EstimateSheet({ job, close }: { job: Job; close: (saved?: true) => void
         />
       )}
       {form.values && <LabelledValue label={t('Balance')} value={formatBalance({ ...job, ...form.values })} />}
-    </Sheet>
+    </FormSheet>
   );
 }
 

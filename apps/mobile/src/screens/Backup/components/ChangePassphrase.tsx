@@ -1,10 +1,11 @@
 import { parseNewPassphrase } from '@parchi/backend';
 import { t } from '@parchi/rules';
-import { Button, Sheet, Text } from '@parchi/widgets';
+import { Text } from '@parchi/widgets';
 
 import { useForm } from '../../../hooks/useForm';
 
 import { NewPassphraseFields, NO_PASSPHRASE } from './NewPassphraseFields';
+import { FormSheet } from '../../../components/FormSheet';
 
 export function ChangePassphrase({ close }: { close: (passphrase?: string) => void }) {
   const form = useForm(parseNewPassphrase, NO_PASSPHRASE);
@@ -15,14 +16,14 @@ export function ChangePassphrase({ close }: { close: (passphrase?: string) => vo
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={t('Change passphrase')}
-      holdsInput={form.changed}
-      onClose={() => close()}
-      footer={<Button label={t('Change and back up')} look="filled" onPress={save} />}
+      form={form}
+      submit={{ label: t('Change and back up'), onPress: save }}
+      close={close}
     >
       <Text>{t('New backups will need the new passphrase. Earlier ones still need the old one.')}</Text>
       <NewPassphraseFields form={form} onDone={save} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,9 +1,10 @@
 import { defineForm, formatJobNumber, lastNumberParser, t } from '@parchi/rules';
-import { Button, Field, LabelledValue, Notice, Sheet } from '@parchi/widgets';
+import { Field, LabelledValue, Notice } from '@parchi/widgets';
 
 import { useForm } from '../../../hooks/useForm';
 import { useShopIfSetUp } from '../../../hooks/useShop';
 import type { RestorePreview } from '../../../store/restore';
+import { FormSheet } from '../../../components/FormSheet';
 
 export function ConfirmRestore({
   preview,
@@ -23,18 +24,11 @@ export function ConfirmRestore({
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={t('Restore this backup?')}
-      holdsInput={form.changed}
-      onClose={() => close()}
-      footer={
-        <Button
-          label={t('Replace and restore')}
-          look="filled"
-          tone={present ? 'danger' : 'primary'}
-          onPress={confirm}
-        />
-      }
+      form={form}
+      submit={{ label: t('Replace and restore'), tone: present ? 'danger' : 'primary', onPress: confirm }}
+      close={close}
     >
       {jobsLost > 0 && (
         <Notice
@@ -64,6 +58,6 @@ export function ConfirmRestore({
         autoCorrect={false}
         {...form.field('last')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

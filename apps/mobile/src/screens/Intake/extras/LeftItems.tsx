@@ -1,9 +1,10 @@
 import { COMMON_ITEMS, itemForm, itemLabel, itemNamed, t } from '@parchi/rules';
-import { Button, Chip, ChipGroup, Field, Heading, Sheet, usePresent } from '@parchi/widgets';
+import { Chip, ChipGroup, Field, Heading, usePresent } from '@parchi/widgets';
 
 import { useForm } from '../../../hooks/useForm';
 import { recordsApi } from '../../../store/recordsApi';
 import { useDraft, useIntake } from '../draftContext';
+import { FormSheet } from '../../../components/FormSheet';
 
 function OtherItemSheet({ close }: { close: (item?: string) => void }) {
   const form = useForm(itemForm, { item: '' });
@@ -13,14 +14,9 @@ function OtherItemSheet({ close }: { close: (item?: string) => void }) {
     if (values) close(values.item);
   }
   return (
-    <Sheet
-      title={t('Another item')}
-      holdsInput={form.changed}
-      onClose={() => close()}
-      footer={<Button label={t('Add item')} look="filled" onPress={add} />}
-    >
+    <FormSheet title={t('Another item')} form={form} submit={{ label: t('Add item'), onPress: add }} close={close}>
       <Field {...form.field('item')} label={t('Item')} autoFocus returnKeyType="done" onSubmitEditing={add} />
-    </Sheet>
+    </FormSheet>
   );
 }
 

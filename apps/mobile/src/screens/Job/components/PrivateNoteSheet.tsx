@@ -1,9 +1,10 @@
 import { defineForm, INTAKE_FIELDS, type Job, t } from '@parchi/rules';
-import { Button, Field, Sheet } from '@parchi/widgets';
+import { Field } from '@parchi/widgets';
 
 import { useAction } from '../../../hooks/useAction';
 import { useForm } from '../../../hooks/useForm';
 import { recordsApi } from '../../../store/recordsApi';
+import { FormSheet } from '../../../components/FormSheet';
 
 const noteForm = defineForm({ privateNote: INTAKE_FIELDS.privateNote.parse });
 
@@ -19,12 +20,7 @@ export function PrivateNoteSheet({ job, close }: { job: Job; close: () => void }
   });
 
   return (
-    <Sheet
-      title={t('Private note')}
-      holdsInput={form.changed}
-      onClose={() => close()}
-      footer={<Button label={t('Save note')} look="filled" onPress={save} />}
-    >
+    <FormSheet title={t('Private note')} form={form} submit={{ label: t('Save note'), onPress: save }} close={close}>
       <Field
         {...form.field('privateNote')}
         label={t('Private note')}
@@ -32,6 +28,6 @@ export function PrivateNoteSheet({ job, close }: { job: Job; close: () => void }
         multiline
         autoFocus
       />
-    </Sheet>
+    </FormSheet>
   );
 }
