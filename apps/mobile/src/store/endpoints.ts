@@ -3,6 +3,7 @@ import type { BaseQueryApi } from '@reduxjs/toolkit/query/react';
 import type { Database, Operation } from '@parchi/records';
 
 import { failureOf } from './failure';
+import type { Thunk } from './store';
 
 /** What thunks and endpoints get as their extra argument. */
 export interface Services {
@@ -36,3 +37,13 @@ export const newestFirst = {
   initialPageParam: null as number | null,
   getNextPageParam: (page: { next: number | null }) => page.next ?? undefined,
 };
+
+export interface Mutation<Input, Result> {
+  initiate(input: Input, options: { track: false }): Thunk<{ unwrap(): Promise<Result> }>;
+}
+
+/** Rejects with the failure. Nothing is tracked, so no screen redraws for a write's progress. */
+export const runMutation =
+  <Input, Result>(endpoint: Mutation<Input, Result>, input: Input): Thunk<Promise<Result>> =>
+  (dispatch) =>
+    dispatch(endpoint.initiate(input, { track: false })).unwrap();

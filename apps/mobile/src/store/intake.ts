@@ -7,6 +7,7 @@ import { tidyFiles, withFiles } from './photos';
 import { recordsApi } from './recordsApi';
 import type { Thunk } from './store';
 import { reloadMessageEdits } from './draftStorage';
+import { runMutation } from './endpoints';
 
 /** What the shop knows of a number, or undefined if it could not be read. */
 export const readKnown =
@@ -61,7 +62,7 @@ export const saveDraft =
       const { intake, flaw } = parseIntake(draft);
       if (flaw) return flaw;
       const { saveJob, correctIntake } = recordsApi.endpoints;
-      await dispatch((draft.editing ? correctIntake : saveJob).initiate(intake, { track: false })).unwrap();
+      await dispatch(runMutation(draft.editing ? correctIntake : saveJob, intake));
       // A lock that left the problem was blotted out of them.
       if (draft.editing) await dispatch(reloadMessageEdits());
       return undefined;

@@ -16,6 +16,7 @@ import { recordsApi } from '../../store/recordsApi';
 
 import { detailOf } from './customerDetail';
 import { EditCustomerSheet } from './EditCustomerSheet';
+import { useMutation } from '../../hooks/useMutation';
 
 function Summary({ customer }: { customer: CustomerListing & { dues: Paise } }) {
   return (
@@ -40,7 +41,7 @@ function Summary({ customer }: { customer: CustomerListing & { dues: Paise } }) 
 export function CustomerScreen({ navigation, route }: ScreenProps<'Customer'>) {
   const { customerId } = route.params;
   const query = recordsApi.useCustomerQuery(customerId);
-  const [deleteCustomer] = recordsApi.useDeleteCustomerMutation();
+  const deleteCustomer = useMutation(recordsApi.endpoints.deleteCustomer);
   const startJob = useNewJob();
   const present = usePresent();
   const ask = useAsk();
@@ -49,7 +50,7 @@ export function CustomerScreen({ navigation, route }: ScreenProps<'Customer'>) {
     const question = { title: t('Delete {name}?', { name }), dismiss: t('Keep customer'), destructive: true };
     // One with jobs is refused, in words that say why.
     if (jobCount === 0 && !(await ask({ ...question, choices: { delete: t('Delete customer') } }))) return;
-    await deleteCustomer(customerId).unwrap();
+    await deleteCustomer(customerId);
     navigation.goBack();
   });
 

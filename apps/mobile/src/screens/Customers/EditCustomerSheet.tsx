@@ -8,6 +8,7 @@ import { recordsApi } from '../../store/recordsApi';
 
 import { detailOf } from './customerDetail';
 import { FormSheet } from '../../components/FormSheet';
+import { useMutation } from '../../hooks/useMutation';
 
 interface Props {
   customer: CustomerListing;
@@ -18,7 +19,7 @@ interface Props {
 export function EditCustomerSheet({ customer, close }: Props) {
   const ask = useAsk();
   const form = useForm(parseCustomer, { name: customer.name, phone: phoneOf(customer) });
-  const [correct] = recordsApi.useCorrectCustomerMutation();
+  const correct = useMutation(recordsApi.endpoints.correctCustomer);
 
   const agreesToMerge = (other: CustomerListing, typedName: string) =>
     ask({
@@ -35,10 +36,10 @@ export function EditCustomerSheet({ customer, close }: Props) {
     const details = form.submit();
     if (!details) return;
     const correction = { id: customer.id, ...details };
-    const { id, heldBy } = await correct(correction).unwrap();
+    const { id, heldBy } = await correct(correction);
     if (!heldBy) return close(id);
     if (!(await agreesToMerge(heldBy, details.name))) return;
-    close((await correct({ ...correction, mergeInto: heldBy.id }).unwrap()).id);
+    close((await correct({ ...correction, mergeInto: heldBy.id })).id);
   });
 
   return (

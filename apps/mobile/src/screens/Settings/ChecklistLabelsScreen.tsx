@@ -16,6 +16,7 @@ import { useShop } from '../../hooks/useShop';
 import { recordsApi } from '../../store/recordsApi';
 
 import { SettingsForm } from './SettingsForm';
+import { useMutation } from '../../hooks/useMutation';
 
 export function ChecklistLabelsScreen() {
   const { checklists } = useShop();
@@ -24,7 +25,7 @@ export function ChecklistLabelsScreen() {
     typedChecklists(checklists),
   );
   const [kind, setKind] = useState<DeviceKind>('phone');
-  const [updateShop] = recordsApi.useUpdateShopMutation();
+  const updateShop = useMutation(recordsApi.endpoints.updateShop);
   const names = checklistFields(kind);
 
   function submit() {

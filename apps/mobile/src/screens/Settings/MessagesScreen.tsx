@@ -8,13 +8,12 @@ import { useAction } from '../../hooks/useAction';
 import { useShop } from '../../hooks/useShop';
 import type { ScreenProps } from '../../navigation/routes';
 import { recordsApi } from '../../store/recordsApi';
+import { useMutation } from '../../hooks/useMutation';
 
 export function MessagesScreen({ navigation }: ScreenProps<'Messages'>) {
   const shop = useShop();
-  const [updateShop] = recordsApi.useUpdateShopMutation();
-  const choose = useAction(t('The language was not changed'), (language: Language) =>
-    updateShop({ language }).unwrap(),
-  );
+  const updateShop = useMutation(recordsApi.endpoints.updateShop);
+  const choose = useAction(t('The language was not changed'), (language: Language) => updateShop({ language }));
 
   return (
     <Screen title={t('Messages')}>

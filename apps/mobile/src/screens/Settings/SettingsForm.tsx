@@ -10,7 +10,7 @@ import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 interface Props<Values> {
   title: string;
   form: { changed: boolean; submit(): Values | undefined };
-  store: (values: Values) => { unwrap(): Promise<unknown> };
+  store: (values: Values) => Promise<unknown>;
   children: ReactNode;
 }
 
@@ -19,7 +19,7 @@ export function SettingsForm<Values>({ title, form, store, children }: Props<Val
   const save = useAction(t('The change was not saved'), async () => {
     const values = form.submit();
     if (!values) return;
-    await store(values).unwrap();
+    await store(values);
     leave();
   });
   return (

@@ -7,11 +7,12 @@ import { useShop } from '../../hooks/useShop';
 import { recordsApi } from '../../store/recordsApi';
 
 import { SettingsForm } from './SettingsForm';
+import { useMutation } from '../../hooks/useMutation';
 
 export function ShopDetailsScreen() {
   const { name, phone, upiId, address, terms, jobPrefix } = useShop();
   const form = useKeptForm(parseShopDetails, { name, phone, upiId, address, terms: termsShown(terms), jobPrefix });
-  const [updateShop] = recordsApi.useUpdateShopMutation();
+  const updateShop = useMutation(recordsApi.endpoints.updateShop);
   return (
     <SettingsForm title={t('Shop details')} form={form} store={updateShop}>
       <ShopFields form={form} />

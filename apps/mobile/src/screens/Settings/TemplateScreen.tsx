@@ -23,6 +23,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { recordsApi } from '../../store/recordsApi';
 
 import { SettingsForm } from './SettingsForm';
+import { useMutation } from '../../hooks/useMutation';
 
 const parseForm = defineForm({ template: parseTemplate });
 
@@ -30,7 +31,7 @@ export function TemplateScreen({ route }: ScreenProps<'Template'>) {
   const kind = MESSAGE_KINDS.find((known) => known === route.params.kind) ?? 'received';
   const shop = useShop();
   const form = useKeptForm(parseForm, { template: templateOf(shop, kind).text });
-  const [setTemplate] = recordsApi.useSetTemplateMutation();
+  const setTemplate = useMutation(recordsApi.endpoints.setTemplate);
   const field = form.field('template');
   const standard = defaultTemplate(shop.language, kind);
   const written = writtenTemplate(field.value, shop);

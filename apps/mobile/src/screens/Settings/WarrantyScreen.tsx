@@ -6,11 +6,12 @@ import { useShop } from '../../hooks/useShop';
 import { recordsApi } from '../../store/recordsApi';
 
 import { SettingsForm } from './SettingsForm';
+import { useMutation } from '../../hooks/useMutation';
 
 export function WarrantyScreen() {
   const { warrantyDays } = useShop();
   const form = useKeptForm(parseWarranty, { warrantyDays: warrantyDays > 0 ? String(warrantyDays) : '' });
-  const [updateShop] = recordsApi.useUpdateShopMutation();
+  const updateShop = useMutation(recordsApi.endpoints.updateShop);
   return (
     <SettingsForm title={t('Warranty')} form={form} store={updateShop}>
       <Field

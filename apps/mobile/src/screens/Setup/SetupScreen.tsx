@@ -8,13 +8,14 @@ import { useAction } from '../../hooks/useAction';
 import { useKeptForm } from '../../hooks/useKeptForm';
 import type { ScreenProps } from '../../navigation/routes';
 import { recordsApi } from '../../store/recordsApi';
+import { useMutation } from '../../hooks/useMutation';
 
 export function SetupScreen({ navigation }: ScreenProps<'Setup'>) {
   const form = useKeptForm(parseShopDetails, newShop());
-  const [setUpShop] = recordsApi.useSetUpShopMutation();
+  const setUpShop = useMutation(recordsApi.endpoints.setUpShop);
   const save = useAction(t('The shop was not saved'), async () => {
     const details = form.submit();
-    if (details) await setUpShop(details).unwrap();
+    if (details) await setUpShop(details);
   });
 
   return (

@@ -18,6 +18,7 @@ import { recordsApi } from '../../store/recordsApi';
 import { SendBar } from './SendBar';
 import { useContact } from './useContact';
 import { useMessage } from './useMessage';
+import { useMutation } from '../../hooks/useMutation';
 
 interface Props {
   opensOn?: MessageKind;
@@ -28,10 +29,8 @@ function Composer({ job, opensOn, onClose }: Props & { job: Job }) {
   const message = useMessage(job, opensOn);
   const contact = useContact(message, onClose);
   const isShort = useShortWindow();
-  const [setReach] = recordsApi.useSetReachMutation();
-  const remember = useAction(t('The change was not saved'), (reach: Reach) =>
-    setReach({ jobId: job.id, ...reach }).unwrap(),
-  );
+  const setReach = useMutation(recordsApi.endpoints.setReach);
+  const remember = useAction(t('The change was not saved'), (reach: Reach) => setReach({ jobId: job.id, ...reach }));
 
   return (
     <Sheet

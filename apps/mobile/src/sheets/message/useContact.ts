@@ -14,6 +14,7 @@ import { useAppDispatch } from '../../store/store';
 import { useStatusChange } from '../money/useStatusChange';
 
 import type { Message } from './useMessage';
+import { useMutation } from '../../hooks/useMutation';
 
 type Open = (phone: string, text: string) => Promise<MessageChannel | null>;
 
@@ -32,17 +33,17 @@ export function useContact(message: Message, onSent: () => void) {
   const ask = useAsk();
   const dispatch = useAppDispatch();
   const changeStatus = useStatusChange();
-  const [logContact] = recordsApi.useLogContactMutation();
+  const logContact = useMutation(recordsApi.endpoints.logContact);
   const [copiedText, setCopiedText] = useState<string>();
   const { job, jobIds, kind, newStatus } = message;
 
   /** The contact has been made by now, so a failure here must not read as a reason to make it again. */
   async function log(contact: Contact): Promise<void> {
-    const { error } = await logContact({ jobIds, contact });
-    if (!error) return;
+    const failure = await logContact({ jobIds, contact }).then(() => null, failureOf);
+    if (!failure) return;
     const again = await ask({
       title: unloggedTitle(contact),
-      text: t('There is no need to tell the customer again. {cause}', { cause: failureOf(error).message }),
+      text: t('There is no need to tell the customer again. {cause}', { cause: failure.message }),
       choices: { retry: t('Save the log') },
       dismiss: t('Not now'),
     });

@@ -4,17 +4,18 @@ import { Button, Chip, ChipGroup, Field, HStack, LabelledValue, Sheet, Text } fr
 import { useAction } from '../../hooks/useAction';
 import { useForm } from '../../hooks/useForm';
 import { recordsApi } from '../../store/recordsApi';
+import { useMutation } from '../../hooks/useMutation';
 
 /** Cancelling is for good, so only the red button does it, and never the keyboard's Return. */
 export function CancelSheet({ job, close }: { job: Job; close: (cancelled?: true) => void }) {
   const form = useForm(cancellingForm, { charge: amountAsTyped(0) });
-  const [changeStatus] = recordsApi.useChangeStatusMutation();
+  const changeStatus = useMutation(recordsApi.endpoints.changeStatus);
   const paid = formatMoney(job.paid);
 
   const cancel = useAction(t('The job was not cancelled'), async () => {
     const values = form.submit();
     if (!values) return;
-    await changeStatus({ ...values, jobId: job.id, to: 'cancelled' }).unwrap();
+    await changeStatus({ ...values, jobId: job.id, to: 'cancelled' });
     close(true);
   });
 

@@ -5,6 +5,7 @@ import { useAction } from '../../hooks/useAction';
 import { useForm } from '../../hooks/useForm';
 import { recordsApi } from '../../store/recordsApi';
 import { FormSheet } from '../../components/FormSheet';
+import { useMutation } from '../../hooks/useMutation';
 
 export const estimateWords = ({ status }: Job) =>
   status === 'cancelled'
@@ -13,13 +14,13 @@ export const estimateWords = ({ status }: Job) =>
 
 function EstimateSheet({ job, close }: { job: Job; close: (saved?: true) => void }) {
   const form = useForm(estimateForm(job), { estimatedCost: amountAsTyped(job.estimatedCost), found: findingOf(job) });
-  const [setEstimate] = recordsApi.useSetEstimateMutation();
+  const setEstimate = useMutation(recordsApi.endpoints.setEstimate);
   const { title, label, button } = estimateWords(job);
 
   const save = useAction(t('The amount was not saved'), async () => {
     const values = form.submit();
     if (!values) return;
-    await setEstimate({ ...values, jobId: job.id }).unwrap();
+    await setEstimate({ ...values, jobId: job.id });
     close(true);
   });
   const done = { returnKeyType: 'done', onSubmitEditing: save } as const;

@@ -23,6 +23,7 @@ import { recordsApi } from '../../store/recordsApi';
 
 import { AmountFields } from './AmountFields';
 import { handoverWords } from './handoverWords';
+import { useMutation } from '../../hooks/useMutation';
 
 /** All that is settled as a device leaves: delivered, or returned after cancelling. */
 export function HandoverSheet({ job, close }: { job: Job; close: (done?: true) => void }) {
@@ -30,7 +31,7 @@ export function HandoverSheet({ job, close }: { job: Job; close: (done?: true) =
   const form = useForm(handoverForm(job), blank);
   const [id] = useState(() => newId());
   const [typesAmount, setTypesAmount] = useState(false);
-  const [handOver] = recordsApi.useHandOverMutation();
+  const handOver = useMutation(recordsApi.endpoints.handOver);
   const { amounts, direction } = standingAt(job, form.typed.price);
   const { state, amount: whole } = balanceOf(amounts);
   const words = handoverWords(job, direction);
@@ -44,7 +45,7 @@ export function HandoverSheet({ job, close }: { job: Job; close: (done?: true) =
     const [amount, method] = chosen ?? [values.amount, values.method];
     const money = amount === null ? undefined : { id, amount, method, direction };
     const price = unpriced ? values.price : undefined;
-    await handOver({ jobId: job.id, price, money, collectedBy: values.collectedBy }).unwrap();
+    await handOver({ jobId: job.id, price, money, collectedBy: values.collectedBy });
     close(true);
   });
 

@@ -23,6 +23,7 @@ import { recordsApi } from '../../store/recordsApi';
 
 import { AmountFields } from './AmountFields';
 import { useNow } from '../../hooks/useNow';
+import { useMutation } from '../../hooks/useMutation';
 
 const WORDS = {
   payment: {
@@ -46,7 +47,7 @@ function PaymentSheet({ job, direction, close }: { job: Job; direction: Directio
   const form = useForm(paymentForm(direction, job, now), blank);
   const [id] = useState(() => newId());
   const [reprices, setReprices] = useState(direction === 'payment');
-  const [store] = recordsApi.endpoints[direction === 'payment' ? 'addPayment' : 'giveRefund'].useMutation();
+  const store = useMutation(recordsApi.endpoints[direction === 'payment' ? 'addPayment' : 'giveRefund']);
 
   const amount = amountParser(direction, job)(form.typed.amount).value ?? 0;
   const matchingPrice = priceToMatch(direction, job, amount);
@@ -58,7 +59,7 @@ function PaymentSheet({ job, direction, close }: { job: Job; direction: Directio
   const save = useAction(t(words.failure), async () => {
     const values = form.submit();
     if (!values) return;
-    await store({ ...values, id, jobId: job.id, price }).unwrap();
+    await store({ ...values, id, jobId: job.id, price });
     close();
   });
 

@@ -7,12 +7,14 @@ import { useAppDispatch } from '../../store/store';
 
 import { CancelSheet } from './CancelSheet';
 import { HandoverSheet } from './HandoverSheet';
+import { useMutation } from '../../hooks/useMutation';
 
 /** Changes a job's status after the sheet or question that it calls for. Gives false if the operator backs out. */
 export function useStatusChange() {
   const ask = useAsk();
   const present = usePresent();
   const dispatch = useAppDispatch();
+  const changeStatus = useMutation(recordsApi.endpoints.changeStatus);
 
   async function settle(jobId: string, ClosingSheet: typeof HandoverSheet) {
     const job = await dispatch(currentJob(jobId));
@@ -32,7 +34,7 @@ export function useStatusChange() {
     if (to === 'delivered' || to === 'returned') return settle(job.id, HandoverSheet);
     if (to === 'cancelled') return settle(job.id, CancelSheet);
     if (job.status === 'delivered' && !(await mayTakeBack(to))) return false;
-    await dispatch(recordsApi.endpoints.changeStatus.initiate({ jobId: job.id, to }, { track: false })).unwrap();
+    await changeStatus({ jobId: job.id, to });
     return true;
   };
 }

@@ -2,14 +2,14 @@ import { formatDay, type Instant, type JobSummary, t } from '@parchi/rules';
 import { Button, Sheet, Text, usePresent } from '@parchi/widgets';
 
 import { recordsApi } from '../../store/recordsApi';
-import { useAppDispatch } from '../../store/store';
 
 import { PromisedDayChips } from './PromisedDayChips';
+import { useMutation } from '../../hooks/useMutation';
 
 /** Asks for a job's promised day and stores it. Gives true once it is moved. */
 export function usePromisedDaySheet() {
   const present = usePresent();
-  const dispatch = useAppDispatch();
+  const amendJob = useMutation(recordsApi.endpoints.amendJob);
 
   return async ({ id: jobId, promisedDay: was }: Pick<JobSummary, 'id' | 'promisedDay'>) => {
     const promisedDay = await present<Instant | null>((close) => (
@@ -23,9 +23,7 @@ export function usePromisedDaySheet() {
       </Sheet>
     ));
     if (promisedDay === undefined || promisedDay === was) return false;
-    await dispatch(
-      recordsApi.endpoints.amendJob.initiate({ jobId, changes: { promisedDay } }, { track: false }),
-    ).unwrap();
+    await amendJob({ jobId, changes: { promisedDay } });
     return true;
   };
 }

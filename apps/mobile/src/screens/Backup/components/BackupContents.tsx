@@ -6,14 +6,16 @@ import { Notice, Text } from '@parchi/widgets';
 
 import { roomWarning } from '../../../components/BackupNotice';
 import { backupApi, type BackupState, roomOf } from '../../../store/backupApi';
+import { useMutation } from '../../../hooks/useMutation';
+import { logError } from '../../../store/errorLog';
 
 /** How large the last backup is, and what it lacks. */
 export function BackupContents({ last }: { last: NonNullable<BackupState['last']> }) {
   const { sizeBytes, limitBytes, missing } = last;
-  const [markSeen] = backupApi.useMarkRoomSeenMutation();
+  const markSeen = useMutation(backupApi.endpoints.markRoomSeen);
   const room = roomOf(last);
   const warning = roomWarning(last);
-  useEffect(() => void markSeen(room), [markSeen, room]);
+  useEffect(() => void markSeen(room).catch(logError), [markSeen, room]);
 
   return (
     <>

@@ -16,6 +16,7 @@ import { useBackUp } from '../useBackUp';
 
 import { ChangePassphrase } from './ChangePassphrase';
 import { NewPassphraseFields, NO_PASSPHRASE } from './NewPassphraseFields';
+import { useMutation } from '../../../hooks/useMutation';
 
 export function BackupForm({ code, state }: { code: string; state: BackupState }) {
   const dispatch = useAppDispatch();
@@ -23,7 +24,7 @@ export function BackupForm({ code, state }: { code: string; state: BackupState }
   const backUp = useBackUp();
   const task = useAppSelector(({ serverTasks }) => serverTasks.backup);
   const { data: hasKey, isLoading } = backupApi.useHasBackupKeyQuery(code);
-  const [setDaily] = backupApi.useSetDailyBackupMutation();
+  const setDaily = useMutation(backupApi.endpoints.setDailyBackup);
   const form = useForm(parseNewPassphrase, NO_PASSPHRASE);
   const [lastOnOpening] = useState(state.last?.id);
   const busy = isUnderWay(task);
@@ -39,7 +40,7 @@ export function BackupForm({ code, state }: { code: string; state: BackupState }
     await dispatch(changePassphrase(code, passphrase));
     void backUp();
   });
-  const switchDaily = useAction(t('The setting was not saved'), (daily: boolean) => setDaily(daily).unwrap());
+  const switchDaily = useAction(t('The setting was not saved'), setDaily);
 
   if (isLoading) return null;
   return (

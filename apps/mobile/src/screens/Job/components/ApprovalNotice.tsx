@@ -4,6 +4,7 @@ import { Button, HStack, Notice } from '@parchi/widgets';
 import { useAction } from '../../../hooks/useAction';
 import { useStatusChange } from '../../../sheets/money/useStatusChange';
 import { recordsApi } from '../../../store/recordsApi';
+import { useMutation } from '../../../hooks/useMutation';
 
 const TONES = { awaiting: 'warning', unapproved: 'warning', approved: 'good', declined: 'danger' } as const;
 
@@ -22,9 +23,9 @@ function describe(approval: Approval, price: Paise) {
 /** A mark on the job, which never stands in the way of the work. */
 export function ApprovalNotice({ job }: { job: Job }) {
   const changeStatus = useStatusChange();
-  const [answerApproval] = recordsApi.useAnswerApprovalMutation();
+  const answerApproval = useMutation(recordsApi.endpoints.answerApproval);
   const answer = useAction(t('The answer was not saved'), async (approved: boolean, amount: Paise) => {
-    await answerApproval({ jobId: job.id, approved, amount }).unwrap();
+    await answerApproval({ jobId: job.id, approved, amount });
     if (!approved) await changeStatus(job, 'cancelled');
   });
 

@@ -11,6 +11,7 @@ import { useStatusChange } from '../../../sheets/money/useStatusChange';
 import { tidyFiles } from '../../../store/photos';
 import { recordsApi } from '../../../store/recordsApi';
 import { useAppDispatch } from '../../../store/store';
+import { useMutation } from '../../../hooks/useMutation';
 
 /** The app bar's buttons, with the rare and destructive ones behind ⋮. */
 export function JobMenu({ job }: { job: Job }) {
@@ -19,7 +20,7 @@ export function JobMenu({ job }: { job: Job }) {
   const shop = useShop();
   const ask = useAsk();
   const changeStatus = useStatusChange();
-  const [deleteJob] = recordsApi.useDeleteJobMutation();
+  const deleteJob = useMutation(recordsApi.endpoints.deleteJob);
 
   const print = useAction(t('The card was not printed'), () => printJobCard(job, shop));
   const share = useAction(t('The PDF was not shared'), () => shareJobCard(job, shop));
@@ -36,7 +37,7 @@ export function JobMenu({ job }: { job: Job }) {
       .join('\n\n');
     const question = { title: t('Delete {jobNumber}?', { jobNumber: job.jobNumber }), text, dismiss: t('Keep job') };
     if (!(await ask({ ...question, choices: { delete: t('Delete job') }, destructive: true }))) return;
-    await deleteJob({ jobId: job.id }).unwrap();
+    await deleteJob({ jobId: job.id });
     navigation.goBack();
     await dispatch(tidyFiles());
   });

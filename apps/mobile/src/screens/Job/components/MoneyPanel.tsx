@@ -17,6 +17,7 @@ import { recordsApi } from '../../../store/recordsApi';
 
 import { LatestRows } from './LatestRows';
 import { PaymentRow } from './PaymentRow';
+import { useMutation } from '../../../hooks/useMutation';
 
 function removalQuestion(payment: Payment) {
   const amount = formatMoney(payment.amount);
@@ -29,7 +30,7 @@ export function MoneyPanel({ job }: { job: Job }) {
   const ask = useAsk();
   const openEstimate = useEstimateSheet();
   const openPayment = usePaymentSheet();
-  const [removePayment] = recordsApi.useRemovePaymentMutation();
+  const removePayment = useMutation(recordsApi.endpoints.removePayment);
   const { title, label } = estimateWords(job);
   const found = findingOf(job);
 
@@ -38,7 +39,7 @@ export function MoneyPanel({ job }: { job: Job }) {
     if (objection) return ask({ title: t('Nothing was removed'), text: objection, dismiss: t('OK') });
     const question = { ...removalQuestion(payment), text: t('The job’s log will say so.'), dismiss: t('Keep it') };
     if (!(await ask({ ...question, destructive: true }))) return;
-    await removePayment({ jobId: job.id, paymentId: payment.id }).unwrap();
+    await removePayment({ jobId: job.id, paymentId: payment.id });
   });
 
   return (

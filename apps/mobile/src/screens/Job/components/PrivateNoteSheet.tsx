@@ -5,17 +5,18 @@ import { useAction } from '../../../hooks/useAction';
 import { useForm } from '../../../hooks/useForm';
 import { recordsApi } from '../../../store/recordsApi';
 import { FormSheet } from '../../../components/FormSheet';
+import { useMutation } from '../../../hooks/useMutation';
 
 const noteForm = defineForm({ privateNote: INTAKE_FIELDS.privateNote.parse });
 
 export function PrivateNoteSheet({ job, close }: { job: Job; close: () => void }) {
   const form = useForm(noteForm, { privateNote: job.privateNote });
-  const [amendJob] = recordsApi.useAmendJobMutation();
+  const amendJob = useMutation(recordsApi.endpoints.amendJob);
 
   const save = useAction(t('The note was not saved'), async () => {
     const changes = form.submit();
     if (!changes) return;
-    await amendJob({ jobId: job.id, changes }).unwrap();
+    await amendJob({ jobId: job.id, changes });
     close();
   });
 
