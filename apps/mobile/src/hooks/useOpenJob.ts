@@ -1,10 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 
 import { loadJob } from '../store/recordsApi';
 import { useAppDispatch } from '../store/store';
 
-export function useOpenJob() {
+/** From another job it takes 'push', since navigating would only change the job on that screen. */
+export function useOpenJob(way: 'navigate' | 'push' | 'replace' = 'navigate') {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  return (jobId: string) => dispatch(loadJob(jobId)).then(() => navigation.navigate('Job', { jobId }));
+  return async (jobId: string) => {
+    await dispatch(loadJob(jobId));
+    if (way === 'navigate') navigation.navigate('Job', { jobId });
+    else navigation.dispatch(StackActions[way]('Job', { jobId }));
+  };
 }

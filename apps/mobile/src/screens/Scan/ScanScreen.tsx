@@ -6,13 +6,15 @@ import { Field, IconButton, Notice } from '@parchi/widgets';
 import { Scanner } from '../../components/Scanner';
 import { useAction } from '../../hooks/useAction';
 import type { ScreenProps } from '../../navigation/routes';
-import { loadJob, recordsApi } from '../../store/recordsApi';
+import { recordsApi } from '../../store/recordsApi';
 import { useAppDispatch } from '../../store/store';
+import { useOpenJob } from '../../hooks/useOpenJob';
 
 const noSuchJob = () => t('No job with this number on this phone.');
 
 export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
   const dispatch = useAppDispatch();
+  const openJob = useOpenJob('replace');
   const [typed, setTyped] = useState('');
   const [miss, setMiss] = useState<string | null>(null);
   const opened = useRef(false);
@@ -22,8 +24,7 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
     const jobId = await dispatch(recordsApi.endpoints.jobByNumber.initiate(number, { subscribe: false })).unwrap();
     if (!jobId) return setMiss(noSuchJob());
     opened.current = true;
-    await dispatch(loadJob(jobId));
-    navigation.replace('Job', { jobId });
+    await openJob(jobId);
   });
 
   // A card always carries its prefix, so bare digits in a code belong to something else.

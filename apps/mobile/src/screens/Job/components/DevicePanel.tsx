@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 
 import {
   anotherDeviceOf,
@@ -15,6 +15,7 @@ import { Button, Card, HStack, LabelledValue, Text } from '@parchi/widgets';
 import { useNewJob } from '../../../hooks/useNewJob';
 import { recordsApi } from '../../../store/recordsApi';
 import { useNow } from '../../../hooks/useNow';
+import { useOpenJob } from '../../../hooks/useOpenJob';
 
 function Imei({ label, value }: { label: string; value: string }) {
   const doubt = parseImei(value).warning;
@@ -32,12 +33,11 @@ function Imei({ label, value }: { label: string; value: string }) {
 
 /** Opens the earlier job, unless that has been deleted. */
 function WarrantyLink({ jobNumber }: { jobNumber: string }) {
-  const navigation = useNavigation();
+  const openJob = useOpenJob('push');
   const { data: jobId } = recordsApi.useJobByNumberQuery(jobNumber);
   const label = t('Warranty return of {jobNumber}', { jobNumber });
   if (!jobId) return <Text kind="label">{label}</Text>;
-  const open = () => navigation.dispatch(StackActions.push('Job', { jobId }));
-  return <Button label={label} icon="shield-check-outline" look="plain" onPress={open} />;
+  return <Button label={label} icon="shield-check-outline" look="plain" onPress={() => openJob(jobId)} />;
 }
 
 export function DevicePanel({ job }: { job: Job }) {
