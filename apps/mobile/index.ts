@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 
 import { App } from './src/App';
-import { keepOnDevice } from './src/device/keepOnDevice';
+import { keepOnDevice } from './src/device/storage/keepOnDevice';
 import { connectEarly } from './src/store/connection';
 
 connectEarly();

@@ -4,7 +4,7 @@ import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
 import { sampleJob, sampleShop } from '../../../packages/rules/test/support/samples';
-import { printJobCard, shareJobCard } from '../src/device/jobCard';
+import { printJobCard, shareJobCard } from '../src/device/sharing/jobCard';
 import { failureOf } from '../src/store/failure';
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));

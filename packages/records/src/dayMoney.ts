@@ -1,9 +1,9 @@
 import { type Instant, lastMidnight, midnightAfter, type Payment, takingsOf } from '@parchi/rules';
 
+import { jsonObjectOf, jsonRows } from './database/jsonRows';
 import { reading } from './database/operation';
 import { selectNumber } from './database/session';
 import { SIGNED_AMOUNT } from './jobs/selectJob';
-import { jsonObjectOf, jsonRows } from './database/jsonRows';
 
 export interface DayRow extends Payment {
   jobId: string;

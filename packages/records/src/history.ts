@@ -9,10 +9,10 @@ import {
   TYPE_CODE_DIGITS,
 } from '@parchi/rules';
 
+import { jsonObjectOf } from './database/jsonRows';
 import { reading } from './database/operation';
 import { firstRow } from './database/session';
 import { selectJob, selectSummaries } from './jobs/selectJob';
-import { jsonObjectOf } from './database/jsonRows';
 
 const MAX_RECENT_JOBS = 30;
 const MAX_DEVICE_JOBS = 3;

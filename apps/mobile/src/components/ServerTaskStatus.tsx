@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { msg, reworded, t, translated } from '@parchi/rules';
 import { Button, HStack, Notice, Progress, Spinner, Text } from '@parchi/widgets';
 
-import { dropServerTask, retryServerTask, type ServerTaskName, type Step } from '../store/serverTasks';
+import { dropServerTask, retryServerTask, type ServerTaskName, type Step } from '../store/server/serverTasks';
 import { useAppDispatch, useAppSelector } from '../store/store';
 
 const STEPS = translated<Exclude<Step, 'connecting'>>({

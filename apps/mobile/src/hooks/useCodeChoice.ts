@@ -2,9 +2,9 @@ import type { HeldCode, Premium, Standing } from '@parchi/records';
 import { t } from '@parchi/rules';
 import { useAsk } from '@parchi/widgets';
 
-import { describePlan, endOfCode } from '../components/planWords';
+import { describePlan, endOfCode } from '../components/premium/planWords';
+import { switchToCode } from '../store/premium/recoveryCode';
 import { FRESH, recordsApi } from '../store/recordsApi';
-import { switchToCode } from '../store/recoveryCode';
 import { useAppDispatch } from '../store/store';
 
 function questionAbout(own: HeldCode & Pick<Premium, 'hasLoosePayment'>, other: HeldCode) {

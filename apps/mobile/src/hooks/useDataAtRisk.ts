@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
 import { hostSettings } from '../device/hostSettings';
-import { askToKeepData } from '../device/keepOnDevice';
+import { askToKeepData } from '../device/storage/keepOnDevice';
 
 /** Whether a browser has refused to keep the shop's data for good. It is asked again whenever the screen is shown. */
 export function useDataAtRisk() {

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { getLocale, type ParsedForm } from '@parchi/rules';
 
-import { typingStore } from '../device/typingStore';
+import { typingStore } from '../device/storage/typingStore';
 
 import { useForm } from './useForm';
 

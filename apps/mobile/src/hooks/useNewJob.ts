@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { type DraftChanges, draftFields, t } from '@parchi/rules';
 import { useAsk } from '@parchi/widgets';
 
-import { begunDraft } from '../store/drafts';
-import { beginFor, closeDraft } from '../store/intake';
+import { begunDraft } from '../store/intake/drafts';
+import { beginFor, closeDraft } from '../store/intake/intake';
 import { FRESH, recordsApi } from '../store/recordsApi';
 import { useAppStore } from '../store/store';
 

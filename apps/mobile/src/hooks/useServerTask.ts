@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { dropServerTask, isUnderWay, type ServerTaskName } from '../store/serverTasks';
+import { dropServerTask, isUnderWay, type ServerTaskName } from '../store/server/serverTasks';
 import { useAppDispatch, useAppSelector } from '../store/store';
 
 /** Whether a task is under way. It is dropped when the screen that started it closes. */

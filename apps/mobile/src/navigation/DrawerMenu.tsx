@@ -5,7 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { t } from '@parchi/rules';
 import { colors, radius, space, Text, ThemedIcon, Touchable } from '@parchi/widgets';
 
-import { LastBackup } from '../components/LastBackup';
+import { LastBackup } from '../components/backup/LastBackup';
 import { useShop } from '../hooks/useShop';
 
 import { DRAWER_SCREENS } from './screens';

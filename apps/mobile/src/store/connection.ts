@@ -1,7 +1,7 @@
 import { hostSettings } from '../device/hostSettings';
-import { seedDatabase } from '../device/seedDatabase';
-import { claimSoleInstance } from '../device/soleInstance';
-import { openSqlite } from '../device/sqlite';
+import { seedDatabase } from '../device/storage/seedDatabase';
+import { claimSoleInstance } from '../device/storage/soleInstance';
+import { openSqlite } from '../device/storage/sqlite';
 
 const databaseName = hostSettings.demo ? `demo${hostSettings.seedUrl?.replace(/\W/g, '-')}.db` : 'parchi.db';
 

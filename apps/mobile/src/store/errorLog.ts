@@ -1,6 +1,6 @@
 import { errorLogWith } from '@parchi/rules';
 
-import { loadErrorLog, saveErrorLog } from '../device/errorLogFile';
+import { loadErrorLog, saveErrorLog } from '../device/storage/errorLogFile';
 
 /** Keeps an unexpected error for the operator to share. It is a file of its own, since the database may be the fault. */
 export function logError(error: unknown) {

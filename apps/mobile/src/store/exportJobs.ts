@@ -3,7 +3,7 @@ import { format } from 'date-fns/format';
 import { countExportedRows, getExportedJobs, getExportedPayments, type Operation } from '@parchi/records';
 import { JOB_COLUMNS, PAYMENT_COLUMNS, type SheetColumn, t } from '@parchi/rules';
 
-import { createExportFile, loadExcel } from '../device/workbookFile';
+import { createExportFile, loadExcel } from '../device/sharing/workbookFile';
 
 import type { Thunk } from './store';
 

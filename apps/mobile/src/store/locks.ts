@@ -1,9 +1,9 @@
 import { getLock, moveLockFromProblem } from '@parchi/records';
 import type { Lock } from '@parchi/rules';
 
+import { reloadMessageEdits } from './intake/draftStorage';
 import { loadJob, recordsApi } from './recordsApi';
 import type { Thunk } from './store';
-import { reloadMessageEdits } from './draftStorage';
 
 /** No query, so that the lock is in no cache and in memory only while it is shown. */
 export const loadLock =

@@ -1,18 +1,18 @@
 import { getDrafts, getMessageEdits, openDatabase, watchForChanges } from '@parchi/records';
 
+import { discardOldSpool } from '../device/backup/oldSpool';
 import { newId } from '../device/ids';
-import { discardOldSpool } from '../device/oldSpool';
 
+import { followBackups } from './backup/followBackups';
 import { followClock } from './clock';
 import { takeConnection } from './connection';
-import { draftActions, kindOfDraft } from './drafts';
-import { markDraftsStored } from './draftStorage';
 import { logError } from './errorLog';
-import { followBackups } from './followBackups';
-import { followPremium } from './followPremium';
+import { draftActions, kindOfDraft } from './intake/drafts';
+import { markDraftsStored } from './intake/draftStorage';
+import { recoverPhoto, tidyFiles } from './intake/photos';
 import { keepFirstLanguage, startLanguage } from './language';
 import { messageEditsLoaded } from './messageEdits';
-import { recoverPhoto, tidyFiles } from './photos';
+import { followPremium } from './premium/followPremium';
 import { recordsApi } from './recordsApi';
 import { type AppStore, createStore } from './store';
 

@@ -7,13 +7,13 @@ import {
 } from '@reduxjs/toolkit';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 
-import { draftsSlice } from './drafts';
-import { createDraftListener } from './draftStorage';
 import type { Services } from './endpoints';
+import { draftsSlice } from './intake/drafts';
+import { createDraftListener } from './intake/draftStorage';
 import { messageEditsSlice } from './messageEdits';
-import { premiumCheckSlice } from './premiumCheck';
+import { premiumCheckSlice } from './premium/premiumCheck';
 import { recordsApi } from './recordsApi';
-import { serverTasksSlice } from './serverTasks';
+import { serverTasksSlice } from './server/serverTasks';
 
 const reducer = combineSlices(recordsApi, draftsSlice, serverTasksSlice, messageEditsSlice, premiumCheckSlice);
 
@@ -26,10 +26,10 @@ export const createStore = (services: Services) =>
   });
 
 export type AppStore = ReturnType<typeof createStore>;
-export type AppState = ReturnType<typeof reducer>;
-export type AppDispatch = ThunkDispatch<AppState, Services, UnknownAction>;
-export type Thunk<Result = Promise<void>> = ThunkAction<Result, AppState, Services, UnknownAction>;
+export type StoreState = ReturnType<typeof reducer>;
+export type StoreDispatch = ThunkDispatch<StoreState, Services, UnknownAction>;
+export type Thunk<Result = Promise<void>> = ThunkAction<Result, StoreState, Services, UnknownAction>;
 
 export const useAppStore = useStore.withTypes<AppStore>();
 export const useAppDispatch = useDispatch.withTypes<AppStore['dispatch']>();
-export const useAppSelector = useSelector.withTypes<AppState>();
+export const useAppSelector = useSelector.withTypes<StoreState>();

@@ -1,6 +1,6 @@
 import { isRunningInExpoGo } from 'expo';
 
-import { loadBackupCrypto } from '../../src/device/backupCrypto';
+import { loadBackupCrypto } from '../../src/device/backup/backupCrypto';
 
 const mockLibrary = jest.fn(() => ({ subtle: 'native' }));
 jest.mock('expo', () => ({ isRunningInExpoGo: jest.fn() }));

@@ -1,7 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { Share } from 'react-native';
 
-import { loadErrorLog, shareErrorLog } from '../../src/device/errorLogFile';
+import { loadErrorLog, shareErrorLog } from '../../src/device/storage/errorLogFile';
 import { logError } from '../../src/store/errorLog';
 
 beforeEach(() => Paths.document.list().forEach((entry) => entry.delete()));

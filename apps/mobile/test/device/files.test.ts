@@ -1,7 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 
-import { fileSize, readFile, writeFile } from '../../src/device/files';
-import { discardOldSpool } from '../../src/device/oldSpool';
+import { discardOldSpool } from '../../src/device/backup/oldSpool';
+import { fileSize, readFile, writeFile } from '../../src/device/storage/files';
 
 afterEach(() => jest.restoreAllMocks());
 

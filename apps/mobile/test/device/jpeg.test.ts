@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { isWholeJpeg } from '../../src/device/jpeg';
+import { isWholeJpeg } from '../../src/device/camera/jpeg';
 
 const photo = readFileSync(join(__dirname, '../../../../test/browser/fixtures/photoWithLocation.jpg'));
 

@@ -3,7 +3,7 @@ import { requireOptionalNativeModule } from 'expo';
 import IntentLauncher from 'expo-intent-launcher/build/ExpoIntentLauncher';
 import { Linking, Platform } from 'react-native';
 
-import { server } from '../../src/store/server';
+import { server } from '../../src/store/server/server';
 import { expectText, launchShop, rows, settle, stack, tap } from '../support/phone';
 
 const LINK = 'upi://pay?pa=owner@invalid&am=99.00';

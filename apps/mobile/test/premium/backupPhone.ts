@@ -5,10 +5,10 @@ import { reservePhoto, saveJob } from '@parchi/records';
 // eslint-disable-next-line import/order -- its mocks must be in place before the store is loaded
 import { openPhone } from './standIns';
 import { intakeOf } from '../../../../packages/records/test/support/testShop';
-import { writeFile } from '../../src/device/files';
-import { withFiles } from '../../src/store/photos';
-import { lookUpCode, switchToCode } from '../../src/store/recoveryCode';
-import { restore } from '../../src/store/restore';
+import { writeFile } from '../../src/device/storage/files';
+import { restore } from '../../src/store/backup/restore';
+import { withFiles } from '../../src/store/intake/photos';
+import { lookUpCode, switchToCode } from '../../src/store/premium/recoveryCode';
 
 export const secrets = { code: 'CODE', passphrase: 'open sesame' };
 export const PHOTO = Uint8Array.from({ length: 5000 }, (_, index) => index % 251);

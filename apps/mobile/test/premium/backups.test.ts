@@ -4,11 +4,11 @@ import { getBackupState, getJob } from '@parchi/records';
 // eslint-disable-next-line import/order -- its mocks must be in place before the store is loaded
 import { freshServer, keychain, openPhone, reconnect } from './standIns';
 import { listIds } from '../../../../packages/records/test/support/testShop';
-import { readFile } from '../../src/device/files';
-import { backUp, changePassphrase } from '../../src/store/backup';
-import { backUpIfDue } from '../../src/store/followBackups';
-import { backupStore } from '../../src/store/server';
-import { dropServerTask } from '../../src/store/serverTasks';
+import { readFile } from '../../src/device/storage/files';
+import { backUp, changePassphrase } from '../../src/store/backup/backup';
+import { backUpIfDue } from '../../src/store/backup/followBackups';
+import { backupStore } from '../../src/store/server/server';
+import { dropServerTask } from '../../src/store/server/serverTasks';
 
 import { openPremiumPhone, PHOTO, photograph, restoreOn, secrets, until, untilOffline } from './backupPhone';
 

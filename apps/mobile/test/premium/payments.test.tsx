@@ -9,15 +9,15 @@ import { getJobsLeft, getPremium } from '@parchi/records';
 import { Presenter } from '@parchi/widgets';
 
 import { Checkout } from '../../src/screens/Premium/components/Checkout';
-import { followPremium } from '../../src/store/followPremium';
-import { checkBeforeSale, loadPlanOffers, startPayment } from '../../src/store/premium';
-import { syncPremium } from '../../src/store/premiumSync';
-import { lookUpCode, switchToCode } from '../../src/store/recoveryCode';
-import { backupStore } from '../../src/store/server';
-import { dropServerTask } from '../../src/store/serverTasks';
+import { followPremium } from '../../src/store/premium/followPremium';
+import { checkBeforeSale, loadPlanOffers, startPayment } from '../../src/store/premium/premium';
+import { syncPremium } from '../../src/store/premium/premiumSync';
+import { lookUpCode, switchToCode } from '../../src/store/premium/recoveryCode';
+import { backupStore } from '../../src/store/server/server';
+import { dropServerTask } from '../../src/store/server/serverTasks';
 
 // Only the tests' own events set off a try.
-jest.mock('../../src/store/backOff', () => ({ backOff: () => 600_000 }));
+jest.mock('../../src/store/server/backOff', () => ({ backOff: () => 600_000 }));
 
 let blobs, gateway, phone, stopFollowing;
 afterEach(() => stopFollowing?.());

@@ -2,7 +2,7 @@ import { configureStore } from '@reduxjs/toolkit';
 
 import { BackendError } from '@parchi/backend';
 
-import { dropServerTask, runServerTask, serverTasksSlice } from '../../src/store/serverTasks';
+import { dropServerTask, runServerTask, serverTasksSlice } from '../../src/store/server/serverTasks';
 
 jest.mock('../../src/device/connection', () => ({ onChanceToRetry: () => () => {} }));
 

@@ -8,15 +8,15 @@ import { openDatabase, setUpShop } from '@parchi/records';
 import { createBlobMap, createScriptedGateway } from '../../../../packages/backend/test/support/standIns';
 import { SHOP } from '../../../../packages/records/test/support/testShop';
 import { newId } from '../../src/device/ids';
-import { openSqlite } from '../../src/device/sqlite';
-import { backupStore } from '../../src/store/server';
+import { openSqlite } from '../../src/device/storage/sqlite';
+import { backupStore } from '../../src/store/server/server';
 import { createStore } from '../../src/store/store';
 
 const mockServer = { gateway: null };
 const mockSystem = { keychain: new Map(), awakeTags: new Set() };
 export const { keychain, awakeTags } = mockSystem;
 
-jest.mock('../../src/device/backupCrypto', () => ({ loadBackupCrypto: () => require('node:crypto').webcrypto }));
+jest.mock('../../src/device/backup/backupCrypto', () => ({ loadBackupCrypto: () => require('node:crypto').webcrypto }));
 jest.mock('../../../../packages/backend/src/client/paymentGateway', () => ({
   createPaymentGateway: (_address, payer) => Object.assign(mockServer.gateway, { payer }),
 }));

@@ -5,11 +5,11 @@ import { countAbsentPhotos } from '@parchi/records';
 
 // eslint-disable-next-line import/order -- its mocks must be in place before the store is loaded
 import { awakeTags, freshServer, openPhone, reconnect } from './standIns';
-import { backUp } from '../../src/store/backup';
-import { followBackups } from '../../src/store/followBackups';
-import { receivePhotos } from '../../src/store/restore';
-import { backupStore } from '../../src/store/server';
-import { dropServerTask } from '../../src/store/serverTasks';
+import { backUp } from '../../src/store/backup/backup';
+import { followBackups } from '../../src/store/backup/followBackups';
+import { receivePhotos } from '../../src/store/backup/restore';
+import { backupStore } from '../../src/store/server/server';
+import { dropServerTask } from '../../src/store/server/serverTasks';
 
 import { openPremiumPhone, photograph, restoreOn, secrets, until, untilOffline } from './backupPhone';
 

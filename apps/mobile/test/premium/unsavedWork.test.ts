@@ -4,11 +4,11 @@ import { draftOfJob } from '@parchi/rules';
 // eslint-disable-next-line import/order -- its mocks must be in place before the store is loaded
 import { freshServer } from './standIns';
 import { intakeOf } from '../../../../packages/records/test/support/testShop';
-import { backUp } from '../../src/store/backup';
-import { draftActions } from '../../src/store/drafts';
-import { saveDraft } from '../../src/store/intake';
+import { backUp } from '../../src/store/backup/backup';
+import { draftActions } from '../../src/store/intake/drafts';
+import { saveDraft } from '../../src/store/intake/intake';
+import { tidyFiles } from '../../src/store/intake/photos';
 import { messageEdited } from '../../src/store/messageEdits';
-import { tidyFiles } from '../../src/store/photos';
 import { recordsApi } from '../../src/store/recordsApi';
 
 import { openPremiumPhone, restoreOn, secrets, until } from './backupPhone';

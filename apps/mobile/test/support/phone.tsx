@@ -9,7 +9,7 @@ import { openDatabase, saveJob, setUpShop } from '@parchi/records';
 import { intakeOf, NOON, SHOP } from '../../../../packages/records/test/support/testShop';
 import { App } from '../../src/App';
 import { newId } from '../../src/device/ids';
-import { openSqlite } from '../../src/device/sqlite';
+import { openSqlite } from '../../src/device/storage/sqlite';
 import { HomeDrawer } from '../../src/navigation/HomeDrawer';
 
 import { resetCamera } from './nativeCamera';

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
-import { type Offer, type PaymentOrder, PAID_PLANS, type PaidPlan } from '@parchi/backend';
+import { type Offer, PAID_PLANS, type PaidPlan, type PaymentOrder } from '@parchi/backend';
 
 import { ApiError } from '../apiError';
 import type { Merchant } from '../settings';

@@ -1,8 +1,14 @@
 import { object } from 'yup';
 
-import { BACKUP_HEADERS, heldPhotosSchema, NO_BACKUP, receivedSchema, storedBackupSchema } from '../backupContract';
-import type { StoredBackup } from '../backupContract';
-import { type AccountStatus, accountSchema } from '../contract';
+import {
+  BACKUP_HEADERS,
+  heldPhotosSchema,
+  NO_BACKUP,
+  receivedSchema,
+  type StoredBackup,
+  storedBackupSchema,
+} from '../backupContract';
+import { accountSchema, type AccountStatus } from '../contract';
 import { BackendError } from '../errors';
 import { type Bytes, joinBytes, splitByLength, totalLength } from '../format/bytes';
 

@@ -1,9 +1,9 @@
 import { parsePaymentAmount } from '@parchi/rules';
 
 import {
-  type PaymentOrder,
   orderSchema,
   type PaidPlan,
+  type PaymentOrder,
   type PriceList,
   priceListSchema,
   type PurchaseStatus,

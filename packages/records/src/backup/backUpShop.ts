@@ -1,5 +1,15 @@
-import { BackendError, type BackupKey, type BackupTools, type Bytes, compress, type Entry } from '@parchi/backend';
-import { formatSize, sendPhotos, sendRecords, totalLength } from '@parchi/backend';
+import {
+  BackendError,
+  type BackupKey,
+  type BackupTools,
+  type Bytes,
+  compress,
+  type Entry,
+  formatSize,
+  sendPhotos,
+  sendRecords,
+  totalLength,
+} from '@parchi/backend';
 import { t } from '@parchi/rules';
 
 import type { Database } from '../database/database';

@@ -2,9 +2,9 @@ import { type BackupCrypto, createPhotoCopy, expand, type PhotoCopy } from '@par
 
 import type { Database } from '../database/database';
 import type { SqlDriver } from '../database/driver';
+import { jsonRows } from '../database/jsonRows';
 
 import type { SnapshotPage } from './snapshot';
-import { jsonRows } from '../database/jsonRows';
 
 export interface SnapshotPhoto extends PhotoCopy {
   id: string;

@@ -1,5 +1,13 @@
-import { compress, type Entry, expand, fetchRecords, type NextEntry } from '@parchi/backend';
-import type { BackupTools, Secrets, StoredBackup } from '@parchi/backend';
+import {
+  type BackupTools,
+  compress,
+  type Entry,
+  expand,
+  fetchRecords,
+  type NextEntry,
+  type Secrets,
+  type StoredBackup,
+} from '@parchi/backend';
 
 import type { Database } from '../database/database';
 

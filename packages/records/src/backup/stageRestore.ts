@@ -5,8 +5,8 @@ import { MIGRATIONS } from '../database/migrations';
 import { selectNumber } from '../database/session';
 import { holdLooseFiles } from '../photoFiles';
 
-import { countJobs } from './backupState';
 import type { ShopTools } from './backUpShop';
+import { countJobs } from './backupState';
 import { type Manifest, ROWS } from './contents';
 import { openBackup, readFormat1, readFormat2 } from './readBackup';
 import { replaceShop } from './replaceShop';

@@ -10,9 +10,9 @@ import {
 } from '@parchi/rules';
 
 import type { SqlValue } from '../database/driver';
+import { jsonObjectOf } from '../database/jsonRows';
 import { reading } from '../database/operation';
 import { firstRow, type Session } from '../database/session';
-import { jsonObjectOf } from '../database/jsonRows';
 
 export type KeyedSummary = JobSummary & { key: number };
 type Stored<Row> = Omit<Row, 'told'> & { told: number };

@@ -6,3 +6,4 @@ export * from './labels';
 export * from './labelsForm';
 export * from './marking';
 export * from './namedParts';
+export * from './summary';

@@ -1,9 +1,9 @@
 import { mixed, object } from 'yup';
 
 import { getLocale, type Locale, msg, translate } from '../i18n/translate';
+import { withDefaults } from '../stored';
 
 import type { DeviceKind } from './deviceKind';
-import { withDefaults } from '../stored';
 
 const WORDING = {
   power: msg('Power'),

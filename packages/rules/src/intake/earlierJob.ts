@@ -1,6 +1,6 @@
+import { listFaults } from '../checklist/summary';
 import { formatDate } from '../dates';
 import { t } from '../i18n/translate';
-import { listFaults } from '../job/checklist';
 import { isOpen } from '../job/status';
 import { STAGE_LABELS } from '../labels';
 import type { Job } from '../model';

@@ -1,9 +1,9 @@
 import { checkLabel } from '../checklist/items';
+import { summariseChecklist } from '../checklist/summary';
 import { formatDateTime, formatDay } from '../dates';
 import { t } from '../i18n/translate';
 import { phoneOf, secondPhoneOf } from '../input/writtenPhone';
 import { problemIn } from '../intake/problems';
-import { summariseChecklist } from '../job/checklist';
 import { deviceName } from '../job/device';
 import { lastChangeOf } from '../job/log';
 import { isOpen } from '../job/status';

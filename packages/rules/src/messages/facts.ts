@@ -1,9 +1,9 @@
+import { inState, listFaults } from '../checklist/summary';
 import { dateIn, lastMidnight } from '../dates';
 import { formatMoney } from '../input/money';
 import { problemIn } from '../intake/problems';
 import { findingOf } from '../job/approval';
 import { amountToCollect, balanceOf, formatBalance } from '../job/balance';
-import { inState, listFaults } from '../job/checklist';
 import { deviceName } from '../job/device';
 import { warrantyEnd } from '../job/warranty';
 import type { Device, Instant, JobAmounts, PrintedJob, Shop } from '../model';

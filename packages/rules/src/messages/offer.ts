@@ -1,5 +1,6 @@
 // Which message a job calls for.
 
+import { daysSince } from '../dates';
 import { approvalOf } from '../job/approval';
 import { amountDue } from '../job/balance';
 import type { LogEntry } from '../job/events';
@@ -9,7 +10,6 @@ import { type Instant, type Job, type MessageKind, STAGES, type Status } from '.
 import { isLate, isUnfinished } from '../register/days';
 
 import { type Reminder, remindersOf, waitsOf } from './reminders';
-import { daysSince } from '../dates';
 
 export const daysInStatus = ({ log }: Pick<Job, 'log'>, now: Instant) =>
   daysSince(lastChangeOf(log, 'status') ?? now, now);

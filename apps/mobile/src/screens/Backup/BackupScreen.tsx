@@ -1,14 +1,14 @@
 import { t } from '@parchi/rules';
 import { Button, Card, Notice, Text } from '@parchi/widgets';
 
-import { LastBackup } from '../../components/LastBackup';
-import { PhotosToCome } from '../../components/PhotosToCome';
-import { PlanEnding } from '../../components/PlanEnding';
-import { RecoveryCode } from '../../components/RecoveryCode';
+import { LastBackup } from '../../components/backup/LastBackup';
+import { PhotosToCome } from '../../components/backup/PhotosToCome';
+import { PlanEnding } from '../../components/premium/PlanEnding';
+import { RecoveryCode } from '../../components/premium/RecoveryCode';
 import { Screen } from '../../components/Screen';
 import { usePremiumSync } from '../../hooks/usePremiumSync';
 import type { ScreenProps } from '../../navigation/routes';
-import { backupApi } from '../../store/backupApi';
+import { backupApi } from '../../store/backup/backupApi';
 import { recordsApi } from '../../store/recordsApi';
 
 import { BackupContents } from './components/BackupContents';

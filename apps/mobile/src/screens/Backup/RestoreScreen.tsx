@@ -1,10 +1,10 @@
 import { t } from '@parchi/rules';
 
-import { CodeLookup } from '../../components/CodeLookup';
 import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../navigation/routes';
 import { recordsApi } from '../../store/recordsApi';
 
+import { CodeLookup } from './components/CodeLookup';
 import { RestoreForm } from './components/RestoreForm';
 
 export function RestoreScreen({ route }: ScreenProps<'Restore'>) {

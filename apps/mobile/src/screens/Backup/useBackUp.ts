@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { formatDateTime, t } from '@parchi/rules';
 import { useAsk } from '@parchi/widgets';
 
-import { backUp } from '../../store/backup';
-import type { BackupQuestion, BackupRequest } from '../../store/backupQuestions';
+import { backUp } from '../../store/backup/backup';
+import type { BackupQuestion, BackupRequest } from '../../store/backup/backupQuestions';
 import { useAppDispatch } from '../../store/store';
 
 function otherPhoneText({ backup, jobsThere, jobsHere }: BackupQuestion & { about: 'otherPhone' }) {

@@ -5,18 +5,18 @@ import type { CustomerListing } from '@parchi/records';
 import { chooseCustomer, formatMoney, type Paise, t } from '@parchi/rules';
 import { Button, Card, HStack, LabelledValue, space, Text, useAsk, usePresent } from '@parchi/widgets';
 
-import { JobList } from '../../components/JobList';
+import { JobList } from '../../components/lists/JobList';
 import { Loaded } from '../../components/Loaded';
 import { MoreActions } from '../../components/MoreActions';
 import { Screen } from '../../components/Screen';
 import { useAction } from '../../hooks/useAction';
+import { useMutation } from '../../hooks/useMutation';
 import { useNewJob } from '../../hooks/useNewJob';
 import type { ScreenProps } from '../../navigation/routes';
 import { recordsApi } from '../../store/recordsApi';
 
 import { detailOf } from './customerDetail';
 import { EditCustomerSheet } from './EditCustomerSheet';
-import { useMutation } from '../../hooks/useMutation';
 
 function Summary({ customer }: { customer: CustomerListing & { dues: Paise } }) {
   return (

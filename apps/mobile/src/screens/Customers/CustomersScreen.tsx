@@ -5,10 +5,10 @@ import type { CustomerListing } from '@parchi/records';
 import { isSearch, t } from '@parchi/rules';
 import { EmptyState, ListRow, Notice, Text } from '@parchi/widgets';
 
+import { PagedList } from '../../components/lists/PagedList';
+import { SearchField } from '../../components/lists/SearchField';
 import { Loaded } from '../../components/Loaded';
-import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
-import { SearchField } from '../../components/SearchField';
 import { useVisit, useVisitState } from '../../hooks/useVisit';
 import { recordsApi } from '../../store/recordsApi';
 

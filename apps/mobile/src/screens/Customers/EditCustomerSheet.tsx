@@ -2,13 +2,13 @@ import type { CustomerListing } from '@parchi/records';
 import { parseCustomer, parsePhone, phoneOf, t } from '@parchi/rules';
 import { Field, useAsk } from '@parchi/widgets';
 
+import { FormSheet } from '../../components/FormSheet';
 import { useAction } from '../../hooks/useAction';
 import { useForm } from '../../hooks/useForm';
+import { useMutation } from '../../hooks/useMutation';
 import { recordsApi } from '../../store/recordsApi';
 
 import { detailOf } from './customerDetail';
-import { FormSheet } from '../../components/FormSheet';
-import { useMutation } from '../../hooks/useMutation';
 
 interface Props {
   customer: CustomerListing;

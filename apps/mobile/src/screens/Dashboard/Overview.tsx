@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { draftFields, FEW_JOBS_LEFT, formatMoney, type JobFilter, msg, t } from '@parchi/rules';
 import { Button, Notice, space, tileColors } from '@parchi/widgets';
 
-import { BackupNotice } from '../../components/BackupNotice';
+import { BackupNotice } from '../../components/backup/BackupNotice';
+import { PhotosToCome } from '../../components/backup/PhotosToCome';
 import { Loaded } from '../../components/Loaded';
-import { PhotosToCome } from '../../components/PhotosToCome';
-import { PlanEnding } from '../../components/PlanEnding';
-import { begunDraft } from '../../store/drafts';
+import { PlanEnding } from '../../components/premium/PlanEnding';
+import { begunDraft } from '../../store/intake/drafts';
 import { recordsApi } from '../../store/recordsApi';
 import { useAppSelector } from '../../store/store';
 

@@ -4,9 +4,9 @@ import { useEffect } from 'react';
 import { isSearch, t } from '@parchi/rules';
 import { Button, HStack, IconButton } from '@parchi/widgets';
 
-import { JobList } from '../../components/JobList';
+import { JobList } from '../../components/lists/JobList';
+import { SearchField } from '../../components/lists/SearchField';
 import { Screen } from '../../components/Screen';
-import { SearchField } from '../../components/SearchField';
 import { useNewJob } from '../../hooks/useNewJob';
 import { useShop } from '../../hooks/useShop';
 import { useVisit, useVisitState } from '../../hooks/useVisit';

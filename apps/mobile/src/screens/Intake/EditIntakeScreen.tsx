@@ -7,8 +7,8 @@ import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import type { ScreenProps } from '../../navigation/routes';
-import { unsavedEditOf } from '../../store/drafts';
-import { closeDraft } from '../../store/intake';
+import { unsavedEditOf } from '../../store/intake/drafts';
+import { closeDraft } from '../../store/intake/intake';
 import { recordsApi } from '../../store/recordsApi';
 import { useAppSelector, useAppStore } from '../../store/store';
 

@@ -9,7 +9,7 @@ import { useAction } from '../../hooks/useAction';
 import { useShop } from '../../hooks/useShop';
 import { useShortWindow } from '../../hooks/useShortWindow';
 import { failureOf } from '../../store/failure';
-import { saveDraft } from '../../store/intake';
+import { saveDraft } from '../../store/intake/intake';
 import { useAppDispatch, useAppSelector } from '../../store/store';
 
 import { ChecklistStep } from './components/ChecklistStep';

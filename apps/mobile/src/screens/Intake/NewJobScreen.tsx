@@ -5,8 +5,8 @@ import { IconButton, useAsk } from '@parchi/widgets';
 
 import { newId } from '../../device/ids';
 import type { ScreenProps } from '../../navigation/routes';
-import { begunDraft } from '../../store/drafts';
-import { closeDraft } from '../../store/intake';
+import { begunDraft } from '../../store/intake/drafts';
+import { closeDraft } from '../../store/intake/intake';
 import { useAppStore } from '../../store/store';
 
 import { IntakeForm } from './IntakeForm';

@@ -4,13 +4,13 @@ import { shallowEqual } from 'react-redux';
 import { draftFields, type IntakeDraft, type IntakeInput, type TextField } from '@parchi/rules';
 import type { Focusable } from '@parchi/widgets';
 
-import type { DraftKind } from '../../store/drafts';
-import { type AppState, useAppSelector } from '../../store/store';
+import type { DraftKind } from '../../store/intake/drafts';
+import { type StoreState, useAppSelector } from '../../store/store';
 
 /** What the steps share. It never changes, so that a key redraws only the parts that read its field. */
 export interface IntakeControls {
   kind: DraftKind;
-  select(state: AppState): IntakeDraft;
+  select(state: StoreState): IntakeDraft;
   current(): IntakeDraft;
   change(changes: Partial<IntakeDraft>): void;
   inputs: Map<IntakeInput, Focusable | null>;

@@ -9,8 +9,8 @@ import {
   parseIntake,
 } from '@parchi/rules';
 
-import { draftActions, kindOfDraft } from '../../store/drafts';
-import { lookUpNumber } from '../../store/intake';
+import { draftActions, kindOfDraft } from '../../store/intake/drafts';
+import { lookUpNumber } from '../../store/intake/intake';
 import { useAppSelector, useAppStore } from '../../store/store';
 
 import type { IntakeControls } from './draftContext';

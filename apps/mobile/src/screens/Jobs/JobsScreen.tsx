@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { isSearch, type JobFilter, STAGE_LABELS, STATUSES, t } from '@parchi/rules';
 import { ChipChoice, IconButton, space } from '@parchi/widgets';
 
-import { JobList } from '../../components/JobList';
+import { JobList } from '../../components/lists/JobList';
+import { SearchField } from '../../components/lists/SearchField';
 import { Screen } from '../../components/Screen';
-import { SearchField } from '../../components/SearchField';
 import { useNewJob } from '../../hooks/useNewJob';
 import { useVisit, useVisitState } from '../../hooks/useVisit';
 import type { DrawerParams } from '../../navigation/routes';

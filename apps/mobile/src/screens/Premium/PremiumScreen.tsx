@@ -3,13 +3,13 @@ import { useEffect, useState } from 'react';
 import { t } from '@parchi/rules';
 import { Button, Notice } from '@parchi/widgets';
 
-import { PlanEnding } from '../../components/PlanEnding';
-import { RecoveryCode } from '../../components/RecoveryCode';
+import { PlanEnding } from '../../components/premium/PlanEnding';
+import { RecoveryCode } from '../../components/premium/RecoveryCode';
 import { Screen } from '../../components/Screen';
 import { usePremiumSync } from '../../hooks/usePremiumSync';
 import { useServerTask } from '../../hooks/useServerTask';
 import type { ScreenProps } from '../../navigation/routes';
-import { loadPlanOffers, type PlanOffers } from '../../store/premium';
+import { loadPlanOffers, type PlanOffers } from '../../store/premium/premium';
 import { recordsApi } from '../../store/recordsApi';
 import { useAppDispatch, useAppSelector } from '../../store/store';
 

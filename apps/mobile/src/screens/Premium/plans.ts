@@ -2,7 +2,7 @@ import type { PaidPlan } from '@parchi/backend';
 import type { Premium } from '@parchi/records';
 import { t } from '@parchi/rules';
 
-import { describePlan } from '../../components/planWords';
+import { describePlan } from '../../components/premium/planWords';
 
 export function termsOf({ plan, autoPay }: { plan: PaidPlan; autoPay: boolean }) {
   if (plan === 'lifetime') return t('One payment, for good');

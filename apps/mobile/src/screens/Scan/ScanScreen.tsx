@@ -3,12 +3,12 @@ import { useRef, useState } from 'react';
 import { parseJobNumber, t } from '@parchi/rules';
 import { Field, IconButton, Notice } from '@parchi/widgets';
 
-import { Scanner } from '../../components/Scanner';
+import { Scanner } from '../../components/camera/Scanner';
 import { useAction } from '../../hooks/useAction';
+import { useOpenJob } from '../../hooks/useOpenJob';
 import type { ScreenProps } from '../../navigation/routes';
 import { recordsApi } from '../../store/recordsApi';
 import { useAppDispatch } from '../../store/store';
-import { useOpenJob } from '../../hooks/useOpenJob';
 
 const noSuchJob = () => t('No job with this number on this phone.');
 

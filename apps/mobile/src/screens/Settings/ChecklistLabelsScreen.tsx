@@ -12,11 +12,11 @@ import {
 import { ChipChoice, Field, Text } from '@parchi/widgets';
 
 import { useKeptForm } from '../../hooks/useKeptForm';
+import { useMutation } from '../../hooks/useMutation';
 import { useShop } from '../../hooks/useShop';
 import { recordsApi } from '../../store/recordsApi';
 
 import { SettingsForm } from './SettingsForm';
-import { useMutation } from '../../hooks/useMutation';
 
 export function ChecklistLabelsScreen() {
   const { checklists } = useShop();

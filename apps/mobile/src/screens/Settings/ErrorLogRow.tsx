@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { t } from '@parchi/rules';
 import { ListRow, useAsk } from '@parchi/widgets';
 
-import { loadErrorLog, shareErrorLog } from '../../device/errorLogFile';
+import { loadErrorLog, shareErrorLog } from '../../device/storage/errorLogFile';
 import { useAction } from '../../hooks/useAction';
 
 export function ErrorLogRow() {

@@ -5,10 +5,10 @@ import { ChipChoice, Heading, ListRow, Text } from '@parchi/widgets';
 
 import { Screen } from '../../components/Screen';
 import { useAction } from '../../hooks/useAction';
+import { useMutation } from '../../hooks/useMutation';
 import { useShop } from '../../hooks/useShop';
 import type { ScreenProps } from '../../navigation/routes';
 import { recordsApi } from '../../store/recordsApi';
-import { useMutation } from '../../hooks/useMutation';
 
 export function MessagesScreen({ navigation }: ScreenProps<'Messages'>) {
   const shop = useShop();

@@ -3,11 +3,11 @@ import { Field } from '@parchi/widgets';
 
 import { ShopFields } from '../../components/ShopFields';
 import { useKeptForm } from '../../hooks/useKeptForm';
+import { useMutation } from '../../hooks/useMutation';
 import { useShop } from '../../hooks/useShop';
 import { recordsApi } from '../../store/recordsApi';
 
 import { SettingsForm } from './SettingsForm';
-import { useMutation } from '../../hooks/useMutation';
 
 export function ShopDetailsScreen() {
   const { name, phone, upiId, address, terms, jobPrefix } = useShop();

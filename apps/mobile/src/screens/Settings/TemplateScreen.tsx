@@ -17,13 +17,13 @@ import {
 import { Button, Card, Chip, ChipGroup, Field, Text } from '@parchi/widgets';
 
 import { useKeptForm } from '../../hooks/useKeptForm';
+import { useMutation } from '../../hooks/useMutation';
 import { useNow } from '../../hooks/useNow';
 import { useShop } from '../../hooks/useShop';
 import type { ScreenProps } from '../../navigation/routes';
 import { recordsApi } from '../../store/recordsApi';
 
 import { SettingsForm } from './SettingsForm';
-import { useMutation } from '../../hooks/useMutation';
 
 const parseForm = defineForm({ template: parseTemplate });
 

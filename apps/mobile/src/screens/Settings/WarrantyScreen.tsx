@@ -2,11 +2,11 @@ import { parseWarranty, t } from '@parchi/rules';
 import { Field, Text } from '@parchi/widgets';
 
 import { useKeptForm } from '../../hooks/useKeptForm';
+import { useMutation } from '../../hooks/useMutation';
 import { useShop } from '../../hooks/useShop';
 import { recordsApi } from '../../store/recordsApi';
 
 import { SettingsForm } from './SettingsForm';
-import { useMutation } from '../../hooks/useMutation';
 
 export function WarrantyScreen() {
   const { warrantyDays } = useShop();

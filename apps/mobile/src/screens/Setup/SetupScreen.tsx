@@ -6,9 +6,9 @@ import { Screen } from '../../components/Screen';
 import { ShopFields } from '../../components/ShopFields';
 import { useAction } from '../../hooks/useAction';
 import { useKeptForm } from '../../hooks/useKeptForm';
+import { useMutation } from '../../hooks/useMutation';
 import type { ScreenProps } from '../../navigation/routes';
 import { recordsApi } from '../../store/recordsApi';
-import { useMutation } from '../../hooks/useMutation';
 
 export function SetupScreen({ navigation }: ScreenProps<'Setup'>) {
   const form = useKeptForm(parseShopDetails, newShop());

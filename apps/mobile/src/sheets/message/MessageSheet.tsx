@@ -12,13 +12,13 @@ import { Button, CheckboxRow, ChipChoice, Field, HStack, Notice, Sheet, Text } f
 
 import { Loaded } from '../../components/Loaded';
 import { useAction } from '../../hooks/useAction';
+import { useMutation } from '../../hooks/useMutation';
 import { useShortWindow } from '../../hooks/useShortWindow';
 import { recordsApi } from '../../store/recordsApi';
 
 import { SendBar } from './SendBar';
 import { useContact } from './useContact';
 import { useMessage } from './useMessage';
-import { useMutation } from '../../hooks/useMutation';
 
 interface Props {
   opensOn?: MessageKind;

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { STAGE_LABELS, t } from '@parchi/rules';
 import { Button, CheckboxRow, HStack, IconButton, space } from '@parchi/widgets';
 
-import { printJobCard } from '../../device/jobCard';
+import { printJobCard } from '../../device/sharing/jobCard';
 import { useAction } from '../../hooks/useAction';
 import { useShop } from '../../hooks/useShop';
 

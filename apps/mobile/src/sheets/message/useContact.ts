@@ -5,8 +5,9 @@ import type { Contact } from '@parchi/records';
 import { describeStale, type Job, type MessageChannel, parseMessage, recipientOf, Refusal, t } from '@parchi/rules';
 import { useAsk } from '@parchi/widgets';
 
-import { openChat, openDialler, openSms } from '../../device/messaging';
+import { openChat, openDialler, openSms } from '../../device/sharing/messaging';
 import { useAction } from '../../hooks/useAction';
+import { useMutation } from '../../hooks/useMutation';
 import { failureOf } from '../../store/failure';
 import { currentJob } from '../../store/jobs';
 import { recordsApi } from '../../store/recordsApi';
@@ -14,7 +15,6 @@ import { useAppDispatch } from '../../store/store';
 import { useStatusChange } from '../money/useStatusChange';
 
 import type { Message } from './useMessage';
-import { useMutation } from '../../hooks/useMutation';
 
 type Open = (phone: string, text: string) => Promise<MessageChannel | null>;
 

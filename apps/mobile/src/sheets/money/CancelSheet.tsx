@@ -3,8 +3,8 @@ import { Button, Chip, ChipGroup, Field, HStack, LabelledValue, Sheet, Text } fr
 
 import { useAction } from '../../hooks/useAction';
 import { useForm } from '../../hooks/useForm';
-import { recordsApi } from '../../store/recordsApi';
 import { useMutation } from '../../hooks/useMutation';
+import { recordsApi } from '../../store/recordsApi';
 
 /** Cancelling is for good, so only the red button does it, and never the keyboard's Return. */
 export function CancelSheet({ job, close }: { job: Job; close: (cancelled?: true) => void }) {

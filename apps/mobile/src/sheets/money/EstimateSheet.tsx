@@ -1,11 +1,11 @@
 import { amountAsTyped, estimateForm, findingOf, formatBalance, isOpen, type Job, t } from '@parchi/rules';
 import { Field, LabelledValue, usePresent } from '@parchi/widgets';
 
+import { FormSheet } from '../../components/FormSheet';
 import { useAction } from '../../hooks/useAction';
 import { useForm } from '../../hooks/useForm';
-import { recordsApi } from '../../store/recordsApi';
-import { FormSheet } from '../../components/FormSheet';
 import { useMutation } from '../../hooks/useMutation';
+import { recordsApi } from '../../store/recordsApi';
 
 export const estimateWords = ({ status }: Job) =>
   status === 'cancelled'

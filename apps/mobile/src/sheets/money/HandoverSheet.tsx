@@ -19,11 +19,11 @@ import { Button, Field, HStack, LabelledValue, Notice, Sheet, Text } from '@parc
 import { newId } from '../../device/ids';
 import { useAction } from '../../hooks/useAction';
 import { useForm } from '../../hooks/useForm';
+import { useMutation } from '../../hooks/useMutation';
 import { recordsApi } from '../../store/recordsApi';
 
 import { AmountFields } from './AmountFields';
 import { handoverWords } from './handoverWords';
-import { useMutation } from '../../hooks/useMutation';
 
 /** All that is settled as a device leaves: delivered, or returned after cancelling. */
 export function HandoverSheet({ job, close }: { job: Job; close: (done?: true) => void }) {

@@ -15,15 +15,15 @@ import {
 } from '@parchi/rules';
 import { Button, CheckboxRow, Field, LabelledValue, Notice, Sheet, usePresent } from '@parchi/widgets';
 
-import { DateTimeField } from '../../device/DateTimeField';
+import { DateTimeField } from '../../device/dates/DateTimeField';
 import { newId } from '../../device/ids';
 import { useAction } from '../../hooks/useAction';
 import { useForm } from '../../hooks/useForm';
+import { useMutation } from '../../hooks/useMutation';
+import { useNow } from '../../hooks/useNow';
 import { recordsApi } from '../../store/recordsApi';
 
 import { AmountFields } from './AmountFields';
-import { useNow } from '../../hooks/useNow';
-import { useMutation } from '../../hooks/useMutation';
 
 const WORDS = {
   payment: {

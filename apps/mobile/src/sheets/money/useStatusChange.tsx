@@ -1,13 +1,13 @@
 import { type Job, STAGE_LABELS, type Status, t } from '@parchi/rules';
 import { useAsk, usePresent } from '@parchi/widgets';
 
+import { useMutation } from '../../hooks/useMutation';
 import { currentJob } from '../../store/jobs';
 import { recordsApi } from '../../store/recordsApi';
 import { useAppDispatch } from '../../store/store';
 
 import { CancelSheet } from './CancelSheet';
 import { HandoverSheet } from './HandoverSheet';
-import { useMutation } from '../../hooks/useMutation';
 
 /** Changes a job's status after the sheet or question that it calls for. Gives false if the operator backs out. */
 export function useStatusChange() {

@@ -1,7 +1,7 @@
 import { dayParser, defineForm, formatDay, type Instant, t } from '@parchi/rules';
 import { Button, Sheet, Text, usePresent } from '@parchi/widgets';
 
-import { DayInput, type DayRequest, openDayDialog } from '../../device/dayPicker';
+import { DayInput, type DayRequest, openDayDialog } from '../../device/dates/dayPicker';
 import { useForm } from '../../hooks/useForm';
 
 function DaySheet({ request, close }: { request: DayRequest; close: (day?: Instant) => void }) {

@@ -1,10 +1,10 @@
 import { formatDay, type Instant, type JobSummary, t } from '@parchi/rules';
 import { Button, Sheet, Text, usePresent } from '@parchi/widgets';
 
+import { useMutation } from '../../hooks/useMutation';
 import { recordsApi } from '../../store/recordsApi';
 
 import { PromisedDayChips } from './PromisedDayChips';
-import { useMutation } from '../../hooks/useMutation';
 
 /** Asks for a job's promised day and stores it. Gives true once it is moved. */
 export function usePromisedDaySheet() {

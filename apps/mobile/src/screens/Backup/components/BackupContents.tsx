@@ -4,9 +4,9 @@ import { formatSize } from '@parchi/backend';
 import { t } from '@parchi/rules';
 import { Notice, Text } from '@parchi/widgets';
 
-import { roomWarning } from '../../../components/BackupNotice';
-import { backupApi, type BackupState, roomOf } from '../../../store/backupApi';
+import { roomWarning } from '../../../components/backup/BackupNotice';
 import { useMutation } from '../../../hooks/useMutation';
+import { backupApi, type BackupState, roomOf } from '../../../store/backup/backupApi';
 import { logError } from '../../../store/errorLog';
 
 /** How large the last backup is, and what it lacks. */

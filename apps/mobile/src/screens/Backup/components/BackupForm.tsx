@@ -4,19 +4,19 @@ import { parseNewPassphrase } from '@parchi/backend';
 import { t } from '@parchi/rules';
 import { Button, Card, CheckboxRow, Notice, usePresent } from '@parchi/widgets';
 
-import { failureText } from '../../../components/BackupNotice';
+import { failureText } from '../../../components/backup/BackupNotice';
 import { ServerTaskStatus } from '../../../components/ServerTaskStatus';
 import { useAction } from '../../../hooks/useAction';
 import { useForm } from '../../../hooks/useForm';
-import { changePassphrase } from '../../../store/backup';
-import { backupApi, type BackupState } from '../../../store/backupApi';
-import { isUnderWay } from '../../../store/serverTasks';
+import { useMutation } from '../../../hooks/useMutation';
+import { changePassphrase } from '../../../store/backup/backup';
+import { backupApi, type BackupState } from '../../../store/backup/backupApi';
+import { isUnderWay } from '../../../store/server/serverTasks';
 import { useAppDispatch, useAppSelector } from '../../../store/store';
 import { useBackUp } from '../useBackUp';
 
 import { ChangePassphrase } from './ChangePassphrase';
 import { NewPassphraseFields, NO_PASSPHRASE } from './NewPassphraseFields';
-import { useMutation } from '../../../hooks/useMutation';
 
 export function BackupForm({ code, state }: { code: string; state: BackupState }) {
   const dispatch = useAppDispatch();

@@ -2,10 +2,10 @@ import { parseNewPassphrase } from '@parchi/backend';
 import { t } from '@parchi/rules';
 import { Text } from '@parchi/widgets';
 
+import { FormSheet } from '../../../components/FormSheet';
 import { useForm } from '../../../hooks/useForm';
 
 import { NewPassphraseFields, NO_PASSPHRASE } from './NewPassphraseFields';
-import { FormSheet } from '../../../components/FormSheet';
 
 export function ChangePassphrase({ close }: { close: (passphrase?: string) => void }) {
   const form = useForm(parseNewPassphrase, NO_PASSPHRASE);

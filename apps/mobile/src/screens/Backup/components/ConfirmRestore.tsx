@@ -1,10 +1,10 @@
 import { defineForm, formatJobNumber, lastNumberParser, t } from '@parchi/rules';
 import { Field, LabelledValue, Notice } from '@parchi/widgets';
 
+import { FormSheet } from '../../../components/FormSheet';
 import { useForm } from '../../../hooks/useForm';
 import { useShopIfSetUp } from '../../../hooks/useShop';
-import type { RestorePreview } from '../../../store/restore';
-import { FormSheet } from '../../../components/FormSheet';
+import type { RestorePreview } from '../../../store/backup/restore';
 
 export function ConfirmRestore({
   preview,

@@ -12,8 +12,8 @@ import { useCodeChoice } from '../../../hooks/useCodeChoice';
 import { useForm } from '../../../hooks/useForm';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useServerTask } from '../../../hooks/useServerTask';
-import type { FoundCode } from '../../../store/recoveryCode';
-import { restore, type RestorePreview } from '../../../store/restore';
+import { restore, type RestorePreview } from '../../../store/backup/restore';
+import type { FoundCode } from '../../../store/premium/recoveryCode';
 import { useAppDispatch } from '../../../store/store';
 
 import { ConfirmRestore } from './ConfirmRestore';

@@ -5,7 +5,7 @@ import type { PersonMatch } from '@parchi/records';
 import { chooseCustomer, parsePhone, phoneFragment, phoneOf, t, TEXT_LIMITS } from '@parchi/rules';
 import { ListRow, Text } from '@parchi/widgets';
 
-import { readKnown } from '../../../store/intake';
+import { readKnown } from '../../../store/intake/intake';
 import { recordsApi } from '../../../store/recordsApi';
 import { useAppDispatch } from '../../../store/store';
 import { useDraft, useDraftText, useIntake } from '../draftContext';

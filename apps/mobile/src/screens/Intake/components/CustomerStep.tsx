@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { t } from '@parchi/rules';
 
-import { enterCustomer } from '../../../store/intake';
+import { enterCustomer } from '../../../store/intake/intake';
 import { useAppDispatch } from '../../../store/store';
 import { useDraftText, useIntake } from '../draftContext';
 

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { imeisInCode, serialsInCode, t } from '@parchi/rules';
 import { Button, Overlay } from '@parchi/widgets';
 
-import { Scanner } from '../../../components/Scanner';
+import { Scanner } from '../../../components/camera/Scanner';
 
 /** Android reports one code a frame, so a box's second IMEI comes a moment after its first. */
 const WAIT_FOR_SECOND_MS = 1200;

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { type Photo, PHOTO_SLOTS, type PhotoSlot, type PhotoTarget, SLOT_LABELS, t } from '@parchi/rules';
 import { colors, IconButton, radius, space, Spinner, Text, ThemedIcon, Touchable } from '@parchi/widgets';
 
-import { CameraRefused } from '../../../components/CameraRefused';
-import { Thumbnail, THUMBNAIL_SIZE } from '../../../components/PhotoView';
-import { askForCamera, type CameraPermission } from '../../../device/camera';
+import { CameraRefused } from '../../../components/camera/CameraRefused';
+import { Thumbnail, THUMBNAIL_SIZE } from '../../../components/camera/PhotoView';
+import { askForCamera, type CameraPermission } from '../../../device/camera/camera';
 import { useAction } from '../../../hooks/useAction';
-import { removePhoto, takePhoto } from '../../../store/photos';
+import { removePhoto, takePhoto } from '../../../store/intake/photos';
 import { useAppDispatch } from '../../../store/store';
 import { useDraft, useIntake } from '../draftContext';
 import { LeftItems } from '../extras/LeftItems';

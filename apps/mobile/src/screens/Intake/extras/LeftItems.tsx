@@ -1,10 +1,10 @@
 import { COMMON_ITEMS, itemForm, itemLabel, itemNamed, t } from '@parchi/rules';
 import { Chip, ChipGroup, Field, Heading, usePresent } from '@parchi/widgets';
 
+import { FormSheet } from '../../../components/FormSheet';
 import { useForm } from '../../../hooks/useForm';
 import { recordsApi } from '../../../store/recordsApi';
 import { useDraft, useIntake } from '../draftContext';
-import { FormSheet } from '../../../components/FormSheet';
 
 function OtherItemSheet({ close }: { close: (item?: string) => void }) {
   const form = useForm(itemForm, { item: '' });

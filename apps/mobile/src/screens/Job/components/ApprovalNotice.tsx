@@ -2,9 +2,9 @@ import { type Approval, approvalOf, describeAnswer, formatMoney, type Job, type 
 import { Button, HStack, Notice } from '@parchi/widgets';
 
 import { useAction } from '../../../hooks/useAction';
+import { useMutation } from '../../../hooks/useMutation';
 import { useStatusChange } from '../../../sheets/money/useStatusChange';
 import { recordsApi } from '../../../store/recordsApi';
-import { useMutation } from '../../../hooks/useMutation';
 
 const TONES = { awaiting: 'warning', unapproved: 'warning', approved: 'good', declined: 'danger' } as const;
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { formatDateTime, type Job, lastChangeOf, msg, PHOTO_SLOTS, SLOT_LABELS, t } from '@parchi/rules';
 import { Card, HStack, Notice, Text } from '@parchi/widgets';
 
-import { Thumbnail } from '../../../components/PhotoView';
+import { Thumbnail } from '../../../components/camera/PhotoView';
 
 import { ChecklistSummary } from './ChecklistSummary';
 

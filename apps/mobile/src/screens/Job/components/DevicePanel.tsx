@@ -13,9 +13,9 @@ import {
 import { Button, Card, HStack, LabelledValue, Text } from '@parchi/widgets';
 
 import { useNewJob } from '../../../hooks/useNewJob';
-import { recordsApi } from '../../../store/recordsApi';
 import { useNow } from '../../../hooks/useNow';
 import { useOpenJob } from '../../../hooks/useOpenJob';
+import { recordsApi } from '../../../store/recordsApi';
 
 function Imei({ label, value }: { label: string; value: string }) {
   const doubt = parseImei(value).warning;

@@ -4,14 +4,14 @@ import { canMove, formatMoney, type Job, t } from '@parchi/rules';
 import { IconButton, useAsk } from '@parchi/widgets';
 
 import { MoreActions } from '../../../components/MoreActions';
-import { printJobCard, shareJobCard } from '../../../device/jobCard';
+import { printJobCard, shareJobCard } from '../../../device/sharing/jobCard';
 import { useAction } from '../../../hooks/useAction';
+import { useMutation } from '../../../hooks/useMutation';
 import { useShop } from '../../../hooks/useShop';
 import { useStatusChange } from '../../../sheets/money/useStatusChange';
-import { tidyFiles } from '../../../store/photos';
+import { tidyFiles } from '../../../store/intake/photos';
 import { recordsApi } from '../../../store/recordsApi';
 import { useAppDispatch } from '../../../store/store';
-import { useMutation } from '../../../hooks/useMutation';
 
 /** The app bar's buttons, with the rare and destructive ones behind ⋮. */
 export function JobMenu({ job }: { job: Job }) {

@@ -11,13 +11,13 @@ import {
 import { Button, Card, LabelledValue, Text, useAsk } from '@parchi/widgets';
 
 import { useAction } from '../../../hooks/useAction';
+import { useMutation } from '../../../hooks/useMutation';
 import { estimateWords, useEstimateSheet } from '../../../sheets/money/EstimateSheet';
 import { usePaymentSheet } from '../../../sheets/money/PaymentSheet';
 import { recordsApi } from '../../../store/recordsApi';
 
 import { LatestRows } from './LatestRows';
 import { PaymentRow } from './PaymentRow';
-import { useMutation } from '../../../hooks/useMutation';
 
 function removalQuestion(payment: Payment) {
   const amount = formatMoney(payment.amount);

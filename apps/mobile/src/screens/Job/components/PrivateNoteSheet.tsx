@@ -1,11 +1,11 @@
 import { defineForm, INTAKE_FIELDS, type Job, t } from '@parchi/rules';
 import { Field } from '@parchi/widgets';
 
+import { FormSheet } from '../../../components/FormSheet';
 import { useAction } from '../../../hooks/useAction';
 import { useForm } from '../../../hooks/useForm';
-import { recordsApi } from '../../../store/recordsApi';
-import { FormSheet } from '../../../components/FormSheet';
 import { useMutation } from '../../../hooks/useMutation';
+import { recordsApi } from '../../../store/recordsApi';
 
 const noteForm = defineForm({ privateNote: INTAKE_FIELDS.privateNote.parse });
 

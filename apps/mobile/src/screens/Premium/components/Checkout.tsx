@@ -7,10 +7,10 @@ import { formatMoney, t } from '@parchi/rules';
 import { Button, Heading, space, useAsk } from '@parchi/widgets';
 
 import { Choice } from '../../../components/Choice';
-import { PLAN_NAMES } from '../../../components/planWords';
+import { PLAN_NAMES } from '../../../components/premium/planWords';
 import { ServerTaskStatus } from '../../../components/ServerTaskStatus';
 import { useServerTask } from '../../../hooks/useServerTask';
-import { checkBeforeSale, type PlanOffers, startPayment } from '../../../store/premium';
+import { checkBeforeSale, type PlanOffers, startPayment } from '../../../store/premium/premium';
 import { useAppDispatch } from '../../../store/store';
 import { doubtsAbout, termsOf } from '../plans';
 

@@ -3,10 +3,10 @@ import type { HeldCode } from '@parchi/records';
 import { t } from '@parchi/rules';
 import { Button, Card, HStack, Text, useAsk } from '@parchi/widgets';
 
-import { describePlan, endOfCode } from '../../../components/planWords';
+import { describePlan, endOfCode } from '../../../components/premium/planWords';
 import { useAction } from '../../../hooks/useAction';
 import { useCodeChoice } from '../../../hooks/useCodeChoice';
-import { forgetCode } from '../../../store/recoveryCode';
+import { forgetCode } from '../../../store/premium/recoveryCode';
 import { useAppDispatch } from '../../../store/store';
 
 /** A code that this phone used before, and the way back to it. */

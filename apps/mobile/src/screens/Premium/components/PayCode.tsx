@@ -7,7 +7,7 @@ import { formatMoney, t } from '@parchi/rules';
 import { Button, HStack, Notice, Text } from '@parchi/widgets';
 
 import { useAction } from '../../../hooks/useAction';
-import { answerAsSandboxBank } from '../../../store/premium';
+import { answerAsSandboxBank } from '../../../store/premium/premium';
 import { termsOf } from '../plans';
 
 export function PayCode({ purchase: { link, txnId, plan }, sandbox }: { purchase: Purchase; sandbox: boolean }) {

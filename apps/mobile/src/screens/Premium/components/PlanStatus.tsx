@@ -2,7 +2,7 @@ import type { Premium } from '@parchi/records';
 import { formatDate, FREE_JOB_LIMIT, t } from '@parchi/rules';
 import { Card, Notice, Text } from '@parchi/widgets';
 
-import { describePlan } from '../../../components/planWords';
+import { describePlan } from '../../../components/premium/planWords';
 import { recordsApi } from '../../../store/recordsApi';
 import { useAppSelector } from '../../../store/store';
 

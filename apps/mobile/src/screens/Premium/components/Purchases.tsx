@@ -2,9 +2,9 @@ import type { Purchase } from '@parchi/records';
 import { formatDateTime, msg, t, translated } from '@parchi/rules';
 import { Button, Card, Notice, Text, useAsk } from '@parchi/widgets';
 
-import { PLAN_NAMES } from '../../../components/planWords';
+import { PLAN_NAMES } from '../../../components/premium/planWords';
 import { useAction } from '../../../hooks/useAction';
-import { putAwayPayment } from '../../../store/premium';
+import { putAwayPayment } from '../../../store/premium/premium';
 import { useAppDispatch, useAppSelector } from '../../../store/store';
 
 import { PayCode } from './PayCode';

@@ -2,7 +2,7 @@ import { PAID_PLANS } from '@parchi/backend';
 import { msg, t, translated } from '@parchi/rules';
 import { Card, LabelledValue } from '@parchi/widgets';
 
-import { PLAN_NAMES } from '../../../components/planWords';
+import { PLAN_NAMES } from '../../../components/premium/planWords';
 import { ServerTaskStatus } from '../../../components/ServerTaskStatus';
 
 const SPANS = translated({ monthly: msg('One month'), yearly: msg('One year'), lifetime: msg('For good') });

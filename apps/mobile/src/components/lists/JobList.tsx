@@ -1,0 +1,85 @@
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { JobQuery } from '@parchi/records';
+import { formatDate, isSearch, type JobFilter, type JobSummary, t } from '@parchi/rules';
+import { colors, EmptyState, space, Text } from '@parchi/widgets';
+
+import { useToday } from '../../hooks/useToday';
+import { recordsApi } from '../../store/recordsApi';
+import { Loaded } from '../Loaded';
+
+import { JobRow } from './JobRow';
+import { PagedList } from './PagedList';
+
+type Line = JobSummary | { id: string; heading: string };
+
+function headingOf(job: JobSummary, filter: JobFilter) {
+  if (filter !== 'dues') return formatDate(job.createdAt);
+  return job.status === 'delivered' ? t('Delivered and not paid') : t('Work in progress');
+}
+
+function withHeadings(jobs: JobSummary[], filter: JobFilter) {
+  const headings = jobs.map((job) => headingOf(job, filter));
+  return jobs.flatMap((job, index): Line[] => {
+    const heading = headings[index] ?? '';
+    return heading === headings[index - 1] ? [job] : [{ id: `above-${job.id}`, heading }, job];
+  });
+}
+
+function emptyText({ filter, search, customerId }: JobQuery) {
+  if (customerId) return t('No jobs for this customer.');
+  if (isSearch(search)) {
+    return filter === 'all'
+      ? t('No job matches. Try part of the name, phone, device, problem, IMEI or job number.')
+      : t('No match under this filter.');
+  }
+  return filter === 'all'
+    ? t('No jobs yet — create your first job card.')
+    : t('No jobs here. Choose All to see every job.');
+}
+
+interface Props extends JobQuery {
+  header?: ReactElement;
+  /** A new one starts at the top, as a new search does. */
+  visit?: number;
+}
+
+export function JobList({ header, visit, ...query }: Props) {
+  const list = recordsApi.useJobsInfiniteQuery(query);
+  const today = useToday();
+  const { filter, search } = query;
+  const lines = useMemo(
+    () => withHeadings(list.data?.pages.flatMap(({ jobs }) => jobs) ?? [], filter),
+    [list.data, filter],
+  );
+  return (
+    <PagedList
+      contentKey={`${visit} ${search}`}
+      data={lines}
+      extraData={today}
+      renderItem={({ item }) =>
+        'heading' in item ? (
+          <Text kind="label" style={styles.heading}>
+            {item.heading}
+          </Text>
+        ) : (
+          <JobRow job={item} today={today} />
+        )
+      }
+      keyExtractor={(line) => line.id}
+      getItemType={(line) => ('heading' in line ? 'heading' : 'job')}
+      onEndReached={() => list.hasNextPage && void list.fetchNextPage()}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <Loaded query={list}>
+          {() => <EmptyState icon="clipboard-text-outline" text={emptyText(list.originalArgs ?? query)} />}
+        </Loaded>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { padding: space.xs, textAlign: 'center', backgroundColor: colors.band },
+});
