@@ -10,5 +10,9 @@ import { LockInProblemNotice } from './LockInProblemNotice';
 export function JobLockNotice({ job }: { job: Job }) {
   const dispatch = useAppDispatch();
   const move = useAction(t('The lock was not moved'), () => dispatch(moveLock(job.id)));
-  return lockInProblem(job.problem) && <LockInProblemNotice erases={deviceHasLeft(job)} onMove={move} />;
+  return (
+    lockInProblem(job.problem) && (
+      <LockInProblemNotice erases={deviceHasLeft(job)} replaces={job.hasLock} onMove={move} />
+    )
+  );
 }

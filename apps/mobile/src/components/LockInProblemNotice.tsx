@@ -1,15 +1,23 @@
 import { t } from '@parchi/rules';
 import { Button, Notice } from '@parchi/widgets';
 
-/** A device that has left keeps no lock, so then the words are only erased. */
-export function LockInProblemNotice({ erases, onMove }: { erases?: boolean; onMove: () => void }) {
+interface Props {
+  /** A device that has left keeps no lock, so then the words are only erased. */
+  erases?: boolean;
+  /** A job holds one lock. */
+  replaces: boolean;
+  onMove: () => void;
+}
+
+export function LockInProblemNotice({ erases, replaces, onMove }: Props) {
+  const move = replaces ? t('Replace the lock') : t('Move to Lock');
   return (
     <Notice
       tone="warning"
       icon="lock-alert-outline"
       text={t('This reads like a lock, and the problem is printed and sent.')}
     >
-      <Button look="plain" label={erases ? t('Erase it') : t('Move to Lock')} onPress={onMove} />
+      <Button look="plain" label={erases ? t('Erase it') : move} onPress={onMove} />
     </Notice>
   );
 }
