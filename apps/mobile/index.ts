@@ -1,9 +1,10 @@
 import { registerRootComponent } from 'expo';
 
 import { App } from './src/App';
+import { whenReadyToDraw } from './src/device/appRoot';
 import { keepOnDevice } from './src/device/storage/keepOnDevice';
 import { connectEarly } from './src/store/connection';
 
 connectEarly();
 keepOnDevice();
-registerRootComponent(App);
+whenReadyToDraw(() => registerRootComponent(App));

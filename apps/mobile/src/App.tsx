@@ -4,7 +4,6 @@ import { loadAsync } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ThemeProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
@@ -12,6 +11,7 @@ import { Provider } from 'react-redux';
 import { t } from '@parchi/rules';
 import { Button, colors, EmptyState, fontFiles, KeyboardProvider, paperTheme, Progress } from '@parchi/widgets';
 
+import { AppRoot } from './device/appRoot';
 import { RootNavigator } from './navigation/RootNavigator';
 import { failureOf } from './store/failure';
 import { openStore, runBackgroundWork } from './store/openStore';
@@ -60,7 +60,7 @@ function Startup() {
 
 export function App() {
   return (
-    <GestureHandlerRootView style={styles.app}>
+    <AppRoot style={styles.app}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <ThemeProvider theme={paperTheme}>
@@ -69,7 +69,7 @@ export function App() {
           </ThemeProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </AppRoot>
   );
 }
 

@@ -37,7 +37,8 @@ export * from './job/payments';
 export * from './job/filters';
 export * from './job/status';
 export * from './job/warranty';
-export * from './jobCard';
+// By name, since `export *` would run the barcode libraries at the start.
+export { CARD_PAGE, jobCardHtml } from './jobCard';
 export * from './labels';
 export * from './messages';
 export * from './messages/reminders';

@@ -1,5 +1,7 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
 
+import { BelowFold } from '@parchi/widgets';
+
 import { DrawerMenu } from './DrawerMenu';
 import { InLanguage } from './InLanguage';
 import type { DrawerParams } from './routes';
@@ -13,7 +15,9 @@ export function HomeDrawer() {
     <Drawer.Navigator
       drawerContent={(props) => (
         <InLanguage>
-          <DrawerMenu {...props} />
+          <BelowFold>
+            <DrawerMenu {...props} />
+          </BelowFold>
         </InLanguage>
       )}
       screenLayout={screenShell}

@@ -28,11 +28,15 @@ export async function openStore(onUpgradeProgress?: (fraction: number) => void) 
     },
   });
   const store = createStore({ database });
+  const { dashboard, jobs } = recordsApi.endpoints;
   const [drafts, messageEdits, shop] = await Promise.all([
     getDrafts(database),
     getMessageEdits(database),
     store.dispatch(recordsApi.endpoints.shop.initiate()).unwrap(),
     watchForChanges(database),
+    // Read ahead, so that the dashboard is drawn once, and not first with spinners.
+    store.dispatch(dashboard.initiate(undefined, { subscribe: false })),
+    store.dispatch(jobs.initiate({ filter: 'all', search: '' }, { subscribe: false })),
   ]);
   startLanguage({ hasShop: shop !== null });
   keepFirstLanguage();

@@ -1,4 +1,4 @@
-import { type I18n, setupI18n } from '@lingui/core';
+import { setupI18n } from '@lingui/core';
 import { compileMessage } from '@lingui/message-utils/compileMessage';
 
 import { contained } from '../input/direction';
@@ -23,13 +23,10 @@ function compileOnce(message: string) {
   return tokens;
 }
 
-/** Made on first use, so that a shop in English never loads the Hindi. */
-function translatorFor(locale: Locale) {
-  const messages = { [locale]: locale === 'hi' ? hindi : {} };
-  return setupI18n({ locale, locales: `${locale}-IN`, messages }).setMessagesCompiler(compileOnce);
-}
+const translatorFor = (locale: Locale, messages: Record<string, string>) =>
+  setupI18n({ locale, locales: `${locale}-IN`, messages: { [locale]: messages } }).setMessagesCompiler(compileOnce);
 
-const translators: Partial<Record<Locale, I18n>> = {};
+const TRANSLATORS = { en: translatorFor('en', {}), hi: translatorFor('hi', hindi) };
 
 let appLocale: Locale = 'en';
 
@@ -49,9 +46,7 @@ const literally = (values: Values) =>
 export const englishOf = (message: string) => message.split('|', 1).join();
 
 export const translate = <Text extends string>(locale: Locale, message: Message | Literal<Text>, values?: Values) =>
-  (translators[locale] ??= translatorFor(locale))._(message, values && literally(values), {
-    message: englishOf(message),
-  });
+  TRANSLATORS[locale]._(message, values && literally(values), { message: englishOf(message) });
 
 /** Words in the app's language. Call it when they are shown, never while a module loads. */
 export const t = <Text extends string>(message: Message | Literal<Text>, values?: Values) =>
