@@ -1,7 +1,9 @@
+import type * as Fflate from 'fflate';
+
 import type { Bytes } from './bytes';
 
 // eslint-disable-next-line @typescript-eslint/no-require-imports -- an import would build its tables at start-up
-const fflate = () => require('fflate') as typeof import('fflate');
+const fflate = () => require('fflate') as typeof Fflate;
 
 /** A phone runs this in JavaScript. On rows, higher levels save little and take far longer. */
 export const compress = (text: string) =>

@@ -4,8 +4,18 @@ import { BackendError } from '../errors';
 
 import { type Bytes, joinBytes, viewOf } from './bytes';
 import { gcmOf, MAGIC, NONCE_BYTES, TAG_BYTES } from './cipher';
-import type { BackupCrypto, BackupKey, Secrets } from './keys';
-import { importSecret, randomBytes, ROUNDS, SALT_BYTES, stretch, subkeyOf, textBytes } from './keys';
+import {
+  type BackupCrypto,
+  type BackupKey,
+  importSecret,
+  randomBytes,
+  ROUNDS,
+  SALT_BYTES,
+  type Secrets,
+  stretch,
+  subkeyOf,
+  textBytes,
+} from './keys';
 
 const VERSION = 2;
 const MOST_ROUNDS = 10_000_000;
