@@ -18,15 +18,16 @@ import {
 
 import { showFile } from '../../device/storage/files';
 import { backupApi } from '../../store/backup/backupApi';
+import { logError } from '../../store/errorLog';
 
 const nameOf = (photo: Photo) => t('{slot} photo', { slot: SLOT_LABELS[photo.slot] });
 
 function StoredPicture({ photo, fit }: { photo: Photo; fit: 'cover' | 'contain' }) {
   const [uri, setUri] = useState<string>();
   useEffect(() => {
-    const shown = showFile(photo.filePath, fit === 'cover' ? THUMBNAIL_PIXELS : undefined);
-    void shown.then((file) => setUri(file.uri));
-    return () => void shown.then((file) => file.release());
+    const shown = showFile(photo.filePath, fit === 'cover' ? THUMBNAIL_PIXELS : undefined).catch(logError);
+    void shown.then((file) => setUri(file?.uri));
+    return () => void shown.then((file) => file?.release());
   }, [photo.filePath, fit]);
   return uri ? (
     <Image source={{ uri }} accessibilityLabel={nameOf(photo)} resizeMode={fit} style={styles.fill} />
