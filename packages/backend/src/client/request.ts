@@ -51,7 +51,7 @@ export async function withStallTimeout<T>(
 }
 
 /** A network that wants a sign-in answers in the server's place, with a web page or with the status made for that. */
-export const isSignInPage = ({ status, body }: Reply) => status === 511 || (status < 400 && /^\s*</.test(body));
+const isSignInPage = ({ status, body }: Reply) => status === 511 || (status < 400 && /^\s*</.test(body));
 
 /** Anything but our server's own answer, such as a proxy's error, counts as no connection. */
 export function parseReply<T>({ status, body }: Reply, schema: Schema<T>): T {

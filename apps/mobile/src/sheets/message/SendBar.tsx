@@ -8,14 +8,14 @@ import { useAction } from '../../hooks/useAction';
 import { useShop } from '../../hooks/useShop';
 
 import type { useContact } from './useContact';
-import type { Message } from './useMessage';
+import type { MessageState } from './useMessage';
 import { Warnings } from './Warnings';
 
 /** With large text, the warnings scroll rather than push Send off the screen. */
 const SHARE_OF_WINDOW = 0.3;
 
 interface Props {
-  message: Message;
+  message: MessageState;
   contact: ReturnType<typeof useContact>;
 }
 

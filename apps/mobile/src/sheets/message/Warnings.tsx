@@ -6,10 +6,10 @@ import { useAction } from '../../hooks/useAction';
 import { useEstimateSheet } from '../money/EstimateSheet';
 import { usePromisedDaySheet } from '../register/usePromisedDaySheet';
 
-import type { Message } from './useMessage';
+import type { MessageState } from './useMessage';
 
 /** All that the operator should know before the message goes, each with its remedy. */
-export function Warnings({ message }: { message: Message }) {
+export function Warnings({ message }: { message: MessageState }) {
   const { job, kind, now, error, stale } = message;
   const openEstimate = useEstimateSheet();
   const openPromisedDay = useAction(t('The promised day was not changed'), usePromisedDaySheet());

@@ -14,7 +14,7 @@ import { recordsApi } from '../../store/recordsApi';
 import { useAppDispatch } from '../../store/store';
 import { useStatusChange } from '../money/useStatusChange';
 
-import type { Message } from './useMessage';
+import type { MessageState } from './useMessage';
 
 type Open = (phone: string, text: string) => Promise<MessageChannel | null>;
 
@@ -29,7 +29,7 @@ function unloggedTitle(contact: Contact) {
 }
 
 /** The ways to reach the customer. Only sending sets the status, since only Send has the tick beside it. */
-export function useContact(message: Message, onSent: () => void) {
+export function useContact(message: MessageState, onSent: () => void) {
   const ask = useAsk();
   const dispatch = useAppDispatch();
   const changeStatus = useStatusChange();

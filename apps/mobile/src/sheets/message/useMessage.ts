@@ -21,7 +21,7 @@ import { recordsApi } from '../../store/recordsApi';
 import { useAppDispatch, useAppSelector } from '../../store/store';
 import { useNow } from '../../hooks/useNow';
 
-export type Message = ReturnType<typeof useMessage>;
+export type MessageState = ReturnType<typeof useMessage>;
 
 /** What the operator has chosen on the sheet, and the text that follows from it and from the job as it is now. */
 export function useMessage(job: Job, opensOn?: MessageKind) {
