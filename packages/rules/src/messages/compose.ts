@@ -4,7 +4,7 @@ import { requiredText, wellFormed } from '../input/text';
 import type { Instant, Language, MessageKind } from '../model';
 
 import { factsOf, type MessageSubject, type Sender } from './facts';
-import { fillTemplate, languageOfTemplate, fittedTo } from './template';
+import { fillTemplate, fittedTo, languageOfTemplate } from './template';
 import { WORDING } from './wording';
 
 export const defaultTemplate = (language: Language, kind: MessageKind) => WORDING[language].templates[kind];

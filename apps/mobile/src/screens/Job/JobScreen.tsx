@@ -7,6 +7,7 @@ import { Button, HStack, Notice } from '@parchi/widgets';
 
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
+import { useNow } from '../../hooks/useNow';
 import type { ScreenProps } from '../../navigation/routes';
 import { useMessageSheet } from '../../sheets/message/useMessageSheet';
 import { usePaymentSheet } from '../../sheets/money/PaymentSheet';
@@ -20,7 +21,6 @@ import { MoneyPanel } from './components/MoneyPanel';
 import { RegisterPanel } from './components/RegisterPanel';
 import { StatusPanel } from './components/StatusPanel';
 import { Totals } from './components/Totals';
-import { useNow } from '../../hooks/useNow';
 
 const LARGE_TEXT = 1.5;
 
