@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 
 import { App } from './src/App';
-import { whenReadyToDraw } from './src/device/appRoot';
+import { whenReadyToDraw } from './src/device/firstDraw';
 import { keepOnDevice } from './src/device/storage/keepOnDevice';
 import { connectEarly } from './src/store/connection';
 

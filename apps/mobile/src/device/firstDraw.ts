@@ -1,0 +1,4 @@
+/** A phone wants the app registered before its bundle has finished running. */
+export function whenReadyToDraw(register: () => void): void {
+  register();
+}
