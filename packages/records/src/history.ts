@@ -5,6 +5,7 @@ import {
   identifiesDevice,
   isOpen,
   PAST_JOB_COLUMNS,
+  type PastJob,
   peopleOn,
   TYPE_CODE_DIGITS,
 } from '@parchi/rules';
@@ -12,7 +13,7 @@ import {
 import { jsonObjectOf } from './database/jsonRows';
 import { reading } from './database/operation';
 import { firstRow } from './database/session';
-import { selectJob, selectSummaries } from './jobs/selectJob';
+import { selectSummaries } from './jobs/selectJob';
 
 const MAX_RECENT_JOBS = 30;
 const MAX_DEVICE_JOBS = 3;
@@ -49,7 +50,7 @@ export const getCustomerHistory = reading(async (session, phone: string) => {
 
 /** The latest jobs whose IMEI in this column has a given `handsetKey`. */
 const handsetIn = (column: string) =>
-  `SELECT * FROM (SELECT id, key, ${IS_OPEN} AS open FROM jobs
+  `SELECT * FROM (SELECT key FROM jobs
      WHERE ${column} IS NOT NULL AND substr(${column}, 1, 14) = substr(?, 1, 14) AND id != ?
        AND iif(${column} GLOB '*[^0-9]*' OR length(${column}) > 17, ${column}, substr(${column}, 1, 14)) = ?
      ORDER BY ${IS_OPEN} DESC, key DESC LIMIT ${MAX_DEVICE_JOBS})`;
@@ -60,10 +61,11 @@ export const getImeiHistory = reading(async (session, typed: { imeis: string[]; 
   const typeCode = new RegExp(`^\\d{${TYPE_CODE_DIGITS}}`).exec(imeis[0] ?? '')?.[0] ?? null;
   const lookups = imeis.flatMap((imei) => ['imei', 'imei2'].map((column) => ({ imei, column })));
   if (lookups.length === 0) return { jobs: [], sameType: null };
-  const [ids, sameType] = await Promise.all([
-    session.all<{ id: string }>(
-      `${lookups.map(({ column }) => handsetIn(column)).join(' UNION ')}
-       ORDER BY open DESC, key DESC LIMIT ${MAX_DEVICE_JOBS}`,
+  const [jobs, sameType] = await Promise.all([
+    session.all<PastJob>(
+      `SELECT ${PAST_JOB_COLUMNS.join(', ')} FROM jobs
+       WHERE key IN (${lookups.map(({ column }) => handsetIn(column)).join(' UNION ')})
+       ORDER BY ${IS_OPEN} DESC, key DESC LIMIT ${MAX_DEVICE_JOBS}`,
       lookups.flatMap(({ imei }) => [imei, typed.exceptJobId, imei]),
     ),
     firstRow<Device>(
@@ -73,6 +75,5 @@ export const getImeiHistory = reading(async (session, typed: { imeis: string[]; 
       [typeCode, typed.exceptJobId],
     ),
   ]);
-  const jobs = await Promise.all(ids.map(({ id }) => selectJob(session, id)));
   return { jobs, sameType: sameType ?? null };
 });
