@@ -17,15 +17,6 @@ export interface OutgoingPhotos<Photo extends PhotoCopy> {
   read(photo: Photo): Promise<Bytes | null>;
 }
 
-/** Each read crosses a thread, and most of its time is spent waiting. */
-const READ_AHEAD = 6;
-
-/** A promise that waits its turn must not count as an unhandled rejection before then. */
-function queued<Result>(promise: Promise<Result>) {
-  promise.catch(() => {});
-  return promise;
-}
-
 const isNoRoom = (error: unknown) =>
   error instanceof BackendError && (error.reason === 'too_large' || error.reason === 'server_full');
 
@@ -41,10 +32,12 @@ async function sendLacking<Photo extends PhotoCopy>(
   let [done, missing, refused] = [0, 0, false];
 
   /** Begun as soon as a file is read, so that only its sealed form waits in memory. */
-  const seal = (photo: Photo, file: Bytes) =>
-    queued(sealPhoto(crypto, photo, file).then((parts) => ({ name: photo.name, parts })));
-  const readLacking = async (photo?: Photo) =>
-    !photo || refused || held.has(photo.name) ? null : outgoing.read(photo);
+  function seal(photo: Photo, file: Bytes) {
+    const sealed = sealPhoto(crypto, photo, file).then((parts) => ({ name: photo.name, parts }));
+    // A failure is thrown when its batch is sent.
+    sealed.catch(() => {});
+    return sealed;
+  }
 
   async function send(batch: Promise<SealedPhoto>[]) {
     try {
@@ -67,12 +60,10 @@ async function sendLacking<Photo extends PhotoCopy>(
       [batch, batchBytes] = [[], 0];
       if (full.length > 0) await start(() => send(full));
     }
-    const reads = photos.slice(0, READ_AHEAD).map((photo) => queued(readLacking(photo)));
-    for (const [nth, photo] of photos.entries()) {
-      reads.push(queued(readLacking(photos[nth + READ_AHEAD])));
-      const file = await reads.shift();
+    for (const photo of photos) {
       const heldBytes = held.get(photo.name);
       if (!heldBytes && refused) continue;
+      const file = heldBytes ? null : await outgoing.read(photo);
       const sizeBytes = heldBytes ?? (file?.length ? file.length + SEAL_BYTES : 0);
       if (sizeBytes === 0) missing += 1;
       if (sizeBytes === 0 || sizeBytes > LARGEST_PHOTO_BYTES) continue;
