@@ -15,11 +15,11 @@ import {
   statusRoute,
 } from '@parchi/rules';
 
+import { useNow } from '../../hooks/useNow';
 import { useShop } from '../../hooks/useShop';
 import { isAbout, messageEditDropped, messageEdited } from '../../store/messageEdits';
 import { recordsApi } from '../../store/recordsApi';
 import { useAppDispatch, useAppSelector } from '../../store/store';
-import { useNow } from '../../hooks/useNow';
 
 export type MessageState = ReturnType<typeof useMessage>;
 
