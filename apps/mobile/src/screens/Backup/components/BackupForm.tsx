@@ -45,13 +45,16 @@ export function BackupForm({ code, state }: { code: string; state: BackupState }
   if (isLoading) return null;
   return (
     <Card>
+      {!busy && !hasKey && state.last && (
+        <Notice text={t('Type your passphrase once more, so that Parchi can back up by itself.')} />
+      )}
       {!busy && !hasKey && <NewPassphraseFields form={form} onDone={start} />}
       {!busy && <Button label={t('Back up now')} icon="cloud-upload-outline" look="filled" onPress={start} />}
       <ServerTaskStatus name="backup" />
       {busy && <Notice text={t('You can go on working. If Parchi is closed, the backup goes on when it opens.')} />}
       {!task && state.failed && <Notice tone="danger" text={failureText(state.failed)} />}
       {isComplete && <Notice tone="good" text={t('Backup complete')} />}
-      <CheckboxRow label={t('Back up by itself once a day')} ticked={state.daily} onChange={switchDaily} />
+      {hasKey && <CheckboxRow label={t('Back up by itself once a day')} ticked={state.daily} onChange={switchDaily} />}
       {!busy && hasKey && <Button label={t('Change passphrase')} icon="key-outline" onPress={change} />}
     </Card>
   );
