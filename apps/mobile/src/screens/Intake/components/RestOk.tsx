@@ -52,6 +52,6 @@ export function RestOk() {
 }
 
 const styles = StyleSheet.create({
-  row: { justifyContent: 'flex-end', outlineWidth: 0 },
+  row: { justifyContent: 'flex-end', outlineStyle: 'solid', outlineWidth: 0 },
   summary: { flexGrow: 1, flexBasis: 90 },
 });
