@@ -73,6 +73,15 @@ test('a second tab gets a plain message, and opens once the first has closed', a
   await second.expectTile('Open jobs', 1);
 });
 
+test('a browser that is slow to grant the lock is not taken for a second tab', async ({ openShop }) => {
+  function slowLocks() {
+    const request = navigator.locks.request.bind(navigator.locks);
+    navigator.locks.request = (...args) => new Promise((go) => setTimeout(go, 2000)).then(() => request(...args));
+  }
+  const shop = await openShop({ jobs: [{}] }, { prepare: (context) => context.addInitScript(slowLocks) });
+  await shop.expectTile('Open jobs', 1);
+});
+
 test('a double tap saves one job', async ({ openShop }) => {
   const shop = await openShop();
   await shop.startJob();
