@@ -1,4 +1,4 @@
-import { appendFileSync, cpSync, readdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { appendFileSync, cpSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { WEB_DIR } from '../../apps/host/src/checkout';
@@ -12,11 +12,11 @@ const keptBuilds = (page) => page.evaluate(() => caches.keys());
 /** Changes a copy of the build as Metro would: new content under a new name. */
 function makeNewBuild(webDir) {
   const scripts = join(webDir, '_expo/static/js/web');
-  const oldName = readdirSync(scripts).find((name) => name.startsWith('index-'));
+  const page = join(webDir, 'index.html');
+  const [oldName] = /index-\w+\.js/.exec(readFileSync(page, 'utf8'));
   const newName = `index-${'0'.repeat(32)}.js`;
   renameSync(join(scripts, oldName), join(scripts, newName));
   appendFileSync(join(scripts, newName), '\n;globalThis.isNewBuild = true;');
-  const page = join(webDir, 'index.html');
   writeFileSync(page, readFileSync(page, 'utf8').replace(oldName, newName));
 }
 

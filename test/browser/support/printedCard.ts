@@ -24,7 +24,11 @@ const poppler = (tool, ...args) => execFileSync(tool, args, { encoding: 'utf8' }
 export async function printToPdf(context: BrowserContext, html: string, name = 'card', scale = 1) {
   const path = test.info().outputPath(name, 'card.pdf');
   const page = await context.newPage();
+  // A browser's card names its fonts by address, which only a page of the app's origin may load.
+  const appOrigin = /url\((http:\/\/[^/]+)/.exec(html)?.[1];
+  if (appOrigin) await page.goto(`${appOrigin}/metadata.json`);
   await page.setContent(html);
+  await page.evaluate(() => document.fonts.ready.then(() => undefined));
   await page.pdf({ path, preferCSSPageSize: true, scale });
   await page.close();
 
