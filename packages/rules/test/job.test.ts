@@ -82,7 +82,7 @@ test.each([
   ['49-015420', '49015420'],
   ['IMEI: 4901542', '4901542'],
 ])('a search for “%s” looks for %s', (typed, piece) => {
-  expect(parseSearch(typed).needles).toContainEqual(expect.stringMatching(`^(91)?${piece}$`));
+  expect(parseSearch(typed).words.flat()).toContainEqual({ part: 'text', text: piece });
 });
 
 test('a device’s name says its brand once, and its key ignores spelling', () => {
@@ -112,7 +112,8 @@ test.each([
 ])('the log describes %j', (entry, description) => expect(describeLogEntry(entry)).toEqual(description));
 
 test('the day turns over at local midnight', () => {
-  expect(formatDateTime(lastMidnight(RECEIVED_AT))).toBe('6 Jan 2027, 12:00 am');
+  expect(formatDateTime(lastMidnight(RECEIVED_AT) - 1)).toBe('5 Jan 2027, 11:59 pm');
+  expect(formatDateTime(lastMidnight(RECEIVED_AT) + 1)).toBe('6 Jan 2027, 12:00 am');
 });
 
 test.each([
