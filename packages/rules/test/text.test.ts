@@ -47,7 +47,7 @@ test('folding ignores case, accents and apostrophes, but not Hindi vowels', () =
 test('a form gives every value, or every error together', () => {
   const typed = { ...newShop(), name: ' A & B ', phone: '98765 43210', jobPrefix: 'ab-' };
   expect(parseShopDetails(typed)).toEqual({
-    values: { ...typed, name: 'A & B', phone: '919876543210', jobPrefix: 'AB' },
+    values: { ...typed, name: 'A & B', jobPrefix: 'AB' },
   });
   expect(parseShopDetails({ ...typed, name: '', phone: '12', jobPrefix: 'जॉब' })).toEqual({
     errors: {
@@ -61,11 +61,11 @@ test('a form gives every value, or every error together', () => {
 const TAKE_TYPED_TEXT = {
   ...Object.fromEntries(
     [
-      ...['parsePhone', 'phoneFragment', 'parseOptionalAmount', 'parseImei', 'imeiInCode', 'parseJobPrefix'],
+      ...['parsePhone', 'phoneFragment', 'parseOptionalAmount', 'parseImei', 'imeisInCode', 'parseJobPrefix'],
       ...['parseJobNumber', 'parseSearch', 'parseTemplate', 'parseMessage', 'encodeMessage'],
     ].map((name) => [name, rules[name]]),
   ),
-  renderMessage: (text) => rules.renderMessage(text, sampleJob(), sampleShop()),
+  renderMessage: (text) => rules.renderMessage({ text, language: 'english' }, sampleJob(), sampleShop(), 0),
   toggleProblem: (text) => rules.toggleProblem(text, 'Dead'),
   modelSuggester: rules.modelSuggester('', []),
   suggestBrands: (text) => rules.suggestBrands(text, []),
