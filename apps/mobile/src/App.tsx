@@ -13,6 +13,7 @@ import { Button, colors, EmptyState, fontFiles, KeyboardProvider, paperTheme, Pr
 
 import { AppRoot } from './device/appRoot';
 import { RootNavigator } from './navigation/RootNavigator';
+import { warmUp } from './navigation/warmUp';
 import { failureOf } from './store/failure';
 import { openStore, runBackgroundWork } from './store/openStore';
 import type { AppStore } from './store/store';
@@ -24,7 +25,10 @@ function Startup() {
     upgraded?: number;
   }>({});
   const start = () =>
-    void Promise.all([openStore((fraction) => setOutcome({ upgraded: fraction })), loadAsync(fontFiles)]).then(
+    void Promise.all([
+      openStore((fraction) => setOutcome({ upgraded: fraction })),
+      loadAsync(fontFiles).then(warmUp),
+    ]).then(
       ([opened]) => setOutcome({ store: opened }),
       (error: unknown) => setOutcome({ failure: failureOf(error).message }),
     );
