@@ -13,7 +13,7 @@ import {
 import { jsonObjectOf } from './database/jsonRows';
 import { reading } from './database/operation';
 import { firstRow } from './database/session';
-import { selectSummaries } from './jobs/selectJob';
+import { CHECKLIST_COLUMNS, type ChecklistRow, selectSummaries, withChecklist } from './jobs/selectJob';
 
 const MAX_RECENT_JOBS = 30;
 const MAX_DEVICE_JOBS = 3;
@@ -62,10 +62,10 @@ export const getImeiHistory = reading(async (session, typed: { imeis: string[]; 
   const lookups = imeis.flatMap((imei) => ['imei', 'imei2'].map((column) => ({ imei, column })));
   if (lookups.length === 0) return { jobs: [], sameType: null };
   const [jobs, sameType] = await Promise.all([
-    session.all<PastJob>(
-      `SELECT ${PAST_JOB_COLUMNS.join(', ')} FROM jobs
-       WHERE key IN (${lookups.map(({ column }) => handsetIn(column)).join(' UNION ')})
-       ORDER BY ${IS_OPEN} DESC, key DESC LIMIT ${MAX_DEVICE_JOBS}`,
+    session.all<PastJob & ChecklistRow>(
+      `SELECT ${PAST_JOB_COLUMNS.join(', ')}, ${CHECKLIST_COLUMNS} FROM jobs JOIN intake_forms ON intake_forms.key = form
+       WHERE jobs.key IN (${lookups.map(({ column }) => handsetIn(column)).join(' UNION ')})
+       ORDER BY ${IS_OPEN} DESC, jobs.key DESC LIMIT ${MAX_DEVICE_JOBS}`,
       lookups.flatMap(({ imei }) => [imei, typed.exceptJobId, imei]),
     ),
     firstRow<Device>(
@@ -75,5 +75,5 @@ export const getImeiHistory = reading(async (session, typed: { imeis: string[]; 
       [typeCode, typed.exceptJobId],
     ),
   ]);
-  return { jobs, sameType: sameType ?? null };
+  return { jobs: jobs.map(withChecklist), sameType: sameType ?? null };
 });

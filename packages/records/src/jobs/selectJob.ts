@@ -17,7 +17,7 @@ import { firstRow, type Session } from '../database/session';
 export type KeyedSummary = JobSummary & { key: number };
 type Stored<Row> = Omit<Row, 'told'> & { told: number };
 type Part = 'checklist' | 'photos' | 'payments' | 'log';
-type JobRow = Omit<Job, Part> & Record<Part | 'checkItems' | 'fields', string> & { key: number };
+type JobRow = Omit<Job, Part> & Record<Part | keyof ChecklistRow | 'fields', string> & { key: number };
 
 export const SIGNED_AMOUNT = `iif(kind = 'refund', -amount, amount)`;
 export const PAID = `(SELECT coalesce(sum(${SIGNED_AMOUNT}), 0) FROM payments WHERE payments.job = jobs.key)`;
@@ -44,11 +44,20 @@ export const FIELD_VALUES = Object.fromEntries(
 const partsIn = (table: string, row: string, order: string) =>
   `(SELECT json_group_array(${row} ORDER BY ${order}) FROM ${table} WHERE job = jobs.key)`;
 
+/** The columns that a job's checklist is made from, where `intake_forms` is joined. */
+export const CHECKLIST_COLUMNS = `checkItems,
+  ${partsIn('checklist_entries', jsonObjectOf(['state', 'note']), 'position')} AS marks`;
+export type ChecklistRow = Record<'checkItems' | 'marks', string>;
+
+export const withChecklist = <Row extends ChecklistRow>({ checkItems, marks, ...row }: Row) => ({
+  ...row,
+  checklist: withMarks(JSON.parse(checkItems), JSON.parse(marks)),
+});
+
 /** One statement, since each costs three trips to SQLite's thread. */
-const WHOLE_JOB = `SELECT ${SUMMARY}, updatedAt, deliveredAt, warrantyDays, terms, deviceKind, checkItems,
+const WHOLE_JOB = `SELECT ${SUMMARY}, updatedAt, deliveredAt, warrantyDays, terms, deviceKind, ${CHECKLIST_COLUMNS},
     writtenPhone, writtenMessagePhone, customerLanguage, noWhatsApp,
     ${jsonObjectOf([], FIELD_VALUES)} AS fields, EXISTS (SELECT 1 FROM locks WHERE job = jobs.key) AS hasLock,
-    ${partsIn('checklist_entries', jsonObjectOf(['state', 'note']), 'position')} AS checklist,
     ${partsIn('photos', jsonObjectOf(['id', 'slot', 'filePath', 'takenAt']), 'key')} AS photos,
     ${partsIn('payments', jsonObjectOf(['id', 'amount', 'method', 'kind', 'paidAt', 'note']), 'paidAt, key')} AS payments,
     ${partsIn('job_events', jsonObjectOf(['id', 'at', 'kind'], { detail: 'json(detail)' }), 'key')} AS log
@@ -58,14 +67,13 @@ const WHOLE_JOB = `SELECT ${SUMMARY}, updatedAt, deliveredAt, warrantyDays, term
 export async function selectJob(session: Session, id: string): Promise<Job> {
   const row = await firstRow<Stored<JobRow>>(session, WHOLE_JOB, [id]);
   if (!row) throw missingJob();
-  const { key, checkItems, fields, ...job } = row;
+  const { key, fields, ...job } = withChecklist(row);
   return {
     ...job,
     ...JSON.parse(fields),
     hasLock: Boolean(job.hasLock),
     noWhatsApp: Boolean(job.noWhatsApp),
     told: job.told === 1,
-    checklist: withMarks(JSON.parse(checkItems), JSON.parse(job.checklist)),
     photos: JSON.parse(job.photos),
     payments: JSON.parse(job.payments),
     log: JSON.parse(job.log).map(parseStoredEvent),
