@@ -6,6 +6,7 @@ import { type Job, MESSAGE_KINDS, type Paise } from '../model';
 import { withDefaults } from '../stored';
 
 import { mapOwnWords, mergeEdit } from './merge';
+import { recipientOf } from './recipient';
 import { composeFor, type Occasion, totalsOf } from './together';
 
 const text = () => string().default('');
@@ -16,6 +17,8 @@ const editSchema = object({
   text: text(),
   /** The app's own text, which the operator wrote over. */
   composed: text(),
+  /** The number that they were writing to. */
+  recipient: text(),
   /** The amounts that were true while they wrote, and that their words may therefore quote. */
   figures: array(object({ name: text(), amount: number().default(0) })).default([]),
 });
@@ -60,6 +63,8 @@ interface MessageText {
   isEdited: boolean;
   /** The app's lines have changed since the operator last wrote. */
   isRefreshed: boolean;
+  /** The job has another number than the one that the operator wrote to. */
+  isReaddressed: boolean;
   /** Amounts in the operator's own words that are no longer true. Only the operator may change those. */
   stale: StaleAmount[];
   /** The text with those amounts put right. */
@@ -69,7 +74,16 @@ interface MessageText {
 /** A message as it stands now: the app's lines are up to date, and the operator's are as they wrote them. */
 export function messageText(occasion: Occasion<Job>, edit?: MessageEdit): MessageText {
   const composed = composeFor(occasion);
-  if (!edit) return { text: composed, composed, isEdited: false, isRefreshed: false, stale: [], corrected: composed };
+  if (!edit)
+    return {
+      text: composed,
+      composed,
+      isEdited: false,
+      isRefreshed: false,
+      isReaddressed: false,
+      stale: [],
+      corrected: composed,
+    };
   const text = mergeEdit(edit.composed, composed, edit.text);
   const current = figuresOf(occasion);
   const changed = edit.figures.flatMap((was) => {
@@ -86,7 +100,16 @@ export function messageText(occasion: Occasion<Job>, edit?: MessageEdit): Messag
     }),
   );
   const isEdited = text.trim() !== composed.trim();
-  return { text, composed, isEdited, isRefreshed: edit.composed !== composed, stale: [...stale], corrected };
+  const isReaddressed = isEdited && edit.recipient !== recipientOf(occasion.jobs[0]);
+  return {
+    text,
+    composed,
+    isEdited,
+    isRefreshed: edit.composed !== composed,
+    isReaddressed,
+    stale: [...stale],
+    corrected,
+  };
 }
 
 /** The edit after the operator has typed, or null where the text is the app's own again. */
@@ -94,7 +117,8 @@ export function editTo(text: string, occasion: Occasion<Job>, edit?: MessageEdit
   const before = messageText(occasion, edit);
   if (text === before.composed) return null;
   const figures = [...before.stale.map(({ was }) => was), ...figuresOf(occasion)];
-  return { jobId: occasion.jobs[0].id, kind: occasion.kind, text, composed: before.composed, figures };
+  const [job] = occasion.jobs;
+  return { jobId: job.id, kind: occasion.kind, text, composed: before.composed, recipient: recipientOf(job), figures };
 }
 
 export const describeStale = (stale: StaleAmount[]) =>

@@ -20,6 +20,9 @@ export function Warnings({ message }: { message: MessageState }) {
       {error && <Notice tone="danger" text={error} />}
       {exposed && <JobLockNotice job={exposed} />}
       {doubt && <Notice tone="warning" text={doubt} />}
+      {message.isReaddressed && (
+        <Notice tone="warning" text={t('The job’s details changed after you edited this text.')} />
+      )}
       {stale.length > 0 && (
         <Notice tone="warning" text={describeStale(stale)}>
           <Button look="plain" label={t('Update it')} onPress={() => message.write(message.corrected)} />
