@@ -38,7 +38,13 @@ test.each([
   const address = { url: `http://127.0.0.1:${faulty.address().port}`, stallTimeoutMs: 100 };
   await expect(createPaymentGateway(address, {}).status('PCH1')).rejects.toThrow('Needs internet');
   const store = createBackupStore(address);
-  const upload = { id: 'a', phone: 'p', summary: '00', bytes: randomBytes(10), namesBytes: 0 };
+  const upload = {
+    id: 'a',
+    phone: 'p',
+    summary: '00',
+    bytes: { length: 10, read: async () => randomBytes(10) },
+    namesBytes: 0,
+  };
   await expect(store.put('CODE', upload, 0)).rejects.toThrow('Needs internet');
   await expect(store.get('CODE', 'a', { offset: 0, length: 10 })).rejects.toThrow('Needs internet');
   await expect(store.getPhotos('CODE', [{ name: 'a', sizeBytes: 10 }])).rejects.toThrow('Needs internet');

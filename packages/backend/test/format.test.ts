@@ -20,13 +20,15 @@ beforeAll(async () => {
   opening = Buffer.from(envelope.opening).toString('hex');
 });
 
-const pack = async (entries, using = envelope) =>
-  Buffer.concat(
-    await writeArchive(
-      using,
-      entries.map(([name, bytes]) => ({ name, bytes })),
-    ),
-  );
+function archiveOf(entries, using = envelope) {
+  const named = entries.map(([name, bytes]) => ({ name, bytes }));
+  return writeArchive(using, named);
+}
+
+async function pack(entries, using = envelope) {
+  const file = archiveOf(entries, using);
+  return Buffer.from(await file.read(0, file.length));
+}
 
 async function unpack(file) {
   const read = async (offset, length) => new Uint8Array(file.subarray(offset, offset + length));
@@ -135,3 +137,13 @@ test('a job count opens with its recovery code alone', async () => {
 });
 
 const chunkOf = (file, index) => file.subarray(64 + index * SEALED, 64 + (index + 1) * SEALED);
+
+test('a file reads the same in pieces of any size and order, as a resumed upload needs', async () => {
+  const entries = ['a', 'b', 'c'].map((name) => [name, randomBytes(900_000)]);
+  const [file, whole] = [archiveOf(entries), await pack(entries)];
+  const readsTheSame = fc.asyncProperty(fc.nat(whole.length), fc.nat(whole.length), async (one, other) => {
+    const [from, to] = [Math.min(one, other), Math.max(one, other)];
+    return whole.subarray(from, to).equals(await file.read(from, to - from));
+  });
+  await fc.assert(readsTheSame, { seed: 1, numRuns: 30 });
+});

@@ -10,8 +10,10 @@ import {
 } from '../backupContract';
 import { accountSchema, type AccountStatus } from '../contract';
 import { BackendError } from '../errors';
-import { type Bytes, joinBytes, splitByLength, totalLength } from '../format/bytes';
+import { type Bytes, splitByLength, totalLength } from '../format/bytes';
+import type { ByteSource } from '../format/source';
 
+import { createBodies } from './bodies';
 import { createPace } from './pace';
 import { parseReply, request, type ServerAddress, urlOf, withStallTimeout } from './request';
 
@@ -21,7 +23,7 @@ export interface Upload {
   phone: string;
   summary: string;
   /** The records' file, then `namesBytes` of photo names. */
-  bytes: Bytes;
+  bytes: ByteSource;
   namesBytes: number;
 }
 
@@ -51,6 +53,7 @@ const LONGEST_LIST_MS = 240_000;
 
 export function createBackupStore(server: ServerAddress): BackupStore {
   const pace = createPace();
+  const withBody = createBodies();
 
   function exchange(path: string, init: RequestInit & { signal: AbortSignal }, sizeBytes: number) {
     const url = urlOf(server, path);
@@ -81,7 +84,7 @@ export function createBackupStore(server: ServerAddress): BackupStore {
     account: (code, signal) => request(server, `/accounts/${code}`, accountSchema, { signal }),
     pieceBytes: pace.pieceBytes,
     async put(code, { id, replaces = NO_BACKUP, phone, summary, bytes, namesBytes }, offset, signal) {
-      const piece = bytes.subarray(offset, offset + pace.pieceBytes());
+      const piece = await bytes.read(offset, Math.min(pace.pieceBytes(), bytes.length - offset));
       const headers = {
         'Content-Range': `bytes ${offset}-${offset + piece.length - 1}/${bytes.length}`,
         [BACKUP_HEADERS.id]: id,
@@ -109,8 +112,12 @@ export function createBackupStore(server: ServerAddress): BackupStore {
       const headers = {
         [BACKUP_HEADERS.photos]: photos.map(({ name, parts }) => `${name}=${totalLength(parts)}`).join(),
       };
-      const body = joinBytes(photos.flatMap(({ parts }) => parts));
-      parseReply(await upload(`/backup/${code}/photos`, headers, body, signal), receivedSchema);
+      const send = async (body: Bytes) =>
+        parseReply(await upload(`/backup/${code}/photos`, headers, body, signal), receivedSchema);
+      await withBody(
+        photos.flatMap(({ parts }) => parts),
+        send,
+      );
     },
     async getPhotos(code, photos, signal) {
       const path = `/backup/${code}/photos/${photos.map(({ name }) => name).join()}`;

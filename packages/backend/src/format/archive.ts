@@ -5,6 +5,7 @@ import { BackendError } from '../errors';
 import { type Bytes, type ReadBytes, viewOf } from './bytes';
 import { openChunks, sealChunks } from './chunks';
 import { type Cipher, type Envelope, OPENING_BYTES } from './envelope';
+import { joinSources, sourceOf } from './source';
 
 const LARGEST_ENTRY = 64 * 1024 * 1024;
 const LENGTHS_BYTES = 6;
@@ -25,10 +26,10 @@ function headOf({ name, bytes }: Entry) {
   return head;
 }
 
-/** Gives the parts of the encrypted file, in order. */
-export async function writeArchive({ cipher, opening }: Envelope, entries: Entry[]) {
-  const plain = entries.flatMap((entry) => [headOf(entry), entry.bytes]);
-  return [opening, ...(await sealChunks(cipher, plain))];
+/** Gives the encrypted file. */
+export function writeArchive({ cipher, opening }: Envelope, entries: Entry[]) {
+  const plain = joinSources(entries.flatMap((entry) => [headOf(entry), entry.bytes]).map(sourceOf));
+  return joinSources([sourceOf(opening), ...sealChunks(cipher, plain)]);
 }
 
 /** Gives a function that returns each entry in turn, then null once the file has proved whole. */

@@ -7,10 +7,9 @@ export type ReadBytes = (offset: number, length: number) => Promise<Bytes>;
 
 export const viewOf = (bytes: Uint8Array) => new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 
-export const totalLength = (parts: Uint8Array[]) => parts.reduce((total, { length }) => total + length, 0);
+export const totalLength = (parts: { length: number }[]) => parts.reduce((total, { length }) => total + length, 0);
 
-export function joinBytes(parts: Uint8Array[]): Bytes {
-  const whole = new Uint8Array(totalLength(parts));
+export function joinBytes(parts: Uint8Array[], whole: Bytes = new Uint8Array(totalLength(parts))): Bytes {
   let filled = 0;
   for (const part of parts) {
     whole.set(part, filled);

@@ -3,31 +3,29 @@ import { BackendError } from '../errors';
 import type { Bytes, ReadBytes } from './bytes';
 import { TAG_BYTES } from './cipher';
 import { type Cipher, OPENING_BYTES } from './envelope';
+import type { ByteSource } from './source';
 
 export const CHUNK_BYTES = 1024 * 1024;
 const SEALED_BYTES = CHUNK_BYTES + TAG_BYTES;
 
-/** Cuts a run of bytes into chunks, and seals each. */
-export async function sealChunks(cipher: Cipher, parts: Uint8Array[]) {
-  const sealed: Bytes[] = [];
-  const chunk = new Uint8Array(CHUNK_BYTES);
-  let filled = 0;
+/** Cuts a run into chunks, each sealed when it is read. The run must not change, as a chunk may be sealed twice. */
+export function sealChunks(cipher: Cipher, plain: ByteSource): ByteSource[] {
+  const count = Math.max(1, Math.ceil(plain.length / CHUNK_BYTES));
+  // A slow link reads one chunk in many pieces.
+  let latest: { nth: number; sealed: Bytes } | undefined;
 
-  async function flush(last: boolean) {
-    sealed.push(await cipher.seal(sealed.length + 1, last, chunk.subarray(0, filled)));
-    filled = 0;
-  }
-  for (const bytes of parts) {
-    for (let offset = 0; offset < bytes.length;) {
-      if (filled === CHUNK_BYTES) await flush(false);
-      const part = bytes.subarray(offset, offset + CHUNK_BYTES - filled);
-      chunk.set(part, filled);
-      filled += part.length;
-      offset += part.length;
-    }
-  }
-  await flush(true);
-  return sealed;
+  return Array.from({ length: count }, (_, nth) => {
+    const start = nth * CHUNK_BYTES;
+    const plainBytes = Math.min(CHUNK_BYTES, plain.length - start);
+    const seal = async () => cipher.seal(nth + 1, nth + 1 === count, await plain.read(start, plainBytes));
+    return {
+      length: plainBytes + TAG_BYTES,
+      async read(offset, length) {
+        if (latest?.nth !== nth) latest = { nth, sealed: await seal() };
+        return latest.sealed.subarray(offset, offset + length);
+      },
+    };
+  });
 }
 
 /** Reads the run back. No byte is handed out before its chunk's tag has been checked. */

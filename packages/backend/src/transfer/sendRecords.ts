@@ -1,8 +1,8 @@
 import type { StoredBackup } from '../backupContract';
 import { type Entry, writeArchive } from '../format/archive';
-import { joinBytes } from '../format/bytes';
 import { createEnvelope } from '../format/envelope';
 import { type BackupKey, textBytes } from '../format/keys';
+import { joinSources, sourceOf } from '../format/source';
 import { sealJobCount } from '../format/summary';
 
 import type { BackupTools } from './tools';
@@ -24,7 +24,7 @@ export async function sendRecords(tools: BackupTools, outgoing: OutgoingRecords)
   const { store, crypto, signal, retrying, onProgress } = tools;
   const { code, key, id, replaces, phone } = outgoing;
   const names = textBytes(JSON.stringify(outgoing.photoNames));
-  const bytes = joinBytes([...(await writeArchive(await createEnvelope(crypto, key), outgoing.entries)), names]);
+  const bytes = joinSources([writeArchive(await createEnvelope(crypto, key), outgoing.entries), sourceOf(names)]);
   const summary = await sealJobCount(crypto, code, outgoing.jobCount);
   const upload = { id, replaces, phone, summary, bytes, namesBytes: names.length };
 

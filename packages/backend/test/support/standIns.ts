@@ -36,7 +36,8 @@ export function createBlobMap() {
       const premium = grant !== null && (grant.validUntil ?? Infinity) > Date.now();
       return { grant, premium, pending: false, receipts: [], backupLimitBytes, backups: held(code).map(listing) };
     },
-    async put(code, { id, replaces, summary, bytes, namesBytes }) {
+    async put(code, { id, replaces, summary, bytes: source, namesBytes }) {
+      const bytes = await source.read(0, source.length);
       await reach();
       if (held(code)[0]?.id === id) return listing(held(code)[0]);
       if (replaces !== held(code)[0]?.id) throw new BackendError('other_backup');
