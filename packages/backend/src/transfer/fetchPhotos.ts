@@ -14,9 +14,10 @@ export function fetchPhotos<Photo extends PhotoCopy & { sizeBytes: number }>(
 ) {
   async function fetchBatch(batch: Photo[]) {
     const sealed = await store.getPhotos(code, batch, signal);
-    for (const [nth, photo] of batch.entries()) {
-      await keep(photo, await openPhoto(crypto, photo, sealed[nth] ?? new Uint8Array()));
-    }
+    const files = await Promise.all(
+      batch.map((photo, nth) => openPhoto(crypto, photo, sealed[nth] ?? new Uint8Array())),
+    );
+    for (const [nth, photo] of batch.entries()) await keep(photo, files[nth] ?? null);
   }
 
   return inLanes(async (start) => {

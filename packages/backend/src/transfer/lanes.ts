@@ -6,13 +6,14 @@ export async function inLanes(startAll: (start: (work: () => Promise<void>) => P
   const running = new Set<Promise<unknown>>();
   const failures: unknown[] = [];
 
+  /** Waits for a free lane before the work and not after, so that the caller readies the next while all are busy. */
   async function start(work: () => Promise<void>) {
+    if (running.size >= LANES) await Promise.race(running);
+    if (failures.length > 0) throw failures[0];
     const lane: Promise<unknown> = work()
       .catch((error: unknown) => failures.push(error))
       .then(() => running.delete(lane));
     running.add(lane);
-    if (running.size >= LANES) await Promise.race(running);
-    if (failures.length > 0) throw failures[0];
   }
   await startAll(start).catch((error: unknown) => failures.push(error));
   await Promise.all(running);
