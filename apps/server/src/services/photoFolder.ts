@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readdir } from 'node:fs/promises';
+import { type FileHandle, mkdir, readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import type { DeclaredPhoto } from '../validation/uploads';
@@ -15,21 +15,25 @@ export function createPhotoFolder(dataDir: string) {
   const folderOf = (account: string) => join(dataDir, 'photos', account);
   const arriving = new Set<string>();
 
+  /** The folder's flush waits only until every file is in it, so that the disk takes it along with theirs. */
   async function writeAll(folder: string, photos: ArrivedPhoto[], body: AsyncIterable<Buffer>) {
     const take = splitBody(body);
     const writes: Promise<void>[] = [];
+    let uncreated = photos.length;
+    async function fill(handle: FileHandle, parts: Buffer[]) {
+      const isLast = --uncreated === 0;
+      await write(handle, parts, 0);
+      await Promise.all([handle.datasync(), isLast && syncFolder(folder)]);
+    }
     await mkdir(folder, { recursive: true });
     try {
       for (const { file, sizeBytes } of photos) {
         const parts = await take(sizeBytes);
-        const written = withFile(join(folder, file), 'wx', (handle) =>
-          write(handle, parts, 0).then(() => handle.datasync()),
-        );
+        const written = withFile(join(folder, file), 'wx', (handle) => fill(handle, parts));
         writes.push(written);
         written.catch(() => {});
       }
       await Promise.all(writes);
-      await syncFolder(folder);
     } finally {
       await Promise.allSettled(writes);
     }
