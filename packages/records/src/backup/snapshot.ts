@@ -10,7 +10,7 @@ import { findPageEnd, type KeyRange, selectPage } from './pages';
 
 const FIRST_PAGE_ROWS = 16;
 /** Small, since a save may have to wait for one page to be read and compressed. */
-const PAGE_LENGTH = 24_000;
+const PAGE_LENGTH = 16_000;
 
 export interface SnapshotPage extends KeyRange {
   table: Table;
