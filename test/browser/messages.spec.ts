@@ -35,6 +35,7 @@ test('each of the five stages is two taps from its message', async ({ openShop }
   };
   for (const [stage, wording] of Object.entries(stages)) {
     if (stage !== 'Received') await shop.changeStatus(stage);
+    if (stage === 'Delivered') await shop.answer('Mark delivered');
     await expect(shop.text(`Tell the customer: ${stage}`)).toBeVisible();
     const touches = await shop.countTouches();
     await shop.tap('Preview message');
@@ -68,10 +69,8 @@ test('Delivered on an unfinished job asks for the amount and the money, and logs
   await expect(shop.page.getByRole('checkbox', { name: /Ready for pickup and then Delivered/ })).toBeChecked();
   const { text } = await shop.send(async () => {
     await shop.field('Final amount').fill('1800');
-    await shop.tap('Save amount');
-    await expect(shop.heading('₹1,300.00 is still due')).toBeVisible();
-    await shop.answer('Add payment');
-    await shop.pay('1300');
+    await expect(shop.page.getByRole('dialog').last()).toContainText('₹1,300.00');
+    await shop.answer('Paid in cash');
   });
   expect(text).toContain('Balance: ₹0.00');
   await expect(shop.entries('Payments').last()).toContainText('Final payment');
