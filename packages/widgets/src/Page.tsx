@@ -32,7 +32,12 @@ export function Page({ title, subject, leading, actions, pinned, footer, list, c
   const [footerHeight, setFooterHeight] = useState(0);
   // One scroll view for every key: a new one would not know of a keyboard that is open already.
   const scroller = useRef<KeyboardAwareScrollViewRef>(null);
-  useLayoutEffect(() => void scroller.current?.scrollTo({ y: 0, animated: false }), [contentKey]);
+  const shownKey = useRef(contentKey);
+  useLayoutEffect(() => {
+    // A new page is at the top already, and a scroll would lay it out early.
+    if (shownKey.current !== contentKey) scroller.current?.scrollTo({ y: 0, animated: false });
+    shownKey.current = contentKey;
+  }, [contentKey]);
   const { room, askForRoom, events } = useFieldRoom(scroller);
   return (
     <View style={[styles.page, !footer && { paddingBottom: bottom }]}>
