@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { readdirSync, rmSync, writeFileSync } from 'node:fs';
+import { readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import Sqlite from 'better-sqlite3';
@@ -86,3 +86,18 @@ test.each([`../server.db=4`, `${A}=5`, `${A}=-1,${B}=5`, `${A}=4.0e0x`, ''])(
     expect(await held()).toEqual([]);
   },
 );
+
+test('a cut or missing file leaves no gap, and shows nothing of an earlier download', async () => {
+  const other = await server.premiumCode();
+  await putPhotos({ [A]: 'front', [B]: 'middle', [C]: 'back' });
+  const fileOf = (size) =>
+    readdirSync(folder())
+      .map((file) => join(folder(), file))
+      .find((path) => statSync(path).size === size);
+  rmSync(fileOf(5));
+  writeFileSync(fileOf(6), 'mi');
+  await putPhotos({ [A]: 'x'.repeat(100) }, other);
+  await get([A], other);
+  expect(await get([A, B, C])).toBe('\0\0\0\0\0\0\0\x02mi\0\0\0\x04back');
+  expect(await held()).toEqual([C]);
+});

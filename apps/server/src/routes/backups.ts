@@ -1,9 +1,6 @@
 import type { IncomingMessage } from 'node:http';
-import { Readable } from 'node:stream';
 
 import { Router } from '@koa/router';
-
-import { totalLength } from '@parchi/backend';
 
 import { ApiError } from '../apiError';
 import { limitRate } from '../middleware/limitRate';
@@ -51,8 +48,9 @@ export function backupRoutes({ backups, photos }: Services) {
       [ctx.status, ctx.body] = [201, { receivedBytes: ctx.request.length }];
     })
     .get('/backup/:recoveryCode/photos/:names', async (ctx) => {
-      const parts = await photos.gather(accountOf(ctx.params.recoveryCode), parseWantedPhotos(ctx.params.names));
-      ctx.body = Readable.from(parts);
-      ctx.length = totalLength(parts);
+      const names = parseWantedPhotos(ctx.params.names);
+      const { body, release } = await photos.gather(accountOf(ctx.params.recoveryCode), names);
+      ctx.body = body;
+      ctx.res.once('finish', release);
     });
 }

@@ -1,4 +1,4 @@
-import { LARGEST_CALL_BYTES, LENGTH_BYTES } from '@parchi/backend';
+import { createSpareBuffers, joinBytes, LARGEST_CALL_BYTES, LENGTH_BYTES, totalLength } from '@parchi/backend';
 
 import { ApiError } from '../apiError';
 import type { DeclaredPhoto } from '../validation/uploads';
@@ -12,8 +12,11 @@ const PHOTOS_SHARE = 1.5;
 
 const sizeOf = (photos: { sizeBytes: number }[]) => photos.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
 
+const framedSize = (photo?: ArrivedPhoto) => LENGTH_BYTES + (photo?.sizeBytes ?? 0);
+
 /** The photos that an account's backups share. */
 export function createPhotos(db: Database, ledger: Ledger, folder: PhotoFolder, limitBytes: number) {
+  const buffers = createSpareBuffers();
   const select = db.prepare<[string, string], ArrivedPhoto>(
     'SELECT name, file, size_bytes AS sizeBytes FROM photos WHERE account = ? AND name = ?',
   );
@@ -45,8 +48,7 @@ export function createPhotos(db: Database, ledger: Ledger, folder: PhotoFolder, 
   }
 
   /** A photo whose file is gone or cut is forgotten, so that a phone which still has it sends it again. */
-  async function read(account: string, photo?: ArrivedPhoto) {
-    const framed = Buffer.allocUnsafe(LENGTH_BYTES + (photo?.sizeBytes ?? 0));
+  async function read(account: string, photo: ArrivedPhoto | undefined, framed: Buffer) {
     const length = photo ? await folder.readInto(account, photo.file, framed.subarray(LENGTH_BYTES)) : 0;
     if (photo && length < photo.sizeBytes) forget.run(account, photo.name);
     framed.writeUInt32BE(length);
@@ -62,13 +64,23 @@ export function createPhotos(db: Database, ledger: Ledger, folder: PhotoFolder, 
       }
       await folder.receive(account, declared, body, (photos) => record(account, photos));
     },
-    /** Each photo after its length, which is 0 for one that is not here. */
+    /** Each photo after its length, which is 0 for one that is not here. Call `release` once the body is sent. */
     async gather(account: string, names: string[]) {
       const photos = names.map((name) => select.get(account, name));
       if (sizeOf(photos.filter((photo) => photo !== undefined)) > LARGEST_CALL_BYTES) {
         throw new ApiError('too_large', 'Ask for fewer photos at a time.');
       }
-      return Promise.all(photos.map((photo) => read(account, photo)));
+      const whole = buffers.take(photos.reduce((sum, photo) => sum + framedSize(photo), 0));
+      let start = 0;
+      const reads = photos.map((photo) => {
+        const framed = Buffer.from(whole.buffer, start, framedSize(photo));
+        start += framed.length;
+        return read(account, photo, framed);
+      });
+      const parts = await Promise.all(reads);
+      // Joined in place, which closes the gap that a cut file leaves.
+      const body = Buffer.from(joinBytes(parts, whole).buffer, 0, totalLength(parts));
+      return { body, release: () => buffers.giveBack(whole) };
     },
     sizeOfAll(account: string, names: string[]) {
       const held = new Map(selectSizes.all(account));

@@ -10,10 +10,10 @@ import {
 } from '../backupContract';
 import { accountSchema, type AccountStatus } from '../contract';
 import { BackendError } from '../errors';
-import { type Bytes, splitByLength, totalLength } from '../format/bytes';
+import { type Bytes, joinBytes, splitByLength, totalLength } from '../format/bytes';
 import type { ByteSource } from '../format/source';
+import { createSpareBuffers } from '../format/spareBuffers';
 
-import { createBodies } from './bodies';
 import { createPace } from './pace';
 import { parseReply, request, type ServerAddress, urlOf, withStallTimeout } from './request';
 
@@ -53,7 +53,7 @@ const LONGEST_LIST_MS = 240_000;
 
 export function createBackupStore(server: ServerAddress): BackupStore {
   const pace = createPace();
-  const withBody = createBodies();
+  const buffers = createSpareBuffers();
 
   function exchange(path: string, init: RequestInit & { signal: AbortSignal }, sizeBytes: number) {
     const url = urlOf(server, path);
@@ -112,12 +112,11 @@ export function createBackupStore(server: ServerAddress): BackupStore {
       const headers = {
         [BACKUP_HEADERS.photos]: photos.map(({ name, parts }) => `${name}=${totalLength(parts)}`).join(),
       };
-      const send = async (body: Bytes) =>
-        parseReply(await upload(`/backup/${code}/photos`, headers, body, signal), receivedSchema);
-      await withBody(
-        photos.flatMap(({ parts }) => parts),
-        send,
-      );
+      const files = photos.flatMap(({ parts }) => parts);
+      const body = joinBytes(files, buffers.take(totalLength(files)));
+      parseReply(await upload(`/backup/${code}/photos`, headers, body, signal), receivedSchema);
+      // Not after a failure, since the call may still be reading it.
+      buffers.giveBack(body);
     },
     async getPhotos(code, photos, signal) {
       const path = `/backup/${code}/photos/${photos.map(({ name }) => name).join()}`;
