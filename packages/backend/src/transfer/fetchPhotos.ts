@@ -14,10 +14,9 @@ export function fetchPhotos<Photo extends PhotoCopy & { sizeBytes: number }>(
 ) {
   async function fetchBatch(batch: Photo[]) {
     const sealed = await store.getPhotos(code, batch, signal);
-    const files = await Promise.all(
-      batch.map((photo, nth) => openPhoto(crypto, photo, sealed[nth] ?? new Uint8Array())),
-    );
-    for (const [nth, photo] of batch.entries()) await keep(photo, files[nth] ?? null);
+    for (const [nth, photo] of batch.entries()) {
+      await keep(photo, await openPhoto(crypto, photo, sealed[nth] ?? new Uint8Array()));
+    }
   }
 
   return inLanes(async (start) => {
