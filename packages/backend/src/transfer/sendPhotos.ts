@@ -6,7 +6,6 @@ import { SEAL_BYTES } from '../format/cipher';
 import { type PhotoCopy, sealPhoto } from '../format/photoCopy';
 
 import { inLanes } from './lanes';
-import { awaitedLater, readAhead } from './readAhead';
 import type { BackupTools } from './tools';
 
 export interface OutgoingPhotos<Photo extends PhotoCopy> {
@@ -33,9 +32,12 @@ async function sendLacking<Photo extends PhotoCopy>(
   let [done, missing, refused] = [0, 0, false];
 
   /** Begun as soon as a file is read, so that only its sealed form waits in memory. */
-  const seal = (photo: Photo, file: Bytes) =>
-    awaitedLater(sealPhoto(crypto, photo, file).then((parts) => ({ name: photo.name, parts })));
-  const readLacking = async (photo: Photo) => (refused || held.has(photo.name) ? null : outgoing.read(photo));
+  function seal(photo: Photo, file: Bytes) {
+    const sealed = sealPhoto(crypto, photo, file).then((parts) => ({ name: photo.name, parts }));
+    // A failure is thrown when its batch is sent.
+    sealed.catch(() => {});
+    return sealed;
+  }
 
   async function send(batch: Promise<SealedPhoto>[]) {
     try {
@@ -58,10 +60,10 @@ async function sendLacking<Photo extends PhotoCopy>(
       [batch, batchBytes] = [[], 0];
       if (full.length > 0) await start(() => send(full));
     }
-    for (const [photo, reading] of readAhead(photos, readLacking)) {
+    for (const photo of photos) {
       const heldBytes = held.get(photo.name);
       if (!heldBytes && refused) continue;
-      const file = await reading;
+      const file = heldBytes ? null : await outgoing.read(photo);
       const sizeBytes = heldBytes ?? (file?.length ? file.length + SEAL_BYTES : 0);
       if (sizeBytes === 0) missing += 1;
       if (sizeBytes === 0 || sizeBytes > LARGEST_PHOTO_BYTES) continue;
