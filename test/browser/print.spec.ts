@@ -55,3 +55,12 @@ test('the first card ever prints with no network and the host stopped', async ({
 
   expect((await printFromApp(page)).fonts).toEqual(['loaded', 'loaded']);
 });
+
+test('the card has its fonts with no network and the host stopped', async ({ openShop }) => {
+  const { app } = await openShop({ jobs: [{}] }, { prepare: (context) => context.addInitScript(catchPrints) });
+  await app.page.evaluate(() => navigator.serviceWorker.ready.then(() => undefined));
+  await app.host.close();
+  const page = await app.restart('/jobs/job1');
+  await page.context().setOffline(true);
+  expect((await printFromApp(page)).fonts).toEqual(['loaded', 'loaded']);
+});

@@ -20,7 +20,7 @@ import {
 
 const shown = (label) => field(label).props.source.uri;
 const allFiles = () =>
-  [...filesIn(Paths.document), ...filesIn(Paths.cache)].filter((uri) => !uri.endsWith('errors.log'));
+  [...filesIn(Paths.document), ...filesIn(Paths.cache)].filter((uri) => !/\/(errors\.log|language)$/.test(uri));
 
 beforeEach(async () => {
   await launchShop();

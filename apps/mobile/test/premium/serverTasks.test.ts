@@ -35,8 +35,8 @@ test('with no news of the network, a task tries again ever less often, and at le
   expect(await secondsOfTries(6)).toEqual([0, 2, 6, 14, 30, 60, 90]);
 });
 
-test('a task that fails in mid-transfer waits longer, to spare the data plan', async () => {
-  expect(await secondsOfTries(6, (task) => task.onProgress('uploading', 0.5))).toEqual([0, 2, 6, 14, 30, 62, 126]);
+test('a transfer that gets further at each try is tried again soon, since it goes on from there', async () => {
+  expect(await secondsOfTries(6, (task) => task.onProgress('uploading', 0.5))).toEqual([0, 2, 4, 6, 8, 10, 12]);
 });
 
 test('a task that is cancelled while it waits is not tried again', async () => {
