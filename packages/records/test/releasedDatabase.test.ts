@@ -10,13 +10,18 @@ import * as records from '../src';
 import { DAY, dump, intakeOf, listIds, openTestShop } from './support/testShop';
 
 const START = Date.UTC(2027, 0, 6, 6, 30);
-let folder, driver, database;
+let folder, driver, database, progress;
 
 beforeEach(async () => {
   folder = mkdtempSync(join(tmpdir(), 'parchi-'));
   copyFileSync(join(__dirname, 'fixtures/release-1.0.db'), join(folder, 'shop.db'));
   driver = openSqlite(join(folder, 'shop.db'));
-  database = await records.openDatabase(driver, { now: () => START + 5 * DAY, newId: () => crypto.randomUUID() });
+  progress = [];
+  database = await records.openDatabase(driver, {
+    now: () => START + 5 * DAY,
+    newId: () => crypto.randomUUID(),
+    onUpgradeProgress: (done) => progress.push(done),
+  });
 });
 afterEach(() => {
   driver.close();
@@ -26,6 +31,12 @@ afterEach(() => {
 describe('a database from release 1.0', () => {
   test('gets the schema of a new one, so no released migration was edited', async () => {
     expect((await dump(driver)).schema).toEqual((await dump((await openTestShop()).driver)).schema);
+  });
+
+  test('reports its upgrade step by step, from nothing to the whole', () => {
+    expect([progress[0], progress.at(-1)]).toEqual([0, 1]);
+    expect(progress).toEqual([...new Set(progress)].sort());
+    expect(progress.length).toBeGreaterThan(8);
   });
 
   test('keeps a job with its photos, payments and every kind of log line', async () => {

@@ -7,23 +7,31 @@ import { SCHEMA_1 } from './schema1';
 import { SCHEMA_2 } from './schema2';
 import { inTransaction } from './transaction';
 
+type Step = string | ((sql: SqlDriver) => Promise<unknown>);
 /** SQL, a function where SQL is not enough, or several of these in order. */
-export type Migration = string | ((sql: SqlDriver) => Promise<unknown>) | Migration[];
+export type Migration = Step | Migration[];
 export type OnProgress = (fraction: number) => void;
 
 /** Entry n takes a database from version n to n + 1. A released entry never changes. */
 export const MIGRATIONS: Migration[] = [SCHEMA_1, SCHEMA_2];
 
-export async function runMigration(sql: SqlDriver, migration: Migration) {
-  if (typeof migration === 'string') await sql.exec(migration);
-  else if (Array.isArray(migration)) for (const step of migration) await runMigration(sql, step);
-  else await migration(sql);
+/** For the progress bar: about this much of an upgrade goes on its migrations, and the rest on the rebuild. */
+const MIGRATING_SHARE = 0.3;
+
+const stepsOf = (migration: Migration): Step[] => (Array.isArray(migration) ? migration.flatMap(stepsOf) : [migration]);
+
+export async function runMigration(sql: SqlDriver, migration: Migration, onProgress?: OnProgress) {
+  const steps = stepsOf(migration);
+  for (const [index, step] of steps.entries()) {
+    await (typeof step === 'string' ? sql.exec(step) : step(sql));
+    onProgress?.((index + 1) / steps.length);
+  }
 }
 
 /** Brings the rows of an earlier version up to date, for an app update and a restore alike. It needs a transaction. */
 export async function upgradeRows(sql: SqlDriver, pending: Migration[], onProgress?: OnProgress) {
-  await runMigration(sql, pending);
-  await rebuildDerived(sql, onProgress);
+  await runMigration(sql, pending, (done) => onProgress?.(done * MIGRATING_SHARE));
+  await rebuildDerived(sql, (done) => onProgress?.(1 - (1 - done) * (1 - MIGRATING_SHARE)));
 }
 
 export async function migrate(driver: SqlDriver, migrations = MIGRATIONS, onProgress?: OnProgress) {
