@@ -4,9 +4,9 @@ import type { DueReminder } from '@parchi/records';
 import { amountDue, describeReminder, deviceTitle, formatMoney, type ReminderKind, t } from '@parchi/rules';
 import { colors, HStack, IconButton, type IconName, ListRow, Text, type Tone } from '@parchi/widgets';
 
+import { useNow } from '../../hooks/useNow';
 import { useOpenJob } from '../../hooks/useOpenJob';
 import { useMessageSheet } from '../../sheets/message/useMessageSheet';
-import { useNow } from '../../hooks/useNow';
 
 const LOOKS: Record<ReminderKind, { icon: IconName; tone: Tone }> = {
   ready: { icon: 'check-circle-outline', tone: 'good' },

@@ -1,8 +1,9 @@
 import { daysAfter, formatDay, type Instant, msg, t } from '@parchi/rules';
 import { Chip, ChipGroup } from '@parchi/widgets';
 
-import { useDayPicker } from './useDayPicker';
 import { useToday } from '../../hooks/useToday';
+
+import { useDayPicker } from './useDayPicker';
 
 const USUAL = [
   { label: msg('Today'), days: 0 },

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import { chooseWarranty, describeWarranty, dropWarranty, isUnderWarranty, type PastJob, t } from '@parchi/rules';
 import { Chip, HStack, space, Text } from '@parchi/widgets';
 
-import { useDraft, useIntake } from '../draftContext';
 import { useNow } from '../../../hooks/useNow';
+import { useDraft, useIntake } from '../draftContext';
 
 /** One tap takes the device in at no charge, and another takes that back. Edit intake can only undo the link. */
 export function WarrantyReturn({ earlier }: { earlier: PastJob[] }) {

@@ -2,12 +2,12 @@ import { formatDateTime, formatDay, isLate, isUnfinished, type Job, lastChangeOf
 import { Button, Card, HStack, Notice, Text, usePresent } from '@parchi/widgets';
 
 import { useAction } from '../../../hooks/useAction';
+import { useNow } from '../../../hooks/useNow';
 import { usePromisedDaySheet } from '../../../sheets/register/usePromisedDaySheet';
 
 import { LockOnJob } from './LockOnJob';
 import { PrivateNoteSheet } from './PrivateNoteSheet';
 import { RegisterRow } from './RegisterRow';
-import { useNow } from '../../../hooks/useNow';
 
 /** The promised day, the items, the lock and the private note. Those that a job lacks take one line between them. */
 export function RegisterPanel({ job }: { job: Job }) {
