@@ -3,9 +3,13 @@ import { seedDatabase } from '../device/storage/seedDatabase';
 import { claimSoleInstance } from '../device/storage/soleInstance';
 import { openSqlite } from '../device/storage/sqlite';
 
+import { startLanguage } from './language';
+
 const databaseName = hostSettings.demo ? `demo${hostSettings.seedUrl?.replace(/\W/g, '-')}.db` : 'parchi.db';
 
 async function connect() {
+  // A refusal is worded as it is thrown, which may be before anything is drawn.
+  startLanguage({ hasShop: false });
   await claimSoleInstance();
   await seedDatabase(databaseName);
   return openSqlite(databaseName);

@@ -18,7 +18,6 @@ import { type AppStore, createStore } from './store';
 
 /** Opens the database, and gives a store that holds the shop and any unfinished intake. */
 export async function openStore(onUpgradeProgress?: (fraction: number) => void) {
-  startLanguage({ hasShop: false });
   const database = await openDatabase(await takeConnection(), {
     now: () => Date.now(),
     newId,
