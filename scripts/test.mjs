@@ -25,7 +25,7 @@ const jest = runAndCount('jest', ['--json', `--outputFile=${reportFile}`], (repo
   report.numFailedTests + report.numRuntimeErrorTestSuites,
 ]);
 const browser = runAndCount('playwright', ['test', '--reporter=list,json'], ({ stats }) => [
-  stats.expected,
+  stats.expected + stats.flaky,
   stats.unexpected,
 ]);
 
