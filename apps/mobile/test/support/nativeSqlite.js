@@ -3,6 +3,8 @@ const Database = require('better-sqlite3');
 const { Platform } = require('react-native');
 
 const databases = new Map();
+/** The name of each call on a statement, which on a phone crosses a thread. */
+const trips = [];
 
 // better-sqlite3's errors belong to the first test file that loaded it, so each is thrown anew.
 async function natively(work) {
@@ -19,6 +21,15 @@ const bound = (value) => (Platform.OS === 'android' && Number.isInteger(value) ?
 class NativeStatement {
   rows = [];
 
+  constructor() {
+    return new Proxy(this, {
+      get(statement, name) {
+        if (name.endsWith?.('Async')) trips.push(name);
+        return statement[name];
+      },
+    });
+  }
+
   runAsync = (_database, params) =>
     natively(() => {
       const values = Object.values(params).map(bound);
@@ -28,6 +39,7 @@ class NativeStatement {
     });
   getAllAsync = async () => this.rows.splice(0);
   getColumnNamesAsync = async () => this.prepared.columns().map(({ name }) => name);
+  resetAsync = async () => void this.rows.splice(0);
   finalizeAsync = async () => {};
 }
 
@@ -53,6 +65,7 @@ module.exports = {
     ensureDatabasePathExistsAsync: async () => {},
     deleteDatabaseAsync: async (path) => void databases.delete(path),
   },
+  trips,
   shopDatabase: () => databases.get('/databases/parchi.db'),
   wipeDatabases: () => databases.clear(),
 };

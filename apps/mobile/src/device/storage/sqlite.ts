@@ -1,23 +1,68 @@
-import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import type { SqlDriver, SqlValue } from '@parchi/records';
 
-/** Each call into SQLite crosses a thread, so statements are kept prepared between uses. */
+interface Statement {
+  native: Parameters<SQLiteDatabase['nativeDatabase']['prepareAsync']>[0];
+  columns?: Promise<string[]>;
+}
+
+/**
+ * Each call into SQLite crosses a thread, and expo-sqlite's own statements make three for every query. So statements
+ * are kept prepared with their column names, and are run by the native calls that those statements wrap.
+ */
 export async function openSqlite(databaseName: string): Promise<SqlDriver> {
   const connection = await openDatabaseAsync(databaseName);
-  const idle = new Map<string, SQLiteStatement[]>();
+  const { nativeDatabase } = connection;
+  const idle = new Map<string, Statement[]>();
+  const rewinding = new Set<Promise<void>>();
+
+  const prepare = async (sql: string): Promise<Statement> => ({
+    native: (await connection.prepareAsync(sql))['nativeStatement'],
+  });
+  const keep = (sql: string, statement: Statement) => void idle.set(sql, [...(idle.get(sql) ?? []), statement]);
+  // Finalizing a failed statement repeats its error.
+  const discard = ({ native }: Statement) => native.finalizeAsync(nativeDatabase).catch(() => undefined);
+
+  /** Nobody waits for this but `exec`, since a statement that stands on a row keeps a table from being dropped. */
+  function rewind(sql: string, statement: Statement) {
+    const done: Promise<void> = statement.native
+      .resetAsync(nativeDatabase)
+      .then(
+        () => keep(sql, statement),
+        () => discard(statement),
+      )
+      .finally(() => rewinding.delete(done));
+    rewinding.add(done);
+  }
+
+  async function run(sql: string, statement: Statement, params: SqlValue[], firstOnly: boolean) {
+    const { native } = statement;
+    const byPlace = Object.fromEntries(params.entries());
+    const { firstRowValues } = await native.runAsync(nativeDatabase, byPlace, {}, true);
+    if (firstRowValues.length === 0) {
+      keep(sql, statement);
+      return [];
+    }
+    const [columns, rest] = await Promise.all([
+      (statement.columns ??= native.getColumnNamesAsync()),
+      firstOnly ? [] : native.getAllAsync(nativeDatabase),
+    ]);
+    (firstOnly ? rewind : keep)(sql, statement);
+    return [firstRowValues, ...rest].map((values) => Object.fromEntries(columns.map((name, at) => [name, values[at]])));
+  }
 
   return {
-    exec: (sql) => connection.execAsync(sql),
-    async all<Row>(sql: string, params: SqlValue[] = []) {
-      const statement = idle.get(sql)?.pop() ?? (await connection.prepareAsync(sql));
+    async exec(sql) {
+      await Promise.all(rewinding);
+      await connection.execAsync(sql);
+    },
+    async all<Row>(sql: string, params: SqlValue[] = [], firstOnly = false) {
+      const statement = idle.get(sql)?.pop() ?? (await prepare(sql));
       try {
-        const rows = await (await statement.executeAsync<Row>(params)).getAllAsync();
-        idle.set(sql, [...(idle.get(sql) ?? []), statement]);
-        return rows;
+        return (await run(sql, statement, params, firstOnly)) as Row[];
       } catch (error) {
-        // Finalizing a failed statement repeats its error.
-        await statement.finalizeAsync().catch(() => undefined);
+        await discard(statement);
         throw error;
       }
     },
