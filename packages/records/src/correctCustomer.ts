@@ -3,10 +3,11 @@ import { type CustomerDetails, fieldCorrections } from '@parchi/rules';
 import { type CustomerListing, LISTING, missingCustomer } from './customers';
 import { writing } from './database/operation';
 import { firstRow, type Session, updateRow } from './database/session';
-import { type JobFacts, selectFactsWhere } from './derived';
 import { logEventsOf } from './jobs/changeJob';
 import { followJobs, renameCustomer } from './jobs/jobCustomer';
-import { reschedule, selectScheduleWhere } from './jobs/jobReminders';
+import { reschedule } from './jobs/jobReminders';
+import { IS_OPEN } from './jobs/jobSql';
+import { type JobState, selectStates } from './jobs/jobState';
 import { followNames } from './search/nameIndex';
 import { indexForSearch } from './search/searchIndex';
 
@@ -15,11 +16,11 @@ const JOBS_AT_ONCE = 1000;
 /** Before the number itself changes: each job's log says so, and its search and reminders follow. */
 async function renumberJobs(session: Session, was: CustomerListing, { phone, writtenPhone }: CustomerDetails) {
   const customer = was.key;
-  const logged = (job: JobFacts) =>
+  const logged = (job: JobState) =>
     fieldCorrections({ ...job, writtenPhone: was.writtenPhone }, { phone, writtenPhone });
   const batch = `jobs.key IN (SELECT key FROM jobs WHERE customer = ? AND key > ? ORDER BY key LIMIT ${JOBS_AT_ONCE})`;
   for (let after = -1; ;) {
-    const jobs = await selectFactsWhere(session, batch, [customer, after]);
+    const jobs = await selectStates(session, batch, customer, after);
     if (jobs.length === 0) break;
     await logEventsOf(
       session,
@@ -31,15 +32,15 @@ async function renumberJobs(session: Session, was: CustomerListing, { phone, wri
     );
     after = Math.max(...jobs.map(({ key }) => key));
   }
-  const schedule = () => selectScheduleWhere(session, 'customer = ?', [customer]);
-  const reminders = await schedule();
+  const selectOpen = () => selectStates(session, `customer = ? AND ${IS_OPEN}`, customer);
+  const open = await selectOpen();
   // A message that went to another number told this customer nothing.
   await session.all(
-    `UPDATE jobs SET updatedAt = ?, told = told AND (messagePhone IS NOT NULL OR status IN ('delivered', 'cancelled'))
+    `UPDATE jobs SET updatedAt = ?, told = told AND (messagePhone IS NOT NULL OR NOT ${IS_OPEN})
      WHERE customer = ?`,
     [session.now, customer],
   );
-  await reschedule(session, reminders, await schedule());
+  await reschedule(session, open, await selectOpen());
 }
 
 /** Whether a number has WhatsApp stays with the number. A chosen language is the person's, and comes along. */

@@ -1,8 +1,9 @@
 import { type Customer, type Paise, plainText, Refusal, t } from '@parchi/rules';
 
+import { jsonObjectOf } from './database/jsonRows';
 import { reading, writing } from './database/operation';
 import { firstRow } from './database/session';
-import { PAID } from './jobs/selectJob';
+import { PAID } from './jobs/jobSql';
 import { selectByNumber } from './matches';
 import { matchNames } from './search/matchNames';
 
@@ -14,7 +15,8 @@ export interface CustomerListing extends Customer {
 }
 
 const PAGE_SIZE = 50;
-export const LISTING = 'key, id, phone, writtenPhone, name, createdAt, jobCount';
+const LISTING_COLUMNS = ['key', 'id', 'phone', 'writtenPhone', 'name', 'createdAt', 'jobCount'];
+export const LISTING = LISTING_COLUMNS.join(', ');
 
 export const missingCustomer = () => new Refusal(t('This customer is no longer on this phone.'), { code: 'gone' });
 
@@ -30,7 +32,7 @@ export const listCustomers = reading(async (session, before: number | null) => {
 /** Those whose number begins or ends with the typed digits, then all that the job search's rule finds. */
 export const findCustomers = reading(async (session, typed: string) => {
   const byNumber = /^[\d +().-]+$/.test(plainText(typed))
-    ? await selectByNumber<CustomerListing>(session, LISTING, typed, PAGE_SIZE + 1)
+    ? await selectByNumber<CustomerListing>(session, jsonObjectOf(LISTING_COLUMNS), typed, PAGE_SIZE + 1)
     : [];
   const names = await matchNames(session, typed, PAGE_SIZE + 1);
   const byName = await session.all<CustomerListing>(

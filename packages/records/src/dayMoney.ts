@@ -3,7 +3,7 @@ import { type Instant, lastMidnight, midnightAfter, type Payment, takingsOf } fr
 import { jsonObjectOf, jsonRows } from './database/jsonRows';
 import { reading } from './database/operation';
 import { selectNumber } from './database/session';
-import { SIGNED_AMOUNT } from './jobs/selectJob';
+import { SIGNED_AMOUNT } from './jobs/jobSql';
 
 export interface DayRow extends Payment {
   jobId: string;

@@ -1,14 +1,13 @@
 // All that can be worked out from the jobs again: search text, habits, repair keys, kinds of payment, marks and reminders.
 import { amountDue, type JobAmounts, type JobFields, repairKey } from '@parchi/rules';
 
-import type { SqlDriver, SqlValue } from './database/driver';
-import { jsonObjectOf, jsonRows } from './database/jsonRows';
+import type { SqlDriver } from './database/driver';
 import type { OnProgress } from './database/migrations';
-import { selectNumber } from './database/session';
+import { type Columns, selectNumber } from './database/session';
 import { countHabits } from './habits';
-import { selectSchedule } from './jobs/jobReminders';
+import { scheduleOf } from './jobs/jobReminders';
+import { type JobState, selectStates } from './jobs/jobState';
 import { storePaymentKinds } from './jobs/paymentKinds';
-import { FIELD_VALUES, PAID } from './jobs/selectJob';
 import { storeReminders } from './reminders';
 import { SEGMENT } from './search/bits';
 import { indexAllNames } from './search/nameIndex';
@@ -26,25 +25,22 @@ export const derivedColumns = (job: Omit<JobFacts, 'key' | 'jobNumber'>) => ({
   owing: Number(amountDue(job) > 0),
 });
 
-const FACTS = jsonObjectOf(['jobNumber', 'status'], { ...FIELD_VALUES, key: 'jobs.key', paid: PAID });
+/** Only those that differ from what is stored, since writing a column also moves its indexes. */
+export const staleColumns = (job: JobState): Columns =>
+  Object.fromEntries(
+    Object.entries(derivedColumns(job)).filter(([name, value]) => job[name as keyof JobState] !== value),
+  );
 
-export const selectFactsWhere = (sql: SqlDriver, condition: string, params: SqlValue[]) =>
-  jsonRows<JobFacts>(sql, FACTS, `jobs JOIN customers ON customers.key = customer WHERE ${condition}`, params);
-
-export const selectJobFacts = (sql: SqlDriver, firstKey: number, lastKey: number) =>
-  selectFactsWhere(sql, 'jobs.key BETWEEN ? AND ?', [firstKey, lastKey]);
-
-/** Writes only the rows that differ, since each write also moves the row's indexes. */
-export async function storeDerivedColumns(sql: SqlDriver, jobs: JobFacts[]) {
-  const rows = jobs.map((job) => ({ key: job.key, ...derivedColumns(job) }));
+async function storeDerivedColumns(sql: SqlDriver, jobs: JobState[]) {
+  const rows = jobs
+    .filter((job) => Object.keys(staleColumns(job)).length > 0)
+    .map((job) => ({ key: job.key, ...derivedColumns(job) }));
   const names = Object.keys(rows[0] ?? {}).slice(1);
   if (names.length === 0) return;
   const [columns, values] = [names.join(', '), names.map((_, index) => `value ->> ${index + 1}`).join(', ')];
-  await sql.all(
-    `UPDATE jobs SET (${columns}) = (${values}) FROM json_each(?)
-     WHERE jobs.key = value ->> 0 AND (${columns}) IS NOT (${values})`,
-    [JSON.stringify(rows.map((row) => Object.values(row)))],
-  );
+  await sql.all(`UPDATE jobs SET (${columns}) = (${values}) FROM json_each(?) WHERE jobs.key = value ->> 0`, [
+    JSON.stringify(rows.map((row) => Object.values(row))),
+  ]);
 }
 
 /** Runs after every migration and restore, so that a better rule never leaves old rows behind. */
@@ -53,12 +49,12 @@ export async function rebuildDerived(sql: SqlDriver, onProgress?: OnProgress) {
   const lastKey = await selectNumber(sql, 'SELECT coalesce(max(key), -1) FROM jobs');
   await indexAllNames(sql);
   for (let first = 0; first <= lastKey; first += SEGMENT) {
-    const jobs = await selectJobFacts(sql, first, first + SEGMENT - 1);
+    const jobs = await selectStates(sql, 'jobs.key BETWEEN ? AND ?', first, first + SEGMENT - 1);
     await storeDerivedColumns(sql, jobs);
-    await storePaymentKinds(sql, first, first + SEGMENT - 1);
+    await storePaymentKinds(sql, jobs);
     await indexSegment(sql, first / SEGMENT, jobs, lastKey);
     await countHabits(sql, jobs, 1);
-    await storeReminders(sql, await selectSchedule(sql, first, first + SEGMENT - 1));
+    await storeReminders(sql, jobs.flatMap(scheduleOf));
     onProgress?.(Math.min(1, (first + SEGMENT) / (lastKey + 1)));
   }
 }

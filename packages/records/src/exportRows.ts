@@ -3,7 +3,7 @@ import type { ExportedJob, ExportedPayment } from '@parchi/rules';
 import { jsonObjectOf, jsonRows } from './database/jsonRows';
 import { reading } from './database/operation';
 import { selectNumber } from './database/session';
-import { FIELD_VALUES, PAID } from './jobs/selectJob';
+import { FIELD_VALUES, PAID } from './jobs/jobSql';
 
 const PAGE_SIZE = 250;
 

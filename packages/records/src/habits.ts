@@ -4,18 +4,22 @@ import {
   compactKey,
   type Device,
   deviceKey,
+  isSameValue,
+  type JobFields,
   lockInProblem,
   problemKey,
 } from '@parchi/rules';
 
 import type { SqlDriver } from './database/driver';
+import { queryRows } from './database/jsonRows';
 import { reading } from './database/operation';
 
 const MAX_MODELS = 400;
 const MAX_LABELS = 40;
 const MAX_ITEMS = 5;
 
-type Repair = Device & { problem: string; leftItems: string[] };
+const REPAIR_PARTS = ['brand', 'model', 'problem', 'leftItems'] as const;
+type Repair = Pick<JobFields, (typeof REPAIR_PARTS)[number]>;
 
 const habitsIn = ({ brand, model, problem, leftItems }: Repair) =>
   [
@@ -49,9 +53,17 @@ export async function countHabits(sql: SqlDriver, jobs: Repair[], by: 1 | -1) {
   );
 }
 
+export async function recountHabits(sql: SqlDriver, was: Repair, now: Repair | undefined) {
+  if (now && REPAIR_PARTS.every((part) => isSameValue(was[part], now[part]))) return;
+  await countHabits(sql, [was], -1);
+  if (now) await countHabits(sql, [now], 1);
+}
+
 const frequentLabels = (kind: 'brand' | 'problem' | 'item', minUses: number, most = MAX_LABELS) =>
   reading(async (session) => {
-    const rows = await session.all<{ label: string }>(
+    const rows = await queryRows<{ label: string }>(
+      session,
+      ['label'],
       `SELECT label FROM habits WHERE kind = ? AND uses >= ? ORDER BY uses DESC LIMIT ${most}`,
       [kind, minUses],
     );
@@ -66,7 +78,9 @@ export const getFrequentProblems = frequentLabels('problem', 2);
 /** The shop's models of one brand, or of every brand when it is empty. */
 export const getFrequentModels = reading((session, brand: string) => {
   const scope = compactKey(brand);
-  return session.all<Device>(
+  return queryRows<Device>(
+    session,
+    ['brand', 'model'],
     `SELECT brand, label AS model FROM habits WHERE kind = 'model' AND uses > 0 ${scope ? 'AND scope = ?' : ''}
      ORDER BY uses DESC LIMIT ${MAX_MODELS}`,
     scope ? [scope] : [],

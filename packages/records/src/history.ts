@@ -10,15 +10,14 @@ import {
   TYPE_CODE_DIGITS,
 } from '@parchi/rules';
 
-import { jsonObjectOf } from './database/jsonRows';
+import { jsonObjectOf, jsonRows } from './database/jsonRows';
 import { reading } from './database/operation';
 import { firstRow } from './database/session';
-import { CHECKLIST_COLUMNS, type ChecklistRow, selectSummaries, withChecklist } from './jobs/selectJob';
+import { CHECKLIST, type ChecklistRow, IS_OPEN, withChecklist } from './jobs/jobSql';
+import { selectSummaries } from './jobs/selectJob';
 
 const MAX_RECENT_JOBS = 30;
 const MAX_DEVICE_JOBS = 3;
-/** Worded as in the schema, or SQLite would not use the indexes on it. */
-const IS_OPEN = `status NOT IN ('delivered', 'cancelled')`;
 
 /** For a query on customers: these columns of each one's recent jobs, the latest first, as JSON. */
 export const recentJobsAs = (columns: string[]) =>
@@ -62,10 +61,11 @@ export const getImeiHistory = reading(async (session, typed: { imeis: string[]; 
   const lookups = imeis.flatMap((imei) => ['imei', 'imei2'].map((column) => ({ imei, column })));
   if (lookups.length === 0) return { jobs: [], sameType: null };
   const [jobs, sameType] = await Promise.all([
-    session.all<PastJob & ChecklistRow>(
-      `SELECT ${PAST_JOB_COLUMNS.join(', ')}, ${CHECKLIST_COLUMNS} FROM jobs JOIN intake_forms ON intake_forms.key = form
-       WHERE jobs.key IN (${lookups.map(({ column }) => handsetIn(column)).join(' UNION ')})
-       ORDER BY ${IS_OPEN} DESC, jobs.key DESC LIMIT ${MAX_DEVICE_JOBS}`,
+    jsonRows<PastJob & ChecklistRow>(
+      session,
+      `${jsonObjectOf([...PAST_JOB_COLUMNS], CHECKLIST)} ORDER BY ${IS_OPEN} DESC, jobs.key DESC`,
+      `jobs JOIN intake_forms ON intake_forms.key = form
+       WHERE jobs.key IN (${lookups.map(({ column }) => handsetIn(column)).join(' UNION ')})`,
       lookups.flatMap(({ imei }) => [imei, typed.exceptJobId, imei]),
     ),
     firstRow<Device>(
@@ -75,5 +75,5 @@ export const getImeiHistory = reading(async (session, typed: { imeis: string[]; 
       [typeCode, typed.exceptJobId],
     ),
   ]);
-  return { jobs: jobs.map(withChecklist), sameType: sameType ?? null };
+  return { jobs: jobs.slice(0, MAX_DEVICE_JOBS).map(withChecklist), sameType: sameType ?? null };
 });

@@ -1,5 +1,6 @@
 import { type PastJob, peopleOn, phoneFragment } from '@parchi/rules';
 
+import { jsonRows, jsonObjectOf } from './database/jsonRows';
 import { reading } from './database/operation';
 import type { Session } from './database/session';
 import { recentJobsAs } from './history';
@@ -15,17 +16,19 @@ const MAX_MATCHES = 5;
 /** So that a number under which a shop puts every walk-in leaves room for others. */
 const MAX_NAMES_OF_ONE = 4;
 
-/** Customers whose number begins or ends with the typed digits, the latest visitor first. */
-export async function selectByNumber<Row>(session: Session, columns: string, typed: string, limit: number) {
+/** Customers whose number begins or ends with the typed digits, the latest visitor first. `row` is a JSON object. */
+export async function selectByNumber<Row>(session: Session, row: string, typed: string, limit: number) {
   const fragment = phoneFragment(typed);
   if (!fragment) return [];
   // ":" is the character after "9".
   const starts = fragment.starts.map(() => 'UNION SELECT key, latestJob FROM customers WHERE phone >= ? AND phone < ?');
-  return session.all<Row>(
-    `SELECT ${columns} FROM customers WHERE key IN (SELECT key FROM (
+  return jsonRows<Row>(
+    session,
+    `${row} ORDER BY latestJob DESC`,
+    `customers WHERE key IN (SELECT key FROM (
        SELECT key, latestJob FROM customers WHERE substr(phone, -4) = substr(?, -4) AND phone GLOB '*' || ?
        ${starts.join(' ')} ORDER BY latestJob DESC LIMIT ${limit}
-     )) ORDER BY latestJob DESC`,
+     ))`,
     [fragment.end, fragment.end, ...fragment.starts.flatMap((start) => [start, `${start}:`])],
   );
 }
@@ -37,14 +40,15 @@ const firstMatches = (groups: PersonMatch[][]) => {
 
 /** Each name used on the numbers that part of a number could be. */
 export const matchPeopleByNumber = reading(async (session, typed: string) => {
-  const columns = `phone, writtenPhone, name, formerNames, ${recentJobsAs(['customerName'])} AS jobs`;
-  type Row = PersonMatch & { formerNames: string; jobs: string };
-  const rows = await selectByNumber<Row>(session, columns, typed, MAX_MATCHES + 1);
+  const row = jsonObjectOf(['phone', 'writtenPhone', 'name'], {
+    formerNames: 'json(formerNames)',
+    jobs: recentJobsAs(['customerName']),
+  });
+  type Row = PersonMatch & { formerNames: string[]; jobs: Pick<PastJob, 'customerName'>[] };
+  const rows = await selectByNumber<Row>(session, row, typed, MAX_MATCHES + 1);
   return firstMatches(
     rows.map(({ formerNames, jobs, ...customer }) =>
-      peopleOn<Pick<PastJob, 'customerName'>>(customer.name, JSON.parse(formerNames), JSON.parse(jobs)).map(
-        ({ name }) => ({ ...customer, name }),
-      ),
+      peopleOn(customer.name, formerNames, jobs).map(({ name }) => ({ ...customer, name })),
     ),
   );
 });

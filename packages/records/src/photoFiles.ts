@@ -13,10 +13,13 @@ export const reservePhoto = writing(async (session, slot: PhotoSlot): Promise<Ph
   return { id, slot, filePath, takenAt: session.now };
 });
 
-/** Gives a job exactly these photos. The files of any others that it had become loose. */
-export async function setJobPhotos(session: Session, job: number, photos: Photo[]) {
+/** Takes a job's photos from it. Their files are loose until a job is given them again. */
+export async function releasePhotos(session: Session, job: number) {
   await session.all('INSERT OR IGNORE INTO loose_files SELECT filePath FROM photos WHERE job = ?', [job]);
   await session.all('DELETE FROM photos WHERE job = ?', [job]);
+}
+
+export async function addPhotos(session: Session, job: number, photos: Photo[]) {
   if (photos.length === 0) return;
   await insertRows(
     session,

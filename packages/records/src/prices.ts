@@ -1,5 +1,6 @@
 import { type Device, type EarlierPrice, lastPriceOf, type Paise, repairKey } from '@parchi/rules';
 
+import { queryRows } from './database/jsonRows';
 import { reading } from './database/operation';
 
 /** How far back extra words are looked through. The very same problem is found however old it is. */
@@ -19,7 +20,9 @@ export const getLastPrice = reading(async (session, repair: Device & { problem: 
   const key = repairKey(repair);
   if (!key) return null;
   const [model, ...problems] = key.split(',');
-  const rows = await session.all<Omit<EarlierPrice, 'charged'> & { charged: number }>(
+  const rows = await queryRows<Omit<EarlierPrice, 'charged'> & { charged: number }>(
+    session,
+    ['problem', 'amount', 'charged'],
     `SELECT max(key), problem, amount, charged FROM (
        ${latest('repairKey = ?', 1)} UNION ALL ${latest(`repairKey = ? AND ${IS_CHARGED}`, 1)}
        UNION ALL ${latest(`${MODEL} = ?`, RECENT_ON_MODEL)}
@@ -35,7 +38,9 @@ export const getLastPrice = reading(async (session, repair: Device & { problem: 
 
 /** The advances taken more than once lately, the most frequent first. Paying the whole price is no habit of amount. */
 export const getUsualAdvances = reading(async (session) => {
-  const rows = await session.all<{ amount: Paise }>(
+  const rows = await queryRows<{ amount: Paise }>(
+    session,
+    ['amount'],
     `SELECT amount FROM jobs CROSS JOIN payments ON job = jobs.key
      WHERE jobs.key BETWEEN (SELECT max(key) FROM jobs) - ${RECENT_JOBS} AND (SELECT max(key) FROM jobs)
        AND kind = 'advance' AND amount IS NOT estimatedCost

@@ -83,3 +83,18 @@ test('a read never sees half a write, and a failed write does not stop the queue
   await expect(failing).rejects.toThrow('Interrupted');
   expect((await shop).name).toBe('Asha Mobiles');
 });
+
+test('reads run beside each other, and a write waits for them all', async () => {
+  const { database } = await openTestShop();
+  const order = [];
+  let finishFirst;
+  const first = database.read(() => new Promise((resolve) => (finishFirst = resolve)).then(() => order.push('first')));
+  const second = database.read(async () => order.push('second'));
+  const write = database.write(async () => order.push('write'));
+  const later = database.read(async () => order.push('later'));
+  await second;
+  await new Promise(setImmediate);
+  finishFirst();
+  await Promise.all([first, write, later]);
+  expect(order).toEqual(['second', 'first', 'write', 'later']);
+});

@@ -1,6 +1,6 @@
 import type { Instant } from '@parchi/rules';
 
-import { createQueue } from '../queue';
+import { createTurns } from '../queue';
 import { type Notifier, storedNotifier } from '../reminders';
 
 import type { SqlDriver } from './driver';
@@ -26,7 +26,7 @@ export interface Database {
   withConnection: Turn;
 }
 
-/** Reads share the writes' queue, since on one connection they would otherwise see half a transaction. */
+/** Reads run beside each other but never beside a write, since on one connection they would see half a transaction. */
 export async function openDatabase(
   driver: SqlDriver,
   options: DatabaseOptions,
@@ -36,9 +36,11 @@ export async function openDatabase(
   // A lock that was erased, or that stood in a draft, must not stay behind in the file.
   await driver.exec('PRAGMA foreign_keys = ON; PRAGMA cache_size = -16000; PRAGMA secure_delete = ON');
   const { now, newId, notifier = storedNotifier(driver) } = options;
-  const inTurn = createQueue();
+  const { alone, together } = createTurns();
+  const startSession = (): Session => ({ ...driver, now: now(), newId, notifier });
 
-  const withConnection: Turn = (work) => inTurn(() => work({ ...driver, now: now(), newId, notifier }));
+  const read: Turn = (work) => together(() => work(startSession()));
+  const withConnection: Turn = (work) => alone(() => work(startSession()));
   const write: Turn = (work) => withConnection((session) => inTransaction(driver, () => work(session)));
-  return { read: withConnection, write, withConnection };
+  return { read, write, withConnection };
 }

@@ -4,6 +4,6 @@ export type SqlValue = string | number | null;
 export interface SqlDriver {
   /** Runs statements that take no parameters. */
   exec(sql: string): Promise<void>;
-  /** Runs one statement and gives its rows, if it has any. */
-  all<Row>(sql: string, params?: SqlValue[]): Promise<Row[]>;
+  /** Runs one statement and gives its rows, if it has any. With `firstOnly` it may stop at the first. */
+  all<Row>(sql: string, params?: SqlValue[], firstOnly?: boolean): Promise<Row[]>;
 }

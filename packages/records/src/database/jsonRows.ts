@@ -7,6 +7,10 @@ export async function jsonRows<Row>(sql: SqlDriver, row: string, source: string,
   return JSON.parse(found?.json ?? '[]');
 }
 
+/** The rows of a whole query, in its order, by the names of its columns. */
+export const queryRows = <Row>(sql: SqlDriver, columns: string[], query: string, params: SqlValue[] = []) =>
+  jsonRows<Row>(sql, jsonObjectOf(columns), `(${query})`, params);
+
 /** A JSON object of columns under their own names, and of any other expressions under the names given. */
 export function jsonObjectOf(columns: string[], named: Record<string, string> = {}) {
   const pairs = [...columns.map((column) => [column, column]), ...Object.entries(named)];

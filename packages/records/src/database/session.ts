@@ -13,8 +13,16 @@ export interface Session extends SqlDriver {
 
 export type Columns = Record<string, SqlValue>;
 
+/** Only a query may be stopped at its first row. A write that returns one has still to finish, and may fail. */
 export const firstRow = async <Row>(sql: SqlDriver, query: string, params?: SqlValue[]): Promise<Row | undefined> =>
-  (await sql.all<Row>(query, params))[0];
+  (await sql.all<Row>(query, params, query.startsWith('SELECT')))[0];
+
+/** For a statement that always gives a row. */
+export async function onlyRow<Row>(sql: SqlDriver, query: string, params?: SqlValue[]) {
+  const row = await firstRow<Row>(sql, query, params);
+  if (!row) throw new Error(`No row came from ${query}`);
+  return row;
+}
 
 /** The one number that a query gives, such as a count or a sum. Null, as over no rows, is 0. */
 export const selectNumber = async (sql: SqlDriver, query: string, params?: SqlValue[]) =>

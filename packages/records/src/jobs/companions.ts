@@ -2,6 +2,7 @@ import { callsFor, type Job, type MessageKind, OPEN_STATUSES, type Status, STATU
 
 import { reading } from '../database/operation';
 
+import { IS_OPEN } from './jobSql';
 import { selectJob } from './selectJob';
 
 /** More would not be read on a phone, and a dealer may have hundreds. */
@@ -30,7 +31,7 @@ export const getCompanions = reading(async (session, { jobId, kind }: { jobId: s
        json_insert(formerNames, '$[#]', name) AS ownNames
        FROM jobs JOIN customers ON customers.key = customer WHERE jobs.id = ?)
      CROSS JOIN jobs ON key IN (
-       SELECT key FROM jobs WHERE customer = owner AND (owing OR status NOT IN ('delivered', 'cancelled'))
+       SELECT key FROM jobs WHERE customer = owner AND (owing OR ${IS_OPEN})
        UNION ALL SELECT key FROM (SELECT key FROM jobs WHERE customer = owner ORDER BY key DESC LIMIT ${RECENT_JOBS}))
      WHERE key != lead AND messagePhone IS second AND ${CANDIDATES[kind]}
        AND (customerName = addressee COLLATE NOCASE OR (${isOwnName('addressee')} AND ${isOwnName('customerName')}))

@@ -3,7 +3,6 @@ import { isOpen, type Paise, Refusal, t } from '@parchi/rules';
 import { firstRow, type Session, updateRow } from '../database/session';
 
 import { changingJob, logEvents } from './changeJob';
-import { storePaymentKinds } from './paymentKinds';
 import type { KeyedSummary } from './selectJob';
 
 async function lastFinding(session: Session, job: KeyedSummary) {
@@ -23,7 +22,6 @@ export async function storeEstimate(session: Session, job: KeyedSummary, to: Pai
   const questionStands = to !== null && from !== null && to <= from;
   await updateRow(session, 'jobs', job.key, { estimatedCost: to, ...(!questionStands && { approvalAskedAt: null }) });
   await logEvents(session, job.key, [{ kind: 'estimate', from, to, found: found ?? '' }]);
-  await storePaymentKinds(session, job.key, job.key);
 }
 
 export const setEstimate = changingJob(

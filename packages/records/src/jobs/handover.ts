@@ -19,7 +19,7 @@ interface Handover {
 /** Delivers a job, or returns a cancelled job's device, together with its money. Doing it again changes nothing. */
 export const handOver = changingJob(async (session, job, { price, money, collectedBy }: Handover) => {
   if (deviceHasLeft(job)) {
-    if (money && !(await isStored(session, money))) throw new Refusal(t('This device was already handed over.'));
+    if (money && !isStored(job, money)) throw new Refusal(t('This device was already handed over.'));
     return 'unchanged';
   }
   if (price !== undefined) await storeEstimate(session, job, price);

@@ -1,17 +1,15 @@
 // The customer row that a job hangs on. A job keeps the name that it was taken in under, whatever the customer's is.
-import type { SqlValue } from '../database/driver';
-import { firstRow, type Session } from '../database/session';
+import { firstRow, onlyRow, type Session } from '../database/session';
 import { followNames } from '../search/nameIndex';
 
 /** A new number goes by the name on its first job. A relative's job on it renames nobody. */
-export async function customerKeyFor(session: Session, phone: string, name: string) {
-  const keyFrom = (sql: string, ...params: SqlValue[]) => firstRow<{ key: number }>(session, sql, params);
-  const add = 'INSERT INTO customers (id, phone, name, createdAt) VALUES (?, ?, ?, ?) RETURNING key';
-  const row =
-    (await keyFrom('SELECT key FROM customers WHERE phone = ?', phone)) ??
-    (await keyFrom(add, session.newId(), phone, name, session.now));
-  if (!row) throw new Error('The customer was not stored');
-  return row.key;
+export async function customerFor(session: Session, phone: string, name: string) {
+  type Row = { key: number; name: string };
+  const add = 'INSERT INTO customers (id, phone, name, createdAt) VALUES (?, ?, ?, ?) RETURNING key, name';
+  return (
+    (await firstRow<Row>(session, 'SELECT key, name FROM customers WHERE phone = ?', [phone])) ??
+    onlyRow<Row>(session, add, [session.newId(), phone, name, session.now])
+  );
 }
 
 /** Follows a change to a customer's jobs. The count is stored since a shop may put every walk-in under one number. */

@@ -1,11 +1,9 @@
 import { type Reminder, type ReminderFacts, type ReminderKind, remindersOf } from '@parchi/rules';
 
-import type { SqlDriver, SqlValue } from '../database/driver';
-import { jsonObjectOf, jsonRows } from '../database/jsonRows';
 import type { Session } from '../database/session';
 import type { Scheduled } from '../reminders';
 
-import { PAID } from './selectJob';
+type RemindedJob = ReminderFacts & { key: number; jobNumber: string };
 
 const TIME_DIGITS = 14;
 
@@ -17,34 +15,16 @@ export function parseReminderId(id: string) {
   return { since: Number(since), kind: kind as ReminderKind, job: Number(job) };
 }
 
-export const scheduleOf = (job: ReminderFacts & { key: number; jobNumber: string }) =>
+export const scheduleOf = (job: RemindedJob) =>
   remindersOf(job).map((reminder): Scheduled => ({
     id: idOf(job.key, reminder),
     at: reminder.dueAt,
     text: job.jobNumber,
   }));
 
-const FACTS = jsonObjectOf(
-  ['key', 'jobNumber', 'status', 'told', 'estimatedCost', 'promisedDay', 'approvalAskedAt', 'returnedAt'],
-  {
-    paid: PAID,
-    log: `(SELECT json_group_array(${jsonObjectOf(['kind', 'at', 'about'])} ORDER BY latest) FROM (
-      SELECT kind, at, detail ->> 'about' AS about, max(key) AS latest FROM job_events
-      WHERE job = jobs.key AND kind IN ('status', 'message', 'call') GROUP BY kind, about))`,
-  },
-);
-
-/** The reminders that these jobs call for. A job that is settled and gone has none, and is not read. */
-export async function selectScheduleWhere(sql: SqlDriver, condition: string, params: SqlValue[]) {
-  const source = `jobs WHERE ${condition} AND (owing OR (status != 'delivered' AND returnedAt IS NULL))`;
-  return (await jsonRows<Parameters<typeof scheduleOf>[0]>(sql, FACTS, source, params)).flatMap(scheduleOf);
-}
-
-export const selectSchedule = (sql: SqlDriver, firstKey: number, lastKey: number) =>
-  selectScheduleWhere(sql, 'key BETWEEN ? AND ?', [firstKey, lastKey]);
-
 /** Tells the Notifier only what has changed. */
-export async function reschedule({ notifier }: Session, before: Scheduled[], after: Scheduled[]) {
+export async function reschedule({ notifier }: Session, were: RemindedJob[], are: RemindedJob[]) {
+  const [before, after] = [were.flatMap(scheduleOf), are.flatMap(scheduleOf)];
   const dueAt = new Map(before.map(({ id, at }) => [id, at]));
   const kept = new Set(after.map(({ id }) => id));
   for (const { id } of before) if (!kept.has(id)) await notifier.cancel(id);

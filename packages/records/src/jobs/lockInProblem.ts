@@ -1,9 +1,6 @@
 import { lockInProblem } from '@parchi/rules';
 
 import { type Session, updateRow } from '../database/session';
-import { selectJobFacts } from '../derived';
-import { countHabits } from '../habits';
-import { indexForSearch } from '../search/searchIndex';
 
 import { changingJob, logEvents } from './changeJob';
 import { replaceLock } from './locks';
@@ -23,11 +20,7 @@ export const moveLockFromProblem = changingJob<{ jobId: string }>(async (session
   const found = lockInProblem(job.problem);
   if (!found) return 'unchanged';
   const problem = found.rest || '-';
-  await countHabits(session, await selectJobFacts(session, job.key, job.key), -1);
   await updateRow(session, 'jobs', job.key, { problem });
-  const facts = await selectJobFacts(session, job.key, job.key);
-  await countHabits(session, facts, 1);
-  await indexForSearch(session, facts);
   await logEvents(session, job.key, [
     { kind: 'details', changes: [{ field: 'problem', from: job.problem, to: problem }] },
   ]);

@@ -1,4 +1,4 @@
-import { deviceHasLeft, type JobSummary, type Lock, type LockEntry, parseStoredLock } from '@parchi/rules';
+import { type Lock, type LockEntry, parseStoredLock } from '@parchi/rules';
 
 import { reading } from '../database/operation';
 import { firstRow, type Session } from '../database/session';
@@ -17,15 +17,6 @@ export async function eraseLock(session: Session, job: number) {
   if (!row) return;
   await session.exec('DELETE FROM locks');
   await session.all('INSERT INTO locks (job, lock) SELECT value ->> 0, value ->> 1 FROM json_each(?)', [row.others]);
-}
-
-export async function eraseLockOnceLeft(session: Session, job: number) {
-  const locked = await firstRow<Pick<JobSummary, 'status' | 'returnedAt'>>(
-    session,
-    'SELECT status, returnedAt FROM locks JOIN jobs ON jobs.key = job WHERE job = ?',
-    [job],
-  );
-  if (locked && deviceHasLeft(locked)) await eraseLock(session, job);
 }
 
 export async function addLock(session: Session, job: number, lock: LockEntry) {

@@ -13,7 +13,7 @@ import { firstRow, insertRows, type Session } from '../database/session';
 
 import { changingJob, logEvents } from './changeJob';
 import { storeEstimate } from './estimate';
-import { storePaymentKinds } from './paymentKinds';
+import type { JobState } from './jobState';
 import type { KeyedSummary } from './selectJob';
 
 interface PaymentInput extends NewPayment {
@@ -22,17 +22,17 @@ interface PaymentInput extends NewPayment {
   price?: Paise;
 }
 
-export const isStored = async (session: Session, { id }: Pick<NewPayment, 'id'>) =>
-  (await firstRow(session, 'SELECT 1 FROM payments WHERE id = ?', [id])) !== undefined;
+export const isStored = (job: JobState, { id }: Pick<NewPayment, 'id'>) => job.payments.some((row) => row.id === id);
 
 /** A payment that is entered late counts by its date. */
 async function wasReceivedAt(session: Session, job: KeyedSummary, at: number) {
   if (job.status === 'received') return true;
-  const moves = await session.all(
+  const move = await firstRow(
+    session,
     `SELECT 1 FROM job_events WHERE job = ? AND kind = 'status' AND detail ->> 'from' = 'received' AND at <= ? LIMIT 1`,
     [job.key, at],
   );
-  return moves.length === 0;
+  return !move;
 }
 
 export async function storePayment(
@@ -46,13 +46,12 @@ export async function storePayment(
   await insertRows(session, 'payments', [
     { id, job: job.key, amount: assertPaise(amount), method, kind, paidAt, note, whileReceived: Number(whileReceived) },
   ]);
-  await storePaymentKinds(session, job.key, job.key);
 }
 
 /** Storing the same row again changes nothing. */
 const storing = (direction: Direction) =>
   changingJob(async (session, job, { price, ...row }: PaymentInput) => {
-    if (await isStored(session, row)) return 'unchanged';
+    if (isStored(job, row)) return 'unchanged';
     if (price !== undefined) await storeEstimate(session, job, price);
     const whileReceived = direction === 'payment' && (await wasReceivedAt(session, job, row.paidAt));
     await storePayment(session, job, { ...row, direction }, whileReceived);
@@ -72,5 +71,4 @@ export const removePayment = changingJob(async (session, job, input: { jobId: st
   const objection = removalObjection(job, row);
   if (objection) throw new Refusal(objection);
   await logEvents(session, job.key, [{ ...row, kind: row.kind === 'refund' ? 'refund_removed' : 'payment_removed' }]);
-  await storePaymentKinds(session, job.key, job.key);
 });

@@ -1,36 +1,45 @@
 import {
   assertPaise,
+  type Entitlement,
   formatJobNumber,
   FREE_JOB_LIMIT,
   type Intake,
   jobFieldsOf,
   jobsLeft,
   Refusal,
+  type Shop,
   t,
 } from '@parchi/rules';
 
 import { writing } from '../database/operation';
-import { firstRow, insertRows, updateRow } from '../database/session';
+import { insertRows, onlyRow, updateRow } from '../database/session';
 import { derivedColumns } from '../derived';
-import { selectEntitlement } from '../premium/entitlement';
+import { countHabits } from '../habits';
+import { ENTITLEMENT } from '../premium/entitlement';
 import { addName } from '../search/nameIndex';
-import { requireShop, SHOP_KEY } from '../shop';
+import { indexForSearch } from '../search/searchIndex';
+import { SHOP_KEY } from '../shop';
 
 import { logEvents } from './changeJob';
 import { creationTime } from './intakeDay';
 import { formKeyFor } from './intakeForm';
 import { intakeColumns, storeIntakeParts } from './intakeParts';
-import { customerKeyFor, followJobs } from './jobCustomer';
-import { reschedule, scheduleOf } from './jobReminders';
+import { customerFor, followJobs } from './jobCustomer';
+import { reschedule } from './jobReminders';
 import { addLock } from './locks';
 
 /** Takes a device in. Saving the same intake again changes nothing. */
 export const saveJob = writing(async (session, intake: Intake) => {
-  if (await firstRow(session, 'SELECT 1 FROM jobs WHERE id = ?', [intake.jobId])) return;
   const { now } = session;
-  const shop = await requireShop(session);
+  const shop = await onlyRow<Entitlement & Pick<Shop, 'nextJobSeq' | 'jobPrefix' | 'terms'> & { isSaved: number }>(
+    session,
+    `SELECT ${ENTITLEMENT}, nextJobSeq, jobPrefix, terms, EXISTS (SELECT 1 FROM jobs WHERE id = ?) AS isSaved
+     FROM entitlement, shop`,
+    [intake.jobId],
+  );
+  if (shop.isSaved) return;
   const key = shop.nextJobSeq;
-  if (jobsLeft(await selectEntitlement(session), key, now) === 0) {
+  if (jobsLeft(shop, key, now) === 0) {
     throw new Refusal(t('All {limit} free job cards are used.', { limit: FREE_JOB_LIMIT }), { code: 'free_limit' });
   }
   await updateRow(session, 'shop', SHOP_KEY, { nextJobSeq: key + 1 });
@@ -39,7 +48,7 @@ export const saveJob = writing(async (session, intake: Intake) => {
   const paid = assertPaise(intake.advance ?? 0);
   const [status, jobNumber] = ['received' as const, formatJobNumber(shop.jobPrefix, key)];
   const facts = { ...jobFieldsOf(intake), key, jobNumber, status, paid };
-  const customer = await customerKeyFor(session, intake.phone, intake.name);
+  const { key: customer, name: ownName } = await customerFor(session, intake.phone, intake.name);
   await insertRows(session, 'jobs', [
     {
       key,
@@ -54,15 +63,13 @@ export const saveJob = writing(async (session, intake: Intake) => {
       ...derivedColumns(facts),
     },
   ]);
-  await storeIntakeParts(session, facts, intake);
+  await storeIntakeParts(session, key, intake);
+  await indexForSearch(session, [facts]);
+  await countHabits(session, [facts], 1);
   await addLock(session, key, intake.lock);
-  await reschedule(
-    session,
-    [],
-    scheduleOf({ ...facts, told: false, approvalAskedAt: null, returnedAt: null, log: [] }),
-  );
+  await reschedule(session, [], [{ ...facts, told: false, approvalAskedAt: null, returnedAt: null, log: [] }]);
   await followJobs(session, customer, 1);
-  await addName(session, customer, intake.name);
+  await addName(session, customer, intake.name, ownName);
   if (paid > 0) {
     const advance = { amount: paid, method: intake.advanceMethod, kind: 'advance', paidAt: createdAt, note: '' };
     await insertRows(session, 'payments', [{ id: session.newId(), job: key, ...advance }]);

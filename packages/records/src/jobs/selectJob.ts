@@ -1,83 +1,64 @@
 import {
   type Job,
-  JOB_FIELDS,
   type JobSummary,
   parseJobNumber,
   parseStoredEvent,
   Refusal,
+  type StoredEvent,
   t,
-  withMarks,
 } from '@parchi/rules';
 
 import type { SqlValue } from '../database/driver';
-import { jsonObjectOf } from '../database/jsonRows';
+import { jsonObjectOf, jsonRows } from '../database/jsonRows';
 import { reading } from '../database/operation';
 import { firstRow, type Session } from '../database/session';
 
-export type KeyedSummary = JobSummary & { key: number };
-type Stored<Row> = Omit<Row, 'told'> & { told: number };
-type Part = 'checklist' | 'photos' | 'payments' | 'log';
-type JobRow = Omit<Job, Part> & Record<Part | keyof ChecklistRow | 'fields', string> & { key: number };
+import {
+  CHECKLIST,
+  type ChecklistRow,
+  FIELD_VALUES,
+  HAS_LOCK,
+  jsonBoolean,
+  partsIn,
+  SUMMARY,
+  withChecklist,
+} from './jobSql';
 
-export const SIGNED_AMOUNT = `iif(kind = 'refund', -amount, amount)`;
-export const PAID = `(SELECT coalesce(sum(${SIGNED_AMOUNT}), 0) FROM payments WHERE payments.job = jobs.key)`;
-const SUMMARY = `jobs.key, jobs.id, jobNumber, customerName, brand, model, problem, status, estimatedCost, told,
-  jobs.createdAt, promisedDay, returnedAt, approvalAskedAt, ${PAID} AS paid`;
+export type KeyedSummary = JobSummary & { key: number };
+type JobRow = Omit<Job, 'checklist' | 'log'> & ChecklistRow & { key: number; log: StoredEvent[] };
+
+const SUMMARY_OBJECT = jsonObjectOf([], SUMMARY);
 
 export const missingJob = () => new Refusal(t('This job is no longer on this phone.'), { code: 'gone' });
 
 /** `source` is the query from after FROM to its end. */
-export async function selectSummaries(session: Session, source: string, params: SqlValue[]): Promise<KeyedSummary[]> {
-  const rows = await session.all<Stored<KeyedSummary>>(`SELECT ${SUMMARY} FROM ${source}`, params);
-  return rows.map((row) => ({ ...row, told: row.told === 1 }));
-}
+export const selectSummaries = (session: Session, source: string, params: SqlValue[]) =>
+  jsonRows<KeyedSummary>(session, 'json(summary)', `(SELECT ${SUMMARY_OBJECT} AS summary FROM ${source})`, params);
 
-/** Each field's name on a job, with the SQL that gives its value inside a JSON object. */
-export const FIELD_VALUES = Object.fromEntries(
-  JOB_FIELDS.map(({ column, isJson, table = 'jobs' }) => [
-    column,
-    isJson ? `json(${table}.${column})` : `${table}.${column}`,
-  ]),
+const WHOLE_JOB = jsonObjectOf(
+  [
+    ...['updatedAt', 'deliveredAt', 'warrantyDays', 'terms', 'deviceKind'],
+    ...['writtenPhone', 'writtenMessagePhone', 'customerLanguage'],
+  ],
+  {
+    ...SUMMARY,
+    ...FIELD_VALUES,
+    ...CHECKLIST,
+    noWhatsApp: jsonBoolean('noWhatsApp'),
+    hasLock: HAS_LOCK,
+    photos: partsIn('photos', jsonObjectOf(['id', 'slot', 'filePath', 'takenAt']), 'key'),
+    payments: partsIn('payments', jsonObjectOf(['id', 'amount', 'method', 'kind', 'paidAt', 'note']), 'paidAt, key'),
+    log: partsIn('job_events', jsonObjectOf(['id', 'at', 'kind'], { detail: 'json(detail)' }), 'key'),
+  },
 );
-
-/** A job's rows of another table, as one JSON column. */
-const partsIn = (table: string, row: string, order: string) =>
-  `(SELECT json_group_array(${row} ORDER BY ${order}) FROM ${table} WHERE job = jobs.key)`;
-
-/** The columns that a job's checklist is made from, where `intake_forms` is joined. */
-export const CHECKLIST_COLUMNS = `checkItems,
-  ${partsIn('checklist_entries', jsonObjectOf(['state', 'note']), 'position')} AS marks`;
-export type ChecklistRow = Record<'checkItems' | 'marks', string>;
-
-export const withChecklist = <Row extends ChecklistRow>({ checkItems, marks, ...row }: Row) => ({
-  ...row,
-  checklist: withMarks(JSON.parse(checkItems), JSON.parse(marks)),
-});
-
-/** One statement, since each costs three trips to SQLite's thread. */
-const WHOLE_JOB = `SELECT ${SUMMARY}, updatedAt, deliveredAt, warrantyDays, terms, deviceKind, ${CHECKLIST_COLUMNS},
-    writtenPhone, writtenMessagePhone, customerLanguage, noWhatsApp,
-    ${jsonObjectOf([], FIELD_VALUES)} AS fields, EXISTS (SELECT 1 FROM locks WHERE job = jobs.key) AS hasLock,
-    ${partsIn('photos', jsonObjectOf(['id', 'slot', 'filePath', 'takenAt']), 'key')} AS photos,
-    ${partsIn('payments', jsonObjectOf(['id', 'amount', 'method', 'kind', 'paidAt', 'note']), 'paidAt, key')} AS payments,
-    ${partsIn('job_events', jsonObjectOf(['id', 'at', 'kind'], { detail: 'json(detail)' }), 'key')} AS log
-  FROM jobs JOIN customers ON customers.key = customer JOIN intake_forms ON intake_forms.key = form
-  WHERE jobs.id = ?`;
+const WITH_CUSTOMER_AND_FORM =
+  'jobs JOIN customers ON customers.key = customer JOIN intake_forms ON intake_forms.key = form';
 
 export async function selectJob(session: Session, id: string): Promise<Job> {
-  const row = await firstRow<Stored<JobRow>>(session, WHOLE_JOB, [id]);
+  const [row] = await jsonRows<JobRow>(session, WHOLE_JOB, `${WITH_CUSTOMER_AND_FORM} WHERE jobs.id = ?`, [id]);
   if (!row) throw missingJob();
-  const { key, fields, ...job } = withChecklist(row);
-  return {
-    ...job,
-    ...JSON.parse(fields),
-    hasLock: Boolean(job.hasLock),
-    noWhatsApp: Boolean(job.noWhatsApp),
-    told: job.told === 1,
-    photos: JSON.parse(job.photos),
-    payments: JSON.parse(job.payments),
-    log: JSON.parse(job.log).map(parseStoredEvent),
-  };
+  const { key, log, ...job } = withChecklist(row);
+  return { ...job, log: log.map(parseStoredEvent) };
 }
 
 export const getJob = reading(selectJob);

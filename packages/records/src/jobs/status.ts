@@ -1,7 +1,6 @@
 import { isOpen, type Paise, Refusal, STAGE_LABELS, type Status, statusRoute, t } from '@parchi/rules';
 
-import { type Session, updateRow } from '../database/session';
-import { requireShop } from '../shop';
+import { selectNumber, type Session, updateRow } from '../database/session';
 
 import { changingJob, logEvents } from './changeJob';
 import { storeEstimate } from './estimate';
@@ -19,7 +18,7 @@ export async function moveJob(session: Session, job: KeyedSummary, to: Status, c
     status: to,
     told: 0,
     deliveredAt: to === 'delivered' ? session.now : null,
-    warrantyDays: to === 'delivered' ? (await requireShop(session)).warrantyDays : 0,
+    warrantyDays: to === 'delivered' ? await selectNumber(session, 'SELECT warrantyDays FROM shop') : 0,
     approvalAskedAt: isOpen(to) ? job.approvalAskedAt : null,
   });
   await logEvents(

@@ -1,18 +1,17 @@
 import { type Entitlement, jobsLeft } from '@parchi/rules';
 
 import { reading } from '../database/operation';
-import { firstRow, type Session } from '../database/session';
-import { requireShop } from '../shop';
+import { onlyRow, type Session } from '../database/session';
 
-export async function selectEntitlement(session: Session) {
-  const entitlement = await firstRow<Entitlement>(
+export const ENTITLEMENT = 'plan, state, validUntil, lastTxnId';
+
+export const selectEntitlement = (session: Session) =>
+  onlyRow<Entitlement>(session, `SELECT ${ENTITLEMENT} FROM entitlement`);
+
+export const getJobsLeft = reading(async (session) => {
+  const row = await onlyRow<Entitlement & { nextJobSeq: number }>(
     session,
-    'SELECT plan, state, validUntil, lastTxnId FROM entitlement',
+    `SELECT ${ENTITLEMENT}, nextJobSeq FROM entitlement, shop`,
   );
-  if (!entitlement) throw new Error('The entitlement record is missing');
-  return entitlement;
-}
-
-export const getJobsLeft = reading(async (session) =>
-  jobsLeft(await selectEntitlement(session), (await requireShop(session)).nextJobSeq, session.now),
-);
+  return jobsLeft(row, row.nextJobSeq, session.now);
+});

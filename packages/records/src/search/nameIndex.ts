@@ -25,14 +25,10 @@ async function storePresentNames(sql: SqlDriver, first: number, last: number) {
   );
 }
 
-/** For a new job. It takes one statement, unless the name is not the customer's own. */
-export async function addName(sql: SqlDriver, customer: number, name: string) {
-  const row = await firstRow<{ own: string }>(
-    sql,
-    `${STORE_NAMES} RETURNING (SELECT name FROM customers WHERE key = customer) AS own`,
-    [entriesOf([[customer, name]])],
-  );
-  if (row?.own !== name) await storePresentNames(sql, customer, customer);
+/** For a new job, of a customer whose own name is `own`. */
+export async function addName(sql: SqlDriver, customer: number, name: string, own: string) {
+  await sql.all(STORE_NAMES, [entriesOf([[customer, name]])]);
+  if (name !== own) await storePresentNames(sql, customer, customer);
 }
 
 /** After any other change to a customer or their jobs, with the names that it gave or took. */

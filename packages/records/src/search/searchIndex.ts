@@ -1,4 +1,4 @@
-import { type SearchEntry, searchEntry } from '@parchi/rules';
+import { SEARCHED_COLUMNS, type SearchEntry, searchEntry } from '@parchi/rules';
 
 import type { SqlDriver } from '../database/driver';
 import { jsonObjectOf, jsonRows } from '../database/jsonRows';
@@ -39,6 +39,11 @@ async function sieveWaitingJobs(sql: SqlDriver) {
 export async function indexForSearch(sql: SqlDriver, jobs: JobFacts[]) {
   await storeEntries(sql, entriesOf(jobs), false);
   if (jobs.some(({ key }) => (key + 1) % SIEVE_EVERY === 0)) await sieveWaitingJobs(sql);
+}
+
+/** After a change to a job, which mostly leaves its text as it was. */
+export async function reindex(sql: SqlDriver, was: JobFacts, job: JobFacts) {
+  if (SEARCHED_COLUMNS.some((column) => was[column] !== job[column])) await indexForSearch(sql, [job]);
 }
 
 /** For a rebuild, which has all the jobs of a segment at hand. */

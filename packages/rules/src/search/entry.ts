@@ -65,7 +65,7 @@ const PARTS_BY_COLUMN: Partial<Record<keyof JobFields, (value: string) => Parts>
   problem: remembering((problem) => ({ text: problemWordings(problem).map(foldText).join('\n') })),
 };
 
-const SEARCHED_COLUMNS = JOB_FIELDS.filter(({ searched }) => searched).map(({ column }) => column);
+export const SEARCHED_COLUMNS = JOB_FIELDS.filter(({ searched }) => searched).map(({ column }) => column);
 
 export function searchEntry(job: JobFields & { jobNumber: string }): SearchEntry {
   const number = job.jobNumber.toLowerCase();

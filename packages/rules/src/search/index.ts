@@ -1,2 +1,2 @@
-export { nameEntry, searchEntry, type SearchEntry } from './entry';
+export { nameEntry, SEARCHED_COLUMNS, searchEntry, type SearchEntry } from './entry';
 export { isSearch, type Needle, parseSearch, type SearchWord } from './parseSearch';
