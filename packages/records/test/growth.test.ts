@@ -110,7 +110,7 @@ async function pagesReadIn(jobs) {
   },
 );
 
-test('the only walks over a growing table stop at a page, or are over the dues or the few names that jobs lack', async () => {
+test('the only walks over a growing table stop at a page, or are over the dues, the unsieved jobs or a few names', async () => {
   const { driver } = await openTestShop();
   await driver.all(`INSERT INTO customers (id, phone, name, createdAt) VALUES ('dealer', ?, 'Dealer', 0)`, [
     WALK_IN.phone,
@@ -130,6 +130,7 @@ test('the only walks over a growing table stop at a page, or are over the dues o
   for (const [name, input] of ACTIONS) await records[name](database, input);
   const small = /^SCAN (shop|entitlement|intake_forms|drafts|locks|loose_files|reminders)$/;
   expect([...walks].filter((walk) => !small.test(walk)).sort()).toEqual([
+    'SCAN job_search USING INDEX job_search_unsieved',
     'SCAN jobs USING INDEX jobs_owing',
     'SCAN present_names',
     'SEARCH customers USING INTEGER PRIMARY KEY (rowid<?)',

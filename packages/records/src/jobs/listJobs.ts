@@ -58,8 +58,8 @@ export const listJobs = reading(async (session, query: JobQuery & { before: numb
     : [];
   const chosen = allOf([clause(`(${condition})`, ...params), ...theirs]);
   const search = parseSearch(query.search);
-  const exact = search?.exact
-    ? await selectSummaries(session, `jobs WHERE key = ? AND jobNumber = coalesce(?, jobNumber) AND ${chosen.sql}`, [
+  const numbered = search?.exact
+    ? selectSummaries(session, `jobs WHERE key = ? AND jobNumber = coalesce(?, jobNumber) AND ${chosen.sql}`, [
         search.exact.sequence,
         search.exact.jobNumber,
         ...chosen.params,
@@ -67,7 +67,7 @@ export const listJobs = reading(async (session, query: JobQuery & { before: numb
     : [];
 
   const stretches = stretchesOf(session, query.filter, table, chosen, search?.words);
-  const { jobs, next } = await pageOf(stretches, query.before ?? STRETCH - 1);
+  const [exact, { jobs, next }] = await Promise.all([numbered, pageOf(stretches, query.before ?? STRETCH - 1)]);
   const rest = jobs.filter((job) => job.key !== exact[0]?.key);
   return { jobs: query.before === null ? [...exact, ...rest] : rest, next };
 });

@@ -4,25 +4,31 @@ export const NO_BITS = 2 ** BITS;
 export const WIDTH = 340;
 export const SEGMENT = BITS * WIDTH;
 
-/** The digits of the segment's number before each row that is read. */
+/** The digits of the gram, and then of the segment, before each row that is read. */
 export const LABEL = 6;
 
-/** The bits of the whole shop, which end at its last segment with any. */
+/** One bit for each job of the shop. Those past its end are not set. */
 export type Bits = Uint8Array;
 
-export function decoded(rows: string): Bits {
+const ROW = 2 * LABEL + WIDTH;
+
+/** The bits of each gram. */
+export function decoded(rows: string) {
   const bytes = new TextEncoder().encode(rows);
-  const segmentAt = (start: number) => Number(rows.slice(start, start + LABEL));
-  let last = 0;
-  for (let start = 0; start < rows.length; start += LABEL + WIDTH) last = Math.max(last, segmentAt(start));
-  const bits = new Uint8Array((last + 1) * WIDTH);
-  for (let start = 0; start < rows.length; start += LABEL + WIDTH) {
-    bits.set(bytes.subarray(start + LABEL, start + LABEL + WIDTH), segmentAt(start) * WIDTH);
-  }
-  return bits;
+  const labelAt = (start: number) => Number(rows.slice(start, start + LABEL));
+  const segments = Array.from({ length: rows.length / ROW }, (_, row) => labelAt(row * ROW + LABEL));
+  const length = (segments.reduce((last, segment) => Math.max(last, segment), 0) + 1) * WIDTH;
+  const ofGram = new Map<number, Bits>();
+  segments.forEach((segment, row) => {
+    const gram = labelAt(row * ROW);
+    const bits = ofGram.get(gram) ?? new Uint8Array(length);
+    ofGram.set(gram, bits);
+    bits.set(bytes.subarray(row * ROW + 2 * LABEL, (row + 1) * ROW), segment * WIDTH);
+  });
+  return ofGram;
 }
 
-export function bitsOf(jobs: number[] = []): Bits {
+export function bitsOf(jobs: number[]): Bits {
   const bits = new Uint8Array(Math.ceil(jobs.reduce((end, job) => Math.max(end, job + 1), 0) / SEGMENT) * WIDTH);
   for (const job of jobs) {
     const at = Math.floor(job / BITS);

@@ -21,5 +21,5 @@ export const within = (word: SearchWord, parts: (keyof SearchEntry)[]) =>
   word.filter(({ part }) => parts.includes(part));
 
 /** For a table with a column for each part that the needles name. */
-export const holdsAny = (needles: Needle[]) =>
-  anyOf(needles.map(({ part, text }) => clause(`instr(${part}, ?)`, text)));
+export const holds = ({ part, text }: Needle) => clause(`instr(${part}, ?)`, text);
+export const holdsAny = (needles: Needle[]) => anyOf(needles.map(holds));

@@ -1,10 +1,12 @@
 import type { SearchEntry, SearchWord } from '@parchi/rules';
 
+import { jsonRows } from '../database/jsonRows';
 import type { Session } from '../database/session';
 import { type KeyedSummary, selectSummaries } from '../jobs/selectJob';
 
+import { type Bits, bitsOf, combined } from './bits';
 import { allOf, anyOf, clause, type Clause, holdsAny, not, within } from './clause';
-import { openSieve } from './openSieve';
+import { openSieve, type Sieve } from './openSieve';
 import { walkCandidates } from './walkCandidates';
 
 /** Gives the newest jobs below `before`, of one stretch of a list. */
@@ -26,16 +28,20 @@ function presentNameHolds(word: SearchWord) {
   return clause(`EXISTS (SELECT 1 FROM present_names WHERE customer = jobs.customer AND ${sql})`, ...params);
 }
 
-/** For each word, the jobs of customers whose present name holds it. The sieve knows only a job's own text. */
-async function jobsByPresentName(session: Session, words: SearchWord[]): Promise<number[][]> {
+/**
+ * For each word, the jobs of customers whose present name holds it, since the sieve knows only a job's own text.
+ * Those that it does not know yet may hold any of the other words.
+ */
+async function jobsByPresentName(session: Session, words: SearchWord[]) {
   const tests = words.map(nameHolds);
-  const keysFor = ({ sql }: Clause) =>
-    `SELECT json_group_array(key) AS keys FROM present_names CROSS JOIN jobs USING (customer) WHERE ${sql}`;
-  const rows = await session.all<{ keys: string }>(
-    tests.map(keysFor).join(' UNION ALL '),
-    tests.flatMap(({ params }) => params),
+  const [some, each] = [anyOf(tests), tests.map(({ sql }) => sql)];
+  const rows = await jsonRows<[job: number, sieved: number, ...holds: number[]]>(
+    session,
+    `json_array(key, (SELECT sieved FROM job_search WHERE job = key), ${each.join(', ')})`,
+    `present_names CROSS JOIN jobs USING (customer) WHERE ${some.sql}`,
+    [...some.params, ...some.params],
   );
-  return rows.map(({ keys }) => JSON.parse(keys));
+  return words.map((_, index) => bitsOf(rows.filter((row) => !row[1] || row[index + 2]).map(([job]) => job)));
 }
 
 /** Each rank's test leaves out the jobs of the ranks before it. */
@@ -61,29 +67,39 @@ export const searchAmong = (session: Session, table: string, filter: Clause, wor
 
 /** Tests only the jobs that may match. */
 export function searchAll(session: Session, filter: Clause, words: SearchWord[]) {
-  const sieve = openSieve(session);
   const [closestAmongNewest] = searchAmong(session, 'jobs', allOf([filter, clause(NEWEST)]), words);
-  let named: number[][] | undefined;
+  let opened: Promise<[Sieve, Bits[]]> | undefined;
+  const listed = new Set<number>();
 
   return rankedTests(words).map(({ parts, presentName, test }, rank): Stretch => async (before, limit) => {
     const newest = rank === 0 ? await closestAmongNewest?.(before, limit) : undefined;
     if (newest?.length === limit) return newest;
 
-    const also = presentName ? (named ??= await jobsByPresentName(session, words)) : [];
+    const [sieve, named] = await (opened ??= Promise.all([
+      openSieve(session, words),
+      jobsByPresentName(session, words),
+    ]));
+    const mayHold = (needles: SearchWord, byName: Bits[]) =>
+      combined([sieve(needles), ...(presentName ? byName : [])], 'or');
+    const everyWord = words.map((word, index) => mayHold(within(word, parts), named.slice(index, index + 1)));
     // What this rank adds to the one before has to match some word.
-    const added = rank === 0 ? [] : [{ needles: within(words.flat(), parts.slice(-1)), also: also.flat() }];
+    const added = rank === 0 ? [] : [mayHold(within(words.flat(), parts.slice(-1)), named)];
     const { sql, params } = allOf([test, filter]);
-    return walkCandidates({
-      sieve,
-      words: [...words.map((word, index) => ({ needles: within(word, parts), also: also[index] })), ...added],
+    const source = `job_search CROSS JOIN jobs ON jobs.key = job
+      WHERE job IN (SELECT value FROM json_each(?)) AND ${sql} ORDER BY job DESC LIMIT ?`;
+
+    const jobs = await walkCandidates(
+      combined([...everyWord, ...added], 'and'),
       before,
       limit,
-      test: (keys, wanted) =>
-        selectSummaries(
-          session,
-          `job_search CROSS JOIN jobs ON jobs.key = job WHERE job IN (${keys.sql}) AND ${sql} ORDER BY job DESC LIMIT ?`,
-          [...keys.params, ...params, wanted],
-        ),
-    });
+      async (keys, wanted) => {
+        const unlisted = keys.filter((key) => !listed.has(key));
+        return unlisted.length > 0
+          ? selectSummaries(session, source, [JSON.stringify(unlisted), ...params, wanted])
+          : [];
+      },
+    );
+    for (const { key } of jobs) listed.add(key);
+    return jobs;
   });
 }

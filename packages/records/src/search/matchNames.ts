@@ -1,7 +1,9 @@
 import { parseSearch, type SearchEntry, type SearchWord } from '@parchi/rules';
 
+import { queryRows } from '../database/jsonRows';
 import type { Session } from '../database/session';
 
+import { bitsOf, combined } from './bits';
 import { allOf, anyOf, clause, holdsAny, not, within } from './clause';
 import { openSieve } from './openSieve';
 import { walkCandidates } from './walkCandidates';
@@ -30,9 +32,9 @@ function holdsWord(word: SearchWord, parts: (keyof SearchEntry)[]) {
  * visitor first. A spelling that the operator has corrected still matches, and gives the corrected name.
  */
 export async function matchNames(session: Session, typed: string, limit: number) {
-  const words = parseSearch(typed)?.words;
+  const words = parseSearch(typed)?.words.map((word) => within(word, RANKS.flat()));
   if (!words) return [];
-  const sieve = openSieve(session);
+  const sieve = await openSieve(session, words);
   const matches = new Map<string, NameMatch>();
   let closer = clause('false');
   for (const parts of RANKS) {
@@ -40,20 +42,21 @@ export async function matchNames(session: Session, typed: string, limit: number)
     const holdsAll = allOf(words.map((word) => holdsWord(word, parts)));
     const { sql, params } = allOf([holdsAll, not(closer)]);
     // A name is in the text of the job that last used it. One that no job has is under 0.
-    const rows = await walkCandidates({
-      sieve,
-      words: words.map((word) => ({ needles: within(word, parts) })),
-      before: Number.MAX_SAFE_INTEGER,
-      limit,
-      test: (keys, wanted, from) =>
-        session.all<NameMatch>(
-          `SELECT DISTINCT customers.id, phone, writtenPhone,
-             iif(used.name IN (SELECT value FROM json_each(formerNames)), customers.name, used.name) AS name
-           FROM customer_names used CROSS JOIN customers ON key = customer
-           WHERE lastUsed IN (${keys.sql} UNION ALL SELECT 0 WHERE ? = 0) AND ${sql} ORDER BY lastUsed DESC LIMIT ?`,
-          [...keys.params, from, ...params, wanted],
-        ),
-    });
+    const inJobs = combined(
+      words.map((word) => sieve(within(word, parts))),
+      'and',
+    );
+    const rows = await walkCandidates(combined([inJobs, bitsOf([0])], 'or'), Infinity, limit, (keys, wanted) =>
+      queryRows<NameMatch>(
+        session,
+        ['id', 'phone', 'writtenPhone', 'name'],
+        `SELECT DISTINCT customers.id, phone, writtenPhone,
+           iif(used.name IN (SELECT value FROM json_each(formerNames)), customers.name, used.name) AS name
+         FROM customer_names used CROSS JOIN customers ON key = customer
+         WHERE lastUsed IN (SELECT value FROM json_each(?)) AND ${sql} ORDER BY lastUsed DESC LIMIT ?`,
+        [JSON.stringify(keys), ...params, wanted],
+      ),
+    );
     for (const row of rows) matches.set(`${row.phone} ${row.name}`, row);
     closer = holdsAll;
   }

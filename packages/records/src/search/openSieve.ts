@@ -1,47 +1,42 @@
-import type { Needle } from '@parchi/rules';
+import type { Needle, SearchWord } from '@parchi/rules';
 
 import type { SqlDriver } from '../database/driver';
+import { onlyRow } from '../database/session';
 
-import { type Bits, bitsOf, combined, decoded, LABEL, newestIn } from './bits';
+import { type Bits, bitsOf, combined, decoded, LABEL } from './bits';
+import { allOf, holds, holdsAny } from './clause';
 import { gramsOf } from './grams';
 
-export interface SievedWord {
-  needles: Needle[];
-  /** Jobs to let through whatever their text. */
-  also?: number[];
-}
+/** The jobs that may hold one of these needles. */
+export type Sieve = (needles: Needle[]) => Bits;
 
-/** A gram's rows in one text, each after the number of its segment. */
-const GRAM_ROWS = `SELECT gram, group_concat(printf('%0${LABEL}d', segment) || bits, '') AS rows FROM search_sieve
-  WHERE gram IN (SELECT value FROM json_each(?)) GROUP BY gram`;
+/** The rows of some grams in one text, each after its gram and its segment. */
+const GRAM_ROWS = `SELECT group_concat(printf('%0${LABEL}d%0${LABEL}d', gram, segment) || bits, '') FROM search_sieve
+  WHERE gram IN (SELECT value FROM json_each(?))`;
 
-/** Serves one search, whose ranks and strides share most of their needles. */
-export function openSieve(sql: SqlDriver) {
-  const known = new Map<Needle, Bits>();
-  const none = new Uint8Array();
+/** Reads all that one search needs. The jobs that the sieve does not know yet are tested in the same call, once. */
+export async function openSieve(sql: SqlDriver, words: SearchWord[]): Promise<Sieve> {
+  const needles = words.flat();
+  const grams = needles.map(gramsOf);
+  const [each, matching] = [needles.map(holds), allOf(words.map(holdsAny))];
+  const found = await onlyRow<{ rows: string | null; waiting: string }>(
+    sql,
+    `SELECT (${GRAM_ROWS}) AS rows, json_group_array(json_array(job, ${each.map((one) => one.sql).join(', ')})) AS waiting
+     FROM job_search WHERE NOT sieved AND ${matching.sql}`,
+    [JSON.stringify(grams.flat()), ...each.flatMap(({ params }) => params), ...matching.params],
+  );
+  const ofGram = decoded(found.rows ?? '');
+  const waiting: [job: number, ...places: number[]][] = JSON.parse(found.waiting);
+  const none = bitsOf([]);
 
-  async function readNeedles(needles: Needle[]) {
-    const grams = new Map(needles.map((needle) => [needle, gramsOf(needle)]));
-    const found = await sql.all<{ gram: number; rows: string }>(GRAM_ROWS, [
-      JSON.stringify([...grams.values()].flat()),
-    ]);
-    const read = new Map(found.map(({ gram, rows }) => [gram, decoded(rows)]));
-    for (const [needle, ofNeedle] of grams)
-      known.set(
-        needle,
-        combined(
-          ofNeedle.map((gram) => read.get(gram) ?? none),
-          'and',
-        ),
-      );
+  function bitsFor(index: number) {
+    const sieved = combined(grams[index]?.map((gram) => ofGram.get(gram) ?? none) ?? [], 'and');
+    return combined([sieved, bitsOf(waiting.filter((row) => row[index + 1]).map((row) => row[0]))], 'or');
   }
-
-  /** The newest `count` sieved jobs below `before` that may match. */
-  return async function candidates(words: SievedWord[], before: number, count: number) {
-    const unread = words.flatMap(({ needles }) => needles).filter((needle) => !known.has(needle));
-    if (unread.length > 0) await readNeedles(unread);
-    const ofWord = ({ needles, also }: SievedWord) =>
-      combined([...needles.map((needle) => known.get(needle) ?? none), bitsOf(also)], 'or');
-    return newestIn(combined(words.map(ofWord), 'and'), before, count);
-  };
+  const known = new Map(needles.map((needle, index) => [needle, bitsFor(index)]));
+  return (some) =>
+    combined(
+      some.map((needle) => known.get(needle) ?? none),
+      'or',
+    );
 }

@@ -1,31 +1,17 @@
-import { clause, type Clause } from './clause';
-import type { openSieve, SievedWord } from './openSieve';
+import { type Bits, newestIn } from './bits';
 
 const FIRST_CANDIDATES = 128;
 
-interface Walk<Row> {
-  sieve: ReturnType<typeof openSieve>;
-  words: SievedWord[];
-  before: number;
-  limit: number;
-  /** `keys` is a query for the jobs worth testing, of all from `from` up to the stride before. */
-  test(keys: Clause, wanted: number, from: number): Promise<Row[]>;
-}
+/** Gives the rows that pass among some jobs, the newest first. */
+type Test<Row> = (jobs: number[], wanted: number) => Promise<Row[]>;
 
-/** Goes back through what the sieve lets through, and the jobs that it does not know yet, in ever longer strides. */
-export async function walkCandidates<Row>({ sieve, words, before, limit, test }: Walk<Row>) {
+/** Goes back through the jobs that may match, in ever longer strides, until it has `limit` rows. */
+export async function walkCandidates<Row>(candidates: Bits, before: number, limit: number, test: Test<Row>) {
   const rows: Row[] = [];
   for (let [to, count] = [before, FIRST_CANDIDATES]; to > 0 && rows.length < limit; count *= 8) {
-    const sieved = await sieve(words, to, count);
-    const from = sieved[count - 1] ?? 0;
-    const keys = clause(
-      'SELECT value FROM json_each(?) UNION ALL SELECT job FROM job_search WHERE NOT sieved AND job >= ? AND job < ?',
-      JSON.stringify(sieved),
-      from,
-      to,
-    );
-    rows.push(...(await test(keys, limit - rows.length, from)));
-    to = from;
+    const jobs = newestIn(candidates, to, count);
+    if (jobs.length > 0) rows.push(...(await test(jobs, limit - rows.length)));
+    to = jobs[count - 1] ?? 0;
   }
   return rows;
 }
