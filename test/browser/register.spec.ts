@@ -101,7 +101,8 @@ test('a PIN typed into the problem is moved to the lock, at intake or on a job t
   await shop.send();
   await shop.tap('Move to Lock');
   await expect(shop.button('Show lock')).toBeVisible();
-  expect(await shop.page.content()).not.toContain('864213');
+  // The dashboard's row, under this screen, is read again after the job.
+  await expect.poll(() => shop.page.content()).not.toContain('864213');
 
   await shop.tap('Go back');
   await shop.startJob({ problem: 'No sound, password Asha@77' });

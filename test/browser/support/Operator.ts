@@ -46,7 +46,21 @@ export class Operator {
 
   /** Taps each in turn, in the topmost dialog if one is open. */
   async tap(...names: (string | RegExp)[]) {
-    for (const name of names) await this.button(name).last().click();
+    for (const name of names) {
+      await this.button(name).last().click();
+      if (name === 'More actions') await this.fadedIn(this.button('Close'));
+    }
+  }
+
+  /** The action sheet takes no tap while it slides in, and a slow machine can make it seem to stand still. */
+  private async fadedIn(control: Locator) {
+    const isOpaque = (element: Element) => {
+      for (let part: Element | null = element; part; part = part.parentElement) {
+        if (getComputedStyle(part).opacity !== '1') return false;
+      }
+      return true;
+    };
+    await expect.poll(() => control.evaluate(isOpaque)).toBe(true);
   }
 
   async answer(name: string) {
