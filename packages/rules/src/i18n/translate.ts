@@ -15,6 +15,7 @@ export type Message = string & { readonly isMessage: true };
 type Literal<Text extends string> = string extends Text ? never : Text;
 type Values = Record<string, string | number>;
 
+const CATALOGUES: Record<Locale, Record<string, string>> = { en: {}, hi: hindi };
 const compiled = new Map<string, ReturnType<typeof compileMessage>>();
 
 function compileOnce(message: string) {
@@ -23,10 +24,12 @@ function compileOnce(message: string) {
   return tokens;
 }
 
-const translatorFor = (locale: Locale, messages: Record<string, string>) =>
-  setupI18n({ locale, locales: `${locale}-IN`, messages: { [locale]: messages } }).setMessagesCompiler(compileOnce);
+const translatorFor = (locale: Locale) =>
+  setupI18n({ locale, locales: `${locale}-IN`, messages: { [locale]: CATALOGUES[locale] } }).setMessagesCompiler(
+    compileOnce,
+  );
 
-const TRANSLATORS = { en: translatorFor('en', {}), hi: translatorFor('hi', hindi) };
+const TRANSLATORS = { en: translatorFor('en'), hi: translatorFor('hi') };
 
 let appLocale: Locale = 'en';
 
@@ -45,8 +48,11 @@ const literally = (values: Values) =>
 /** A message's words, without its context. */
 export const englishOf = (message: string) => message.split('|', 1).join();
 
+/** Most messages take no values, and so need no parsing. */
 export const translate = <Text extends string>(locale: Locale, message: Message | Literal<Text>, values?: Values) =>
-  TRANSLATORS[locale]._(message, values && literally(values), { message: englishOf(message) });
+  values
+    ? TRANSLATORS[locale]._(message, literally(values), { message: englishOf(message) })
+    : (CATALOGUES[locale][message] ?? englishOf(message));
 
 /** Words in the app's language. Call it when they are shown, never while a module loads. */
 export const t = <Text extends string>(message: Message | Literal<Text>, values?: Values) =>
