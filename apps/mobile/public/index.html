@@ -23,6 +23,13 @@
       #root div[style*='display: none'] {
         display: flex !important;
         visibility: hidden;
+        content-visibility: hidden;
+      }
+      [data-pressable] {
+        touch-action: manipulation;
+      }
+      [data-pressable]:active {
+        opacity: 0.6;
       }
       textarea {
         field-sizing: content;

@@ -1,17 +1,16 @@
 import './device/pluralRules';
 
-import { loadAsync } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { ThemeProvider } from 'react-native-paper';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
 import { t } from '@parchi/rules';
-import { Button, colors, EmptyState, fontFiles, KeyboardProvider, paperTheme, Progress } from '@parchi/widgets';
+import { Button, colors, EmptyState, KeyboardProvider, Progress } from '@parchi/widgets';
 
-import { AppRoot } from './device/appRoot';
+import { AppRoot, firstMetrics } from './device/appRoot';
+import { loadFonts } from './device/fonts';
 import { RootNavigator } from './navigation/RootNavigator';
 import { warmUp } from './navigation/warmUp';
 import { failureOf } from './store/failure';
@@ -25,10 +24,7 @@ function Startup() {
     upgraded?: number;
   }>({});
   const start = () =>
-    void Promise.all([
-      openStore((fraction) => setOutcome({ upgraded: fraction })),
-      loadAsync(fontFiles).then(warmUp),
-    ]).then(
+    void Promise.all([openStore((fraction) => setOutcome({ upgraded: fraction })), loadFonts().then(warmUp)]).then(
       ([opened]) => setOutcome({ store: opened }),
       (error: unknown) => setOutcome({ failure: failureOf(error).message }),
     );
@@ -65,12 +61,10 @@ function Startup() {
 export function App() {
   return (
     <AppRoot style={styles.app}>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <SafeAreaProvider initialMetrics={firstMetrics}>
         <KeyboardProvider>
-          <ThemeProvider theme={paperTheme}>
-            <StatusBar style="dark" />
-            <Startup />
-          </ThemeProvider>
+          <StatusBar style="dark" />
+          <Startup />
         </KeyboardProvider>
       </SafeAreaProvider>
     </AppRoot>

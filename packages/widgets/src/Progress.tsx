@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 
+import { paperTheme } from './paperTheme';
 import { colors, radius } from './theme';
 
 export function Progress({ label, fraction }: { label: string; fraction: number }) {
@@ -16,7 +17,7 @@ export function Progress({ label, fraction }: { label: string; fraction: number 
     >
       {/* Paper gives its value only to a phone's screen reader. */}
       <View aria-hidden style={styles.bar}>
-        <ProgressBar animatedValue={fraction} color={colors.primary} style={styles.bar} />
+        <ProgressBar theme={paperTheme} animatedValue={fraction} color={colors.primary} style={styles.bar} />
       </View>
     </View>
   );

@@ -12,7 +12,9 @@ export function Text({ kind = 'body', tone = 'text', style, ...text }: Props) {
 }
 
 // Declared styles become classes in a browser, where an inline one is compiled at every draw.
-const inks = StyleSheet.create(Object.fromEntries(Object.entries(colors).map(([tone, color]) => [tone, { color }])));
+export const inks = StyleSheet.create(
+  Object.fromEntries(Object.entries(colors).map(([tone, color]) => [tone, { color }])),
+);
 
 // A browser would otherwise make room for the whole of a long unbroken word.
 const fits = { flexShrink: 1, minWidth: 0, maxWidth: '100%' } as const;

@@ -1,9 +1,37 @@
-import Icons, { type IconName } from './icons';
-import { colors, type Tone } from './theme';
+import { StyleSheet, Text } from 'react-native';
 
-export type { IconName };
+import glyphs from '../fonts/icons.json';
+
+import { inks } from './Text';
+import { fonts, type Tone } from './theme';
+
+/** Only these are in the font. scripts/subsetFonts.ts adds others. */
+export type IconName = keyof typeof glyphs;
+
+interface Props {
+  name: IconName;
+  tone?: Tone;
+  size?: keyof typeof sizes;
+}
 
 /** An icon is decoration: the control around it carries the name. */
-export function ThemedIcon({ name, tone = 'primary', size = 22 }: { name: IconName; tone?: Tone; size?: number }) {
-  return <Icons aria-hidden name={name} size={size} color={colors[tone]} />;
+export function ThemedIcon({ name, tone = 'primary', size = 22 }: Props) {
+  return (
+    <Text aria-hidden allowFontScaling={false} style={[sizes[size], inks[tone]]}>
+      {String.fromCodePoint(glyphs[name])}
+    </Text>
+  );
 }
+
+const sized = (fontSize: number) => ({ fontFamily: fonts.icons, fontSize, userSelect: 'none' }) as const;
+
+const sizes = StyleSheet.create({
+  14: sized(14),
+  18: sized(18),
+  20: sized(20),
+  22: sized(22),
+  24: sized(24),
+  26: sized(26),
+  28: sized(28),
+  48: sized(48),
+});

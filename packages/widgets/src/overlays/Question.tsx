@@ -1,18 +1,15 @@
-import { useCallback } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 
-import { t } from '@parchi/rules';
-
 import { Button } from '../Button';
+import { paperTheme } from '../paperTheme';
 import { Text } from '../Text';
 import { colors, radius, space } from '../theme';
 
 import { Overlay } from './Overlay';
-import { usePresent } from './Presenter';
 import { useTapBeside } from './Scrim';
 
-interface Question<Choice extends string> {
+export interface Question<Choice extends string> {
   title: string;
   text?: string;
   /** Each answer's label under its id. The first is the main one. */
@@ -22,13 +19,13 @@ interface Question<Choice extends string> {
   dismiss: string;
 }
 
-function QuestionBox<Choice extends string>(props: Question<Choice> & { close: (choice?: Choice) => void }) {
+export function QuestionBox<Choice extends string>(props: Question<Choice> & { close: (choice?: Choice) => void }) {
   const { title, text, destructive, dismiss, close } = props;
   const choices = Object.entries(props.choices ?? {}) as [Choice, string][];
   const tapBeside = useTapBeside(() => close());
   return (
     <Overlay label={title} onClose={() => close()}>
-      <Dialog visible onDismiss={tapBeside} style={styles.box}>
+      <Dialog theme={paperTheme} visible onDismiss={tapBeside} style={styles.box}>
         <ScrollView style={styles.scroller} contentContainerStyle={styles.content}>
           <Text role="heading" aria-level={2} kind="title">
             {title}
@@ -50,28 +47,6 @@ function QuestionBox<Choice extends string>(props: Question<Choice> & { close: (
       </Dialog>
     </Overlay>
   );
-}
-
-/** Asks in a dialog, and gives the id of the answer that was chosen. */
-export function useAsk() {
-  const present = usePresent();
-  return useCallback(
-    <const Choice extends string = never>(question: Question<Choice>) =>
-      present<Choice>((close) => <QuestionBox {...question} close={close} />),
-    [present],
-  );
-}
-
-/** Gives true if what was typed may be thrown away. */
-export function useAskToDiscard() {
-  const ask = useAsk();
-  return async () =>
-    (await ask({
-      title: t('Discard your changes?'),
-      choices: { discard: t('Discard') },
-      destructive: true,
-      dismiss: t('Keep editing'),
-    })) === 'discard';
 }
 
 const styles = StyleSheet.create({

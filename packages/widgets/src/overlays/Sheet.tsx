@@ -11,9 +11,9 @@ import { colors, radius, readableColumn, space } from '../theme';
 
 import { Overlay } from './Overlay';
 import { useOnDismiss } from './Presenter';
-import { useAskToDiscard } from './Question';
 import { Scrim } from './Scrim';
 import { SheetFrame } from './SheetFrame';
+import { useAskToDiscard } from './useAsk';
 
 interface Props {
   title: string;

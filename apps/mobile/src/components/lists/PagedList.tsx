@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useLayoutEffect, useRef } from 'react';
+import { useDeferredValue, useLayoutEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 
 interface Props<Item> extends FlashListProps<Item> {
@@ -8,6 +8,8 @@ interface Props<Item> extends FlashListProps<Item> {
 }
 
 const NO_ANCHOR = { disabled: true };
+/** How far past the edges rows are drawn ahead, once those in view are on screen. */
+const AHEAD = 250;
 
 /** A list under a search box, whose last rows a drag frees from the keyboard. */
 export function PagedList<Item>({ contentKey, ...props }: Props<Item>) {
@@ -20,6 +22,7 @@ export function PagedList<Item>({ contentKey, ...props }: Props<Item>) {
       // A browser takes any scroll for a drag, even the one back to the top while a search is being typed.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       maintainVisibleContentPosition={NO_ANCHOR}
+      drawDistance={useDeferredValue(AHEAD, 0)}
       onEndReachedThreshold={1}
       {...props}
     />
