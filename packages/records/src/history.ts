@@ -47,6 +47,8 @@ export const getCustomerHistory = reading(async (session, phone: string) => {
   };
 });
 
+export type CustomerHistory = Awaited<ReturnType<typeof getCustomerHistory>>;
+
 /** The latest jobs whose IMEI in this column has a given `handsetKey`. */
 const handsetIn = (column: string) =>
   `SELECT * FROM (SELECT key FROM jobs

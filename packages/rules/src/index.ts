@@ -109,6 +109,7 @@ export {
 export {
   devicesOf,
   jobsOnDevice,
+  jobsOnHandset,
   knownFrom,
   PAST_JOB_COLUMNS,
   type PastJob,

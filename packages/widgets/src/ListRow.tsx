@@ -13,12 +13,14 @@ interface Props {
   detail?: string;
   /** Lines that take the place of the title and detail. */
   children?: ReactNode;
+  /** The moment to start reading what a tap will show. */
+  onPressIn?: () => void;
   onPress: () => void;
 }
 
-export function ListRow({ icon, tone, title, detail, children, onPress }: Props) {
+export function ListRow({ icon, tone, title, detail, children, ...touch }: Props) {
   return (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable {...touch} style={styles.row}>
       <ThemedIcon name={icon} tone={tone} size={26} />
       <View style={styles.lines}>
         {title ? <Text kind="strong">{title}</Text> : null}

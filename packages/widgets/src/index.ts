@@ -1,4 +1,4 @@
-export { BelowFold } from './BelowFold';
+export { Deferred } from './Deferred';
 export { Button, IconButton } from './Button';
 export { EmptyState, Spinner } from './EmptyState';
 export { Field, type FieldProps, type Focusable } from './Field';

@@ -1,6 +1,6 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
 
-import { BelowFold } from '@parchi/widgets';
+import { Deferred } from '@parchi/widgets';
 
 import { DrawerMenu } from './DrawerMenu';
 import { InLanguage } from './InLanguage';
@@ -15,9 +15,9 @@ export function HomeDrawer() {
     <Drawer.Navigator
       drawerContent={(props) => (
         <InLanguage>
-          <BelowFold>
+          <Deferred>
             <DrawerMenu {...props} />
-          </BelowFold>
+          </Deferred>
         </InLanguage>
       )}
       screenLayout={screenShell}

@@ -49,11 +49,8 @@ export const recordsApi = createApi({
     customerHistory: build.query(reads(records.getCustomerHistory, 'Jobs')),
     imeiHistory: build.query(reads(records.getImeiHistory, 'Jobs')),
     lastPrice: build.query(reads(records.getLastPrice, 'Jobs')),
-    usualAdvances: build.query(reads(records.getUsualAdvances, 'Jobs')),
-    frequentBrands: build.query(reads(records.getFrequentBrands, 'Jobs')),
-    frequentItems: build.query(reads(records.getFrequentItems, 'Jobs')),
+    usual: build.query(reads(records.getUsual, 'Jobs')),
     frequentModels: build.query(reads(records.getFrequentModels, 'Jobs')),
-    frequentProblems: build.query(reads(records.getFrequentProblems, 'Jobs')),
 
     jobs: build.infiniteQuery<JobPage, records.JobQuery, number | null>({
       infiniteQueryOptions: newestFirst,

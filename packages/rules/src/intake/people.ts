@@ -1,4 +1,4 @@
-import { handsetKey } from '../input/imei';
+import { handsetKey, identifiesDevice } from '../input/imei';
 import { compactKey, deviceKey } from '../job/device';
 import type { Device, Job } from '../model';
 
@@ -61,6 +61,12 @@ export const knownFrom = (people: Person[]) =>
 
 const handsetsOf = ({ imei, imei2 }: Pick<Job, 'imei' | 'imei2'>) =>
   [imei, imei2].flatMap((number) => (number ? handsetKey(number) : []));
+
+/** The jobs that are about the handset with one of these IMEIs. */
+export function jobsOnHandset(jobs: PastJob[], imeis: string[]) {
+  const typed = imeis.filter(identifiesDevice).map(handsetKey);
+  return jobs.filter((job) => handsetsOf(job).some((handset) => typed.includes(handset)));
+}
 
 /** The jobs that may be about this very handset: those on its model, unless the IMEIs show another one. */
 export function jobsOnDevice(jobs: PastJob[], device: Device & Pick<Job, 'imei' | 'imei2'>) {

@@ -21,6 +21,7 @@ import { IntakeFooter } from './components/IntakeFooter';
 import { PhotosStep } from './components/PhotosStep';
 import { StepBar } from './components/StepBar';
 import { IntakeContext, ShowErrorsContext } from './draftContext';
+import { FromRecords } from './FromRecords';
 import { useIntakeFlow } from './useIntakeFlow';
 
 interface Props {
@@ -63,27 +64,29 @@ export function IntakeForm({ title, opening, actions, onSaved }: Props) {
   return (
     <IntakeContext value={controls}>
       <ShowErrorsContext value={showsErrors}>
-        <Screen
-          title={title}
-          subject={isShort && step !== 'customer' && <DeviceLine onUnfold={() => setUnfoldings(unfoldings + 1)} />}
-          actions={actions}
-          pinned={
-            <>
-              <StepBar step={step} />
-              {step === 'device' && !opening.editing && !isShort && <CustomerStanding />}
-            </>
-          }
-          contentKey={step + unfoldings}
-          footer={<IntakeFooter step={step} onSave={save} />}
-        >
-          {storageFailure && (
-            <Notice
-              tone="danger"
-              text={t('This draft would not survive a restart. {storageFailure}', { storageFailure })}
-            />
-          )}
-          {steps[step]}
-        </Screen>
+        <FromRecords>
+          <Screen
+            title={title}
+            subject={isShort && step !== 'customer' && <DeviceLine onUnfold={() => setUnfoldings(unfoldings + 1)} />}
+            actions={actions}
+            pinned={
+              <>
+                <StepBar step={step} />
+                {step === 'device' && !opening.editing && !isShort && <CustomerStanding />}
+              </>
+            }
+            contentKey={step + unfoldings}
+            footer={<IntakeFooter step={step} onSave={save} />}
+          >
+            {storageFailure && (
+              <Notice
+                tone="danger"
+                text={t('This draft would not survive a restart. {storageFailure}', { storageFailure })}
+              />
+            )}
+            {steps[step]}
+          </Screen>
+        </FromRecords>
       </ShowErrorsContext>
     </IntakeContext>
   );

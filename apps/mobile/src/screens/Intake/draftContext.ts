@@ -1,3 +1,4 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { createContext, useContext } from 'react';
 import { shallowEqual } from 'react-redux';
 
@@ -34,7 +35,9 @@ export function useIntake() {
 
 export function useDraft<Part>(pick: (draft: IntakeDraft) => Part) {
   const { select } = useIntake();
-  return useAppSelector((state) => pick(select(state)), shallowEqual);
+  // Most changes of the store leave the draft as it is.
+  const pickOnce = lruMemoize(pick);
+  return useAppSelector((state) => pickOnce(select(state)), shallowEqual);
 }
 
 export const useDraftText = (field: TextField) => useDraft((draft) => draftFields(draft)[field]);

@@ -1,12 +1,12 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 import { skipToken } from '@reduxjs/toolkit/query';
 
-import { draftFields, jobsOnDevice, parseImei } from '@parchi/rules';
+import { draftFields, jobsOnDevice, jobsOnHandset, parseImei } from '@parchi/rules';
 
 import { recordsApi } from '../../store/recordsApi';
 
 import { useDraft } from './draftContext';
-import { usePerson } from './useCustomerHistory';
+import { usePerson } from './FromRecords';
 
 /** Dell’s service tags have seven characters. */
 const SHORTEST_SERIAL = 7;
@@ -26,8 +26,11 @@ export function useJobsOnModel() {
   return jobsOnDevice(usePerson()?.jobs ?? [], device).filter(({ id }) => id !== jobId);
 }
 
+/** The shop's jobs on the typed IMEIs. The customer's own are at hand, and stand in until the records answer. */
 export function useImeiHistory() {
   const imeis = useDraft(({ imei, imei2 }) => [imei, imei2].flatMap((typed) => lookedUp(typed) ?? []));
   const exceptJobId = useDraft(({ jobId }) => jobId);
-  return recordsApi.useImeiHistoryQuery(imeis.length > 0 ? { imeis, exceptJobId } : skipToken).currentData;
+  const own = jobsOnHandset(usePerson()?.jobs ?? [], imeis).filter(({ id }) => id !== exceptJobId);
+  const { currentData } = recordsApi.useImeiHistoryQuery(imeis.length > 0 ? { imeis, exceptJobId } : skipToken);
+  return currentData ?? { jobs: own.slice(0, 1), sameType: null };
 }

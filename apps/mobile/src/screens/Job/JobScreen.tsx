@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { type Job, offeredMessage, STAGE_LABELS, t } from '@parchi/rules';
-import { BelowFold, Button, HStack, Notice } from '@parchi/widgets';
+import { Deferred, Button, HStack, Notice } from '@parchi/widgets';
 
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
@@ -60,11 +60,11 @@ const JobDetail = memo(function JobDetail({ job }: { job: Job }) {
       <StatusPanel job={job} />
       <DevicePanel job={job} />
       <RegisterPanel job={job} />
-      <BelowFold>
+      <Deferred>
         <ConditionPanel job={job} />
         <MoneyPanel job={job} />
         <HistoryPanel log={job.log} />
-      </BelowFold>
+      </Deferred>
     </Screen>
   );
 });

@@ -17,6 +17,7 @@ import { Chip, ChipGroup } from '@parchi/widgets';
 import { useShortWindow } from '../../../hooks/useShortWindow';
 import { recordsApi } from '../../../store/recordsApi';
 import { useDraft, useIntake } from '../draftContext';
+import { useUsual } from '../FromRecords';
 
 function LastPrice({ onChoose }: { onChoose: (amount: Paise) => void }) {
   const repair = useDraft((draft) => {
@@ -36,7 +37,7 @@ export function AmountOffers() {
   const { change, focus } = useIntake();
   const { estimatedCost, paid } = useDraft(amountsOfDraft) ?? {};
   const isPriced = useDraft((draft) => draft.estimatedCost !== '');
-  const usual = advanceOffers(recordsApi.useUsualAdvancesQuery().data ?? []);
+  const usual = advanceOffers(useUsual().advances);
   const isShort = useShortWindow();
 
   const fill = (field: 'estimatedCost' | 'advance', amount: Paise | null) => {

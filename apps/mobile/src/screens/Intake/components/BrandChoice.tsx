@@ -4,14 +4,14 @@ import { chooseBrand, QUICK_BRANDS, suggestBrands, t } from '@parchi/rules';
 import { Chip, ChipGroup } from '@parchi/widgets';
 
 import { useShortWindow } from '../../../hooks/useShortWindow';
-import { recordsApi } from '../../../store/recordsApi';
 import { useDraftText, useIntake } from '../draftContext';
+import { useUsual } from '../FromRecords';
 
 import { DraftField } from './DraftField';
 
 function OtherBrand({ onChoose }: { onChoose: (brand: string) => void }) {
   const typed = useDraftText('brand');
-  const brands = suggestBrands(typed, recordsApi.useFrequentBrandsQuery().data ?? []);
+  const brands = suggestBrands(typed, useUsual().brands);
   return (
     <>
       <DraftField name="brand" then="model" autoCapitalize="words" />

@@ -21,9 +21,7 @@ function Matches({ label, matches, more }: { label: string; matches: PersonMatch
   async function choose(match: PersonMatch) {
     // Read first, so that the step which is left is not drawn again.
     const known = await dispatch(readKnown(match.phone));
-    change(chooseCustomer(match));
-    if (known) change({ known });
-    if (kind === 'fresh') change({ step: 'device' });
+    change({ ...chooseCustomer(match), ...(known && { known }), ...(kind === 'fresh' && { step: 'device' }) });
   }
 
   return (
@@ -34,6 +32,7 @@ function Matches({ label, matches, more }: { label: string; matches: PersonMatch
           icon="account-outline"
           title={match.name}
           detail={phoneOf(match)}
+          onPressIn={() => void dispatch(readKnown(match.phone))}
           onPress={() => choose(match)}
         />
       ))}

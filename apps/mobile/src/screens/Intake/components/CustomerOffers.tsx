@@ -2,7 +2,7 @@ import { secondPhoneOf, t } from '@parchi/rules';
 import { Chip, ChipGroup } from '@parchi/widgets';
 
 import { useDraftText, useIntake } from '../draftContext';
-import { useCustomerHistory, usePerson } from '../useCustomerHistory';
+import { useCustomerHistory, usePerson } from '../FromRecords';
 
 /** Each name used on the typed number, unless its only name stands in the field already. */
 export function NamesOnNumber() {

@@ -1,15 +1,14 @@
+import type { CustomerHistory } from '@parchi/records';
 import { deviceName, deviceTitle, draftFields, formatMoney, STAGE_LABELS, t } from '@parchi/rules';
 import { Notice } from '@parchi/widgets';
 
 import { useDraft } from '../draftContext';
-import { useCustomerHistory } from '../useCustomerHistory';
-
-type History = NonNullable<ReturnType<typeof useCustomerHistory>>;
+import { useCustomerHistory } from '../FromRecords';
 
 const MAX_LISTED = 3;
 
 /** Said of the number, which several people may share. */
-function standingOf({ openJobs: { length: count }, dues }: History) {
+function standingOf({ openJobs: { length: count }, dues }: NonNullable<CustomerHistory>) {
   const due = formatMoney(dues);
   if (count === 0) return dues > 0 ? t('This number has {due} due.', { due }) : '';
   return dues > 0

@@ -4,7 +4,7 @@ import { deviceName, draftFields, formatMoney, t } from '@parchi/rules';
 import { space, Text, ThemedIcon, Touchable } from '@parchi/widgets';
 
 import { useDraft, useDraftText, useIntake } from '../draftContext';
-import { useCustomerHistory } from '../useCustomerHistory';
+import { useCustomerHistory } from '../FromRecords';
 
 /** Whose device is being taken in, for the app bar of a short window. A tap goes back to its brand and model. */
 export function DeviceLine({ onUnfold }: { onUnfold: () => void }) {

@@ -1,5 +1,5 @@
 import { draftFields } from '@parchi/rules';
-import { BelowFold } from '@parchi/widgets';
+import { Deferred } from '@parchi/widgets';
 
 import { useShortWindow } from '../../../hooks/useShortWindow';
 import { useDraft, useIntake } from '../draftContext';
@@ -37,14 +37,16 @@ export function DeviceStep({ choosing }: { choosing: boolean }) {
       <EarlierJobs />
       <ProblemField />
       <LockOffer />
-      <ProblemChips
-        rows={isShort ? SHORT_CHIP_ROWS : undefined}
-        onChosen={isNew ? () => focus('estimatedCost') : undefined}
-      />
-      <BelowFold>
+      <Deferred unless={isShort}>
+        <ProblemChips
+          rows={isShort ? SHORT_CHIP_ROWS : undefined}
+          onChosen={isNew ? () => focus('estimatedCost') : undefined}
+        />
+      </Deferred>
+      <Deferred>
         {isNew && <Amounts />}
         <Extras />
-      </BelowFold>
+      </Deferred>
     </>
   );
 }

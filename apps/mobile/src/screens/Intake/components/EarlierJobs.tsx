@@ -10,7 +10,7 @@ import { WarrantyReturn } from './WarrantyReturn';
 /** What the shop's own records say of this device: by its IMEI, or else by its owner and model. */
 export function EarlierJobs() {
   const { kind, change } = useIntake();
-  const { jobs: byImei = [], sameType } = useImeiHistory() ?? {};
+  const { jobs: byImei, sameType } = useImeiHistory();
   const byModel = useJobsOnModel().filter(({ status }) => kind === 'fresh' && status !== 'cancelled');
   const isChosen = useDraft((draft) => !sameType || deviceKey(sameType) === deviceKey(draftFields(draft)));
   const isShort = useShortWindow();

@@ -3,7 +3,7 @@ import { Chip, ChipGroup, Heading } from '@parchi/widgets';
 
 import { useShortWindow } from '../../../hooks/useShortWindow';
 import { useDraft, useIntake } from '../draftContext';
-import { usePerson } from '../useCustomerHistory';
+import { usePerson } from '../FromRecords';
 
 /** The devices that this person has brought before. A relative's stay with the relative. */
 export function KnownDevices() {

@@ -1,14 +1,14 @@
 import { useMemo } from 'react';
 
 import { chooseDevice, type Device, deviceKey, deviceName, modelSuggester, t } from '@parchi/rules';
-import { Chip, ChipGroup } from '@parchi/widgets';
+import { Chip, ChipGroup, Deferred } from '@parchi/widgets';
 
 import { recordsApi } from '../../../store/recordsApi';
 import { useDraft, useDraftText, useIntake } from '../draftContext';
 
 import { DraftField } from './DraftField';
 
-export function ModelField() {
+function Suggestions() {
   const { change, focus, current } = useIntake();
   const brand = useDraftText('brand');
   const model = useDraftText('model');
@@ -23,20 +23,28 @@ export function ModelField() {
     focus('problem');
   }
 
+  if (isSettled || !(brand || model) || suggestions.length === 0) return null;
+  return (
+    <ChipGroup oneLine label={t('Suggestions')}>
+      {suggestions.map((device) => (
+        <Chip
+          key={deviceKey(device)}
+          label={device.brand === brand ? device.model : deviceName(device)}
+          onPress={() => choose(device)}
+        />
+      ))}
+    </ChipGroup>
+  );
+}
+
+export function ModelField() {
   return (
     <>
       <DraftField name="model" then="imei" autoCapitalize="words" />
-      {!isSettled && (brand || model) && suggestions.length > 0 ? (
-        <ChipGroup oneLine label={t('Suggestions')}>
-          {suggestions.map((device) => (
-            <Chip
-              key={deviceKey(device)}
-              label={device.brand === brand ? device.model : deviceName(device)}
-              onPress={() => choose(device)}
-            />
-          ))}
-        </ChipGroup>
-      ) : null}
+      {/* The step mostly opens with nothing to suggest. */}
+      <Deferred>
+        <Suggestions />
+      </Deferred>
     </>
   );
 }

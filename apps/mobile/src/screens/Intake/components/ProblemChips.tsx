@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 import { deviceKindOf, problemChips, problemKey, problemKeys, t, tapProblem } from '@parchi/rules';
 import { Chip, ChipGroup } from '@parchi/widgets';
 
-import { recordsApi } from '../../../store/recordsApi';
 import { useDraft } from '../draftContext';
+import { useUsual } from '../FromRecords';
 import { useDraftRule } from '../useChecklist';
 
 interface Props {
@@ -16,9 +16,9 @@ interface Props {
 export function ProblemChips({ rows, onChosen }: Props) {
   const apply = useDraftRule();
   const kind = useDraft(deviceKindOf);
-  const { data: frequent } = recordsApi.useFrequentProblemsQuery();
+  const frequent = useUsual().problems;
   const chips = useMemo(
-    () => problemChips(frequent ?? [], kind).map((label) => ({ label, key: problemKey(label) })),
+    () => problemChips(frequent, kind).map((label) => ({ label, key: problemKey(label) })),
     [frequent, kind],
   );
   const chosen = useDraft(({ problem }) =>

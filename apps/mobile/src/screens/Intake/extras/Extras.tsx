@@ -9,7 +9,7 @@ import { loadLock } from '../../../store/locks';
 import { useAppDispatch } from '../../../store/store';
 import { DraftField } from '../components/DraftField';
 import { useDraft, useIntake } from '../draftContext';
-import { useCorrectedJob } from '../useCorrectedJob';
+import { useCorrectedJob } from '../FromRecords';
 
 function LockChip() {
   const { change } = useIntake();

@@ -3,8 +3,8 @@ import { Chip, ChipGroup, Field, Heading, usePresent } from '@parchi/widgets';
 
 import { FormSheet } from '../../../components/FormSheet';
 import { useForm } from '../../../hooks/useForm';
-import { recordsApi } from '../../../store/recordsApi';
 import { useDraft, useIntake } from '../draftContext';
+import { useUsual } from '../FromRecords';
 
 function OtherItemSheet({ close }: { close: (item?: string) => void }) {
   const form = useForm(itemForm, { item: '' });
@@ -24,7 +24,7 @@ export function LeftItems() {
   const { change } = useIntake();
   const present = usePresent();
   const items = useDraft((draft) => draft.leftItems);
-  const { data: own = [] } = recordsApi.useFrequentItemsQuery();
+  const own = useUsual().items;
   const chips = [...new Set([...COMMON_ITEMS, ...own, ...items])];
   const put = (item: string, isLeft: boolean) =>
     change({ leftItems: [...items.filter((other) => other !== item), ...(isLeft ? [item] : [])] });

@@ -2,7 +2,7 @@ import { deviceHasLeft, lockInProblem } from '@parchi/rules';
 
 import { LockInProblemNotice } from '../../../components/LockInProblemNotice';
 import { useDraft, useIntake } from '../draftContext';
-import { useCorrectedJob } from '../useCorrectedJob';
+import { useCorrectedJob } from '../FromRecords';
 
 export function LockOffer() {
   const { change } = useIntake();
