@@ -8,9 +8,10 @@ import {
   type JobFields,
   lockInProblem,
   problemKey,
+  remembering,
 } from '@parchi/rules';
 
-import type { SqlDriver } from './database/driver';
+import type { SqlWriter } from './database/driver';
 import { queryRows } from './database/jsonRows';
 import { reading } from './database/operation';
 
@@ -21,39 +22,51 @@ const MAX_ITEMS = 5;
 const REPAIR_PARTS = ['brand', 'model', 'problem', 'leftItems'] as const;
 type Repair = Pick<JobFields, (typeof REPAIR_PARTS)[number]>;
 
-const habitsIn = ({ brand, model, problem, leftItems }: Repair) =>
-  [
-    ['brand', '', compactKey(brand), '', brand],
-    ['model', compactKey(brand), compactKey(model) && deviceKey({ brand, model }), brand, model],
-    // Somebody's PIN must never be offered as a chip.
-    ...chipWorthyProblems(lockInProblem(problem)?.rest ?? problem).map((label) => [
-      'problem',
-      '',
-      problemKey(label),
-      '',
-      label,
-    ]),
-    ...leftItems.filter((item) => !COMMON_ITEMS.includes(item)).map((item) => ['item', '', compactKey(item), '', item]),
-  ].filter(([, , folded]) => folded);
+interface Habit {
+  id: string;
+  columns: string[];
+}
+
+const habit = (kind: string, label: string, folded: string, scope = '', brand = ''): Habit[] =>
+  folded ? [{ id: `${kind} ${scope} ${folded}`, columns: [kind, scope, folded, brand, label] }] : [];
+
+const deviceHabits = remembering((brand) =>
+  remembering((model) => [
+    ...habit('brand', brand, compactKey(brand)),
+    ...habit('model', model, compactKey(model) && deviceKey({ brand, model }), compactKey(brand), brand),
+  ]),
+);
+/** Somebody's PIN must never be offered as a chip. */
+const problemHabits = remembering((problem) =>
+  chipWorthyProblems(lockInProblem(problem)?.rest ?? problem).flatMap((label) =>
+    habit('problem', label, problemKey(label)),
+  ),
+);
+const itemHabits = (item: string) => (COMMON_ITEMS.includes(item) ? [] : habit('item', item, compactKey(item)));
 
 /** Counts the jobs' brands, models, problems and items in, or out again when they are corrected or deleted. */
-export async function countHabits(sql: SqlDriver, jobs: Repair[], by: 1 | -1) {
-  const counts = new Map<string, { habit: string[]; uses: number }>();
-  for (const habit of jobs.flatMap(habitsIn)) {
-    const key = habit.slice(0, 3).join('\n');
-    const count = counts.get(key) ?? { habit, uses: 0 };
-    counts.set(key, { ...count, uses: count.uses + by });
+export async function countHabits(sql: SqlWriter, jobs: Repair[], by: 1 | -1) {
+  const counts = new Map<string, { columns: string[]; uses: number }>();
+  function count({ id, columns }: Habit) {
+    const counted = counts.get(id);
+    if (counted) counted.uses += by;
+    else counts.set(id, { columns, uses: by });
+  }
+  for (const { brand, model, problem, leftItems } of jobs) {
+    deviceHabits(brand)(model).forEach(count);
+    problemHabits(problem).forEach(count);
+    for (const item of leftItems) itemHabits(item).forEach(count);
   }
   await sql.all(
     `INSERT INTO habits (kind, scope, folded, brand, label, uses)
      SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5 FROM json_each(?) WHERE true
      ON CONFLICT DO UPDATE SET uses = uses + excluded.uses,
        brand = iif(uses = 0, excluded.brand, brand), label = iif(uses = 0, excluded.label, label)`,
-    [JSON.stringify([...counts.values()].map(({ habit, uses }) => [...habit, uses]))],
+    [JSON.stringify([...counts.values()].map(({ columns, uses }) => [...columns, uses]))],
   );
 }
 
-export async function recountHabits(sql: SqlDriver, was: Repair, now: Repair | undefined) {
+export async function recountHabits(sql: SqlWriter, was: Repair, now: Repair | undefined) {
   if (now && REPAIR_PARTS.every((part) => isSameValue(was[part], now[part]))) return;
   await countHabits(sql, [was], -1);
   if (now) await countHabits(sql, [now], 1);

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { seededRandom } from '@parchi/sample';
 
 import { correctIntake, deleteJob, findCustomers, listJobs, saveJob } from '../src';
-import { rebuildDerived } from '../src/derived';
+import { rebuildDerived } from '../src/rebuild';
 import { SEGMENT } from '../src/search/bits';
 
 import { intakeOf, openTestShop } from './support/testShop';

@@ -1,7 +1,7 @@
 import { describeReminder, lastMidnight, offeredMessage } from '@parchi/rules';
 
 import * as records from '../src';
-import { rebuildDerived } from '../src/derived';
+import { rebuildDerived } from '../src/rebuild';
 
 import { DAY, HOUR, NOON, openTestShop } from './support/testShop';
 

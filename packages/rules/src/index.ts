@@ -243,6 +243,7 @@ export {
   withDot,
 } from './register/lock';
 export { lockInProblem, showsLock } from './register/lockInProblem';
+export { remembering } from './remembering';
 export { nameEntry, SEARCHED_COLUMNS, searchEntry, type SearchEntry } from './search/entry';
 export { isSearch, type Needle, parseSearch, type SearchWord } from './search/parseSearch';
 export { newShop, parseShopDetails, termsShown } from './shop';

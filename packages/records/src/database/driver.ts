@@ -7,3 +7,8 @@ export interface SqlDriver {
   /** Runs one statement and gives its rows, if it has any. With `firstOnly` it may stop at the first. */
   all<Row>(sql: string, params?: SqlValue[], firstOnly?: boolean): Promise<Row[]>;
 }
+
+/** For code that only writes, and so takes no rows back. */
+export interface SqlWriter {
+  all(sql: string, params?: SqlValue[]): Promise<unknown>;
+}

@@ -11,6 +11,23 @@ export async function jsonRows<Row>(sql: SqlDriver, row: string, source: string,
 export const queryRows = <Row>(sql: SqlDriver, columns: string[], query: string, params: SqlValue[] = []) =>
   jsonRows<Row>(sql, jsonObjectOf(columns), `(${query})`, params);
 
+/** For very many rows. Each comes as an array, at half the size, and gets its names here. */
+export async function namedRows<Row>(
+  sql: SqlDriver,
+  values: Record<string, string>,
+  source: string,
+  params: SqlValue[],
+) {
+  const names = Object.keys(values);
+  const blank: Record<string, unknown> = Object.fromEntries(names.map((name) => [name, null]));
+  const rows = await jsonRows<unknown[]>(sql, `json_array(${Object.values(values).join(', ')})`, source, params);
+  return rows.map((row) => {
+    const named = { ...blank };
+    names.forEach((name, at) => (named[name] = row[at]));
+    return named as Row;
+  });
+}
+
 /** A JSON object of columns under their own names, and of any other expressions under the names given. */
 export function jsonObjectOf(columns: string[], named: Record<string, string> = {}) {
   const pairs = [...columns.map((column) => [column, column]), ...Object.entries(named)];

@@ -1,6 +1,6 @@
 import { Refusal, t } from '@parchi/rules';
 
-import { rebuildDerived } from '../derived';
+import { rebuildDerived } from '../rebuild';
 
 import type { SqlDriver } from './driver';
 import { SCHEMA_1 } from './schema1';
@@ -30,7 +30,11 @@ export async function runMigration(sql: SqlDriver, migration: Migration, onProgr
 
 /** Brings the rows of an earlier version up to date, for an app update and a restore alike. It needs a transaction. */
 export async function upgradeRows(sql: SqlDriver, pending: Migration[], onProgress?: OnProgress) {
-  await runMigration(sql, pending, (done) => onProgress?.(done * MIGRATING_SHARE));
+  // The rows are sound already, and SQLite would check them all again for each new column.
+  await sql.exec('PRAGMA ignore_check_constraints = ON');
+  await runMigration(sql, pending, (done) => onProgress?.(done * MIGRATING_SHARE)).finally(() =>
+    sql.exec('PRAGMA ignore_check_constraints = OFF'),
+  );
   await rebuildDerived(sql, (done) => onProgress?.(1 - (1 - done) * (1 - MIGRATING_SHARE)));
 }
 
@@ -46,6 +50,8 @@ export async function migrate(driver: SqlDriver, migrations = MIGRATIONS, onProg
   if (version === migrations.length) return;
   const report = version > 0 ? onProgress : undefined;
   report?.(0);
+  // Until the database is open, since a migration goes over the same table many times.
+  await driver.exec('PRAGMA cache_size = -64000');
   await inTransaction(driver, async () => {
     await upgradeRows(driver, migrations.slice(version), report);
     await driver.exec(`PRAGMA user_version = ${migrations.length}`);

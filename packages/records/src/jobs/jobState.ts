@@ -1,33 +1,39 @@
-import type { JobFields, JobSummary, PaymentFacts, ReminderFacts } from '@parchi/rules';
+import type { JobSummary, PaymentFacts, ReminderFacts } from '@parchi/rules';
 
 import type { SqlDriver, SqlValue } from '../database/driver';
-import { jsonObjectOf, jsonRows } from '../database/jsonRows';
+import { jsonObjectOf, namedRows } from '../database/jsonRows';
+import type { derivedColumns, JobFacts } from '../derived';
 
 import { FIELD_VALUES, HAS_LOCK, PAID, partsIn, SUMMARY } from './jobSql';
 
-/** All of a job that a change to it goes by, and that its derived data follows from. */
-export interface JobState extends JobSummary, JobFields, Pick<ReminderFacts, 'log'> {
-  key: number;
-  repairKey: string | null;
-  owing: number;
-  hasLock: boolean;
-  /** In the order in which they were entered. */
-  payments: (PaymentFacts & { key: number; id: string })[];
-}
+/** A job's facts, with what was last derived from them. Its payments are in the order of entry. */
+export type StoredFacts = JobFacts &
+  ReturnType<typeof derivedColumns> & { payments: (PaymentFacts & { key: number })[] };
 
-/** A job that is settled and gone has no reminders, so its log is not read. */
-const LATEST_EVENTS = `json(iif((status != 'delivered' AND returnedAt IS NULL) OR estimatedCost > ${PAID},
-  (SELECT json_group_array(${jsonObjectOf(['kind', 'at', 'about'])} ORDER BY latest) FROM (
-     SELECT kind, at, detail ->> 'about' AS about, max(key) AS latest FROM job_events
-     WHERE job = jobs.key AND kind IN ('status', 'message', 'call') GROUP BY kind, about)), '[]'))`;
+/** All that a change to a job goes by. */
+export type JobState = StoredFacts & JobSummary & ReminderFacts & { hasLock: boolean; paymentIds: string[] };
 
-const STATE = jsonObjectOf(['repairKey', 'owing'], {
-  ...SUMMARY,
+const FACTS = {
+  ...Object.fromEntries(['key', 'jobNumber', 'status', 'repairKey', 'owing'].map((name) => [name, `jobs.${name}`])),
   ...FIELD_VALUES,
-  hasLock: HAS_LOCK,
-  payments: partsIn('payments', jsonObjectOf(['key', 'id', 'amount', 'kind', 'whileReceived']), 'key'),
-  log: LATEST_EVENTS,
-});
+  paid: PAID,
+  payments: partsIn('payments', jsonObjectOf(['key', 'amount', 'kind', 'whileReceived']), 'key'),
+};
 
-export const selectStates = (sql: SqlDriver, condition: string, ...params: SqlValue[]) =>
-  jsonRows<JobState>(sql, STATE, `jobs JOIN customers ON customers.key = customer WHERE ${condition}`, params);
+const STATE = {
+  ...FACTS,
+  ...SUMMARY,
+  hasLock: HAS_LOCK,
+  paymentIds: partsIn('payments', 'id', 'key'),
+  log: `(SELECT json_group_array(${jsonObjectOf(['kind', 'at', 'about'])} ORDER BY latest) FROM (
+    SELECT kind, at, detail ->> 'about' AS about, max(key) AS latest FROM job_events
+    WHERE job = jobs.key AND kind IN ('status', 'message', 'call') GROUP BY kind, about))`,
+};
+
+const selecting =
+  <Row>(values: Record<string, string>) =>
+  (sql: SqlDriver, condition: string, ...params: SqlValue[]) =>
+    namedRows<Row>(sql, values, `jobs JOIN customers ON customers.key = customer WHERE ${condition}`, params);
+
+export const selectStoredFacts = selecting<StoredFacts>(FACTS);
+export const selectStates = selecting<JobState>(STATE);

@@ -22,7 +22,7 @@ interface PaymentInput extends NewPayment {
   price?: Paise;
 }
 
-export const isStored = (job: JobState, { id }: Pick<NewPayment, 'id'>) => job.payments.some((row) => row.id === id);
+export const isStored = (job: JobState, { id }: Pick<NewPayment, 'id'>) => job.paymentIds.includes(id);
 
 /** A payment that is entered late counts by its date. */
 async function wasReceivedAt(session: Session, job: KeyedSummary, at: number) {

@@ -1,11 +1,11 @@
 import { paymentKinds } from '@parchi/rules';
 
-import type { SqlDriver } from '../database/driver';
+import type { SqlWriter } from '../database/driver';
 
-import type { JobState } from './jobState';
+import type { StoredFacts } from './jobState';
 
 /** Gives the payments of these jobs the kinds that they have now, and writes only those that differ. */
-export async function storePaymentKinds(sql: SqlDriver, jobs: Pick<JobState, 'estimatedCost' | 'payments'>[]) {
+export async function storePaymentKinds(sql: SqlWriter, jobs: StoredFacts[]) {
   const changes = jobs.flatMap(({ estimatedCost, payments: rows }) =>
     paymentKinds(rows, estimatedCost).flatMap((kind, index) =>
       kind === rows[index]?.kind ? [] : [[rows[index]?.key, kind]],

@@ -18,19 +18,22 @@ const PARTS = {
 export const ENTRY_PARTS = Object.keys(PARTS) as (keyof SearchEntry)[];
 export const GRAM_COUNT = ENTRY_PARTS.length * PER_PART;
 
-export function forEachGram(part: keyof SearchEntry, text: string, visit: (gram: number) => void) {
+/** Writes a text's grams into `grams`, and gives their count. It needs room for three a character. */
+export function writeGrams(part: keyof SearchEntry, text: string, grams: Int32Array) {
   const { base, shortest, hashBits } = PARTS[part];
+  let end = 0;
   let triple = 0;
   let previous = 0;
   for (let at = 0; at < text.length; at++) {
     const code = text.charCodeAt(at);
     const kind = code < 128 ? code : 128 + (code & 7);
     triple = ((triple & 0xfffff) << 10) | (code & 0x3ff);
-    if (shortest <= 1) visit(base + kind);
-    if (shortest <= 2 && at >= 1) visit(base + FIRST_PAIR + previous * CLASSES + kind);
-    if (at >= 2) visit(base + FIRST_TRIPLE + (Math.imul(triple, 0x9e3779b1) >>> (32 - hashBits)));
+    if (shortest <= 1) grams[end++] = base + kind;
+    if (shortest <= 2 && at >= 1) grams[end++] = base + FIRST_PAIR + previous * CLASSES + kind;
+    if (at >= 2) grams[end++] = base + FIRST_TRIPLE + (Math.imul(triple, 0x9e3779b1) >>> (32 - hashBits));
     previous = kind;
   }
+  return end;
 }
 
 function spreadOver(grams: number[], most: number) {
@@ -42,8 +45,8 @@ function spreadOver(grams: number[], most: number) {
 export function gramsOf({ part, text }: Needle) {
   // Each gram costs a read. Digits need more of them, since every job has thirty.
   const most = /\d/.test(text) ? 6 : 4;
-  const grams = new Set<number>();
-  forEachGram(part, text, (gram) => grams.add(gram));
+  const room = new Int32Array(3 * text.length);
+  const grams = new Set(room.subarray(0, writeGrams(part, text, room)));
   const between = (from: number, to: number) =>
     [...grams].filter((gram) => gram % PER_PART >= from && gram % PER_PART < to);
   const triples = spreadOver(between(FIRST_TRIPLE, PER_PART), most - LEAST_PAIRS);

@@ -1,6 +1,6 @@
 import { SEARCHED_COLUMNS, type SearchEntry, searchEntry } from '@parchi/rules';
 
-import type { SqlDriver } from '../database/driver';
+import type { SqlDriver, SqlWriter } from '../database/driver';
 import { jsonObjectOf, jsonRows } from '../database/jsonRows';
 import type { JobFacts } from '../derived';
 
@@ -13,9 +13,9 @@ const SIEVE_EVERY = SEGMENT / 2;
 
 type Entry = SearchEntry & { job: number };
 
-const entriesOf = (jobs: JobFacts[]) => jobs.map((job): Entry => ({ ...searchEntry(job), job: job.key }));
+const entriesOf = (jobs: JobFacts[]) => jobs.map((job): Entry => Object.assign(searchEntry(job), { job: job.key }));
 
-async function storeEntries(sql: SqlDriver, entries: Entry[], sieved: boolean) {
+async function storeEntries(sql: SqlWriter, entries: Entry[], sieved: boolean) {
   await sql.all(
     `INSERT OR REPLACE INTO job_search (sieved, job, ${ENTRY_PARTS.join(', ')})
      SELECT ?, value ->> 0, ${ENTRY_PARTS.map((_, index) => `value ->> ${index + 1}`).join(', ')} FROM json_each(?)`,
@@ -47,7 +47,7 @@ export async function reindex(sql: SqlDriver, was: JobFacts, job: JobFacts) {
 }
 
 /** For a rebuild, which has all the jobs of a segment at hand. */
-export async function indexSegment(sql: SqlDriver, segment: number, jobs: JobFacts[], lastKey: number) {
+export async function indexSegment(sql: SqlWriter, segment: number, jobs: JobFacts[], lastKey: number) {
   const entries = entriesOf(jobs);
   const sieved = lastKey + 1 >= SIEVE_EVERY;
   await storeEntries(sql, entries, sieved);

@@ -4,6 +4,7 @@ import { partsNamedIn } from '../checklist/namedParts';
 import { getLocale, type Locale } from '../i18n/translate';
 import { compactKey, deviceKey } from '../job/device';
 import type { Device } from '../model';
+import { remembering } from '../remembering';
 
 import { COMMON_PROBLEMS, problemLabel, problemLabels, problemWithKey } from './builtInProblems';
 import { uniqueBy } from './suggestions';
@@ -71,8 +72,10 @@ export function toggleProblem(text: string, problem: string) {
   return others.join('').replace(/^[\s,]+/, '');
 }
 
+const joinedKeys = remembering((text) => problemKeys(text).join(','));
+
 /** Equal for the same model with the same problems, in any order or spelling. Null where either is missing. */
 export function repairKey(repair: Device & { problem: string }) {
-  const problems = problemKeys(repair.problem);
-  return compactKey(repair.model) && problems.length > 0 ? [deviceKey(repair), ...problems].join(',') : null;
+  const problems = joinedKeys(repair.problem);
+  return compactKey(repair.model) && problems ? `${deviceKey(repair)},${problems}` : null;
 }

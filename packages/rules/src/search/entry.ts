@@ -3,6 +3,7 @@
 import { foldText } from '../input/text';
 import { JOB_FIELDS, type JobFields } from '../intake/fieldValues';
 import { problemWordings } from '../intake/problems';
+import { remembering } from '../remembering';
 
 import { soundOf } from './sound';
 
@@ -17,19 +18,6 @@ export interface SearchEntry extends NameEntry {
   imeis: string;
   /** What nearly every job has: the prefix and the country code, each with its number. */
   common: string;
-}
-
-const MOST_REMEMBERED = 5000;
-
-/** Names, models and problems repeat, so most of a large shop's text is worked out once. */
-function remembering<Result>(work: (text: string) => Result) {
-  const known = new Map<string, Result>();
-  return (text: string) => {
-    if (known.size >= MOST_REMEMBERED) known.clear();
-    const result = known.get(text) ?? work(text);
-    known.set(text, result);
-    return result;
-  };
 }
 
 const soundOfWord = remembering(soundOf);

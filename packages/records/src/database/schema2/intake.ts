@@ -4,6 +4,7 @@ ALTER TABLE shop ADD COLUMN warrantyDays INTEGER NOT NULL DEFAULT 0;
 -- The names that the operator has corrected, as a JSON array.
 ALTER TABLE customers ADD COLUMN formerNames TEXT NOT NULL DEFAULT '[]';
 
+DROP INDEX jobs_by_imei;
 ALTER TABLE jobs ADD COLUMN imei2 TEXT;
 ALTER TABLE jobs ADD COLUMN warrantyDays INTEGER NOT NULL DEFAULT 0;
 -- The number of the job under whose warranty this one came back. Numbers are never reused.

@@ -38,8 +38,10 @@ const TYPED_TEXT = {
 function withoutDirectionControls([table, columns]: [string, string[]]) {
   const cleaned = (column: string) =>
     [...DIRECTION_CONTROLS].reduce((text, control) => `replace(${text}, '${control}', '')`, column);
+  const text = columns.join(' || ');
+  // Most text is ASCII, which the lengths tell ten times sooner than GLOB.
   return `UPDATE ${table} SET ${columns.map((column) => `${column} = ${cleaned(column)}`).join(', ')}
-    WHERE ${columns.join(' || ')} GLOB '*[${DIRECTION_CONTROLS}]*'`;
+    WHERE length(${text}) != octet_length(${text}) AND ${text} GLOB '*[${DIRECTION_CONTROLS}]*'`;
 }
 
 export const MESSAGES: Migration = [COLUMNS, SHOP_PHONE, Object.entries(TYPED_TEXT).map(withoutDirectionControls)];

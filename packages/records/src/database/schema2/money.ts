@@ -44,8 +44,6 @@ UPDATE jobs SET
 WHERE status = 'cancelled';
 CREATE INDEX jobs_not_returned ON jobs (key) WHERE status = 'cancelled' AND returnedAt IS NULL;`;
 
-const APPROVAL = `
-ALTER TABLE jobs ADD COLUMN approvalAskedAt INTEGER;
-CREATE INDEX jobs_awaiting_approval ON jobs (approvalAskedAt) WHERE approvalAskedAt IS NOT NULL;`;
+const APPROVAL = 'ALTER TABLE jobs ADD COLUMN approvalAskedAt INTEGER';
 
 export const MONEY = [CANCELLED_JOBS, REFUNDS, APPROVAL];

@@ -15,12 +15,7 @@ CREATE TABLE job_search (
 CREATE INDEX job_search_unsieved ON job_search (job) WHERE NOT sieved;
 
 -- Which jobs of a segment may hold a few characters in a row. See search/sieve.ts.
-CREATE TABLE search_sieve (
-  gram INTEGER NOT NULL,
-  segment INTEGER NOT NULL,
-  bits TEXT NOT NULL,
-  PRIMARY KEY (gram, segment)
-) STRICT, WITHOUT ROWID;
+CREATE TABLE search_sieve (place INTEGER PRIMARY KEY, bits TEXT NOT NULL) STRICT;
 
 -- A customer's own name, and every other that their jobs were taken in under, with the key of its latest job.
 CREATE TABLE customer_names (

@@ -1,0 +1,54 @@
+import type { SqlDriver, SqlWriter } from './database/driver';
+import type { OnProgress } from './database/migrations';
+import { selectNumber } from './database/session';
+import { writingAhead } from './database/writingAhead';
+import { DERIVED_TABLES, derivedColumns, staleColumns } from './derived';
+import { countHabits } from './habits';
+import { scheduleOf } from './jobs/jobReminders';
+import { selectStoredFacts, selectStates, type StoredFacts } from './jobs/jobState';
+import { storePaymentKinds } from './jobs/paymentKinds';
+import { storeReminders } from './reminders';
+import { SEGMENT } from './search/bits';
+import { indexAllNames } from './search/nameIndex';
+import { indexSegment } from './search/searchIndex';
+
+const IN_RANGE = 'jobs.key >= ? AND jobs.key < ?';
+/** A job that is settled and gone has no reminders. */
+const UNSETTLED = `(owing OR (status != 'delivered' AND returnedAt IS NULL))`;
+
+async function storeDerivedColumns(sql: SqlWriter, jobs: StoredFacts[]) {
+  const rows = jobs.filter((job) => staleColumns(job)).map((job) => ({ key: job.key, ...derivedColumns(job) }));
+  const names = Object.keys(rows[0] ?? {}).slice(1);
+  if (names.length === 0) return;
+  const values = names.map((_, index) => `value ->> ${index + 1}`);
+  await sql.all(
+    `UPDATE jobs SET (${names.join(', ')}) = (${values.join(', ')}) FROM json_each(?) WHERE jobs.key = value ->> 0`,
+    [JSON.stringify(rows.map((row) => Object.values(row)))],
+  );
+}
+
+/** Runs after every migration and restore, so that a better rule never leaves old rows behind. */
+export async function rebuildDerived(sql: SqlDriver, onProgress?: OnProgress) {
+  await sql.exec(DERIVED_TABLES.map((table) => `DELETE FROM ${table}`).join('; '));
+  const lastKey = await selectNumber(sql, 'SELECT coalesce(max(key), -1) FROM jobs');
+  await indexAllNames(sql);
+  const read = (first: number) => selectStoredFacts(sql, IN_RANGE, first, first + SEGMENT);
+
+  await writingAhead(sql, async (writer) => {
+    async function derive(first: number, jobs: StoredFacts[]) {
+      await storeDerivedColumns(writer, jobs);
+      await storePaymentKinds(writer, jobs);
+      await indexSegment(writer, first / SEGMENT, jobs, lastKey);
+      await countHabits(writer, jobs, 1);
+    }
+    let jobs = await read(0);
+    for (let first = 0; first <= lastKey; first += SEGMENT) {
+      [jobs] = await Promise.all([read(first + SEGMENT), derive(first, jobs)]);
+      onProgress?.(Math.min(1, (first + SEGMENT) / (lastKey + 1)));
+    }
+  });
+  for (let first = 0; first <= lastKey; first += SEGMENT) {
+    const unsettled = await selectStates(sql, `${IN_RANGE} AND ${UNSETTLED}`, first, first + SEGMENT);
+    if (unsettled.length > 0) await storeReminders(sql, unsettled.flatMap(scheduleOf));
+  }
+}
