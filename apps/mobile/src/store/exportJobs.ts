@@ -1,3 +1,4 @@
+import type { Cell, WorksheetWriter } from '@cj-tech-master/excelts/browser';
 import { format } from 'date-fns/format';
 
 import { countExportedRows, getExportedJobs, getExportedPayments, type Operation } from '@parchi/records';
@@ -25,6 +26,28 @@ function streamInto(append: (bytes: Uint8Array<ArrayBuffer>) => void) {
   return { stream: new WritableStream({ write }), check };
 }
 
+/** Writes a sheet's titles, and gives the way to add a page of rows. */
+function startSheet<Row>(sheet: WorksheetWriter, columns: SheetColumn<Row>[]) {
+  const styles = columns.map(({ format: numFmt }) => (numFmt ? { numFmt } : {}));
+  sheet.columns = columns.map(({ width }, at) => ({ width, style: styles[at] }));
+  const titles = sheet.addRow(columns.map(({ title }) => t(title)));
+  titles.font = { bold: true };
+  titles.commit();
+
+  return (rows: Row[]) => {
+    // Held back and then sent as one, since the writer would compress each row by itself.
+    sheet.stream.pause();
+    for (const row of rows) {
+      const added = sheet.addRow(columns.map(({ cell }) => cell(row) ?? undefined));
+      // The writer works a style out anew for each object that it has not seen.
+      added.eachCell((cell: Cell, column: number) => void (cell.style = styles[column - 1] ?? {}));
+      added.commit();
+    }
+    sheet.stream.resume();
+    sheet.stream.write(sheet.stream.read());
+  };
+}
+
 /** Writes every job and payment to a workbook, a page at a time, and hands it to the share sheet or as a download. */
 export const exportJobs =
   (onProgress: (fraction: number) => void, signal: AbortSignal): Thunk =>
@@ -41,13 +64,11 @@ export const exportJobs =
       read: Operation<number, (Row & { key: number })[]>,
     ) {
       const sheet = workbook.addWorksheet(name, { views: [{ state: 'frozen', ySplit: 1 }] });
-      sheet.columns = columns.map(({ width, format: numFmt }) => ({ width, style: numFmt ? { numFmt } : {} }));
-      const titles = sheet.addRow(columns.map(({ title }) => t(title)));
-      titles.font = { bold: true };
-      titles.commit();
+      const addRows = startSheet(sheet, columns);
       for (let rows = await read(database, -1); rows.length > 0 && !signal.aborted;) {
-        for (const row of rows) sheet.addRow(columns.map(({ cell }) => cell(row))).commit();
-        onProgress(Math.min(1, (written += rows.length) / total));
+        addRows(rows);
+        // In whole per cent, so that most pages draw nothing.
+        onProgress(Math.min(100, Math.floor((100 * (written += rows.length)) / total)) / 100);
         rows = await read(database, rows.at(-1)?.key ?? 0);
         check();
       }
