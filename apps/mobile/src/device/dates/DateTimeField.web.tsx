@@ -1,10 +1,10 @@
-import { format } from 'date-fns/format';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatDateTime, t } from '@parchi/rules';
-import { colors, fonts, HStack, radius, space, Text, ThemedIcon, TOUCH_TARGET } from '@parchi/widgets';
+import { colors, HStack, radius, space, Text, ThemedIcon, TOUCH_TARGET } from '@parchi/widgets';
 
+import { DateInput } from './DateInput.web';
 import type { DateTimeFieldProps } from './DateTimeField';
 
 /**
@@ -24,24 +24,21 @@ export function DateTimeField({ label, value, onChange }: DateTimeFieldProps) {
             {whole ? formatDateTime(value) : t('Pick a date')}
           </Text>
         </HStack>
-        <input
+        <DateInput
           type="datetime-local"
-          aria-label={label}
-          defaultValue={whole ? format(value, "yyyy-MM-dd'T'HH:mm") : ''}
-          onChange={(event) => onChange(new Date(event.target.value).getTime())}
+          label={label}
+          value={value}
+          onChange={onChange}
           onClick={(event) => use !== 'typing' && event.currentTarget.showPicker()}
           onFocus={() => setUse('focused')}
           onKeyDown={({ key }) => /^(\d|Arrow|Backspace)/.test(key) && setUse('typing')}
           onBlur={() => setUse('none')}
-          style={use === 'typing' ? SHOWN : UNSEEN}
+          unseen={use !== 'typing'}
         />
       </View>
     </HStack>
   );
 }
-
-const UNSEEN = { position: 'absolute', inset: 0, width: '100%', opacity: 0, cursor: 'pointer' } as const;
-const SHOWN = { minHeight: TOUCH_TARGET, color: colors.text, fontFamily: fonts.regular, fontSize: 16 } as const;
 
 const styles = StyleSheet.create({
   box: { maxWidth: '100%', borderWidth: 2, borderColor: 'transparent', borderRadius: radius.control },
