@@ -83,6 +83,17 @@ describe.each(LANGUAGES)('the %s defaults', (language) => {
     expect(compose('cancelled', { status: 'cancelled', estimatedCost }).match(/₹\S+/g)).toEqual(amounts),
   );
 
+  test('a cancelled job asks for its device to be collected, but not once it has gone home', () => {
+    const [here, gone] = [{ status: 'cancelled' }, { status: 'cancelled', model: 'A10', returnedAt: RECEIVED_AT }];
+    const asking = (...jobs) =>
+      composeFor({ kind: 'cancelled', jobs: jobs.map(sampleJob), shop: sampleShop({ language }), now: RECEIVED_AT })
+        .split('\n')
+        .filter((line) => /collect|ले जाएँ|le jayein/.test(line));
+    expect(asking(here)).toEqual([expect.stringContaining('Galaxy M31')]);
+    expect(asking(gone, here)).toEqual(asking(here));
+    expect([asking(gone), asking(gone, gone)]).toEqual([[], []]);
+  });
+
   test.each(MESSAGE_KINDS)('%s for two jobs has a line for each and the total, and never the private note', (kind) => {
     const other = { jobNumber: 'JOB-00007', model: 'A10', problem: 'Dead\nNo SIM', estimatedCost: 80000, paid: 0 };
     const jobs = [sampleJob({ privateNote: 'Rude' }), sampleJob(other)];

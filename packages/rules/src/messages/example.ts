@@ -27,6 +27,7 @@ export function exampleJob(kind: MessageKind, shop: Shop, now: Instant, language
     leftItems: ['cover'],
     promisedDay: daysAfter(now, 1),
     deliveredAt: status === 'delivered' ? now : null,
+    returnedAt: null,
     warrantyDays: shop.warrantyDays,
     warrantyOf: formatJobNumber(shop.jobPrefix, 7),
     log: [

@@ -5,6 +5,7 @@ import { problemIn } from '../intake/problems';
 import { findingOf } from '../job/approval';
 import { amountToCollect, balanceOf, formatBalance } from '../job/balance';
 import { deviceName } from '../job/device';
+import { deviceHasLeft } from '../job/status';
 import { warrantyEnd } from '../job/warranty';
 import type { Device, Instant, JobAmounts, PrintedJob, Shop } from '../model';
 import { isUnfinished } from '../register/days';
@@ -27,6 +28,7 @@ export type MessageSubject = JobAmounts &
     | 'leftItems'
     | 'promisedDay'
     | 'deliveredAt'
+    | 'returnedAt'
     | 'warrantyDays'
     | 'warrantyOf'
     | 'log'
@@ -45,11 +47,12 @@ export function factsOf(job: MessageSubject, shop: Sender, wording: Wording, now
   const { locale, words } = wording;
   const date = (day: Instant | null) => (day === null ? null : dateIn(day, locale));
   const waited = daysInStatus(job, now);
+  // A brand alone would read "your Apple is ready".
+  const device = deviceName({ brand: job.brand, model: job.model || words.device });
   return {
     customerName: job.customerName,
     jobNumber: job.jobNumber,
-    // A brand alone would read "your Apple is ready".
-    device: deviceName({ brand: job.brand, model: job.model || words.device }),
+    device,
     balance: balanceOf(job).state === 'pending' ? null : formatBalance(job, { pending: '', refund: words.refund }),
     problem: problemIn(job.problem, locale),
     estimate: job.estimatedCost === null ? words.noEstimate : formatMoney(job.estimatedCost),
@@ -59,6 +62,7 @@ export function factsOf(job: MessageSubject, shop: Sender, wording: Wording, now
     finding: findingOf(job),
     promisedDay: date(dayStillPromised(job, now)),
     waited: waited > 0 ? words.days(waited) : null,
+    toCollect: deviceHasLeft(job) ? null : device,
     warrantyEnd: date(warrantyEnd(job)),
     warrantyOf: job.warrantyOf,
     upiId: amountToCollect(job) > 0 ? shop.upiId : null,

@@ -21,6 +21,7 @@ export const PLACEHOLDERS = [
   'finding',
   'promisedDay',
   'waited',
+  'toCollect',
   'warrantyEnd',
   'warrantyOf',
   'upiId',

@@ -46,7 +46,7 @@ export const languageOf = ({ kind, jobs: [job], shop }: Occasion) =>
 function composeTogether(occasion: Occasion) {
   const { kind, jobs, shop, now } = occasion;
   const wording = WORDING[languageOf(occasion)];
-  const { openings, details, totalDue, totalPrice, upi, reply } = wording.together;
+  const { openings, details, totalDue, totalPrice, upi, collect, reply } = wording.together;
   const lineOf = (job: MessageSubject) =>
     ['{jobNumber}, {device}', ...DETAILS[kind].map((name) => details[name])]
       .map((part) => fillTemplate(fittedTo(job, part), factsOf(job, shop, wording, now)).replace(/\s*\n\s*/g, ', '))
@@ -54,14 +54,16 @@ function composeTogether(occasion: Occasion) {
       .join(' – ');
 
   const { estimate, balance } = totalsOf(jobs);
+  const waiting = jobs.flatMap((job) => factsOf(job, shop, wording, now).toCollect ?? []);
   const facts = {
     ...factsOf(jobs[0], shop, wording, now),
     estimate: formatMoney(estimate),
     // A total would read as the whole bill while a job has no price.
     balance: jobs.some(({ estimatedCost }) => estimatedCost === null) ? null : formatMoney(balance),
+    toCollect: kind === 'cancelled' ? waiting.join(', ') : null,
     upiId: balance > 0 && ASKS_FOR_MONEY.includes(kind) ? shop.upiId : null,
   };
-  const closing = kind === 'approval' ? [totalPrice, reply] : [totalDue, upi];
+  const closing = kind === 'approval' ? [totalPrice, reply] : [totalDue, upi, collect];
   return [
     fillTemplate(openings[kind], facts),
     ...[...jobs].sort((one, other) => one.jobNumber.localeCompare(other.jobNumber)).map(lineOf),

@@ -5,6 +5,7 @@ const PAID = 'Paid so far: {paid}';
 const BALANCE = 'Balance: {balance}';
 const UPI = 'You can pay by UPI to {upiId}';
 const PROMISE = 'We expect it to be ready by {promisedDay}.';
+const COLLECT = 'Please collect your {toCollect}.';
 const REPLY = 'Please reply YES to go ahead, or NO if you do not want the repair.';
 
 const hello = (news: string) => `Hello {customerName}, ${news}`;
@@ -41,7 +42,8 @@ export const ENGLISH: Wording = {
       UPI,
     ),
     cancelled: signed(
-      hello('the repair of your {device} ({jobNumber}) is cancelled. If it is still with us, please collect it.'),
+      hello('the repair of your {device} ({jobNumber}) is cancelled.'),
+      COLLECT,
       'Our charge: {estimate}',
       PAID,
       BALANCE,
@@ -86,7 +88,7 @@ export const ENGLISH: Wording = {
       waiting_parts: hello('we are waiting for parts for these devices. Thank you for your patience.'),
       ready: hello('these devices are ready for pickup. Please bring your job cards.'),
       delivered: hello('these devices have been delivered. Thank you for choosing us.'),
-      cancelled: hello('these repairs are cancelled. If the devices are still with us, please collect them.'),
+      cancelled: hello('these repairs are cancelled.'),
       estimate: hello('we have updated the estimates for these devices.'),
       approval: hello('we need your approval to repair these devices.'),
       collect: hello('please collect these devices from our shop, and bring your job cards.'),
@@ -108,6 +110,7 @@ export const ENGLISH: Wording = {
     totalDue: 'Total due: {balance}',
     totalPrice: 'Total cost: {estimate}',
     upi: UPI,
+    collect: COLLECT,
     reply: REPLY,
   },
   standIns: { balance: 'to be confirmed', faults: 'none noted' },

@@ -6,6 +6,7 @@ const PAID = 'अब तक जमा: {paid}';
 const BALANCE = 'बाकी रकम: {balance}';
 const UPI = 'UPI से भुगतान के लिए: {upiId}';
 const PROMISE = 'उम्मीद है कि यह {promisedDay} तक तैयार हो जाएगा।';
+const COLLECT = 'कृपया अपना {toCollect} ले जाएँ।';
 const REPLY = 'कृपया जवाब दें: मरम्मत करवानी हो तो “हाँ”, वरना “नहीं”।';
 
 const hello = (news: string) => `नमस्ते {customerName} जी, ${news}`;
@@ -42,7 +43,8 @@ export const HINDI: Wording = {
       UPI,
     ),
     cancelled: signed(
-      hello('आपके {device} ({jobNumber}) की मरम्मत रद्द कर दी गई है। अगर वह अभी हमारे पास है, तो कृपया ले जाएँ।'),
+      hello('आपके {device} ({jobNumber}) की मरम्मत रद्द कर दी गई है।'),
+      COLLECT,
       'हमारा चार्ज: {estimate}',
       PAID,
       BALANCE,
@@ -87,7 +89,7 @@ export const HINDI: Wording = {
       waiting_parts: hello('आपके इन डिवाइस के पार्ट्स का इंतज़ार है। आपके धैर्य के लिए धन्यवाद।'),
       ready: hello('आपके ये डिवाइस तैयार हैं। लेने आते समय कृपया जॉब कार्ड साथ लाएँ।'),
       delivered: hello('आपके ये डिवाइस आपको सौंप दिए गए हैं। सेवा का मौका देने के लिए धन्यवाद।'),
-      cancelled: hello('इन डिवाइस की मरम्मत रद्द कर दी गई है। अगर ये अभी हमारे पास हैं, तो कृपया ले जाएँ।'),
+      cancelled: hello('इन डिवाइस की मरम्मत रद्द कर दी गई है।'),
       estimate: hello('आपके इन डिवाइस की मरम्मत के नए अनुमान नीचे दिए हैं।'),
       approval: hello('इन डिवाइस की मरम्मत के लिए आपकी मंज़ूरी चाहिए।'),
       collect: hello('कृपया अपने ये डिवाइस हमारी दुकान से ले जाएँ। जॉब कार्ड साथ लाएँ।'),
@@ -109,6 +111,7 @@ export const HINDI: Wording = {
     totalDue: 'कुल बाकी रकम: {balance}',
     totalPrice: 'कुल खर्च: {estimate}',
     upi: UPI,
+    collect: COLLECT,
     reply: REPLY,
   },
   standIns: { balance: 'अभी तय नहीं', faults: 'कोई दर्ज नहीं' },

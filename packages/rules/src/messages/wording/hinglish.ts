@@ -6,6 +6,7 @@ const PAID = 'Ab tak jama: {paid}';
 const BALANCE = 'Balance: {balance}';
 const UPI = 'UPI se payment ke liye: {upiId}';
 const PROMISE = 'Ummeed hai ki yeh {promisedDay} tak ready ho jayega.';
+const COLLECT = 'Kripya apna {toCollect} le jayein.';
 const REPLY = 'Kripya reply karein: repair karwani ho to HAAN, warna NAHIN.';
 
 const hello = (news: string) => `Namaste {customerName} ji, ${news}`;
@@ -46,9 +47,8 @@ export const HINGLISH: Wording = {
       UPI,
     ),
     cancelled: signed(
-      hello(
-        'aapke {device} ({jobNumber}) ki repair cancel kar di gayi hai. Agar woh abhi hamare paas hai, to kripya le jayein.',
-      ),
+      hello('aapke {device} ({jobNumber}) ki repair cancel kar di gayi hai.'),
+      COLLECT,
       'Hamara charge: {estimate}',
       PAID,
       BALANCE,
@@ -93,9 +93,7 @@ export const HINGLISH: Wording = {
       waiting_parts: hello('aapke in devices ke parts ka intezaar hai. Aapke sahyog ke liye dhanyavaad.'),
       ready: hello('aapke ye device ready hain. Lene aate samay kripya job card saath layein.'),
       delivered: hello('aapke ye device aapko de diye gaye hain. Seva ka mauka dene ke liye dhanyavaad.'),
-      cancelled: hello(
-        'in devices ki repair cancel kar di gayi hai. Agar ye abhi hamare paas hain, to kripya le jayein.',
-      ),
+      cancelled: hello('in devices ki repair cancel kar di gayi hai.'),
       estimate: hello('aapke in devices ke naye estimate neeche diye hain.'),
       approval: hello('in devices ki repair ke liye aapki manzoori chahiye.'),
       collect: hello('kripya apne ye device hamari dukaan se le jayein. Job card saath layein.'),
@@ -117,6 +115,7 @@ export const HINGLISH: Wording = {
     totalDue: 'Kul balance: {balance}',
     totalPrice: 'Kul kharcha: {estimate}',
     upi: UPI,
+    collect: COLLECT,
     reply: REPLY,
   },
   standIns: { balance: 'abhi tay nahin', faults: 'koi darj nahin' },

@@ -13,6 +13,7 @@ export interface Wording {
     totalDue: string;
     totalPrice: string;
     upi: string;
+    collect: string;
     reply: string;
   };
   /** For a sentence of the shop's own that needs a word where a fact is missing. */
