@@ -1,4 +1,4 @@
-import { composeMessage, JOB_FIELDS, jobCardHtml, lastMidnight, MESSAGE_KINDS } from '../src';
+import { composeMessage, JOB_COLUMNS, JOB_FIELDS, jobCardHtml, lastMidnight, MESSAGE_KINDS } from '../src';
 
 import { RECEIVED_AT, sampleJob, sampleShop } from './support/samples';
 
@@ -23,3 +23,11 @@ test.each(JOB_FIELDS.map((field) => [field.name, field]))(
     else if (shown) expect(card + messages).not.toContain(shown);
   },
 );
+
+test.each(JOB_FIELDS.map((field) => [field.name, field]))('%s is in the export', (_, { column, show }) => {
+  const cellsOf = (row) => JOB_COLUMNS.map(({ cell }) => cell({ ...row, createdAt: row.takenInOn ?? row.createdAt }));
+  const value = job[column];
+  expect(show(value)).not.toBe('');
+  const other = typeof value === 'number' ? value + 86_400_000 : value.concat('7');
+  expect(cellsOf({ ...job, [column]: other })).not.toEqual(cellsOf(job));
+});
