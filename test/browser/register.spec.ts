@@ -60,6 +60,8 @@ test('all that the register holds outlasts a restart, and only what the customer
   await shop.tap('Save note', 'Go back');
   await shop.field('Search').fill('blue tray');
   await expect(shop.jobRow()).toHaveCount(1);
+  await expect(shop.jobRow()).toContainText('Taken in 2 Jan 2027');
+  await expect(shop.text(/^\d Jan 2027$/)).toHaveText(['6 Jan 2027']);
 });
 
 test('a pattern is drawn or tapped, is corrected in Edit intake, and goes with the device', async ({ openShop }) => {

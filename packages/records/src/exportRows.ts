@@ -3,7 +3,7 @@ import type { ExportedJob, ExportedPayment } from '@parchi/rules';
 import { jsonObjectOf, jsonRows } from './database/jsonRows';
 import { reading } from './database/operation';
 import { selectNumber } from './database/session';
-import { FIELD_VALUES, PAID } from './jobs/jobSql';
+import { FIELD_VALUES, PAID, parseFields } from './jobs/jobSql';
 
 const PAGE_SIZE = 250;
 
@@ -12,7 +12,7 @@ export const countExportedRows = reading((session) =>
 );
 
 /** Reads the page that follows a key, in the order of entry. Each page is a turn of its own in the queue. */
-const pagesOf = <Row>(table: string, row: string, joined: string) =>
+const pagesOf = <Row>(table: string, row: string, joined: string, parse = (read: Row & { key: number }) => read) =>
   reading((session, after: number) =>
     jsonRows<Row & { key: number }>(
       session,
@@ -20,7 +20,7 @@ const pagesOf = <Row>(table: string, row: string, joined: string) =>
       `${table} CROSS JOIN ${joined}
        WHERE ${table}.key IN (SELECT key FROM ${table} WHERE key > ? ORDER BY key LIMIT ${PAGE_SIZE})`,
       [after],
-    ),
+    ).then((rows) => rows.map(parse)),
   );
 
 export const getExportedJobs = pagesOf<ExportedJob>(
@@ -32,6 +32,7 @@ export const getExportedJobs = pagesOf<ExportedJob>(
     paid: PAID,
   }),
   'customers ON customers.key = customer',
+  parseFields,
 );
 
 export const getExportedPayments = pagesOf<ExportedPayment>(

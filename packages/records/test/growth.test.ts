@@ -51,6 +51,7 @@ const ACTIONS = [
   ['logContact', { jobIds: ['a'], contact: { kind: 'call' } }],
   ...['all', 'open', 'today', 'dues', 'uncollected', 'ready', 'delivered', 'cancelled'].map((filter) => list(filter)),
   list('not_returned'),
+  list('late'),
   ['getCustomer', 'dealer'],
   ['listJobs', { filter: 'all', search: '', customerId: 'dealer', before: null }],
   list('all', 'ravi'),

@@ -135,6 +135,7 @@ describe('a job taken in earlier', () => {
     const takenInOn = TODAY - 9 * DAY;
     expect(await save('a', { takenInOn, advance: 50000 })).toMatchObject({
       createdAt: takenInOn,
+      enteredAt: NOON,
       payments: [{ paidAt: takenInOn, kind: 'advance' }],
       log: [{ at: NOON }, { at: NOON, kind: 'backdated' }],
     });

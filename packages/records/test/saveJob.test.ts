@@ -49,6 +49,7 @@ test('a job reads back with its checklist, photos, advance and first status', as
     paid: 50000,
     terms: SHOP.terms,
     createdAt: NOON,
+    enteredAt: NOON,
     updatedAt: NOON,
     deliveredAt: null,
     returnedAt: null,

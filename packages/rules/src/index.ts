@@ -10,6 +10,7 @@ export {
   itemOf,
   keyed,
   parseStoredChecklists,
+  parseStoredItems,
 } from './checklist/items';
 export { itemsLabelled } from './checklist/labels';
 export { checklistFields, parseChecklists, typedChecklists } from './checklist/labelsForm';

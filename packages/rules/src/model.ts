@@ -108,7 +108,10 @@ export interface JobSummary extends JobAmounts, Device {
   jobNumber: string;
   customerName: string;
   problem: string;
+  /** When it was taken in. */
   createdAt: Instant;
+  /** The same, but for a job that was moved off paper. */
+  enteredAt: Instant;
   promisedDay: Instant | null;
   /** Whether the customer was contacted about the present status. */
   told: boolean;

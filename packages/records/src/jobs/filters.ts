@@ -1,9 +1,11 @@
 import {
   daysAfter,
   type Instant,
+  isUnfinished,
   type JobFilter,
   lastMidnight,
   OPEN_STATUSES,
+  type Status,
   UNCOLLECTED_AFTER_DAYS,
 } from '@parchi/rules';
 
@@ -25,6 +27,9 @@ const select = (index: string, condition: string, ...params: SqlValue[]): Select
   params,
 });
 
+const amongStatuses = (statuses: Status[], condition = 'true', ...params: SqlValue[]) =>
+  select('jobs_by_status', `status IN (${marks(statuses.length)}) AND ${condition}`, ...statuses, ...params);
+
 /** The dashboard counts and the list shows by this one definition, so a tile opens exactly what it counts. */
 export function selectionOf(filter: JobFilter, now: Instant): Selection {
   const today = lastMidnight(now);
@@ -32,22 +37,18 @@ export function selectionOf(filter: JobFilter, now: Instant): Selection {
     case 'all':
       return { table: 'jobs', condition: 'true', params: [] };
     case 'open':
-      return select('jobs_by_status', `status IN (${marks(OPEN_STATUSES.length)})`, ...OPEN_STATUSES);
+      return amongStatuses(OPEN_STATUSES);
     case 'today':
       return select('jobs_by_time', 'jobs.createdAt >= ? AND jobs.createdAt < ?', today, daysAfter(today, 1));
     case 'late':
-      return select('jobs_promised', `promisedDay < ? AND status IN ('received', 'in_repair', 'waiting_parts')`, today);
+      return amongStatuses(OPEN_STATUSES.filter(isUnfinished), 'promisedDay < ?', today);
     case 'dues':
       return select('jobs_owing', 'owing');
     case 'uncollected':
-      return select(
-        'jobs_by_status',
-        `status = 'ready' AND ${STATUS_SINCE} < ?`,
-        daysAfter(today, 1 - UNCOLLECTED_AFTER_DAYS),
-      );
+      return amongStatuses(['ready'], `${STATUS_SINCE} < ?`, daysAfter(today, 1 - UNCOLLECTED_AFTER_DAYS));
     case 'not_returned':
       return select('jobs_not_returned', `status = 'cancelled' AND returnedAt IS NULL`);
     default:
-      return select('jobs_by_status', 'status = ?', filter);
+      return amongStatuses([filter]);
   }
 }

@@ -13,7 +13,7 @@ export function creationTime(takenInOn: Instant | null, enteredAt: Instant) {
 /** The advance that was taken with the device moves too. */
 export async function moveIntakeDay(session: Session, key: number, was: Job, takenInOn: Instant | null) {
   if (takenInOn === was.takenInOn) return;
-  const createdAt = creationTime(takenInOn, was.log[0]?.at ?? was.createdAt);
+  const createdAt = creationTime(takenInOn, was.enteredAt);
   await updateRow(session, 'jobs', key, { createdAt });
   await session.all('UPDATE payments SET paidAt = ? WHERE job = ? AND paidAt = ?', [createdAt, key, was.createdAt]);
 }

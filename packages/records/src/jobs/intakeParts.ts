@@ -11,7 +11,7 @@ export const intakeColumns = (values: Partial<IntakeValues>, as: 'new' | 'correc
   Object.fromEntries(
     COLUMN_FIELDS.filter(
       ({ name, table, newJobOnly }) => name in values && !table && (as === 'new' || !newJobOnly),
-    ).map(({ name, column, isJson }) => [column, isJson ? JSON.stringify(values[name]) : values[name]]),
+    ).map(({ name, column, parseStored }) => [column, parseStored ? JSON.stringify(values[name]) : values[name]]),
   ) as Columns;
 
 /** Writes the rows that hang on a job, for a new intake and a corrected one alike. */

@@ -1,5 +1,5 @@
 // The parts of a job, as SQL for a query on `jobs`.
-import { type CheckItem, type ChecklistEntry, JOB_FIELDS, withMarks } from '@parchi/rules';
+import { type ChecklistEntry, type DeviceKind, JOB_FIELDS, parseStoredItems, withMarks } from '@parchi/rules';
 
 import { jsonObjectOf } from '../database/jsonRows';
 
@@ -17,6 +17,7 @@ export const jsonBoolean = (condition: string) => `json(iif(${condition}, 'true'
 /** Each part of a summary, with the SQL that gives its value inside a JSON object. */
 export const SUMMARY = {
   ...Object.fromEntries(SUMMARY_COLUMNS.map((column) => [column, `jobs.${column}`])),
+  enteredAt: `iif(takenInOn IS NULL, jobs.createdAt, (SELECT at FROM job_events WHERE job = jobs.key ORDER BY key LIMIT 1))`,
   told: jsonBoolean('told'),
   paid: PAID,
 };
@@ -25,11 +26,17 @@ export const HAS_LOCK = jsonBoolean('EXISTS (SELECT 1 FROM locks WHERE job = job
 
 /** Each field's name on a job, with the SQL that gives its value inside a JSON object. */
 export const FIELD_VALUES = Object.fromEntries(
-  JOB_FIELDS.map(({ column, isJson, table = 'jobs' }) => [
-    column,
-    isJson ? `json(${table}.${column})` : `${table}.${column}`,
-  ]),
+  JOB_FIELDS.map(({ column, table = 'jobs' }) => [column, `${table}.${column}`]),
 );
+
+const JSON_FIELDS = JOB_FIELDS.filter(({ parseStored }) => parseStored);
+
+/** Reads, in place, the fields of a fresh row that are stored as JSON. */
+export function parseFields<Row>(row: Row) {
+  const values = row as Record<string, unknown>;
+  for (const { column, parseStored } of JSON_FIELDS) values[column] = parseStored?.(String(values[column]));
+  return row;
+}
 
 /** A job's rows of another table, as one JSON column. */
 export const partsIn = (table: string, row: string, order: string) =>
@@ -37,15 +44,17 @@ export const partsIn = (table: string, row: string, order: string) =>
 
 /** What a job's checklist is made from, where `intake_forms` is joined. */
 export const CHECKLIST = {
-  checkItems: 'json(checkItems)',
+  deviceKind: 'deviceKind',
+  checkItems: 'checkItems',
   marks: partsIn('checklist_entries', jsonObjectOf(['state', 'note']), 'position'),
 };
 export interface ChecklistRow {
-  checkItems: CheckItem[];
+  deviceKind: DeviceKind;
+  checkItems: string;
   marks: ChecklistEntry[];
 }
 
 export const withChecklist = <Row extends ChecklistRow>({ checkItems, marks, ...row }: Row) => ({
   ...row,
-  checklist: withMarks(checkItems, marks),
+  checklist: withMarks(parseStoredItems(row.deviceKind)(checkItems), marks),
 });

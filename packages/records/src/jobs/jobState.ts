@@ -4,7 +4,7 @@ import type { SqlDriver, SqlValue } from '../database/driver';
 import { jsonObjectOf, namedRows } from '../database/jsonRows';
 import type { derivedColumns, JobFacts } from '../derived';
 
-import { FIELD_VALUES, HAS_LOCK, PAID, partsIn, SUMMARY } from './jobSql';
+import { FIELD_VALUES, HAS_LOCK, PAID, parseFields, partsIn, SUMMARY } from './jobSql';
 
 /** A job's facts, with what was last derived from them. Its payments are in the order of entry. */
 export type StoredFacts = JobFacts &
@@ -32,8 +32,10 @@ const STATE = {
 
 const selecting =
   <Row>(values: Record<string, string>) =>
-  (sql: SqlDriver, condition: string, ...params: SqlValue[]) =>
-    namedRows<Row>(sql, values, `jobs JOIN customers ON customers.key = customer WHERE ${condition}`, params);
+  async (sql: SqlDriver, condition: string, ...params: SqlValue[]) =>
+    (
+      await namedRows<Row>(sql, values, `jobs JOIN customers ON customers.key = customer WHERE ${condition}`, params)
+    ).map(parseFields);
 
 export const selectStoredFacts = selecting<StoredFacts>(FACTS);
 export const selectStates = selecting<JobState>(STATE);

@@ -19,6 +19,7 @@ import {
   FIELD_VALUES,
   HAS_LOCK,
   jsonBoolean,
+  parseFields,
   partsIn,
   SUMMARY,
   withChecklist,
@@ -37,7 +38,7 @@ export const selectSummaries = (session: Session, source: string, params: SqlVal
 
 const WHOLE_JOB = jsonObjectOf(
   [
-    ...['updatedAt', 'deliveredAt', 'warrantyDays', 'terms', 'deviceKind'],
+    ...['updatedAt', 'deliveredAt', 'warrantyDays', 'terms'],
     ...['writtenPhone', 'writtenMessagePhone', 'customerLanguage'],
   ],
   {
@@ -57,7 +58,7 @@ const WITH_CUSTOMER_AND_FORM =
 export async function selectJob(session: Session, id: string): Promise<Job> {
   const [row] = await jsonRows<JobRow>(session, WHOLE_JOB, `${WITH_CUSTOMER_AND_FORM} WHERE jobs.id = ?`, [id]);
   if (!row) throw missingJob();
-  const { key, log, ...job } = withChecklist(row);
+  const { key, log, ...job } = withChecklist(parseFields(row));
   return { ...job, log: log.map(parseStoredEvent) };
 }
 

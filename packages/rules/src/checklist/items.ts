@@ -1,6 +1,7 @@
-import { mixed, object } from 'yup';
+import { mixed, object, string } from 'yup';
 
 import { getLocale, type Locale, msg, translate } from '../i18n/translate';
+import { remembering } from '../remembering';
 import { withDefaults } from '../stored';
 
 import type { DeviceKind } from './deviceKind';
@@ -52,10 +53,31 @@ export const BUILT_IN_CHECKLISTS: Checklists = {
   laptop: BUILT_IN_IDS.laptop.map(builtIn),
 };
 
+const itemSchema = object({
+  id: string<CheckId>()
+    .oneOf(Object.keys(WORDING) as CheckId[])
+    .nullable()
+    .default(null),
+  label: string().nullable().default(null),
+});
+
+/** An item that names nothing is the built-in one of its place, so that the marks stay beside their items. */
+function storedItems(stored: unknown, kind: DeviceKind) {
+  return BUILT_IN_CHECKLISTS[kind].map((usual, position) => {
+    const item = withDefaults(itemSchema, Object(stored)[position]);
+    return (item.id ?? item.label) === null ? usual : (item as CheckItem);
+  });
+}
+
+/** The items that a job was checked against. Jobs share a few sets, each of which is read once. */
+export const parseStoredItems = remembering((kind) =>
+  remembering((json) => storedItems(JSON.parse(json), kind as DeviceKind)),
+);
+
 const setSchema = (kind: DeviceKind) =>
-  mixed((items): items is CheckItem[] => Array.isArray(items) && items.length === BUILT_IN_IDS[kind].length).default(
-    BUILT_IN_CHECKLISTS[kind],
-  );
+  mixed<CheckItem[]>()
+    .transform((items: unknown) => storedItems(items, kind))
+    .default(BUILT_IN_CHECKLISTS[kind]);
 
 export const checklistsSchema = object({ phone: setSchema('phone'), laptop: setSchema('laptop') });
 

@@ -27,8 +27,8 @@ export interface FieldInput<Drafted, Value, Shown = Drafted> {
   toDraft(value: Value): Drafted;
   /** The stored value in words. Empty where there is none. */
   show(value: Value): string;
-  /** Its column holds the value as JSON. */
-  isJson?: true;
+  /** Where its column holds the value as JSON, this reads it. */
+  parseStored?(json: string): Value;
 }
 
 type FieldPlace = Exposure & {

@@ -5,6 +5,8 @@ import { defineForm, picked } from '../input/form';
 import { requiredText } from '../input/text';
 import type { FieldInput } from '../intake/field';
 import { compactKey } from '../job/device';
+import { remembering } from '../remembering';
+import { orDefault } from '../stored';
 
 const BUILT_IN = new Map<string, Message>([
   ['sim', msg('SIM')],
@@ -32,10 +34,12 @@ export const itemNamed = (typed: string, chips: string[]) =>
 
 export const itemForm = defineForm({ item: requiredText('checklistLabel', msg('Name the item.')) });
 
+const itemsSchema = array(string().required()).default([]);
+
 export const leftItemsInput: FieldInput<string[], string[]> = {
-  drafted: array(string().required()).default([]),
+  drafted: itemsSchema,
   parse: picked<string[]>(),
   toDraft: (items) => items,
   show: listItems,
-  isJson: true,
+  parseStored: remembering((json) => orDefault(itemsSchema, JSON.parse(json))),
 };

@@ -54,6 +54,7 @@ export const sampleJob = (changes: Partial<Job> = {}): Job => ({
   paid: 50000,
   terms: newShop().terms,
   createdAt: RECEIVED_AT,
+  enteredAt: RECEIVED_AT,
   updatedAt: RECEIVED_AT,
   deliveredAt: null,
   deviceKind: 'phone',

@@ -14,8 +14,9 @@ import { PagedList } from './PagedList';
 
 type Line = JobSummary | { id: string; heading: string };
 
+/** Lists run in the order of entry, so a job moved off paper stands under that day, and its row gives its own. */
 function headingOf(job: JobSummary, filter: JobFilter) {
-  if (filter !== 'dues') return formatDate(job.createdAt);
+  if (filter !== 'dues') return formatDate(job.enteredAt);
   return job.status === 'delivered' ? t('Delivered and not paid') : t('Work in progress');
 }
 

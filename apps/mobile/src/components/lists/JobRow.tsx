@@ -6,6 +6,7 @@ import {
   balanceOf,
   deviceTitle,
   formatBalance,
+  formatDate,
   type Instant,
   isLate,
   type JobSummary,
@@ -48,6 +49,11 @@ export const JobRow = memo(function JobRow({ job, today }: { job: JobSummary; to
       <Text kind="caption" numberOfLines={1}>
         {problemIn(job.problem).replace(/\s+/g, ' ')}
       </Text>
+      {job.createdAt !== job.enteredAt && (
+        <Text kind="caption" tone="secondary">
+          {t('Taken in {date}', { date: formatDate(job.createdAt) })}
+        </Text>
+      )}
       <HStack spread>
         <Text kind="caption" tone={look.tone}>
           {STAGE_LABELS[job.status]}
