@@ -7,7 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
 import { t } from '@parchi/rules';
-import { Button, colors, EmptyState, KeyboardProvider, Progress } from '@parchi/widgets';
+import { Button, colors, Deferred, EmptyState, KeyboardProvider, Progress } from '@parchi/widgets';
 
 import { AppRoot, firstMetrics } from './device/appRoot';
 import { loadFonts } from './device/fonts';
@@ -17,19 +17,25 @@ import { failureOf } from './store/failure';
 import { openStore, runBackgroundWork } from './store/openStore';
 import type { AppStore } from './store/store';
 
+function BackgroundWork({ store }: { store: AppStore }) {
+  useEffect(() => runBackgroundWork(store), [store]);
+  return null;
+}
+
 function Startup() {
   const [{ store, failure, upgraded }, setOutcome] = useState<{
     store?: AppStore;
     failure?: string;
     upgraded?: number;
   }>({});
-  const start = () =>
-    void Promise.all([openStore((fraction) => setOutcome({ upgraded: fraction })), loadFonts().then(warmUp)]).then(
+  function start() {
+    void Promise.all([openStore((fraction) => setOutcome({ upgraded: fraction })), loadFonts()]).then(
       ([opened]) => setOutcome({ store: opened }),
       (error: unknown) => setOutcome({ failure: failureOf(error).message }),
     );
+    void warmUp();
+  }
   useEffect(start, []);
-  useEffect(() => store && runBackgroundWork(store), [store]);
 
   if (failure) {
     const retry = () => {
@@ -53,6 +59,9 @@ function Startup() {
     store && (
       <Provider store={store}>
         <RootNavigator />
+        <Deferred>
+          <BackgroundWork store={store} />
+        </Deferred>
       </Provider>
     )
   );

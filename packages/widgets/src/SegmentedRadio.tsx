@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { byTone } from './byTone';
 import { Text } from './Text';
 import { colors, radius, type Tone } from './theme';
 import { Touchable } from './Touchable';
@@ -15,54 +16,69 @@ interface Props<Option extends string> {
   onChange: (option: Option) => void;
 }
 
+interface SegmentProps {
+  label: string;
+  tone: Tone;
+  chosen: boolean;
+  isQuiet: boolean;
+  onPress: () => void;
+}
+
+function Segment({ label, tone, chosen, isQuiet, onPress }: SegmentProps) {
+  const fill = isQuiet ? styles.quietChosen : fills[tone];
+  return (
+    <Touchable
+      role="radio"
+      aria-label={label}
+      aria-checked={chosen}
+      onPress={onPress}
+      style={isQuiet ? styles.narrow : styles.wide}
+    >
+      <Text
+        kind={isQuiet ? 'note' : 'label'}
+        tone={chosen && !isQuiet ? 'onPrimary' : tone}
+        style={[styles.face, isQuiet && styles.quiet, chosen && fill]}
+      >
+        {isQuiet ? label.replace(' ', '\n') : label}
+      </Text>
+    </Touchable>
+  );
+}
+
 /** A radio group drawn as a row of buttons. */
 export function SegmentedRadio<Option extends string>(props: Props<Option>) {
   const { label, options, labels, looks, quiet, value, onChange } = props;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
-      {options.map((option) => {
-        const [chosen, isQuiet] = [option === value, option === quiet];
-        const { tone } = looks[option];
-        const fill = isQuiet ? styles.quietChosen : { backgroundColor: colors[tone], borderColor: colors[tone] };
-        return (
-          <Touchable
-            key={option}
-            role="radio"
-            aria-label={labels[option]}
-            aria-checked={chosen}
-            onPress={() => onChange(option)}
-            style={isQuiet ? styles.narrow : styles.wide}
-          >
-            <View style={[styles.face, isQuiet && styles.quiet, chosen && fill]}>
-              <Text
-                kind={isQuiet ? 'note' : 'label'}
-                tone={chosen && !isQuiet ? 'onPrimary' : tone}
-                style={styles.label}
-              >
-                {isQuiet ? labels[option].replace(' ', '\n') : labels[option]}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
+      {options.map((option) => (
+        <Segment
+          key={option}
+          label={labels[option]}
+          tone={looks[option].tone}
+          chosen={option === value}
+          isQuiet={option === quiet}
+          onPress={() => onChange(option)}
+        />
+      ))}
     </View>
   );
 }
+
+const fills = byTone((color) => ({ backgroundColor: color, borderColor: color }));
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexGrow: 1, maxWidth: '100%' },
   wide: { flexGrow: 1, minWidth: 74, paddingHorizontal: 2 },
   narrow: { flexShrink: 1, paddingHorizontal: 2 },
   face: {
-    justifyContent: 'center',
-    minHeight: 40,
+    paddingVertical: 9,
     paddingHorizontal: 3,
     borderWidth: 1,
     borderColor: colors.outline,
     borderRadius: radius.control,
     backgroundColor: colors.card,
+    textAlign: 'center',
   },
-  quiet: { borderColor: 'transparent', backgroundColor: 'transparent' },
+  quiet: { paddingVertical: 1, borderColor: 'transparent', backgroundColor: 'transparent' },
   quietChosen: { backgroundColor: colors.band },
-  label: { textAlign: 'center' },
 });

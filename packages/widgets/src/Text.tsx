@@ -1,6 +1,7 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
-import { colors, fonts, type Tone } from './theme';
+import { byTone } from './byTone';
+import { fonts, type Tone } from './theme';
 
 interface Props extends TextProps {
   kind?: keyof typeof styles;
@@ -11,10 +12,7 @@ export function Text({ kind = 'body', tone = 'text', style, ...text }: Props) {
   return <NativeText {...text} style={[styles[kind], inks[tone], style]} />;
 }
 
-// Declared styles become classes in a browser, where an inline one is compiled at every draw.
-export const inks = StyleSheet.create(
-  Object.fromEntries(Object.entries(colors).map(([tone, color]) => [tone, { color }])),
-);
+export const inks = byTone((color) => ({ color }));
 
 // A browser would otherwise make room for the whole of a long unbroken word.
 const fits = { flexShrink: 1, minWidth: 0, maxWidth: '100%' } as const;

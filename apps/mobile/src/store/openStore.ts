@@ -16,6 +16,8 @@ import { followPremium } from './premium/followPremium';
 import { recordsApi } from './recordsApi';
 import { type AppStore, createStore } from './store';
 
+const AHEAD = { subscribe: false };
+
 /** Opens the database, and gives a store that holds the shop and any unfinished intake. */
 export async function openStore(onUpgradeProgress?: (fraction: number) => void) {
   const database = await openDatabase(await takeConnection(), {
@@ -27,15 +29,17 @@ export async function openStore(onUpgradeProgress?: (fraction: number) => void) 
     },
   });
   const store = createStore({ database });
-  const { dashboard, jobs } = recordsApi.endpoints;
+  const { dashboard, jobs, takenToday, toTellCount } = recordsApi.endpoints;
   const [drafts, messageEdits, shop] = await Promise.all([
     getDrafts(database),
     getMessageEdits(database),
     store.dispatch(recordsApi.endpoints.shop.initiate()).unwrap(),
-    watchForChanges(database),
     // Read ahead, so that the dashboard is drawn once, and not first with spinners.
-    store.dispatch(dashboard.initiate(undefined, { subscribe: false })),
-    store.dispatch(jobs.initiate({ filter: 'all', search: '' }, { subscribe: false })),
+    store.dispatch(dashboard.initiate(undefined, AHEAD)),
+    store.dispatch(toTellCount.initiate(undefined, AHEAD)),
+    store.dispatch(takenToday.initiate(undefined, AHEAD)),
+    store.dispatch(jobs.initiate({ filter: 'all', search: '' }, AHEAD)),
+    watchForChanges(database),
   ]);
   startLanguage({ hasShop: shop !== null });
   keepFirstLanguage();
@@ -47,13 +51,13 @@ export async function openStore(onUpgradeProgress?: (fraction: number) => void) 
     // A picture that cannot be recovered leaves its slot empty, for the operator to take again.
     if (draft.atCamera) store.dispatch(recoverPhoto(kindOfDraft(draft), draft.atCamera)).catch(logError);
   }
-  void store.dispatch(tidyFiles());
-  discardOldSpool().catch(logError);
   return store;
 }
 
 /** Starts what runs beside the screens, and gives the way to stop it. */
 export function runBackgroundWork(store: AppStore) {
+  void store.dispatch(tidyFiles());
+  discardOldSpool().catch(logError);
   const stops = [followClock, followPremium, followBackups].map((start) => start(store));
   return () => stops.forEach((stop) => stop());
 }

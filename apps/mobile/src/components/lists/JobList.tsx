@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { JobQuery } from '@parchi/records';
@@ -7,6 +7,7 @@ import { colors, EmptyState, space, Text } from '@parchi/widgets';
 
 import { useToday } from '../../hooks/useToday';
 import { recordsApi } from '../../store/recordsApi';
+import { useAppDispatch } from '../../store/store';
 import { Loaded } from '../Loaded';
 
 import { JobRow } from './JobRow';
@@ -41,23 +42,32 @@ function emptyText({ filter, search, customerId }: JobQuery) {
 }
 
 interface Props extends JobQuery {
+  /** It makes way for a search's results. */
   header?: ReactElement;
   /** A new one starts at the top, as a new search does. */
   visit?: number;
 }
 
 export function JobList({ header, visit, ...query }: Props) {
-  const list = recordsApi.useJobsInfiniteQuery(query);
+  const dispatch = useAppDispatch();
   const today = useToday();
-  const { filter, search } = query;
-  const lines = useMemo(
-    () => withHeadings(list.data?.pages.flatMap(({ jobs }) => jobs) ?? [], filter),
-    [list.data, filter],
-  );
+  const { data, currentData, error, refetch } = recordsApi.useJobsInfiniteQuery(query);
+  const { filter, customerId } = query;
+  // The list stays as it is until a new search has its answer, and is then drawn once.
+  const [search, setSearch] = useState(query.search);
+  if ((currentData || error) && search !== query.search) setSearch(query.search);
+  const shown = { filter, search, customerId };
+  const pages = error ? undefined : data?.pages;
+
+  function loadMore() {
+    if ((pages?.at(-1)?.next ?? null) === null) return;
+    void dispatch(recordsApi.endpoints.jobs.initiate(shown, { direction: 'forward', subscribe: false }));
+  }
+
   return (
     <PagedList
       contentKey={`${visit} ${search}`}
-      data={lines}
+      data={withHeadings(pages?.flatMap(({ jobs }) => jobs) ?? [], filter)}
       extraData={today}
       renderItem={({ item }) =>
         'heading' in item ? (
@@ -70,11 +80,11 @@ export function JobList({ header, visit, ...query }: Props) {
       }
       keyExtractor={(line) => line.id}
       getItemType={(line) => ('heading' in line ? 'heading' : 'job')}
-      onEndReached={() => list.hasNextPage && void list.fetchNextPage()}
-      ListHeaderComponent={header}
+      onEndReached={loadMore}
+      ListHeaderComponent={isSearch(search) ? undefined : header}
       ListEmptyComponent={
-        <Loaded query={list}>
-          {() => <EmptyState icon="clipboard-text-outline" text={emptyText(list.originalArgs ?? query)} />}
+        <Loaded query={{ data, error, refetch }}>
+          {() => <EmptyState icon="clipboard-text-outline" text={emptyText(shown)} />}
         </Loaded>
       }
     />

@@ -2,3 +2,5 @@
 export function keepOnDevice(): void {}
 
 export const askToKeepData = async (): Promise<boolean> => true;
+
+export const wasDataKept = (): boolean => true;

@@ -6,5 +6,10 @@ export function keepOnDevice(): void {
   });
 }
 
+let lastAnswer = true;
+
 /** Whether the browser agrees never to evict the shop's data. It may agree later, once the page is bookmarked. */
-export const askToKeepData = (): Promise<boolean> => navigator.storage.persist().catch(() => false);
+export const askToKeepData = async (): Promise<boolean> =>
+  (lastAnswer = await navigator.storage.persist().catch(() => false));
+
+export const wasDataKept = (): boolean => lastAnswer;

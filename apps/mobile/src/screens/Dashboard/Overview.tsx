@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { draftFields, FEW_JOBS_LEFT, formatMoney, type JobFilter, msg, t } from '@parchi/rules';
-import { Button, Notice, space, tileColors } from '@parchi/widgets';
+import { Button, Deferred, Notice, space, tileColors } from '@parchi/widgets';
 
 import { BackupNotice } from '../../components/backup/BackupNotice';
 import { PhotosToCome } from '../../components/backup/PhotosToCome';
@@ -79,10 +79,12 @@ export function Overview() {
       <ToTell />
       <TodaysMoney />
       <UnfinishedIntake />
-      <BackupNotice />
-      <PhotosToCome />
-      <FreeJobsLeft />
-      <PlanEnding linked />
+      <Deferred>
+        <BackupNotice />
+        <PhotosToCome />
+        <FreeJobsLeft />
+        <PlanEnding linked />
+      </Deferred>
       <DataAtRisk />
     </View>
   );

@@ -49,13 +49,7 @@ export function ShopDashboardScreen() {
         </HStack>
       }
     >
-      <JobList
-        key={searching ? 'found' : 'all'}
-        filter="all"
-        search={searching ? search : ''}
-        visit={visit}
-        header={searching ? undefined : <Overview />}
-      />
+      <JobList filter="all" search={searching ? search : ''} visit={visit} header={<Overview />} />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 import { skipToken } from '@reduxjs/toolkit/query';
+import { useDeferredValue } from 'react';
 
 import { draftFields, jobsOnDevice, jobsOnHandset, parseImei } from '@parchi/rules';
 
@@ -31,6 +32,8 @@ export function useImeiHistory() {
   const imeis = useDraft(({ imei, imei2 }) => [imei, imei2].flatMap((typed) => lookedUp(typed) ?? []));
   const exceptJobId = useDraft(({ jobId }) => jobId);
   const own = jobsOnHandset(usePerson()?.jobs ?? [], imeis).filter(({ id }) => id !== exceptJobId);
-  const { currentData } = recordsApi.useImeiHistoryQuery(imeis.length > 0 ? { imeis, exceptJobId } : skipToken);
-  return currentData ?? { jobs: own.slice(0, 1), sameType: null };
+  // The key is drawn before the records are asked.
+  const asked = useDeferredValue(imeis);
+  const answer = recordsApi.useImeiHistoryQuery(asked.length > 0 ? { imeis: asked, exceptJobId } : skipToken);
+  return (asked === imeis && answer.currentData) || { jobs: own.slice(0, 1), sameType: null };
 }

@@ -1,4 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
+import { useDeferredValue } from 'react';
 
 import {
   advanceOffers,
@@ -24,8 +25,10 @@ function LastPrice({ onChoose }: { onChoose: (amount: Paise) => void }) {
     const { brand, model, problem } = draftFields(draft);
     return { brand, model, problem };
   });
-  const { currentData: price } = recordsApi.useLastPriceQuery(repairKey(repair) ? repair : skipToken);
-  if (!price) return null;
+  // The key or the chip is drawn before the records are asked.
+  const asked = useDeferredValue(repair);
+  const { currentData: price } = recordsApi.useLastPriceQuery(repairKey(asked) ? asked : skipToken);
+  if (!price || asked !== repair) return null;
   const amount = formatMoney(price.amount);
   const label = price.charged ? t('Last charged {amount}', { amount }) : t('Last quoted {amount}', { amount });
   const covering = price.covering ? ` (${briefProblem(price.covering)})` : '';
