@@ -27,12 +27,18 @@ export function Chip({ label, spoken = label, chosen, icon, ...touch }: ChipProp
       {...touch}
       style={styles.target}
     >
-      <View style={[styles.pill, chosen && styles.chosen]}>
-        {icon && <ThemedIcon name={icon} tone={ink} size={18} />}
-        <Text kind="caption" tone={ink}>
+      {icon ? (
+        <View style={[styles.pill, styles.withIcon, chosen && styles.chosen]}>
+          <ThemedIcon name={icon} tone={ink} size={18} />
+          <Text kind="caption" tone={ink}>
+            {label}
+          </Text>
+        </View>
+      ) : (
+        <Text kind="caption" tone={ink} style={[styles.pill, chosen && styles.chosen]}>
           {label}
         </Text>
-      </View>
+      )}
     </Touchable>
   );
 }
@@ -118,17 +124,15 @@ export function ChipChoice<Option extends string>({ options, labels, value, onCh
 const styles = StyleSheet.create({
   target: { maxWidth: '100%', paddingVertical: space.xs },
   pill: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.xs,
-    minHeight: 38,
+    paddingVertical: 8.5,
     paddingHorizontal: 10,
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: colors.outline,
     backgroundColor: colors.card,
+    textAlign: 'center',
   },
+  withIcon: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   chosen: { backgroundColor: colors.primary, borderColor: colors.primary },
   row: { flexDirection: 'row', columnGap: 6 },
   wrapped: { flexWrap: 'wrap' },

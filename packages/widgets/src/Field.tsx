@@ -1,5 +1,5 @@
 import { type ReactNode, type Ref, useContext, useId, useImperativeHandle, useRef, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { t } from '@parchi/rules';
 
@@ -91,7 +91,7 @@ export function Field(props: FieldProps) {
               setFocused(false);
               input.onBlur?.(event);
             }}
-            style={[styles.input, input.multiline && styles.lines, showsClear && styles.besideClear]}
+            style={[styles.input, input.multiline ? styles.lines : styles.line, showsClear && styles.besideClear]}
           />
           {showsClear && (
             <IconButton
@@ -122,6 +122,8 @@ export function Field(props: FieldProps) {
   );
 }
 
+const inBrowser = (css: object) => (Platform.OS === 'web' ? css : {});
+
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end' },
   label: {
@@ -136,7 +138,9 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   unseen: { opacity: 0 },
-  box: { flex: 1 },
+  box: { flex: 1, ...inBrowser({ display: 'block' }) },
+  // A key then lays out its own line, and not the page around it.
+  line: inBrowser({ contain: 'strict' }),
   outline: {
     position: 'absolute',
     inset: 0,
@@ -152,6 +156,7 @@ const styles = StyleSheet.create({
     position: 'relative',
     outlineStyle: 'solid',
     outlineWidth: 0,
+    ...inBrowser({ display: 'block', width: '100%' }),
     minHeight: 56,
     paddingHorizontal: space.l,
     paddingVertical: 0,
