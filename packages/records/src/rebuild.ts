@@ -1,11 +1,11 @@
 import type { SqlDriver, SqlWriter } from './database/driver';
 import type { OnProgress } from './database/migrations';
 import { selectNumber } from './database/session';
-import { writingAhead } from './database/writingAhead';
+import { workingAhead } from './database/workingAhead';
 import { DERIVED_TABLES, derivedColumns, staleColumns } from './derived';
 import { countHabits } from './habits';
 import { scheduleOf } from './jobs/jobReminders';
-import { selectStoredFacts, selectStates, type StoredFacts } from './jobs/jobState';
+import { selectStates, selectStoredFacts, type StoredFacts } from './jobs/jobState';
 import { storePaymentKinds } from './jobs/paymentKinds';
 import { storeReminders } from './reminders';
 import { SEGMENT } from './search/bits';
@@ -34,16 +34,15 @@ export async function rebuildDerived(sql: SqlDriver, onProgress?: OnProgress) {
   await indexAllNames(sql);
   const read = (first: number) => selectStoredFacts(sql, IN_RANGE, first, first + SEGMENT);
 
-  await writingAhead(sql, async (writer) => {
-    async function derive(first: number, jobs: StoredFacts[]) {
-      await storeDerivedColumns(writer, jobs);
-      await storePaymentKinds(writer, jobs);
-      await indexSegment(writer, first / SEGMENT, jobs, lastKey);
-      await countHabits(writer, jobs, 1);
-    }
+  await workingAhead(sql, async (ahead) => {
     let jobs = await read(0);
     for (let first = 0; first <= lastKey; first += SEGMENT) {
-      [jobs] = await Promise.all([read(first + SEGMENT), derive(first, jobs)]);
+      const next = await ahead.start(() => read(first + SEGMENT));
+      await indexSegment(ahead, first / SEGMENT, jobs, lastKey);
+      await countHabits(ahead, jobs, 1);
+      await storeDerivedColumns(ahead, jobs);
+      await storePaymentKinds(ahead, jobs);
+      jobs = await next.rows;
       onProgress?.(Math.min(1, (first + SEGMENT) / (lastKey + 1)));
     }
   });

@@ -6,6 +6,7 @@ import { openSqlite, writeSampleShop } from '@parchi/sample';
 
 import { getJob, getShop, openDatabase } from '../src';
 import { migrate, MIGRATIONS } from '../src/database/migrations';
+import { rebuildDerived } from '../src/rebuild';
 
 import { dump, listIds, NOON, openTestShop } from './support/testShop';
 import { WITH_TRIAL_MIGRATION } from './support/trialMigration';
@@ -97,4 +98,26 @@ test('reads run beside each other, and a write waits for them all', async () => 
   finishFirst();
   await Promise.all([first, write, later]);
   expect(order).toEqual(['second', 'first', 'write', 'later']);
+});
+
+test('a rebuild sends nothing after a call that failed, be it a read or a write', async () => {
+  const { driver, save } = await openTestShop();
+  await save('a', { advance: 100, promisedDay: NOON });
+  async function callsUntil(failing) {
+    let calls = 0;
+    async function all(sql, params) {
+      const fails = ++calls === failing;
+      await new Promise(setImmediate);
+      if (fails) throw new Error('Full');
+      return driver.all(sql, params);
+    }
+    const outcome = await rebuildDerived({ ...driver, all }).catch(({ message }) => message);
+    await new Promise(setImmediate);
+    return { calls, outcome };
+  }
+  const { calls } = await callsUntil(null);
+  expect(calls).toBeGreaterThan(8);
+  for (let failing = 1; failing <= calls; failing++) {
+    expect(await callsUntil(failing)).toEqual({ calls: failing, outcome: 'Full' });
+  }
 });
