@@ -1,4 +1,4 @@
-import { blankChecklist } from '@parchi/rules';
+import { blankChecklist } from '../../packages/rules/test/support/samples';
 
 import { expect, test } from './support/fixtures';
 

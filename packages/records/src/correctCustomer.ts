@@ -65,7 +65,7 @@ async function merge(session: Session, from: CustomerListing, into: CustomerList
   );
 }
 
-export interface CustomerCorrection extends CustomerDetails {
+interface CustomerCorrection extends CustomerDetails {
   id: string;
   /** The customer whom the operator has agreed to merge this one into. */
   mergeInto?: string;

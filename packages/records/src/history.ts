@@ -7,6 +7,7 @@ import {
   PAST_JOB_COLUMNS,
   type PastJob,
   peopleOn,
+  sumOf,
   TYPE_CODE_DIGITS,
 } from '@parchi/rules';
 
@@ -43,7 +44,7 @@ export const getCustomerHistory = reading(async (session, phone: string) => {
   return {
     people: peopleOn(customer.name, JSON.parse(customer.formerNames), JSON.parse(customer.jobs)),
     openJobs: unsettled.filter(({ status }) => isOpen(status)),
-    dues: unsettled.reduce((sum, job) => sum + amountDue(job), 0),
+    dues: sumOf(unsettled.map(amountDue)),
   };
 });
 

@@ -20,7 +20,7 @@ export { getFrequentBrands, getFrequentItems, getFrequentModels, getFrequentProb
 export { type CustomerHistory, getCustomerHistory, getImeiHistory } from './history';
 export { getCompanions } from './jobs/companions';
 export { type Contact, logContact } from './jobs/contact';
-export { amendJob, type Amendment } from './jobs/amendJob';
+export { amendJob } from './jobs/amendJob';
 export { correctIntake, deleteJob } from './jobs/correctJob';
 export { answerApproval, setEstimate } from './jobs/estimate';
 export { handOver } from './jobs/handover';

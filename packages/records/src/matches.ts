@@ -1,6 +1,6 @@
 import { type PastJob, peopleOn, phoneFragment } from '@parchi/rules';
 
-import { jsonRows, jsonObjectOf } from './database/jsonRows';
+import { jsonObjectOf, jsonRows } from './database/jsonRows';
 import { reading } from './database/operation';
 import type { Session } from './database/session';
 import { recentJobsAs } from './history';

@@ -11,7 +11,7 @@ import { reading, writing } from './database/operation';
 import { type Columns, firstRow, insertRows, type Session, updateRow } from './database/session';
 
 type ShopRow = Omit<Shop, 'checklists' | 'templates'> & { checklists: string; templates: string };
-export type ShopChanges = Partial<ShopDetails & Pick<Shop, 'checklists' | 'language' | 'warrantyDays'>>;
+type ShopChanges = Partial<ShopDetails & Pick<Shop, 'checklists' | 'language' | 'warrantyDays'>>;
 
 export const SHOP_KEY = 1;
 
@@ -51,7 +51,7 @@ async function findShop(session: Session): Promise<Shop | null> {
     : null;
 }
 
-export async function requireShop(session: Session) {
+async function requireShop(session: Session) {
   const shop = await findShop(session);
   if (!shop) throw new Error('The shop is not set up');
   return shop;

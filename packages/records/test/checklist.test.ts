@@ -1,14 +1,7 @@
-import {
-  blankChecklist,
-  BUILT_IN_CHECKLISTS,
-  checkLabel,
-  draftOfJob,
-  followChecklists,
-  listFaults,
-  parseIntake,
-} from '@parchi/rules';
+import { BUILT_IN_CHECKLISTS, checkLabel, draftOfJob, followChecklists, listFaults, parseIntake } from '@parchi/rules';
 import { openSqlite } from '@parchi/sample';
 
+import { blankChecklist } from '../../rules/test/support/samples';
 import * as records from '../src';
 import { SCHEMA_1 } from '../src/database/schema1';
 

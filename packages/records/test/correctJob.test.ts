@@ -1,5 +1,6 @@
-import { blankChecklist, describeCorrection } from '@parchi/rules';
+import { describeCorrection } from '@parchi/rules';
 
+import { blankChecklist } from '../../rules/test/support/samples';
 import { correctIntake, deleteCustomer, deleteJob, getJob, listCustomers, logContact, reservePhoto } from '../src';
 
 import { DAY, dump, intakeOf, listIds, NOON, openTestShop } from './support/testShop';

@@ -1,5 +1,6 @@
-import { blankChecklist, blankDraft, BUILT_IN_CHECKLISTS, withMarks } from '@parchi/rules';
+import { blankDraft, BUILT_IN_CHECKLISTS, withMarks } from '@parchi/rules';
 
+import { blankChecklist } from '../../rules/test/support/samples';
 import {
   addPayment,
   changeStatus,

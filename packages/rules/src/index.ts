@@ -1,11 +1,9 @@
 // By name, since `export *` would run every module at the start.
 export { CHECKLIST_NAMES, DEVICE_KINDS, type DeviceKind, kindOfDevice } from './checklist/deviceKind';
-export { checklistToCorrect } from './checklist/draftChecklist';
 export { deviceKindOf, type DraftCheck, draftChecks, leftByRestOk, marksAtOdds, restOf } from './checklist/draftChecks';
 export {
   BUILT_IN_CHECKLISTS,
   type CheckId,
-  type CheckItem,
   checkLabel,
   itemOf,
   keyed,
@@ -15,14 +13,7 @@ export {
 export { itemsLabelled } from './checklist/labels';
 export { checklistFields, parseChecklists, typedChecklists } from './checklist/labelsForm';
 export { chooseChecklist, followChecklists, markItems, markRestOk, tapProblem, undoRestOk } from './checklist/marking';
-export {
-  blankChecklist,
-  inState,
-  listFaults,
-  summariseChecklist,
-  untestableReason,
-  withMarks,
-} from './checklist/summary';
+export { inState, listFaults, summariseChecklist, untestableReason, withMarks } from './checklist/summary';
 export { type CustomerDetails, parseCustomer } from './customer';
 export { daysAfter, formatDate, formatDateTime, formatDay, lastMidnight, midnightAfter } from './dates';
 export { errorLogWith, isStorageFull } from './errors';
@@ -39,7 +30,7 @@ export {
   translate,
   translated,
 } from './i18n/translate';
-export { contained, DIRECTION_CONTROLS } from './input/direction';
+export { DIRECTION_CONTROLS } from './input/direction';
 export { defineForm, type FormErrors, type ParsedForm, parserOf, refusing, typedAs } from './input/form';
 export {
   handsetKey,
@@ -51,18 +42,10 @@ export {
   twoImeisIn,
   TYPE_CODE_DIGITS,
 } from './input/imei';
-export {
-  amountAsTyped,
-  assertPaise,
-  formatMoney,
-  MAX_AMOUNT,
-  parseAmount,
-  parseOptionalAmount,
-  parsePaymentAmount,
-} from './input/money';
+export { amountAsTyped, assertPaise, formatMoney, MAX_AMOUNT, parsePaymentAmount } from './input/money';
 export { paymentDateWarning } from './input/paymentDate';
 export { formatPhone, INDIA, parsePhone, phoneFragment } from './input/phone';
-export { foldText, optionalText, plainText, requiredText, TEXT_LIMITS, wellFormed } from './input/text';
+export { foldText, plainText, TEXT_LIMITS } from './input/text';
 export { parseShopPhone, phoneOf, secondPhoneOf, writtenPhoneIn } from './input/writtenPhone';
 export { changeDraft, type DraftChanges } from './intake/changeDraft';
 export {
@@ -118,32 +101,15 @@ export {
   personNamed,
 } from './intake/people';
 export { advanceOffers, type EarlierPrice, formatRupees, lastPriceOf } from './intake/prices';
-export {
-  chipWorthyProblems,
-  hasProblem,
-  problemChips,
-  problemIn,
-  problemKey,
-  problemKeys,
-  repairKey,
-  toggleProblem,
-} from './intake/problems';
-export { distinctDevices, modelSuggester, QUICK_BRANDS, suggestBrands } from './intake/suggestions';
+export { chipWorthyProblems, problemChips, problemIn, problemKey, problemKeys, repairKey } from './intake/problems';
+export { modelSuggester, QUICK_BRANDS, suggestBrands } from './intake/suggestions';
 export { type Approval, approvalOf, describeAnswer, findingOf } from './job/approval';
-export {
-  afterPayment,
-  amountDue,
-  type Balance,
-  balanceOf,
-  formatBalance,
-  formatEstimate,
-  priceLabel,
-} from './job/balance';
+export { amountDue, type Balance, balanceOf, formatBalance, formatEstimate, priceLabel, sumOf } from './job/balance';
 export { type Takings, takingsOf } from './job/dayMoney';
 export { compactKey, deviceKey, deviceName, deviceTitle } from './job/device';
 export { type JobEvent, type LogEntry, parseStoredEvent, type StoredEvent } from './job/events';
 export { type JobFilter } from './job/filters';
-export { formatJobNumber, parseJobNumber, parseJobPrefix } from './job/jobNumber';
+export { formatJobNumber, parseJobNumber } from './job/jobNumber';
 export { lastNumberParser } from './job/lastNumberGiven';
 export { describeLogEntry, lastChangeOf } from './job/log';
 export { amountParser, cancellingForm, estimateForm, handoverForm, paymentForm, standingAt } from './job/moneyForms';
@@ -159,7 +125,6 @@ export {
   refundObjection,
   removalObjection,
   signedAmount,
-  totalOf,
 } from './job/payments';
 export {
   awaitsReturn,
@@ -177,7 +142,6 @@ export { jobCardHtml } from './jobCard';
 export { CARD_PAGE } from './jobCard/styles';
 export { CHECK_LABELS, LANGUAGE_LABELS, METHOD_LABELS, SLOT_LABELS, STAGE_LABELS, STEP_LABELS } from './labels';
 export {
-  composeMessage,
   defaultTemplate,
   encodeMessage,
   parseMessage,
@@ -197,7 +161,7 @@ export {
   remindersOf,
 } from './messages/reminders';
 export { parseStoredTemplates, parseTemplate, PLACEHOLDERS } from './messages/template';
-export { composeFor, languageOf, type Occasion } from './messages/together';
+export { languageOf, type Occasion } from './messages/together';
 export {
   CHECK_STATES,
   type ChecklistEntry,

@@ -1,4 +1,6 @@
-import { afterPayment, amountDue, balanceOf, formatBalance, STATUSES, totalOf } from '../src';
+import { amountDue, balanceOf, formatBalance, STATUSES } from '../src';
+import { totalOf } from '../src/job/payments';
+import { afterPayment } from '../src/job/balance';
 
 import { fc } from './support/checks';
 

@@ -10,10 +10,10 @@ import {
   problemIn,
   repairKey,
   setLocale,
-  toggleProblem,
   typedChecklists,
 } from '../src';
 import catalogue from '../src/intake/catalogue.json';
+import { toggleProblem } from '../src/intake/problems';
 
 import { Counter } from './support/checklistDraft';
 

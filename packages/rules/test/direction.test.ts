@@ -1,4 +1,6 @@
-import { contained, DIRECTION_CONTROLS, optionalText, t } from '../src';
+import { DIRECTION_CONTROLS, t } from '../src';
+import { contained } from '../src/input/direction';
+import { optionalText } from '../src/input/text';
 import { html } from '../src/jobCard/markup';
 
 test.each([...DIRECTION_CONTROLS])('direction control %# is neither stored, worded nor printed', (control) => {

@@ -1,4 +1,5 @@
-import { composeMessage, JOB_COLUMNS, JOB_FIELDS, jobCardHtml, lastMidnight, MESSAGE_KINDS } from '../src';
+import { JOB_COLUMNS, JOB_FIELDS, jobCardHtml, lastMidnight, MESSAGE_KINDS } from '../src';
+import { composeMessage } from '../src/messages/compose';
 
 import { RECEIVED_AT, sampleJob, sampleShop } from './support/samples';
 

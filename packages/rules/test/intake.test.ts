@@ -1,7 +1,6 @@
 import {
   amountsOfDraft,
   blankDraft,
-  checklistToCorrect,
   correctionsTo,
   describeCorrection,
   draftFields,
@@ -9,6 +8,7 @@ import {
   isBlankDraft,
   parseIntake,
 } from '../src';
+import { checklistToCorrect } from '../src/checklist/draftChecklist';
 
 import { checklistWith, sampleJob } from './support/samples';
 

@@ -1,5 +1,4 @@
 import {
-  blankChecklist,
   describeLogEntry,
   deviceKey,
   deviceName,
@@ -9,14 +8,14 @@ import {
   lastMidnight,
   listFaults,
   parseJobNumber,
-  parseJobPrefix,
   parseSearch,
   summariseChecklist,
   untestableReason,
 } from '../src';
+import { parseJobPrefix } from '../src/job/jobNumber';
 
 import { fc } from './support/checks';
-import { checklistWith, RECEIVED_AT } from './support/samples';
+import { blankChecklist, checklistWith, RECEIVED_AT } from './support/samples';
 
 describe('the checklist', () => {
   const faulty = { state: 'faulty' };

@@ -1,5 +1,4 @@
 import {
-  composeMessage,
   exampleJob,
   formatDate,
   formatDateTime,
@@ -13,6 +12,7 @@ import {
   t,
   termsShown,
 } from '../src';
+import { composeMessage } from '../src/messages/compose';
 
 import { fc } from './support/checks';
 import { RECEIVED_AT, sampleShop } from './support/samples';

@@ -1,4 +1,5 @@
-import { composeFor, editTo, formatMoney, LANGUAGES, messageText, parseStoredEdit } from '../src';
+import { editTo, formatMoney, LANGUAGES, messageText, parseStoredEdit } from '../src';
+import { composeFor } from '../src/messages/together';
 
 import { fc } from './support/checks';
 import { RECEIVED_AT, sampleJob, sampleShop } from './support/samples';

@@ -1,8 +1,4 @@
 import {
-  blankChecklist,
-  composeFor,
-  composeMessage,
-  contained,
   daysAfter,
   defaultTemplate,
   encodeMessage,
@@ -17,9 +13,12 @@ import {
   templateOf,
   TEXT_LIMITS,
 } from '../src';
+import { contained } from '../src/input/direction';
+import { composeMessage } from '../src/messages/compose';
+import { composeFor } from '../src/messages/together';
 
 import { anyText, fc } from './support/checks';
-import { checklistWith, RECEIVED_AT, sampleJob, sampleShop } from './support/samples';
+import { blankChecklist, checklistWith, RECEIVED_AT, sampleJob, sampleShop } from './support/samples';
 import typedInput from './typedInput.json';
 
 const throughLink = (text) => new URL(`whatsapp://send?phone=1&text=${encodeMessage(text)}`).searchParams.get('text');

@@ -1,4 +1,5 @@
-import { amountAsTyped, formatMoney, MAX_AMOUNT, parseAmount, parseOptionalAmount, parsePaymentAmount } from '../src';
+import { amountAsTyped, formatMoney, MAX_AMOUNT, parsePaymentAmount } from '../src';
+import { parseAmount, parseOptionalAmount } from '../src/input/money';
 
 import { anyScript, anyText, expectRow, fc, inScript } from './support/checks';
 import typedInput from './typedInput.json';

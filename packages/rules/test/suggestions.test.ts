@@ -1,16 +1,15 @@
 import {
   chipWorthyProblems,
   deviceKey,
-  distinctDevices,
-  hasProblem,
   modelSuggester,
   problemChips,
   QUICK_BRANDS,
   repairKey,
   suggestBrands,
-  toggleProblem,
 } from '../src';
 import catalogue from '../src/intake/catalogue.json';
+import { hasProblem, toggleProblem } from '../src/intake/problems';
+import { distinctDevices } from '../src/intake/suggestions';
 
 import { fc } from './support/checks';
 

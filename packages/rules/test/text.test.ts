@@ -1,7 +1,11 @@
 import { runInNewContext } from 'node:vm';
 
 import * as rules from '../src';
-import { foldText, newShop, optionalText, parseShopDetails, requiredText, TEXT_LIMITS, wellFormed } from '../src';
+import { foldText, newShop, parseShopDetails, TEXT_LIMITS } from '../src';
+import { parseOptionalAmount } from '../src/input/money';
+import { optionalText, requiredText, wellFormed } from '../src/input/text';
+import { toggleProblem } from '../src/intake/problems';
+import { parseJobPrefix } from '../src/job/jobNumber';
 
 import { anyText, fc } from './support/checks';
 import { sampleJob, sampleShop } from './support/samples';
@@ -61,12 +65,14 @@ test('a form gives every value, or every error together', () => {
 const TAKE_TYPED_TEXT = {
   ...Object.fromEntries(
     [
-      ...['parsePhone', 'phoneFragment', 'parseOptionalAmount', 'parseImei', 'imeisInCode', 'parseJobPrefix'],
+      ...['parsePhone', 'phoneFragment', 'parseImei', 'imeisInCode'],
       ...['parseJobNumber', 'parseSearch', 'parseTemplate', 'parseMessage', 'encodeMessage'],
     ].map((name) => [name, rules[name]]),
   ),
+  parseOptionalAmount,
+  parseJobPrefix,
   renderMessage: (text) => rules.renderMessage({ text, language: 'english' }, sampleJob(), sampleShop(), 0),
-  toggleProblem: (text) => rules.toggleProblem(text, 'Dead'),
+  toggleProblem: (text) => toggleProblem(text, 'Dead'),
   modelSuggester: rules.modelSuggester('', []),
   suggestBrands: (text) => rules.suggestBrands(text, []),
 };

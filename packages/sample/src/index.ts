@@ -1,4 +1,4 @@
 export { cachedSampleShop } from './cachedSampleShop';
-export { type Random, seededRandom } from './random';
-export { openSqlite, type SqliteFile } from './sqlite';
-export { type SampleOptions, writeSampleShop } from './writeSampleShop';
+export { seededRandom } from './random';
+export { openSqlite } from './sqlite';
+export { writeSampleShop } from './writeSampleShop';

@@ -2,7 +2,7 @@ import Sqlite from 'better-sqlite3';
 
 import type { SqlDriver, SqlValue } from '@parchi/records';
 
-export interface SqliteFile extends SqlDriver {
+interface SqliteFile extends SqlDriver {
   close(): void;
 }
 

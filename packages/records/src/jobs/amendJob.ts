@@ -5,7 +5,7 @@ import { updateRow } from '../database/session';
 import { changingJob, logEvents } from './changeJob';
 import { intakeColumns } from './intakeParts';
 
-export type Amendment = Partial<Pick<IntakeValues, 'promisedDay' | 'privateNote'>>;
+type Amendment = Partial<Pick<IntakeValues, 'promisedDay' | 'privateNote'>>;
 
 /** Changes what the job's own screen can change, with no visit to Edit intake. */
 export const amendJob = changingJob(async (session, job, { changes }: { jobId: string; changes: Amendment }) => {

@@ -8,7 +8,7 @@ import { allOf, anyOf, clause, holdsAny, not, within } from './clause';
 import { openSieve } from './openSieve';
 import { walkCandidates } from './walkCandidates';
 
-export interface NameMatch {
+interface NameMatch {
   /** The customer's. */
   id: string;
   phone: string;

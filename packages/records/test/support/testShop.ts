@@ -1,6 +1,7 @@
-import { blankChecklist, type Intake, newShop } from '@parchi/rules';
+import { type Intake, newShop } from '@parchi/rules';
 import { openSqlite, seededRandom } from '@parchi/sample';
 
+import { blankChecklist } from '../../../rules/test/support/samples';
 import { type Database, getJob, listJobs, openDatabase, saveJob, setUpShop, type SqlDriver } from '../../src';
 import type { DatabaseOptions } from '../../src/database/database';
 

@@ -2,13 +2,10 @@ import { type Locale, msg, t } from '../i18n/translate';
 import { builtInProblemsIn } from '../intake/problems';
 import { CHECK_STATES, type ChecklistEntry, type CheckState, type LabelledCheck } from '../model';
 
-import type { DeviceKind } from './deviceKind';
-import { BUILT_IN_CHECKLISTS, type CheckItem, checkLabel } from './items';
+import { type CheckItem, checkLabel } from './items';
 
 export const withMarks = (items: CheckItem[], marks: ChecklistEntry[]): LabelledCheck[] =>
   items.map((item, position) => ({ ...item, state: 'unchecked', note: '', ...marks[position] }));
-
-export const blankChecklist = (kind: DeviceKind = 'phone') => withMarks(BUILT_IN_CHECKLISTS[kind], []);
 
 export const inState = <Entry extends ChecklistEntry>(checklist: Entry[], state: CheckState) =>
   checklist.filter((entry) => entry.state === state);

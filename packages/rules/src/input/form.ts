@@ -55,8 +55,8 @@ export function parserOf<Value, Typed = string>(
 export const picked = <Value>() => parserOf<Value, Value>(typedAs((value: Value) => value));
 
 type Parsers = Record<string, { (typed: never): unknown; schema: Schema }>;
-export type TypedOf<Fields extends Parsers> = { [Name in keyof Fields]: Parameters<Fields[Name]>[0] };
-export type ValuesOf<Fields extends Parsers> = { [Name in keyof Fields]: Fields[Name]['schema']['__outputType'] };
+type TypedOf<Fields extends Parsers> = { [Name in keyof Fields]: Parameters<Fields[Name]>[0] };
+type ValuesOf<Fields extends Parsers> = { [Name in keyof Fields]: Fields[Name]['schema']['__outputType'] };
 
 /** Declares a form's rules once. The result parses all its fields and gives the first error of each. */
 export function defineForm<Fields extends Parsers>(parsers: Fields) {

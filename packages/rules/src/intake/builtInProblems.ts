@@ -19,7 +19,7 @@ const PROBLEMS = {
   overheating: { words: msg('Overheating'), fails: null },
 } satisfies Record<string, { words: Message; fails: CheckId | null }>;
 
-export type ProblemId = keyof typeof PROBLEMS;
+type ProblemId = keyof typeof PROBLEMS;
 export const PROBLEM_IDS = Object.keys(PROBLEMS) as ProblemId[];
 
 // prettier-ignore

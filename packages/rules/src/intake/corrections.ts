@@ -5,6 +5,7 @@ import { SLOT_LABELS } from '../labels';
 import type { Job, Photo, PhotoSlot, WrittenPhones } from '../model';
 
 import {
+  CORRECTABLE,
   FIELD_LIST,
   type IntakeField,
   type IntakeValues,
@@ -62,7 +63,7 @@ export function fieldCorrections(job: JobFields & Written, values: Partial<Intak
 export const changesJob = (job: Job, intake: Intake) =>
   correctionsTo(job, intake).length > 0 ||
   intake.lock !== (job.hasLock ? 'kept' : null) ||
-  JOB_FIELDS.some(({ name, column, newJobOnly }) => !newJobOnly && !isSameValue(job[column], intake[name]));
+  CORRECTABLE.some(({ name, column }) => !isSameValue(job[column], intake[name]));
 
 /** What an edit changes, for the job's log, since a job is evidence. */
 export function correctionsTo(job: Job, intake: Intake): JobEvent[] {

@@ -8,11 +8,11 @@ import { withDefaults } from '../stored';
 import { INTAKE_STEPS } from './field';
 import {
   byField,
+  CORRECTABLE,
   type DraftedFields,
   FIELD_LIST,
   type IntakeField,
   isSameValue,
-  JOB_FIELDS,
   type ShownFields,
 } from './fieldValues';
 
@@ -57,8 +57,6 @@ export function parseStoredDraft(stored: unknown) {
 }
 
 export const blankDraft = (jobId: string) => parseStoredDraft({ jobId });
-
-const CORRECTABLE = JOB_FIELDS.filter(({ newJobOnly }) => !newJobOnly);
 
 export const draftOfJob = (job: Job): IntakeDraft => ({
   ...blankDraft(job.id),

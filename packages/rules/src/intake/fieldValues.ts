@@ -17,7 +17,7 @@ type ColumnsWhere<Condition> = {
 export type JobFields = ColumnsWhere<{ secret: false }>;
 export type UnprintedColumn = keyof ColumnsWhere<{ printed: false }>;
 
-export type NamedField = FieldSpec & { name: IntakeField };
+type NamedField = FieldSpec & { name: IntakeField };
 
 export const FIELD_LIST = Object.entries(INTAKE_FIELDS).map(([name, spec]) => ({ ...spec, name }) as NamedField);
 
@@ -26,6 +26,7 @@ const hasColumn = (spec: NamedField): spec is NamedField & { column: string } =>
 export const COLUMN_FIELDS = FIELD_LIST.filter(hasColumn);
 /** Those that are loaded with a job. */
 export const JOB_FIELDS = COLUMN_FIELDS.filter(({ secret }) => !secret) as (NamedField & { column: keyof JobFields })[];
+export const CORRECTABLE = JOB_FIELDS.filter(({ newJobOnly }) => !newJobOnly);
 
 export const byField = <Item>(make: (spec: NamedField) => Item) =>
   Object.fromEntries(FIELD_LIST.map((spec) => [spec.name, make(spec)])) as Record<IntakeField, Item>;

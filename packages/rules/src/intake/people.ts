@@ -25,7 +25,7 @@ export const PAST_JOB_COLUMNS = [
 export type PastJob = Pick<Job, (typeof PAST_JOB_COLUMNS)[number]>;
 
 /** One of the people who use a number, with their recent jobs, the latest first. */
-export interface Person<Past = PastJob> {
+interface Person<Past = PastJob> {
   name: string;
   jobs: Past[];
 }

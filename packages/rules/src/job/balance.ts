@@ -27,6 +27,10 @@ export const amountToRefund = amountIn('refund');
 export const amountDue = (amounts: JobAmounts): Paise =>
   amounts.status === 'cancelled' ? 0 : amountToCollect(amounts);
 
+export const leftOwing = (amounts: JobAmounts) => amounts.status === 'delivered' && amountDue(amounts) > 0;
+
+export const sumOf = (amounts: Paise[]): Paise => amounts.reduce((sum, amount) => sum + amount, 0);
+
 const BALANCE_WORDS = translated({ pending: msg('Estimate pending'), refund: msg('Refund due') });
 
 export function formatBalance(amounts: JobAmounts, words = BALANCE_WORDS) {

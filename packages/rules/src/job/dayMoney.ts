@@ -1,10 +1,11 @@
 import { type Paise, type Payment, PAYMENT_METHODS, type PaymentMethod } from '../model';
 
+import { sumOf } from './balance';
 import { isRefund, signedAmount, totalOf } from './payments';
 
 type Row = Pick<Payment, 'amount' | 'method' | 'kind'>;
 
-const netOf = (rows: Row[]): Paise => rows.reduce((sum, row) => sum + signedAmount(row), 0);
+const netOf = (rows: Row[]): Paise => sumOf(rows.map(signedAmount));
 
 /** What was taken by each method and in all, less refunds. */
 export const takingsOf = (rows: Row[]) => ({

@@ -27,7 +27,7 @@ export const estimateForm = ({ status }: JobAmounts) =>
 
 export const cancellingForm = defineForm({ charge: parseAmount });
 
-export interface TypedHandover {
+interface TypedHandover {
   price: string;
   /** Empty where no money changes hands. */
   amount: string;

@@ -3,7 +3,7 @@ import { formatMoney, MAX_AMOUNT } from '../input/money';
 import { METHOD_LABELS, PAYMENT_KIND_LABELS } from '../labels';
 import type { JobAmounts, Paise, Payment, PaymentKind } from '../model';
 
-import { afterPayment, amountToCollect, amountToRefund } from './balance';
+import { afterPayment, amountToCollect, amountToRefund, sumOf } from './balance';
 import { isOpen } from './status';
 
 /** Money that comes in, or that is handed back. */
@@ -24,7 +24,7 @@ export const signedAmount = (row: Row): Paise => (isRefund(row) ? -row.amount : 
 export const describePayment = ({ kind, method }: Pick<Payment, 'kind' | 'method'>) =>
   `${PAYMENT_KIND_LABELS[kind]}, ${METHOD_LABELS[method]}`;
 
-export const totalOf = (rows: Pick<Payment, 'amount'>[]): Paise => rows.reduce((sum, { amount }) => sum + amount, 0);
+export const totalOf = (rows: Pick<Payment, 'amount'>[]) => sumOf(rows.map(({ amount }) => amount));
 
 /** The row that last took the job from owing to paid, or -1 while it owes. */
 function settlingRow(rows: Row[], price: Paise) {

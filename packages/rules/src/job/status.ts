@@ -40,3 +40,6 @@ export const deviceHasLeft = ({ status, returnedAt }: Pick<JobSummary, 'status' 
 
 export const awaitsReturn = (job: Pick<JobSummary, 'status' | 'returnedAt'>) =>
   !isOpen(job.status) && !deviceHasLeft(job);
+
+export const awaitsCollection = (job: Pick<JobSummary, 'status' | 'returnedAt'>) =>
+  job.status === 'ready' || awaitsReturn(job);

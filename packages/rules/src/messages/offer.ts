@@ -2,10 +2,10 @@
 
 import { daysSince } from '../dates';
 import { approvalOf } from '../job/approval';
-import { amountDue } from '../job/balance';
+import { leftOwing } from '../job/balance';
 import type { LogEntry } from '../job/events';
 import { lastChangeOf } from '../job/log';
-import { awaitsReturn, isOpen } from '../job/status';
+import { awaitsCollection, isOpen } from '../job/status';
 import { type Instant, type Job, type MessageKind, STAGES, type Status } from '../model';
 import { isLate, isUnfinished } from '../register/days';
 
@@ -15,8 +15,6 @@ export const daysInStatus = ({ log }: Pick<Job, 'log'>, now: Instant) =>
   daysSince(lastChangeOf(log, 'status') ?? now, now);
 
 const isContact = ({ kind }: LogEntry) => kind === 'message' || kind === 'call';
-const awaitsCollection = (job: Job) => job.status === 'ready' || awaitsReturn(job);
-const leftOwing = (job: Job) => job.status === 'delivered' && amountDue(job) > 0;
 
 const postpones = (entry: LogEntry) =>
   entry.kind === 'promise' &&

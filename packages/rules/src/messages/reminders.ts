@@ -2,8 +2,8 @@
 
 import { daysAfter, daysSince, midnightAfter } from '../dates';
 import { msg, t } from '../i18n/translate';
-import { amountDue } from '../job/balance';
-import { awaitsReturn, UNCOLLECTED_AFTER_DAYS } from '../job/status';
+import { leftOwing } from '../job/balance';
+import { awaitsCollection, UNCOLLECTED_AFTER_DAYS } from '../job/status';
 import type { Instant, JobAmounts, JobSummary, MessageKind } from '../model';
 import { isUnfinished } from '../register/days';
 
@@ -33,10 +33,10 @@ export function waitsOf(job: ReminderFacts): Reminder[] {
   const since = log.filter(({ kind }) => kind === 'status').at(-1)?.at ?? 0;
   const waits: Reminder[] = [];
   if (status === 'ready' && !told) waits.push({ kind: 'ready', since, dueAt: 0 });
-  else if (status === 'ready' || awaitsReturn(job)) {
+  else if (awaitsCollection(job)) {
     waits.push({ kind: 'collect', since, dueAt: midnightAfter(since, UNCOLLECTED_AFTER_DAYS) });
   }
-  if (status === 'delivered' && amountDue(job) > 0) {
+  if (leftOwing(job)) {
     waits.push({ kind: 'payment', since, dueAt: midnightAfter(since, OWING_AFTER_DAYS) });
   }
   // Before lateness: work that waits for the customer's answer calls for no apology first.

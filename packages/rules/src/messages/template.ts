@@ -28,7 +28,7 @@ export const PLACEHOLDERS = [
   'shopName',
   'shopPhone',
 ] as const;
-export type Placeholder = (typeof PLACEHOLDERS)[number];
+type Placeholder = (typeof PLACEHOLDERS)[number];
 
 const BRACED = /\{\{?([^{}]*)\}\}?/g;
 

@@ -1,6 +1,6 @@
 import { formatMoney } from '../input/money';
-import { amountToCollect } from '../job/balance';
-import type { Instant, JobAmounts, MessageKind, Paise } from '../model';
+import { amountToCollect, sumOf } from '../job/balance';
+import type { Instant, JobAmounts, MessageKind } from '../model';
 
 import { composeMessage, templateOf } from './compose';
 import { factsOf, type MessageSubject, type Sender } from './facts';
@@ -31,8 +31,6 @@ const DETAILS: Record<MessageKind, Detail[]> = {
 };
 
 const ASKS_FOR_MONEY: MessageKind[] = ['ready', 'delivered', 'cancelled', 'collect', 'payment'];
-
-const sumOf = (amounts: Paise[]) => amounts.reduce((sum, amount) => sum + amount, 0);
 
 export const totalsOf = (jobs: JobAmounts[]) => ({
   estimate: sumOf(jobs.map(({ estimatedCost }) => estimatedCost ?? 0)),

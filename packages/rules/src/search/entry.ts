@@ -7,7 +7,7 @@ import { remembering } from '../remembering';
 
 import { soundOf } from './sound';
 
-export interface NameEntry {
+interface NameEntry {
   text: string;
   /** The sound of each word of the name, between spaces. */
   sounds: string;

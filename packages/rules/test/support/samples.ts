@@ -1,4 +1,4 @@
-import { BUILT_IN_CHECKLISTS, type Job, newShop, type Shop } from '../../src';
+import { BUILT_IN_CHECKLISTS, type Job, newShop, type Shop, withMarks } from '../../src';
 
 export const RECEIVED_AT = new Date(2027, 0, 6, 15, 45).getTime();
 
@@ -15,6 +15,8 @@ export const sampleShop = (changes: Partial<Shop> = {}): Shop => ({
   templates: {},
   ...changes,
 });
+
+export const blankChecklist = (kind = 'phone') => withMarks(BUILT_IN_CHECKLISTS[kind], []);
 
 /** All OK but for the items given, by index. */
 export const checklistWith = (changes = {}): Job['checklist'] =>
