@@ -34,7 +34,7 @@ test('photos come back in the order asked, never change, and belong to one accou
   await putPhotos({ [A]: 'front', [B]: 'back' }).expect(201);
   await putPhotos({ [A]: 'other' }).expect(201);
   expect(await get([B, C, A])).toBe('\0\0\0\x04back\0\0\0\0\0\0\0\x05front');
-  expect([await get([A], newCode()), readdirSync(folder()).length]).toEqual(['\0\0\0\0', 2]);
+  expect([await get([A], newCode()), readdirSync(folder()).length]).toEqual(['\0\0\0\0', 1]);
 });
 
 test('a backup counts only when every photo that it names is stored', async () => {
@@ -47,14 +47,33 @@ test('a backup counts only when every photo that it names is stored', async () =
 });
 
 test('a photo is dropped only when no kept backup names it', async () => {
-  await putPhotos({ [A]: 'front', [B]: 'back', [C]: 'never named' });
+  await putPhotos({ [A]: 'front', [B]: 'back' });
+  await putPhotos({ [C]: 'never named' });
   writeFileSync(join(folder(), 'left by a crash'), 'half');
   await putBackup([A, B]);
   await putBackup([B]);
   await putBackup([B]);
-  expect([await held(), readdirSync(folder()).length]).toEqual([[A, B], 2]);
+  expect([await held(), readdirSync(folder()).length]).toEqual([[A, B], 1]);
   await putBackup([B]);
   expect([await held(), readdirSync(folder()).length]).toEqual([[B], 1]);
+  expect(await get([A, B])).toBe('\0\0\0\0\0\0\0\x04back');
+});
+
+test('a file counts against the account in full, until the last of its photos is dropped', async () => {
+  const db = new Sqlite(join(server.env.DATA_DIR, 'server.db'));
+  afterTest(() => db.close());
+  const used = () => [db.prepare('SELECT size_bytes FROM photo_totals').pluck().get(), readdirSync(folder()).length];
+  await putPhotos({ [A]: 'x'.repeat(5e6), [B]: 'back' });
+  await putBackup([B]);
+  expect([used(), await get([B])]).toEqual([[5e6 + 4, 1], '\0\0\0\x04back']);
+  for (let more = 0; more < 3; more++) await putBackup([]);
+  expect(used()).toEqual([0, 0]);
+});
+
+test('an upload that repeats a stored photo keeps the first, and adds the others', async () => {
+  await putPhotos({ [A]: 'front' });
+  await putPhotos({ [A]: 'another', [B]: 'back' });
+  expect(await get([A, B])).toBe('\0\0\0\x05front\0\0\0\x04back');
 });
 
 test('a photo whose file is gone leaves the list, so that a phone sends it again', async () => {
@@ -89,13 +108,14 @@ test.each([`../server.db=4`, `${A}=5`, `${A}=-1,${B}=5`, `${A}=4.0e0x`, ''])(
 
 test('a cut or missing file leaves no gap, and shows nothing of an earlier download', async () => {
   const other = await server.premiumCode();
-  await putPhotos({ [A]: 'front', [B]: 'middle', [C]: 'back' });
+  await putPhotos({ [A]: 'front' });
+  await putPhotos({ [C]: 'back', [B]: 'middle' });
   const fileOf = (size) =>
     readdirSync(folder())
       .map((file) => join(folder(), file))
       .find((path) => statSync(path).size === size);
   rmSync(fileOf(5));
-  writeFileSync(fileOf(6), 'mi');
+  writeFileSync(fileOf(10), 'backmi');
   await putPhotos({ [A]: 'x'.repeat(100) }, other);
   await get([A], other);
   expect(await get([A, B, C])).toBe('\0\0\0\0\0\0\0\x02mi\0\0\0\x04back');

@@ -1,74 +1,70 @@
 import { randomUUID } from 'node:crypto';
-import { type FileHandle, mkdir, readdir } from 'node:fs/promises';
+import { mkdirSync } from 'node:fs';
+import { mkdir, readdir } from 'node:fs/promises';
 import { join } from 'node:path';
-
-import type { DeclaredPhoto } from '../validation/uploads';
 
 import { createWriter, hasCode, removeFiles, syncFolder, withFile } from './disk';
 import { splitBody } from './splitBody';
 
-export type ArrivedPhoto = DeclaredPhoto & { file: string };
+const BLOCK_BYTES = 2_000_000;
 
-/** The photos' files, in a folder for each account. A file counts only once a row names it. */
+export interface Place {
+  file: string;
+  start: number;
+}
+
+/**
+ * The photos' files, in a folder for each account. The photos of one upload share a file, and so a flush. A file counts
+ * only once a row names it.
+ */
 export function createPhotoFolder(dataDir: string) {
+  const root = join(dataDir, 'photos');
+  mkdirSync(root, { recursive: true });
   const write = createWriter(dataDir);
-  const folderOf = (account: string) => join(dataDir, 'photos', account);
+  const pathOf = (account: string, file: string) => join(root, account, file);
   const arriving = new Set<string>();
 
-  /** The folder's flush waits only until every file is in it, so that the disk takes it along with theirs. */
-  async function writeAll(folder: string, photos: ArrivedPhoto[], body: AsyncIterable<Buffer>) {
+  async function folderOf(account: string) {
+    const folder = join(root, account);
+    if (await mkdir(folder, { recursive: true })) await syncFolder(root);
+    return folder;
+  }
+
+  async function writeWhole(account: string, file: string, sizeBytes: number, body: AsyncIterable<Buffer>) {
+    const folder = await folderOf(account);
     const take = splitBody(body);
-    const writes: Promise<void>[] = [];
-    let uncreated = photos.length;
-    async function fill(handle: FileHandle, parts: Buffer[]) {
-      const isLast = --uncreated === 0;
-      await write(handle, parts, 0);
-      await Promise.all([handle.datasync(), isLast && syncFolder(folder)]);
-    }
-    await mkdir(folder, { recursive: true });
-    try {
-      for (const { file, sizeBytes } of photos) {
-        const parts = await take(sizeBytes);
-        const written = withFile(join(folder, file), 'wx', (handle) => fill(handle, parts));
-        writes.push(written);
-        written.catch(() => {});
+    await withFile(pathOf(account, file), 'wx', async (handle) => {
+      for (let offset = 0; offset < sizeBytes; offset += BLOCK_BYTES) {
+        await write(handle, await take(Math.min(BLOCK_BYTES, sizeBytes - offset)), offset);
       }
-      await Promise.all(writes);
-    } finally {
-      await Promise.allSettled(writes);
-    }
+      await Promise.all([handle.datasync(), syncFolder(folder)]);
+    });
   }
 
   return {
-    /** Calls `record` once every file is on disk for good. */
-    async receive(
-      account: string,
-      declared: DeclaredPhoto[],
-      body: AsyncIterable<Buffer>,
-      record: (photos: ArrivedPhoto[]) => ArrivedPhoto[],
-    ) {
-      const photos = declared.map((photo) => ({ ...photo, file: randomUUID() }));
-      let unwanted: ArrivedPhoto[] = photos;
-      photos.forEach(({ file }) => arriving.add(file));
+    /** Calls `record` once the file is on disk for good, and keeps the file if that gives true. */
+    async receive(account: string, sizeBytes: number, body: AsyncIterable<Buffer>, record: (file: string) => boolean) {
+      const file = randomUUID();
+      let isWanted = false;
+      arriving.add(file);
       try {
-        await writeAll(folderOf(account), photos, body);
-        unwanted = record(photos);
+        await writeWhole(account, file, sizeBytes, body);
+        isWanted = record(file);
       } finally {
-        photos.forEach(({ file }) => arriving.delete(file));
-        await removeFiles(unwanted.map(({ file }) => join(folderOf(account), file)));
+        arriving.delete(file);
+        if (!isWanted) await removeFiles([pathOf(account, file)]);
       }
     },
     /** Gives how many bytes it read, and 0 for a file that is gone. */
-    readInto: (account: string, file: string, into: Buffer) =>
-      withFile(join(folderOf(account), file), 'r', async (handle) => (await handle.read(into)).bytesRead).catch(
+    readInto: (account: string, { file, start }: Place, into: Buffer) =>
+      withFile(pathOf(account, file), 'r', async (handle) => (await handle.read(into, { position: start })).bytesRead).catch(
         (error: unknown) => (hasCode(error, 'ENOENT') ? 0 : Promise.reject(error)),
       ),
     /** Also takes what a crash left before its row was written. */
     async removeAllBut(account: string, listWanted: () => string[]) {
-      await mkdir(folderOf(account), { recursive: true });
-      const files = await readdir(folderOf(account));
+      const files = await readdir(await folderOf(account));
       const wanted = new Set([...listWanted(), ...arriving]);
-      await removeFiles(files.filter((file) => !wanted.has(file)).map((file) => join(folderOf(account), file)));
+      await removeFiles(files.filter((file) => !wanted.has(file)).map((file) => pathOf(account, file)));
     },
   };
 }

@@ -4,6 +4,7 @@ import { openPhoto, type PhotoCopy } from '../format/photoCopy';
 
 import { inLanes } from './lanes';
 import type { BackupTools } from './tools';
+import { workAhead } from './workAhead';
 
 /** Hands each photo to `keep`, or null in place of one that the server has lost or that fails its check. */
 export function fetchPhotos<Photo extends PhotoCopy & { sizeBytes: number }>(
@@ -14,9 +15,8 @@ export function fetchPhotos<Photo extends PhotoCopy & { sizeBytes: number }>(
 ) {
   async function fetchBatch(batch: Photo[]) {
     const sealed = await store.getPhotos(code, batch, signal);
-    for (const [nth, photo] of batch.entries()) {
-      await keep(photo, await openPhoto(crypto, photo, sealed[nth] ?? new Uint8Array()));
-    }
+    const open = (photo: Photo, nth: number) => openPhoto(crypto, photo, sealed[nth] ?? new Uint8Array());
+    for (const [photo, opening] of workAhead(batch, open)) await keep(photo, await opening);
   }
 
   return inLanes(async (start) => {

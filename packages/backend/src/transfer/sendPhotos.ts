@@ -2,11 +2,11 @@ import { LARGEST_PHOTO_BYTES, MOST_PHOTOS_A_CALL } from '../backupContract';
 import type { SealedPhoto } from '../client/backupStore';
 import { BackendError } from '../errors';
 import { type Bytes, totalLength } from '../format/bytes';
-import { SEAL_BYTES } from '../format/cipher';
 import { type PhotoCopy, sealPhoto } from '../format/photoCopy';
 
 import { inLanes } from './lanes';
 import type { BackupTools } from './tools';
+import { workAhead } from './workAhead';
 
 export interface OutgoingPhotos<Photo extends PhotoCopy> {
   code: string;
@@ -31,17 +31,18 @@ async function sendLacking<Photo extends PhotoCopy>(
   let { roomBytes } = outgoing;
   let [done, missing, refused] = [0, 0, false];
 
-  /** Begun as soon as a file is read, so that only its sealed form waits in memory. */
-  function seal(photo: Photo, file: Bytes) {
-    const sealed = sealPhoto(crypto, photo, file).then((parts) => ({ name: photo.name, parts }));
-    // A failure is thrown when its batch is sent.
-    sealed.catch(() => {});
-    return sealed;
+  /** A photo's size on the server, which is 0 if it has no file, and its sealed form if the server lacks it. */
+  async function prepare(photo: Photo): Promise<{ sizeBytes: number; parts?: Bytes[] } | undefined> {
+    const heldBytes = held.get(photo.name);
+    if (heldBytes) return { sizeBytes: heldBytes };
+    if (refused) return;
+    const file = await outgoing.read(photo);
+    const parts = file?.length ? await sealPhoto(crypto, photo, file) : [];
+    return { sizeBytes: totalLength(parts), parts };
   }
 
-  async function send(batch: Promise<SealedPhoto>[]) {
+  async function send(sealed: SealedPhoto[]) {
     try {
-      const sealed = await Promise.all(batch);
       await store.putPhotos(code, sealed, signal);
       for (const { name, parts } of sealed) held.set(name, totalLength(parts));
       done += sealed.length;
@@ -53,25 +54,24 @@ async function sendLacking<Photo extends PhotoCopy>(
   }
 
   await inLanes(async (start) => {
-    let batch: Promise<SealedPhoto>[] = [];
+    let batch: SealedPhoto[] = [];
     let batchBytes = 0;
     async function flush() {
       const full = batch;
       [batch, batchBytes] = [[], 0];
       if (full.length > 0) await start(() => send(full));
     }
-    for (const photo of photos) {
-      const heldBytes = held.get(photo.name);
-      if (!heldBytes && refused) continue;
-      const file = heldBytes ? null : await outgoing.read(photo);
-      const sizeBytes = heldBytes ?? (file?.length ? file.length + SEAL_BYTES : 0);
+    for (const [photo, preparing] of workAhead(photos, prepare)) {
+      const prepared = await preparing;
+      if (!prepared) continue;
+      const { sizeBytes, parts } = prepared;
       if (sizeBytes === 0) missing += 1;
       if (sizeBytes === 0 || sizeBytes > LARGEST_PHOTO_BYTES) continue;
       if (sizeBytes > roomBytes) break;
       roomBytes -= sizeBytes;
       fitting.push(photo);
-      if (!file) done += 1;
-      else [batch, batchBytes] = [[...batch, seal(photo, file)], batchBytes + sizeBytes];
+      if (!parts) done += 1;
+      else [batch, batchBytes] = [[...batch, { name: photo.name, parts }], batchBytes + sizeBytes];
       if (batchBytes >= store.pieceBytes() || batch.length === MOST_PHOTOS_A_CALL) await flush();
     }
     await flush();
