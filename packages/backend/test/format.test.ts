@@ -4,14 +4,15 @@ import { inflateRawSync } from 'node:zlib';
 import fc from 'fast-check';
 
 import { readArchive, writeArchive } from '../src/format/archive';
-import { CHUNK_BYTES } from '../src/format/chunks';
 import { compress, expand } from '../src/format/compress';
 import { createEnvelope, openEnvelope } from '../src/format/envelope';
 import { createKeyMaterial, importBackupKey } from '../src/format/keys';
 import { createPhotoCopy, openPhoto, sealPhoto } from '../src/format/photoCopy';
+import { sourceOf } from '../src/format/source';
 import { openJobCount, sealJobCount } from '../src/format/summary';
 
 const secrets = { code: '0000000000000000000000000000', passphrase: 'ज़रूरी passphrase' };
+const CHUNK_BYTES = 131_072;
 const SEALED = CHUNK_BYTES + 16;
 let key, envelope, opening;
 beforeAll(async () => {
@@ -21,7 +22,7 @@ beforeAll(async () => {
 });
 
 function archiveOf(entries, using = envelope) {
-  const named = entries.map(([name, bytes]) => ({ name, bytes }));
+  const named = entries.map(([name, bytes]) => ({ name, bytes: sourceOf(bytes) }));
   return writeArchive(using, named);
 }
 
@@ -98,7 +99,7 @@ test('a cut, lengthened, altered, reordered or spliced file is refused', async (
   const file = await pack(entries);
   const other = await pack(entries, await createEnvelope(crypto, key));
   const [head, one, two, three] = [file.subarray(0, 64), ...[0, 1, 2].map((n) => chunkOf(file, n))];
-  const flipped = [64, 2e6, file.length - 1].map((at) => Buffer.from(file).fill(file[at] ^ 1, at, at + 1));
+  const flipped = [64, 2e5, file.length - 1].map((at) => Buffer.from(file).fill(file[at] ^ 1, at, at + 1));
   const spoiled = [
     ...[64, 70, 64 + SEALED, 64 + 2 * SEALED, file.length - 1].map((length) => file.subarray(0, length)),
     ...flipped,

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 
 import fc from 'fast-check';
 
-import { BackendError, expand } from '@parchi/backend';
+import { BackendError, expandSource } from '@parchi/backend';
 import { cachedSampleShop } from '@parchi/sample';
 
 import { createBlobMap } from '../../backend/test/support/standIns';
@@ -13,6 +13,7 @@ import { takeSnapshot } from '../src/backup/snapshot';
 import { DERIVED_TABLES } from '../src/derived';
 
 import { openPhone, PHOTO_BYTES } from './support/backupPhone';
+import { IN_MEMORY } from './support/backups';
 import { listIds } from './support/testShop';
 
 let store, phone, fresh;
@@ -65,8 +66,13 @@ test('whatever the counter does during a snapshot, it holds the shop of one mome
       }),
     () => large.save(`locked ${count}`, { lock: { kind: 'text', secret: `${count}` } }),
   ];
-  const rowsOf = ({ pages }) =>
-    pages.flatMap(({ table, bytes }) => JSON.parse(expand(bytes)).map((row) => table.name + row));
+  async function rowsOf({ pages }) {
+    const rows = [];
+    for (const { table, bytes } of pages) {
+      rows.push(...JSON.parse(await expandSource(bytes)).map((row) => table.name + row));
+    }
+    return rows.sort().join();
+  }
 
   async function holds(steps) {
     // One action before each of the snapshot's turns, the last one included.
@@ -75,15 +81,45 @@ test('whatever the counter does during a snapshot, it holds the shop of one mome
       await actions[action](ids[nth % ids.length]).catch((error) => expect(error.name).toBe('Refusal'));
       return large.database.read(work);
     };
-    const busy = await takeSnapshot({ ...large.database, read }, () => {});
-    const still = await takeSnapshot(large.database, () => {});
+    const busy = await takeSnapshot({ ...large.database, read }, IN_MEMORY, () => {});
+    const still = await takeSnapshot(large.database, IN_MEMORY, () => {});
     expect([busy.manifest, busy.revision]).toEqual([still.manifest, still.revision]);
-    expect(rowsOf(busy).sort().join() === rowsOf(still).sort().join()).toBe(true);
+    expect((await rowsOf(busy)) === (await rowsOf(still))).toBe(true);
     expect(DERIVED_TABLES.filter((table) => table in busy.manifest.columns)).toEqual([]);
   }
   const steps = fc.array(fc.tuple(fc.nat(actions.length - 1), fc.nat()), { minLength: 20, maxLength: 40 });
   await fc.assert(fc.asyncProperty(steps, holds), { seed: 16, numRuns: 4, endOnFailure: true });
   large.close();
+});
+
+describe('large records', () => {
+  const problemsOf = async ({ driver }) => JSON.stringify(await driver.all('SELECT id, problem FROM jobs ORDER BY id'));
+  const scratchFiles = ({ files }) => [...files.keys()].filter((path) => path.endsWith('.spool'));
+  beforeEach(async () => {
+    for (let nth = 0; nth < 40; nth++) await phone.save(`long ${nth}`);
+    await phone.driver.exec('UPDATE jobs SET problem = hex(randomblob(30000))');
+  });
+
+  test('wait in scratch files, which go with the next sweep', async () => {
+    await fresh.restore(await phone.backUp());
+    expect((await problemsOf(fresh)) === (await problemsOf(phone))).toBe(true);
+    for (const one of [phone, fresh]) {
+      expect(scratchFiles(one).length).toBeGreaterThan(1);
+      await one.sweep();
+      expect([scratchFiles(one), one.files.size]).toEqual([[], 2]);
+    }
+  });
+
+  test('are backed up from a phone that has no room for a scratch file', async () => {
+    await fresh.restore(await phone.backUp({ writeFile: () => Promise.reject(new Error('No space left')) }));
+    expect((await problemsOf(fresh)) === (await problemsOf(phone))).toBe(true);
+  });
+
+  test('are never sent from a scratch file that was altered', async () => {
+    const writeFile = (path, bytes) => phone.tools.writeFile(path, bytes.fill(0, 100, 120));
+    await expect(phone.backUp({ writeFile })).rejects.toThrow('gone or altered');
+    expect(store.blobs.size).toBe(0);
+  });
 });
 
 test('a second backup sends only the new photo, also from a phone that restored the first', async () => {
@@ -95,8 +131,9 @@ test('a second backup sends only the new photo, also from a phone that restored 
 });
 
 test('a backup that is cut does not count, and the next sends only what is left', async () => {
+  const { putPhotos } = store;
   const put = jest.spyOn(store, 'putPhotos');
-  put.mockRejectedValueOnce(new BackendError('unreachable'));
+  put.mockImplementationOnce(putPhotos).mockRejectedValueOnce(new BackendError('unreachable'));
   await expect(phone.backUp()).rejects.toThrow('Needs internet');
   expect([store.blobs.size, store.photos.size, (await phone.state()).last]).toEqual([0, 1, null]);
   await fresh.restore(await phone.backUp());

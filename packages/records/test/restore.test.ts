@@ -1,7 +1,14 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { BackendError, compress, createKeyMaterial, expand, importBackupKey, sendRecords } from '@parchi/backend';
+import {
+  BackendError,
+  compressedSource,
+  createKeyMaterial,
+  expandSource,
+  importBackupKey,
+  sendRecords,
+} from '@parchi/backend';
 import { blankDraft } from '@parchi/rules';
 
 import { createBlobMap } from '../../backend/test/support/standIns';
@@ -9,7 +16,7 @@ import * as records from '../src';
 import { readFormat2 } from '../src/backup/readBackup';
 
 import { openPhone } from './support/backupPhone';
-import { packFormat1, restore, SECRETS, toolsWith } from './support/backups';
+import { IN_MEMORY, packFormat1, restore, SECRETS, toolsWith } from './support/backups';
 import { dump, listIds, openTestShop } from './support/testShop';
 import { WITH_TRIAL_MIGRATION } from './support/trialMigration';
 
@@ -108,10 +115,11 @@ const stored = (bytes) => store.add(SECRETS.code, bytes);
 /** A backup that its cipher finds whole, though one kind of entry is changed. */
 async function rewritten(wanted, from, to) {
   const { manifest, next } = await records.openBackup(old.tools, SECRETS, backup);
-  const entries = [
-    { name: 'manifest', bytes: compress(JSON.stringify(manifest)) },
-    ...(await readFormat2(next)).rows,
-  ].map(({ name, bytes }) => ({ name, bytes: name === wanted ? compress(expand(bytes).replace(from, to)) : bytes }));
+  const entries = [{ name: 'manifest', bytes: compressedSource(JSON.stringify(manifest)) }];
+  entries.push(...(await readFormat2(next, IN_MEMORY)).rows);
+  for (const entry of entries.filter(({ name }) => name === wanted)) {
+    entry.bytes = compressedSource((await expandSource(entry.bytes)).replace(from, to));
+  }
   const key = await importBackupKey(crypto, await createKeyMaterial(crypto, SECRETS));
   return sendRecords(old.tools, { ...SECRETS, key, id: 'rewritten', replaces: backup.id, entries, photoNames: [] });
 }

@@ -57,9 +57,11 @@ export function createPhotoFolder(dataDir: string) {
     },
     /** Gives how many bytes it read, and 0 for a file that is gone. */
     readInto: (account: string, { file, start }: Place, into: Buffer) =>
-      withFile(pathOf(account, file), 'r', async (handle) => (await handle.read(into, { position: start })).bytesRead).catch(
-        (error: unknown) => (hasCode(error, 'ENOENT') ? 0 : Promise.reject(error)),
-      ),
+      withFile(
+        pathOf(account, file),
+        'r',
+        async (handle) => (await handle.read(into, { position: start })).bytesRead,
+      ).catch((error: unknown) => (hasCode(error, 'ENOENT') ? 0 : Promise.reject(error))),
     /** Also takes what a crash left before its row was written. */
     async removeAllBut(account: string, listWanted: () => string[]) {
       const files = await readdir(await folderOf(account));

@@ -5,17 +5,17 @@ import { BackendError } from '../errors';
 import { type Bytes, type ReadBytes, viewOf } from './bytes';
 import { openChunks, sealChunks } from './chunks';
 import { type Cipher, type Envelope, OPENING_BYTES } from './envelope';
-import { joinSources, sourceOf } from './source';
+import { type ByteSource, joinSources, sourceOf } from './source';
 
 const LARGEST_ENTRY = 64 * 1024 * 1024;
 const LENGTHS_BYTES = 6;
 
-export interface Entry {
+export interface Entry<Body = ByteSource> {
   name: string;
-  bytes: Bytes;
+  bytes: Body;
 }
 
-export type NextEntry = () => Promise<Entry | null>;
+export type NextEntry = () => Promise<Entry<Bytes> | null>;
 
 function headOf({ name, bytes }: Entry) {
   const nameBytes = utf8.decode(name);
@@ -28,7 +28,7 @@ function headOf({ name, bytes }: Entry) {
 
 /** Gives the encrypted file. */
 export function writeArchive({ cipher, opening }: Envelope, entries: Entry[]) {
-  const plain = joinSources(entries.flatMap((entry) => [headOf(entry), entry.bytes]).map(sourceOf));
+  const plain = joinSources(entries.flatMap((entry) => [sourceOf(headOf(entry)), entry.bytes]));
   return joinSources([sourceOf(opening), ...sealChunks(cipher, plain)]);
 }
 

@@ -5,18 +5,15 @@ import { TAG_BYTES } from './cipher';
 import { type Cipher, OPENING_BYTES } from './envelope';
 import type { ByteSource } from './source';
 
-export const CHUNK_BYTES = 1024 * 1024;
-const SEALED_BYTES = CHUNK_BYTES + TAG_BYTES;
-
 /** Cuts a run into chunks, each sealed when it is read. The run must not change, as a chunk may be sealed twice. */
 export function sealChunks(cipher: Cipher, plain: ByteSource): ByteSource[] {
-  const count = Math.max(1, Math.ceil(plain.length / CHUNK_BYTES));
+  const count = Math.max(1, Math.ceil(plain.length / cipher.chunkBytes));
   // A slow link reads one chunk in many pieces.
   let latest: { nth: number; sealed: Bytes } | undefined;
 
   return Array.from({ length: count }, (_, nth) => {
-    const start = nth * CHUNK_BYTES;
-    const plainBytes = Math.min(CHUNK_BYTES, plain.length - start);
+    const start = nth * cipher.chunkBytes;
+    const plainBytes = Math.min(cipher.chunkBytes, plain.length - start);
     const seal = async () => cipher.seal(nth + 1, nth + 1 === count, await plain.read(start, plainBytes));
     return {
       length: plainBytes + TAG_BYTES,
@@ -30,15 +27,16 @@ export function sealChunks(cipher: Cipher, plain: ByteSource): ByteSource[] {
 
 /** Reads the run back. No byte is handed out before its chunk's tag has been checked. */
 export function openChunks(cipher: Cipher, read: ReadBytes, size: number) {
-  const count = Math.max(1, Math.ceil((size - OPENING_BYTES) / SEALED_BYTES));
+  const sealedBytes = cipher.chunkBytes + TAG_BYTES;
+  const count = Math.max(1, Math.ceil((size - OPENING_BYTES) / sealedBytes));
   let index = 0;
   let chunk = new Uint8Array();
 
   async function hasMore() {
     while (chunk.length === 0) {
       if (index === count) return false;
-      const offset = OPENING_BYTES + index++ * SEALED_BYTES;
-      const next = await cipher.open(index, index === count, await read(offset, Math.min(SEALED_BYTES, size - offset)));
+      const offset = OPENING_BYTES + index++ * sealedBytes;
+      const next = await cipher.open(index, index === count, await read(offset, Math.min(sealedBytes, size - offset)));
       if (!next) throw new BackendError('damaged');
       chunk = next;
     }

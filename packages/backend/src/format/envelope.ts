@@ -18,6 +18,9 @@ import {
 } from './keys';
 
 const VERSION = 2;
+/** Small, since a phone's cipher holds up the screen while it runs, and copies what it is given. */
+const CHUNK_BYTES = 128 * 1024;
+const CHUNK_BYTES_IN_FORMAT_1 = 1024 * 1024;
 const MOST_ROUNDS = 10_000_000;
 const AT = { version: 8, rounds: 12, salt: 16, fileSalt: 32 };
 const HEADER_BYTES = 48;
@@ -33,8 +36,10 @@ async function cipherFor(crypto: BackupCrypto, header: Bytes, bits: Bytes) {
     nonce[11] = Number(last);
     return nonce;
   };
+  const version = viewOf(header).getUint32(AT.version);
   return {
-    version: viewOf(header).getUint32(AT.version),
+    version,
+    chunkBytes: version === 1 ? CHUNK_BYTES_IN_FORMAT_1 : CHUNK_BYTES,
     seal: (index: number, last: boolean, plain: Bytes) => gcm.seal(nonceOf(index, last), plain),
     open: (index: number, last: boolean, sealed: Bytes) => gcm.open(nonceOf(index, last), sealed),
   };

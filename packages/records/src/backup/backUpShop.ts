@@ -3,7 +3,7 @@ import {
   type BackupKey,
   type BackupTools,
   type Bytes,
-  compress,
+  compressedSource,
   type Entry,
   formatSize,
   sendPhotos,
@@ -18,6 +18,7 @@ import { holdLooseFiles } from '../photoFiles';
 import { type Attempt, completeBackup } from './backupRecords';
 import { COPIES, MANIFEST, ROWS } from './contents';
 import { listSnapshotPhotos, type SnapshotPhoto } from './photoCopies';
+import { openSpool } from './shopSpool';
 import { takeSnapshot } from './snapshot';
 
 /** A backup's way to the server and to the phone's photos. */
@@ -44,7 +45,7 @@ function* copyEntries(photos: (SnapshotPhoto & { sizeBytes: number })[]): Genera
   for (let first = 0; first < photos.length; first += COPIES_TO_A_PAGE) {
     const page = photos.slice(first, first + COPIES_TO_A_PAGE);
     const rows = page.map(({ id, name, secret, sizeBytes }) => [id, name, secret, sizeBytes]);
-    yield { name: COPIES, bytes: compress(JSON.stringify(rows)) };
+    yield { name: COPIES, bytes: compressedSource(JSON.stringify(rows)) };
   }
 }
 
@@ -53,9 +54,12 @@ export async function backUpShop(database: Database, tools: ShopTools, plan: Bac
   const { code, limitBytes } = plan;
   const release = holdLooseFiles(database);
   try {
-    const { manifest, revision, pages } = await takeSnapshot(database, (part) => tools.onProgress('encrypting', part));
+    const spool = await openSpool(database, tools);
+    const { manifest, revision, pages } = await takeSnapshot(database, spool, (part) =>
+      tools.onProgress('encrypting', part),
+    );
     const rows = pages.map(({ table, bytes }) => ({ name: ROWS + table.name, bytes }));
-    const entries = [{ name: MANIFEST, bytes: compress(JSON.stringify(manifest)) }, ...rows];
+    const entries = [{ name: MANIFEST, bytes: compressedSource(JSON.stringify(manifest)) }, ...rows];
     const photos = await listSnapshotPhotos(database, tools.crypto, pages);
     const recordsBytes =
       totalLength(entries.map(({ bytes }) => bytes)) + (entries.length + photos.length) * ENTRY_BYTES;

@@ -1,4 +1,4 @@
-import { type BackupCrypto, createPhotoCopy, expand, type PhotoCopy } from '@parchi/backend';
+import { type BackupCrypto, createPhotoCopy, expandSource, type PhotoCopy } from '@parchi/backend';
 
 import type { Database } from '../database/database';
 import type { SqlDriver } from '../database/driver';
@@ -36,7 +36,7 @@ async function photosOn(
   crypto: BackupCrypto,
   { table, bytes }: SnapshotPage,
 ): Promise<SnapshotPhoto[]> {
-  const rows: unknown[][] = JSON.parse(expand(bytes));
+  const rows: unknown[][] = JSON.parse(await expandSource(bytes));
   const found = rows.map((row) => {
     const valueOf = (column: string) => row[table.columns.indexOf(column)];
     return { id: String(valueOf('id')), filePath: String(valueOf('filePath')), takenAt: Number(valueOf('takenAt')) };

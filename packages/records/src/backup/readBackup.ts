@@ -1,11 +1,13 @@
 import {
   type BackupTools,
+  type Bytes,
   compress,
   type Entry,
   expand,
   fetchRecords,
   type NextEntry,
   type Secrets,
+  type Spool,
   type StoredBackup,
 } from '@parchi/backend';
 
@@ -14,7 +16,7 @@ import type { Database } from '../database/database';
 import type { ShopTools } from './backUpShop';
 import { COPIES, damaged, type Manifest, MANIFEST, ROWS } from './contents';
 
-const textOf = ({ bytes }: Entry) => new TextDecoder().decode(bytes);
+const textOf = ({ bytes }: Entry<Bytes>) => new TextDecoder().decode(bytes);
 
 /** Tests the passphrase, and downloads as far as the manifest. */
 export async function openBackup(tools: BackupTools, secrets: Secrets, backup: StoredBackup) {
@@ -25,9 +27,11 @@ export async function openBackup(tools: BackupTools, secrets: Secrets, backup: S
   return { format, manifest, next };
 }
 
-export async function readFormat2(next: NextEntry) {
+export async function readFormat2(next: NextEntry, spool: Spool) {
   const entries: Entry[] = [];
-  for (let entry = await next(); entry; entry = await next()) entries.push(entry);
+  for (let entry = await next(); entry; entry = await next()) {
+    entries.push({ ...entry, bytes: await spool.add(entry.bytes) });
+  }
   return {
     rows: entries.filter(({ name }) => name !== COPIES),
     copies: entries.filter(({ name }) => name === COPIES).map(({ bytes }) => bytes),
@@ -40,7 +44,7 @@ export async function readFormat1(
   database: Database,
   { writeFile }: ShopTools,
   next: NextEntry,
-  { prefix, photoCount }: { prefix: string; photoCount: number },
+  { spool, prefix, photoCount }: { spool: Spool; prefix: string; photoCount: number },
 ) {
   await database.write((session) =>
     session.all(
@@ -53,8 +57,9 @@ export async function readFormat1(
   const written: number[] = [];
   let photos = 0;
   for (let entry = await next(); entry; entry = await next()) {
-    if (photos === 0 && entry.name.startsWith(ROWS)) rows.push({ ...entry, bytes: compress(textOf(entry)) });
-    else if (++photos > photoCount) throw damaged();
+    if (photos === 0 && entry.name.startsWith(ROWS)) {
+      rows.push({ ...entry, bytes: await spool.add(compress(textOf(entry))) });
+    } else if (++photos > photoCount) throw damaged();
     else if (entry.bytes.length > 0) {
       await writeFile(`${prefix}${photos}.jpg`, entry.bytes);
       written.push(photos);

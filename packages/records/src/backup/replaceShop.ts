@@ -1,4 +1,4 @@
-import { type Entry, expand, type StoredBackup } from '@parchi/backend';
+import { type Entry, expandSource, type StoredBackup } from '@parchi/backend';
 
 import { type Migration, runMigration, upgradeRows } from '../database/migrations';
 import { firstRow, type Session } from '../database/session';
@@ -31,7 +31,7 @@ async function loadRows(session: Session, { manifest, rows, onProgress }: Replac
   for (const [nth, { name, bytes }] of rows.entries()) {
     const table = tables.find((one) => ROWS + one.name === name);
     if (!table) throw damaged();
-    await loadPage(session, table, manifest.columns[table.name] ?? [], expand(bytes));
+    await loadPage(session, table, manifest.columns[table.name] ?? [], await expandSource(bytes));
     onProgress((LOADING_SHARE * nth) / rows.length);
   }
 }

@@ -1,5 +1,5 @@
 // Ties a restored shop's photos to their files. No path from a backup is ever used.
-import { expand } from '@parchi/backend';
+import { type ByteSource, expandSource } from '@parchi/backend';
 
 import type { Session } from '../database/session';
 
@@ -10,7 +10,7 @@ export interface PhotoSource {
   /** New files are named this prefix + n + ".jpg", for the nth photo. */
   prefix: string;
   /** Compressed pages of the photos that the server holds, in format 2. */
-  copies: Uint8Array<ArrayBuffer>[];
+  copies: ByteSource[];
   /** The numbers of the photos whose files are already written, in format 1. */
   written: number[];
 }
@@ -35,7 +35,8 @@ export async function placePhotos(session: Session, { code, prefix, copies, writ
      WHERE former.id = photos.id AND NOT ${isWritten}`,
     params,
   );
-  for (const json of copies.map(expand)) {
+  for (const page of copies) {
+    const json = await expandSource(page);
     await storeCopies(session, json);
     await session.all('INSERT OR REPLACE INTO absent_photos SELECT value ->> 0, ?, value ->> 3 FROM json_each(?)', [
       code,

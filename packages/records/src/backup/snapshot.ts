@@ -1,4 +1,4 @@
-import { type Bytes, compress } from '@parchi/backend';
+import { type ByteSource, compress, compressedSource, type Spool } from '@parchi/backend';
 
 import type { Database } from '../database/database';
 import type { SqlDriver, SqlValue } from '../database/driver';
@@ -14,18 +14,18 @@ const PAGE_LENGTH = 16_000;
 
 export interface SnapshotPage extends KeyRange {
   table: Table;
-  bytes: Bytes;
+  bytes: ByteSource;
 }
 
 /** Reads a table one page to a turn, so that other work goes on in between. */
-async function selectPages(database: Database, table: Table, onPage: () => void) {
+async function selectPages(database: Database, spool: Spool, table: Table, onPage: () => void) {
   const pages: SnapshotPage[] = [];
   let from: SqlValue = null;
   let rows = FIRST_PAGE_ROWS;
   do {
     const to: SqlValue = await database.read((session) => findPageEnd(session, table, from, rows));
     const { json, rowCount } = await database.read((session) => selectPage(session, table, { from, to }));
-    pages.push({ table, from, to, bytes: compress(json) });
+    pages.push({ table, from, to, bytes: await spool.add(compress(json)) });
     onPage();
     // Rows differ in size a thousandfold between tables, so each page is sized by the one before.
     rows = Math.ceil((rowCount * PAGE_LENGTH) / json.length) || FIRST_PAGE_ROWS;
@@ -43,8 +43,9 @@ async function findStale(sql: SqlDriver, pagesOf: Map<string, SnapshotPage[]>) {
   return stale;
 }
 
+/** The page stays in memory, since the spool writes to the database and so cannot be used within a turn. */
 async function selectAgain(sql: SqlDriver, page: SnapshotPage) {
-  page.bytes = compress((await selectPage(sql, page.table, page)).json);
+  page.bytes = compressedSource((await selectPage(sql, page.table, page)).json);
 }
 
 async function selectTotals(sql: SqlDriver) {
@@ -59,15 +60,15 @@ async function selectTotals(sql: SqlDriver) {
 }
 
 /**
- * The shop's rows as they stand at one moment, compressed and in memory alone. The shop works on meanwhile: pages that
+ * The shop's rows as they stand at one moment, compressed. The shop works on meanwhile: pages that
  * it changes are read again, and only the last few of those in one turn. One snapshot at a time.
  */
-export async function takeSnapshot(database: Database, onProgress: (fraction: number) => void) {
+export async function takeSnapshot(database: Database, spool: Spool, onProgress: (fraction: number) => void) {
   const tables = await database.read(describeBackedUpTables);
   await database.write((session) => installWatch(session).then(() => takeChanges(session)));
   const pagesOf = new Map<string, SnapshotPage[]>();
   for (const table of tables) {
-    pagesOf.set(table.name, await selectPages(database, table, () => onProgress(pagesOf.size / tables.length)));
+    pagesOf.set(table.name, await selectPages(database, spool, table, () => onProgress(pagesOf.size / tables.length)));
   }
   for (const page of await database.read((session) => findStale(session, pagesOf))) {
     await database.read((session) => selectAgain(session, page));
@@ -76,6 +77,8 @@ export async function takeSnapshot(database: Database, onProgress: (fraction: nu
     for (const page of await findStale(session, pagesOf)) await selectAgain(session, page);
     return selectTotals(session);
   });
+  // The scan has filled SQLite's cache with pages that nobody will ask for again.
+  await database.withConnection((session) => session.exec('PRAGMA shrink_memory'));
   const manifest: Manifest = { ...totals, columns: Object.fromEntries(tables.map((one) => [one.name, one.columns])) };
   return { manifest, revision, pages: [...pagesOf.values()].flat() };
 }

@@ -1,4 +1,4 @@
-import { BackendError, type Entry, expand, type Secrets, type StoredBackup } from '@parchi/backend';
+import { BackendError, type Entry, expandSource, type Secrets, type StoredBackup } from '@parchi/backend';
 
 import type { Database } from '../database/database';
 import { MIGRATIONS } from '../database/migrations';
@@ -10,6 +10,7 @@ import { countJobs } from './backupState';
 import { type Manifest, ROWS } from './contents';
 import { openBackup, readFormat1, readFormat2 } from './readBackup';
 import { replaceShop } from './replaceShop';
+import { openSpool } from './shopSpool';
 
 export interface StagedRestore {
   manifest: Manifest;
@@ -25,10 +26,11 @@ async function countJobsLost(database: Database, tools: ShopTools, { columns }: 
   let lost = await countJobs(database);
   const pages = lost > 0 ? rows.filter(({ name }) => name === `${ROWS}jobs`) : [];
   for (const [nth, { bytes }] of pages.entries()) {
+    const json = await expandSource(bytes);
     lost -= await database.read((session) =>
       selectNumber(session, 'SELECT count(*) FROM jobs WHERE id IN (SELECT value ->> ? FROM json_each(?))', [
         columns.jobs?.indexOf('id') ?? 0,
-        expand(bytes),
+        json,
       ]),
     );
     tools.onProgress('checking', nth / pages.length);
@@ -48,9 +50,10 @@ export async function stageRestore(
     const { format, manifest, next } = await openBackup(tools, secrets, backup);
     if (manifest.schemaVersion > migrations.length) throw new BackendError('newer_backup');
     const prefix = await database.read(async ({ newId }) => `photos/${newId()}-`);
+    const spool = await openSpool(database, tools);
     const { rows, ...files } = await (format === 1
-      ? readFormat1(database, tools, next, { prefix, photoCount: manifest.photoCount })
-      : readFormat2(next));
+      ? readFormat1(database, tools, next, { spool, prefix, photoCount: manifest.photoCount })
+      : readFormat2(next, spool));
 
     const onProgress = (fraction: number) => tools.onProgress('restoring', fraction);
     const replacement = {

@@ -1,12 +1,16 @@
 import { createCipheriv, pbkdf2Sync, randomBytes } from 'node:crypto';
 
-import { createKeyMaterial, expand, importBackupKey } from '@parchi/backend';
+import { createKeyMaterial, expandSource, importBackupKey } from '@parchi/backend';
 
+import { sourceOf } from '../../../backend/src/format/source';
 import { toolsOn } from '../../../backend/test/support/standIns';
 import * as records from '../../src';
 import { takeSnapshot } from '../../src/backup/snapshot';
 
 export const SECRETS = { code: '0000000000000000000000000000', passphrase: 'a test passphrase' };
+
+/** A spool that writes no file. */
+export const IN_MEMORY = { add: async (bytes) => sourceOf(bytes) };
 
 let key;
 const testKey = () => (key ??= createKeyMaterial(crypto, SECRETS).then((bits) => importBackupKey(crypto, bits)));
@@ -46,10 +50,10 @@ export async function restore(database, tools, backup, options?) {
 
 /** The shop in format 1, written from that format's description alone. */
 export async function packFormat1(database, photos: Uint8Array[]) {
-  const { manifest, pages } = await takeSnapshot(database, () => {});
+  const { manifest, pages } = await takeSnapshot(database, IN_MEMORY, () => {});
   const entries = [
     ['manifest', JSON.stringify(manifest)],
-    ...pages.map(({ table, bytes }) => [`rows/${table.name}`, expand(bytes)]),
+    ...(await Promise.all(pages.map(async ({ table, bytes }) => [`rows/${table.name}`, await expandSource(bytes)]))),
     ...photos.map((photo, nth) => [`photos/${nth}.jpg`, photo]),
   ];
   const plain = Buffer.concat(
