@@ -112,6 +112,7 @@ test('check 12: after a reinstall, the code and passphrase bring back jobs, phot
   await expect(page.getByText('This phone does not use this code yet.')).toBeVisible();
   await startRestore(page, 'not the passphrase');
   await expect(page.getByText('Cannot decrypt', { exact: true })).toBeVisible();
+  await expect(page.getByText(/^Check the passphrase/)).toBeVisible();
   await startRestore(page);
   await expect(page.getByRole('dialog')).toContainText(/Jobs20Photos3Last job numberJOB-00020/);
   await confirmRestore(page, 'JOB-00025');

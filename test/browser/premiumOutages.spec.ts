@@ -83,6 +83,23 @@ test('a plan that does not renew warns on the dashboard in its last week', async
   await expect(heading(page, 'Add to the time left')).toBeVisible();
 });
 
+test('a late AutoPay renewal never reads as ended, and no second mandate is sold unasked', async ({ openApp }) => {
+  const { page, backend } = await openApp({ seedFile: await freeShopOf(1), serverEnv: { AUTOPAY: 'true' } });
+  await page.goto('/premium');
+  const txnId = await payByQr(page);
+  await backend.settle(txnId, 'paid', new Date(Date.now() - 40 * DAY));
+  await expect(heading(page, 'AutoPay renewal not confirmed yet')).toBeVisible();
+  await expect(page.getByText('Premium ended')).toHaveCount(0);
+
+  await button(page, 'Pay by QR').click();
+  await expect(page.getByRole('dialog')).toContainText('Your AutoPay goes on as well');
+  await button(page, 'Not now').click();
+  await backend.settle(txnId);
+  await page.reload();
+  await expect(heading(page, 'Premium active')).toBeVisible();
+  await expect(page.getByText('AutoPay is on.')).toBeVisible();
+});
+
 test('a clock set ahead is named, and once it is put right the shop works offline', async ({ openApp }) => {
   const app = await openApp({ seedFile: await freeShopOf(50) });
   const { page } = app;

@@ -15,7 +15,9 @@ test('a shop from release 1.0 saves its draft, and is promised no daily backup u
   await expect(shop.heading('AM-00006')).toBeVisible();
 
   await page.context().setOffline(true);
-  await shop.tap('Go back', 'Settings', /^Backup and restore/);
+  await shop.tap('Go back');
+  await expect(shop.text('Daily backups are not running.')).toBeVisible();
+  await shop.tap('Open Backup');
   await expect(shop.text('Type your passphrase once more')).toBeVisible();
   await expect(page.getByRole('checkbox')).toHaveCount(0);
 });

@@ -19,6 +19,8 @@ export interface AppOptions extends Partial<Programs> {
   /** A SQLite file, not in WAL mode, that the app starts from. Without one it starts at first-run setup. */
   seedFile?: string;
   demo?: boolean;
+  /** The backend's settings, such as `AUTOPAY`. */
+  serverEnv?: Record<string, string>;
   /** Playwright's options, such as `viewport`, `permissions`, or `args` for a fake camera. */
   browser?: BrowserOptions;
   /** Runs before the first page of every start, for routes, init scripts and the clock. */
@@ -90,7 +92,12 @@ export class RunningApp {
 export async function launchApp(given: AppOptions = {}): Promise<RunningApp> {
   const options = { ...THESE_PROGRAMS, ...given };
   const folder = await mkdtemp(join(tmpdir(), 'parchi-'));
-  const backend = await options.startSandboxServer({ PORT: '0', DATA_DIR: folder, LOG_LEVEL: 'error' });
+  const backend = await options.startSandboxServer({
+    ...options.serverEnv,
+    PORT: '0',
+    DATA_DIR: folder,
+    LOG_LEVEL: 'error',
+  });
   const app = new RunningApp(options, folder, backend);
   await app.install();
   return app;

@@ -12,6 +12,10 @@ const nameOf = (code: string) => `backup-key-${code}`;
 export const keepBackupKey = (code: string, { salt, bits }: KeyMaterial): Promise<void> =>
   SecureStore.setItemAsync(nameOf(code), JSON.stringify([[...salt], [...bits]]), OPTIONS);
 
+/** Answers without loading the cipher. */
+export const hasBackupKey = async (code: string): Promise<boolean> =>
+  Boolean(await SecureStore.getItemAsync(nameOf(code), OPTIONS));
+
 export async function loadBackupKey(code: string): Promise<BackupKey | undefined> {
   const stored = await SecureStore.getItemAsync(nameOf(code), OPTIONS);
   if (!stored) return;

@@ -10,4 +10,6 @@ export const keepBackupKey = async (code: string, material: KeyMaterial): Promis
 
 export const loadBackupKey = (code: string): Promise<BackupKey | undefined> => get(code, keys);
 
+export const hasBackupKey = async (code: string): Promise<boolean> => Boolean(await loadBackupKey(code));
+
 export const forgetBackupKey = (code: string): Promise<void> => del(code, keys);

@@ -1,6 +1,6 @@
 import * as records from '@parchi/records';
 
-import { loadBackupKey } from '../../device/backup/backupKey';
+import { hasBackupKey } from '../../device/backup/backupKey';
 import { holdScreenOn } from '../../device/backup/keepAwake';
 import { onChanceToRetry } from '../../device/connection';
 import { logError } from '../errorLog';
@@ -20,7 +20,7 @@ export const backUpIfDue =
     if (isUnderWay(getState().serverTasks.backup)) return;
     const state = await records.getBackupState(database);
     if (!state.code || !records.isBackupDue(state)) return;
-    const isReady = (await records.getPremium(database)).active && (await loadBackupKey(state.code));
+    const isReady = (await records.getPremium(database)).active && (await hasBackupKey(state.code));
     if (isReady && !isUnderWay(getState().serverTasks.restore)) await dispatch(backUp('unattended'));
   };
 

@@ -1,7 +1,7 @@
 import type { Secrets, StoredBackup } from '@parchi/backend';
 import * as records from '@parchi/records';
 
-import { loadBackupKey } from '../../device/backup/backupKey';
+import { hasBackupKey } from '../../device/backup/backupKey';
 import { TAGS } from '../endpoints';
 import { logError } from '../errorLog';
 import { draftActions } from '../intake/drafts';
@@ -47,7 +47,7 @@ const showRestoredShop = (): Thunk => async (dispatch) => {
 };
 
 async function keepPassphraseOf({ secrets, isNewest }: RestoreRequest) {
-  if (isNewest || !(await loadBackupKey(secrets.code))) await adoptPassphrase(secrets);
+  if (isNewest || !(await hasBackupKey(secrets.code))) await adoptPassphrase(secrets);
 }
 
 /** Ends once the records are in place, while the photos go on coming. Gives undefined if the shop is as it was. */

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { isOutage } from '@parchi/backend';
+import { BackendError, isOutage } from '@parchi/backend';
 
 import { onChanceToRetry } from '../../device/connection';
 import { failureOf } from '../failure';
@@ -13,7 +13,8 @@ export type ServerTaskName = 'prices' | 'payment' | 'backup' | 'lookup' | 'resto
 export type Step = 'connecting' | 'encrypting' | 'uploading' | 'downloading' | 'checking' | 'restoring';
 
 export type ServerTaskState =
-  { phase: 'working'; step: Step; percent: number } | { phase: 'offline' | 'failed'; message: string };
+  | { phase: 'working'; step: Step; percent: number }
+  | { phase: 'offline' | 'failed'; message: string; reason?: BackendError['reason'] };
 
 export interface ServerTask {
   signal: AbortSignal;
@@ -100,7 +101,8 @@ export const runServerTask =
       onProgress('connecting', 0);
       return await retrying(() => work({ signal, onProgress, retrying }));
     } catch (error) {
-      if (!signal.aborted) ending = { phase: 'failed', message: failureOf(error).message };
+      const reason = error instanceof BackendError ? error.reason : undefined;
+      if (!signal.aborted) ending = { phase: 'failed', message: failureOf(error).message, reason };
     } finally {
       stopListening();
       running.delete(name);
