@@ -113,6 +113,8 @@ test('check 12: after a reinstall, the code and passphrase bring back jobs, phot
   await startRestore(page, 'not the passphrase');
   await expect(page.getByText('Cannot decrypt', { exact: true })).toBeVisible();
   await expect(page.getByText(/^Check the passphrase/)).toBeVisible();
+  await field(page, 'Passphrase').fill('nor this');
+  await expect(page.getByText('Cannot decrypt')).toBeHidden();
   await startRestore(page);
   await expect(page.getByRole('dialog')).toContainText(/Jobs20Photos3Last job numberJOB-00020/);
   await confirmRestore(page, 'JOB-00025');
@@ -332,6 +334,9 @@ test('the passphrase changes in a step of its own, and a restore counts the jobs
   await button(page, 'Go back').click();
   await expect(page.getByRole('dialog')).toContainText('Stop the restore?');
   await button(page, 'Keep restoring').click();
+  await button(page, 'Go back').click();
+  await button(page, 'Keep restoring').waitFor();
   await page.context().setOffline(false);
   await expect(page.getByText('1 job on this phone is not in this backup, and will be lost.')).toBeVisible();
+  await expect(page.getByText('Stop the restore?')).toHaveCount(0);
 });

@@ -25,16 +25,7 @@ export function ServerTaskStatus({ name }: { name: ServerTaskName }) {
 
   if (task.phase !== 'working') {
     return task.phase === 'failed' ? (
-      <>
-        <Notice tone="danger" text={reworded(task.message)} />
-        {task.reason === 'cannot_decrypt' && (
-          <Text kind="caption">
-            {t(
-              'Check the passphrase, with its capitals and spaces. A backup needs the one that you had when it was made.',
-            )}
-          </Text>
-        )}
-      </>
+      <Notice tone="danger" text={reworded(task.message)} />
     ) : (
       <Notice tone="warning" icon="wifi-off" text={reworded(task.message)}>
         <HStack>

@@ -65,8 +65,10 @@ async function receiveRound(database: Database, tools: ShopTools, onNoted: (coun
   }
 
   const lacking: ComingPhoto[] = [];
-  for (const photo of round.filter((one) => one.code === code)) {
-    if ((await tools.fileSize(photo.filePath)) === photo.sizeBytes - SEAL_BYTES) outcomes.arrived.push(photo.id);
+  const wanted = round.filter((one) => one.code === code);
+  const sizes = await Promise.all(wanted.map(({ filePath }) => tools.fileSize(filePath)));
+  for (const [nth, photo] of wanted.entries()) {
+    if (sizes[nth] === photo.sizeBytes - SEAL_BYTES) outcomes.arrived.push(photo.id);
     else lacking.push(photo);
   }
   await note();

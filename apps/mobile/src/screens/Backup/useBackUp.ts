@@ -26,13 +26,13 @@ export function useBackUp() {
 
   async function answer(question: BackupQuestion): Promise<BackupRequest | undefined> {
     if (question.about === 'otherPassphrase') {
-      const changes = await ask({
+      const answered = await ask({
         title: t('Change the passphrase?'),
         text: t('Your last backup has another passphrase. It and the earlier ones will still need that one.'),
-        choices: { change: t('Use the new one') },
-        dismiss: t('Type it again'),
+        choices: { retype: t('Type it again'), change: t('Use the new one') },
+        dismiss: t('Not now'),
       });
-      return changes && { newPassphrase: true };
+      return answered === 'change' ? { newPassphrase: true } : undefined;
     }
     const choice = await ask({
       title: t('The server has a backup that is not on this phone'),

@@ -4,19 +4,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatSize, parsePassphrase } from '@parchi/backend';
 import { defineForm, formatDateTime, t } from '@parchi/rules';
-import { Button, Card, Heading, SecretField, space, useAsk, usePresent } from '@parchi/widgets';
+import { Button, Card, Heading, space, useAsk, usePresent } from '@parchi/widgets';
 
 import { Choice } from '../../../components/Choice';
-import { ServerTaskStatus } from '../../../components/ServerTaskStatus';
 import { useCodeChoice } from '../../../hooks/useCodeChoice';
 import { useForm } from '../../../hooks/useForm';
-import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useServerTask } from '../../../hooks/useServerTask';
 import { restore, type RestorePreview } from '../../../store/backup/restore';
 import type { FoundCode } from '../../../store/premium/recoveryCode';
 import { useAppDispatch } from '../../../store/store';
+import { useRestoreGuard } from '../useRestoreGuard';
 
 import { ConfirmRestore } from './ConfirmRestore';
+import { RestorePassphrase } from './RestorePassphrase';
 
 const parseForm = defineForm({ passphrase: parsePassphrase });
 
@@ -30,17 +30,10 @@ export function RestoreForm({ found }: { found: FoundCode }) {
   const form = useForm(parseForm, { passphrase: '' });
   const [chosen, setChosen] = useState(backups[0]);
 
-  useLeaveGuard(busy, undefined, () =>
-    ask({
-      title: t('Stop the restore?'),
-      text: t('Nothing on this phone has been replaced yet.'),
-      choices: { stop: t('Stop and leave') },
-      destructive: true,
-      dismiss: t('Keep restoring'),
-    }),
-  );
+  const withdrawQuestion = useRestoreGuard(busy);
 
   async function confirm(preview: RestorePreview) {
+    withdrawQuestion();
     const lastSeqGiven = await present<number>((close) => <ConfirmRestore preview={preview} close={close} />);
     // Settled before the shop is replaced, so that no kill leaves a restored shop without its code.
     if (lastSeqGiven !== undefined) await chooseCode(found);
@@ -52,6 +45,7 @@ export function RestoreForm({ found }: { found: FoundCode }) {
     if (!values || !chosen) return;
     const request = { secrets: { code, ...values }, backup: chosen, isNewest: chosen === backups[0], confirm };
     const restored = await dispatch(restore(request));
+    withdrawQuestion();
     if (!restored) return;
     const { shopName } = restored;
     await ask({
@@ -81,14 +75,7 @@ export function RestoreForm({ found }: { found: FoundCode }) {
         ))}
       </View>
       <Card>
-        <SecretField
-          label={t('Passphrase')}
-          hint={t('Nothing is replaced until the backup is checked and you agree.')}
-          returnKeyType="done"
-          onSubmitEditing={start}
-          {...form.field('passphrase')}
-        />
-        <ServerTaskStatus name="restore" />
+        <RestorePassphrase form={form} onDone={start} />
         <Button label={t('Restore')} look="filled" disabled={busy} onPress={start} />
       </Card>
     </>

@@ -44,7 +44,7 @@ export function PlanStatus({ premium: { grant, active } }: { premium: Premium })
   return (
     <Card title={end ? lapsed : t('Free plan')} stripe={jobsLeft === 0 ? 'warning' : 'info'}>
       {grant?.renews && end ? (
-        <Text>{t('Premium was paid until {end}. It comes back when the bank confirms the renewal.', { end })}</Text>
+        <Text>{t('Premium lasted until {end}. It comes back when the bank confirms the renewal.', { end })}</Text>
       ) : null}
       {pendingElsewhere && (
         <Notice
