@@ -109,7 +109,7 @@ export { type Takings, takingsOf } from './job/dayMoney';
 export { compactKey, deviceKey, deviceName, deviceTitle } from './job/device';
 export { type JobEvent, type LogEntry, parseStoredEvent, type StoredEvent } from './job/events';
 export { type JobFilter } from './job/filters';
-export { formatJobNumber, parseJobNumber } from './job/jobNumber';
+export { formatJobNumber, MAX_PREFIX_LENGTH, parseJobNumber } from './job/jobNumber';
 export { lastNumberParser } from './job/lastNumberGiven';
 export { describeLogEntry, lastChangeOf } from './job/log';
 export { amountParser, cancellingForm, estimateForm, handoverForm, paymentForm, standingAt } from './job/moneyForms';

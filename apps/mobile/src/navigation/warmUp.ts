@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 
 import { formatDate } from '@parchi/rules';
-import { Button, Field, Notice, Page, Text, ThemedIcon } from '@parchi/widgets';
+import { Button, Field, HStack, ListRow, Notice, Page, Text, ThemedIcon, Touchable } from '@parchi/widgets';
 
 import { JobList } from '../components/lists/JobList';
 import { JobRow } from '../components/lists/JobRow';
@@ -18,7 +18,7 @@ const STEPS = [
   () => createStore,
   () => [NavigationContainer, RootNavigator],
   () => [HomeDrawer, DRAWER_SCREENS.Dashboard.getComponent(), Page],
-  () => [Button, Field, Notice, Text, ThemedIcon],
+  () => [Button, Field, HStack, ListRow, Notice, Text, ThemedIcon, Touchable],
   () => [FlashList, JobList, JobRow, Overview, formatDate(0)],
 ];
 

@@ -1,0 +1,21 @@
+// Every screen but the dashboard, which a start can do without.
+export { BackupScreen } from '../screens/Backup/BackupScreen';
+export { RestoreScreen } from '../screens/Backup/RestoreScreen';
+export { CustomerScreen } from '../screens/Customers/CustomerScreen';
+export { CustomersScreen } from '../screens/Customers/CustomersScreen';
+export { EditIntakeScreen } from '../screens/Intake/EditIntakeScreen';
+export { NewJobScreen } from '../screens/Intake/NewJobScreen';
+export { JobScreen } from '../screens/Job/JobScreen';
+export { JobsScreen } from '../screens/Jobs/JobsScreen';
+export { DayMoneyScreen } from '../screens/Money/DayMoneyScreen';
+export { PremiumScreen } from '../screens/Premium/PremiumScreen';
+export { ScanScreen } from '../screens/Scan/ScanScreen';
+export { ChecklistLabelsScreen } from '../screens/Settings/ChecklistLabelsScreen';
+export { ExportScreen } from '../screens/Settings/ExportScreen';
+export { MessagesScreen } from '../screens/Settings/MessagesScreen';
+export { SettingsMenuScreen } from '../screens/Settings/SettingsMenuScreen';
+export { ShopDetailsScreen } from '../screens/Settings/ShopDetailsScreen';
+export { TemplateScreen } from '../screens/Settings/TemplateScreen';
+export { WarrantyScreen } from '../screens/Settings/WarrantyScreen';
+export { SetupScreen } from '../screens/Setup/SetupScreen';
+export { ToTellScreen } from '../screens/ToTell/ToTellScreen';
