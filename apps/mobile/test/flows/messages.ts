@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import NativeClipboard from 'expo-clipboard/build/ExpoClipboard';
 import { Linking, Platform, Share } from 'react-native';
 
@@ -142,4 +142,15 @@ test('Call sets no status, whatever is ticked', async () => {
 
   expect(contacts()).toEqual([{ kind: 'call', channel: null }]);
   expect(rows('SELECT status FROM jobs')).toEqual([{ status: 'received' }]);
+});
+
+test('WhatsApp update, tapped before a new status shows, opens on that status', async () => {
+  await launchOnJob();
+  await tap('Change status');
+  fireEvent.press(screen.getByRole('button', { name: 'Ready for pickup' }));
+  await act(() => undefined);
+  expect(screen.queryByText('Tell the customer: Ready for pickup')).toBeNull();
+  await tap('WhatsApp update');
+
+  expect(field('Message').props.value).toMatch(/is ready/);
 });
