@@ -14,6 +14,7 @@ import { loadFonts } from './device/fonts';
 import { fetchLaterScreens } from './navigation/later';
 import { RootNavigator } from './navigation/RootNavigator';
 import { warmUp } from './navigation/warmUp';
+import { followClock } from './store/clock';
 import { failureOf } from './store/failure';
 import { openStore, runBackgroundWork } from './store/openStore';
 import type { AppStore } from './store/store';
@@ -39,6 +40,7 @@ function Startup() {
     void warmUp();
   }
   useEffect(start, []);
+  useEffect(() => store && followClock(store), [store]);
 
   if (failure) {
     const retry = () => {

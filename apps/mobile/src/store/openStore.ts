@@ -4,7 +4,6 @@ import { discardOldSpool } from '../device/backup/oldSpool';
 import { newId } from '../device/ids';
 
 import { followBackups } from './backup/followBackups';
-import { followClock } from './clock';
 import { takeConnection } from './connection';
 import { logError } from './errorLog';
 import { draftActions, kindOfDraft } from './intake/drafts';
@@ -58,6 +57,6 @@ export async function openStore(onUpgradeProgress?: (fraction: number) => void) 
 export function runBackgroundWork(store: AppStore) {
   void store.dispatch(tidyFiles());
   discardOldSpool().catch(logError);
-  const stops = [followClock, followPremium, followBackups].map((start) => start(store));
+  const stops = [followPremium, followBackups].map((start) => start(store));
   return () => stops.forEach((stop) => stop());
 }
