@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
-import { followChecklists, type IntakeDraft, t } from '@parchi/rules';
+import { followChecklists, type IntakeDraft, type IntakeStep, t } from '@parchi/rules';
 import { Notice } from '@parchi/widgets';
 
 import { Screen } from '../../components/Screen';
@@ -12,11 +12,14 @@ import { failureOf } from '../../store/failure';
 import { saveDraft } from '../../store/intake/intake';
 import { useAppDispatch, useAppSelector } from '../../store/store';
 
+import { ChecklistStep } from './components/ChecklistStep';
 import { CustomerStanding } from './components/CustomerStanding';
+import { CustomerStep } from './components/CustomerStep';
 import { DeviceLine } from './components/DeviceLine';
+import { DeviceStep } from './components/DeviceStep';
 import { IntakeFooter } from './components/IntakeFooter';
+import { PhotosStep } from './components/PhotosStep';
 import { StepBar } from './components/StepBar';
-import { Steps } from './components/Steps';
 import { IntakeContext, ShowErrorsContext } from './draftContext';
 import { FromRecords } from './FromRecords';
 import { useIntakeFlow } from './useIntakeFlow';
@@ -51,6 +54,13 @@ export function IntakeForm({ title, opening, actions, onSaved }: Props) {
     }
   });
 
+  const steps: Record<IntakeStep, ReactNode> = {
+    customer: <CustomerStep />,
+    device: <DeviceStep choosing={choosingDevice} />,
+    photos: <PhotosStep />,
+    checklist: <ChecklistStep />,
+  };
+
   return (
     <IntakeContext value={controls}>
       <ShowErrorsContext value={showsErrors}>
@@ -74,7 +84,7 @@ export function IntakeForm({ title, opening, actions, onSaved }: Props) {
                 text={t('This draft would not survive a restart. {storageFailure}', { storageFailure })}
               />
             )}
-            <Steps step={step} choosingDevice={choosingDevice} />
+            {steps[step]}
           </Screen>
         </FromRecords>
       </ShowErrorsContext>

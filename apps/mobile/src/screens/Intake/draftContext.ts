@@ -27,9 +27,6 @@ export const IntakeContext = createContext<IntakeControls | null>(null);
 /** Whether the operator has tried to go on, after which empty required fields show their errors too. */
 export const ShowErrorsContext = createContext(false);
 
-/** False in the step that is drawn ahead. */
-export const StepShownContext = createContext(true);
-
 export function useIntake() {
   const controls = useContext(IntakeContext);
   if (!controls) throw new Error('This part belongs inside an intake');

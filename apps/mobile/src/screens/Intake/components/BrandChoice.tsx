@@ -1,10 +1,10 @@
-import { useContext, useState } from 'react';
+import { useState } from 'react';
 
 import { chooseBrand, QUICK_BRANDS, suggestBrands, t } from '@parchi/rules';
 import { Chip, ChipGroup } from '@parchi/widgets';
 
 import { useShortWindow } from '../../../hooks/useShortWindow';
-import { StepShownContext, useDraftText, useIntake } from '../draftContext';
+import { useDraftText, useIntake } from '../draftContext';
 import { useUsual } from '../FromRecords';
 
 import { DraftField } from './DraftField';
@@ -30,12 +30,11 @@ export function BrandChoice() {
   const { change, focus, current } = useIntake();
   const brand = useDraftText('brand');
   const isShort = useShortWindow();
-  const isShown = useContext(StepShownContext);
   // Once shown, the field stays while it is emptied and typed in again.
   const [wasOther, setWasOther] = useState(false);
   const [asked, setAsked] = useState(false);
   const isOther = !QUICK_BRANDS.includes(brand) && (asked || wasOther || brand !== '');
-  if (isShown && isOther !== wasOther) setWasOther(isOther);
+  if (isOther !== wasOther) setWasOther(isOther);
 
   function choose(chosen: string) {
     setAsked(false);

@@ -1,10 +1,10 @@
-import { useContext, useEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CHECKLIST_NAMES, chooseChecklist, DEVICE_KINDS, deviceKindOf, leftByRestOk, t } from '@parchi/rules';
 import { ChipChoice, colors, space, usePageScroller } from '@parchi/widgets';
 
-import { StepShownContext, useDraft } from '../draftContext';
+import { useDraft } from '../draftContext';
 import { checksOf, useDraftRule } from '../useChecklist';
 
 import { ChecklistRow } from './ChecklistRow';
@@ -17,14 +17,13 @@ export function ChecklistStep() {
   const isRestMarked = useDraft((draft) => checksOf(draft).some(({ by }) => by === 'rest'));
 
   // Rest OK brings the first item that it left into view.
-  const isShown = useContext(StepShownContext);
   const scroller = usePageScroller();
   const list = useRef<View>(null);
   const leftRow = useRef<View>(null);
   useEffect(() => {
-    if (!isShown || !isRestMarked || !list.current) return;
+    if (!isRestMarked || !list.current) return;
     leftRow.current?.measureLayout(list.current, (_x, y) => scroller?.current?.scrollTo({ y }));
-  }, [isShown, isRestMarked, scroller]);
+  }, [isRestMarked, scroller]);
 
   return (
     <View ref={list} style={styles.list}>
