@@ -6,27 +6,20 @@ export const SEGMENT = BITS * WIDTH;
 
 /** A row's place in the sieve is its gram times this, plus its segment. */
 export const PLACES_PER_GRAM = 1_000_000;
-/** The digits of its place, before each row that is read. */
-export const LABEL = 12;
 
 /** One bit for each job of the shop. Those past its end are not set. */
 export type Bits = Uint8Array;
 
-const ROW = LABEL + WIDTH;
-
 /** The bits of each gram. */
-export function decoded(rows: string) {
+export function decoded(places: number[], rows: string) {
   const bytes = new TextEncoder().encode(rows);
-  const places = Array.from({ length: rows.length / ROW }, (_, row) =>
-    Number(rows.slice(row * ROW, row * ROW + LABEL)),
-  );
   const length = (places.reduce((last, place) => Math.max(last, place % PLACES_PER_GRAM), 0) + 1) * WIDTH;
   const ofGram = new Map<number, Bits>();
   places.forEach((place, row) => {
     const gram = Math.floor(place / PLACES_PER_GRAM);
     const bits = ofGram.get(gram) ?? new Uint8Array(length);
     ofGram.set(gram, bits);
-    bits.set(bytes.subarray(row * ROW + LABEL, (row + 1) * ROW), (place % PLACES_PER_GRAM) * WIDTH);
+    bits.set(bytes.subarray(row * WIDTH, (row + 1) * WIDTH), (place % PLACES_PER_GRAM) * WIDTH);
   });
   return ofGram;
 }

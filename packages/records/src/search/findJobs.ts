@@ -1,7 +1,6 @@
 import type { SearchEntry, SearchWord } from '@parchi/rules';
 
-import { jsonRows } from '../database/jsonRows';
-import type { Session } from '../database/session';
+import { onlyRow, type Session } from '../database/session';
 import { type KeyedSummary, selectSummaries } from '../jobs/selectJob';
 
 import { type Bits, bitsOf, combined } from './bits';
@@ -34,14 +33,16 @@ function presentNameHolds(word: SearchWord) {
  */
 async function jobsByPresentName(session: Session, words: SearchWord[]) {
   const tests = words.map(nameHolds);
-  const [some, each] = [anyOf(tests), tests.map(({ sql }) => sql)];
-  const rows = await jsonRows<[job: number, sieved: number, ...holds: number[]]>(
+  const some = anyOf(tests);
+  const keysFor = ({ sql }: Clause) =>
+    `json_group_array(key) FILTER (WHERE ${sql} OR key IN (SELECT job FROM job_search WHERE NOT sieved))`;
+  const { named } = await onlyRow<{ named: string }>(
     session,
-    `json_array(key, (SELECT sieved FROM job_search WHERE job = key), ${each.join(', ')})`,
-    `present_names CROSS JOIN jobs USING (customer) WHERE ${some.sql}`,
+    `SELECT json_array(${tests.map(keysFor).join(', ')}) AS named
+     FROM present_names CROSS JOIN jobs USING (customer) WHERE ${some.sql}`,
     [...some.params, ...some.params],
   );
-  return words.map((_, index) => bitsOf(rows.filter((row) => !row[1] || row[index + 2]).map(([job]) => job)));
+  return (JSON.parse(named) as number[][]).map(bitsOf);
 }
 
 /** Each rank's test leaves out the jobs of the ranks before it. */

@@ -3,29 +3,30 @@ import type { Needle, SearchWord } from '@parchi/rules';
 import type { SqlDriver } from '../database/driver';
 import { onlyRow } from '../database/session';
 
-import { type Bits, bitsOf, combined, decoded, LABEL, PLACES_PER_GRAM } from './bits';
+import { type Bits, bitsOf, combined, decoded, PLACES_PER_GRAM } from './bits';
 import { allOf, holds, holdsAny } from './clause';
 import { gramsOf } from './grams';
 
 /** The jobs that may hold one of these needles. */
 export type Sieve = (needles: Needle[]) => Bits;
 
-/** The rows of some grams in one text, each after its place. */
-const GRAM_ROWS = `SELECT group_concat(printf('%0${LABEL}d', place) || bits, '') FROM json_each(?) CROSS JOIN search_sieve
-  ON place >= value * ${PLACES_PER_GRAM} AND place < (value + 1) * ${PLACES_PER_GRAM}`;
+/** The rows of some grams in one text, and the place of each. */
+const GRAM_ROWS = `SELECT json_group_array(place) AS places, group_concat(bits, '') AS rows
+  FROM json_each(?) CROSS JOIN search_sieve
+    ON place >= value * ${PLACES_PER_GRAM} AND place < (value + 1) * ${PLACES_PER_GRAM}`;
 
 /** Reads all that one search needs. The jobs that the sieve does not know yet are tested in the same call, once. */
 export async function openSieve(sql: SqlDriver, words: SearchWord[]): Promise<Sieve> {
   const needles = words.flat();
   const grams = needles.map(gramsOf);
   const [each, matching] = [needles.map(holds), allOf(words.map(holdsAny))];
-  const found = await onlyRow<{ rows: string | null; waiting: string }>(
+  const found = await onlyRow<{ places: string; rows: string | null; waiting: string }>(
     sql,
-    `SELECT (${GRAM_ROWS}) AS rows, json_group_array(json_array(job, ${each.map((one) => one.sql).join(', ')})) AS waiting
-     FROM job_search WHERE NOT sieved AND ${matching.sql}`,
-    [JSON.stringify([...new Set(grams.flat())]), ...each.flatMap(({ params }) => params), ...matching.params],
+    `SELECT (SELECT json_group_array(json_array(job, ${each.map((one) => one.sql).join(', ')}))
+       FROM job_search WHERE NOT sieved AND ${matching.sql}) AS waiting, places, rows FROM (${GRAM_ROWS})`,
+    [...each.flatMap(({ params }) => params), ...matching.params, JSON.stringify([...new Set(grams.flat())])],
   );
-  const ofGram = decoded(found.rows ?? '');
+  const ofGram = decoded(JSON.parse(found.places), found.rows ?? '');
   const waiting: [job: number, ...places: number[]][] = JSON.parse(found.waiting);
   const none = bitsOf([]);
 
