@@ -1,6 +1,6 @@
 import { amountDue, balanceOf, formatBalance, STATUSES } from '../src';
-import { totalOf } from '../src/job/payments';
 import { afterPayment } from '../src/job/balance';
+import { totalOf } from '../src/job/payments';
 
 import { fc } from './support/checks';
 
