@@ -13,9 +13,6 @@ import { Loaded } from '../Loaded';
 import { JobRow } from './JobRow';
 import { PagedList } from './PagedList';
 
-type Line = JobSummary | { id: string; heading: string };
-
-/** Lists run in the order of entry, so a job moved off paper stands under that day, and its row gives its own. */
 function headingOf(job: JobSummary, filter: JobFilter) {
   if (filter !== 'dues') return formatDate(job.enteredAt);
   return job.status === 'delivered' ? t('Delivered and not paid') : t('Work in progress');
@@ -23,10 +20,7 @@ function headingOf(job: JobSummary, filter: JobFilter) {
 
 function withHeadings(jobs: JobSummary[], filter: JobFilter) {
   const headings = jobs.map((job) => headingOf(job, filter));
-  return jobs.flatMap((job, index): Line[] => {
-    const heading = headings[index] ?? '';
-    return heading === headings[index - 1] ? [job] : [{ id: `above-${job.id}`, heading }, job];
-  });
+  return jobs.map((job, index) => ({ job, heading: headings[index] === headings[index - 1] ? '' : headings[index] }));
 }
 
 function emptyText({ filter, search, customerId }: JobQuery) {
@@ -69,17 +63,17 @@ export function JobList({ header, visit, ...query }: Props) {
       contentKey={`${visit} ${search}`}
       data={withHeadings(pages?.flatMap(({ jobs }) => jobs) ?? [], filter)}
       extraData={today}
-      renderItem={({ item }) =>
-        'heading' in item ? (
-          <Text kind="label" style={styles.heading}>
-            {item.heading}
-          </Text>
-        ) : (
-          <JobRow job={item} today={today} />
-        )
-      }
-      keyExtractor={(line) => line.id}
-      getItemType={(line) => ('heading' in line ? 'heading' : 'job')}
+      renderItem={({ item: { job, heading } }) => (
+        <>
+          {heading ? (
+            <Text kind="label" style={styles.heading}>
+              {heading}
+            </Text>
+          ) : null}
+          <JobRow job={job} today={today} />
+        </>
+      )}
+      keyExtractor={({ job }) => job.id}
       onEndReached={loadMore}
       ListHeaderComponent={isSearch(search) ? undefined : header}
       ListEmptyComponent={

@@ -10,6 +10,8 @@ interface Props<Item> extends FlashListProps<Item> {
 const NO_ANCHOR = { disabled: true };
 /** How far past the edges rows are drawn ahead, once those in view are on screen. */
 const AHEAD = 250;
+/** The first rows would otherwise be drawn and measured one by one. */
+const A_SCREEN_AT_ONCE = { initialDrawBatchSize: 8 };
 
 /** A list under a search box, whose last rows a drag frees from the keyboard. */
 export function PagedList<Item>({ contentKey, ...props }: Props<Item>) {
@@ -23,6 +25,7 @@ export function PagedList<Item>({ contentKey, ...props }: Props<Item>) {
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       maintainVisibleContentPosition={NO_ANCHOR}
       drawDistance={useDeferredValue(AHEAD, 0)}
+      overrideProps={A_SCREEN_AT_ONCE}
       onEndReachedThreshold={1}
       {...props}
     />

@@ -2,7 +2,7 @@ import { lruMemoize } from '@reduxjs/toolkit';
 import { createContext, useContext } from 'react';
 import { shallowEqual } from 'react-redux';
 
-import { draftFields, type IntakeDraft, type IntakeInput, type TextField } from '@parchi/rules';
+import { amountsOfDraft, draftFields, type IntakeDraft, type IntakeInput, type TextField } from '@parchi/rules';
 import type { Focusable } from '@parchi/widgets';
 
 import type { DraftKind } from '../../store/intake/drafts';
@@ -41,3 +41,9 @@ export function useDraft<Part>(pick: (draft: IntakeDraft) => Part) {
 }
 
 export const useDraftText = (field: TextField) => useDraft((draft) => draftFields(draft)[field]);
+
+/** Parsed only when one of the two changes, however many parts ask. */
+export const amountsOf = lruMemoize(
+  amountsOfDraft,
+  (one: IntakeDraft, other: IntakeDraft) => one.estimatedCost === other.estimatedCost && one.advance === other.advance,
+);

@@ -32,8 +32,9 @@ export function useImeiHistory() {
   const imeis = useDraft(({ imei, imei2 }) => [imei, imei2].flatMap((typed) => lookedUp(typed) ?? []));
   const exceptJobId = useDraft(({ jobId }) => jobId);
   const own = jobsOnHandset(usePerson()?.jobs ?? [], imeis).filter(({ id }) => id !== exceptJobId);
-  // The key is drawn before the records are asked.
-  const asked = useDeferredValue(imeis);
+  // With one of those to show, the key is drawn before the records are asked.
+  const settled = useDeferredValue(imeis);
+  const asked = own.length > 0 ? settled : imeis;
   const answer = recordsApi.useImeiHistoryQuery(asked.length > 0 ? { imeis: asked, exceptJobId } : skipToken);
   return (asked === imeis && answer.currentData) || { jobs: own.slice(0, 1), sameType: null };
 }

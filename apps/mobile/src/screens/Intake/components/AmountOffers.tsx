@@ -4,7 +4,6 @@ import { useDeferredValue } from 'react';
 import {
   advanceOffers,
   amountAsTyped,
-  amountsOfDraft,
   briefProblem,
   draftFields,
   formatMoney,
@@ -17,7 +16,7 @@ import { Chip, ChipGroup } from '@parchi/widgets';
 
 import { useShortWindow } from '../../../hooks/useShortWindow';
 import { recordsApi } from '../../../store/recordsApi';
-import { useDraft, useIntake } from '../draftContext';
+import { amountsOf, useDraft, useIntake } from '../draftContext';
 import { useUsual } from '../FromRecords';
 
 function LastPrice({ onChoose }: { onChoose: (amount: Paise) => void }) {
@@ -35,36 +34,40 @@ function LastPrice({ onChoose }: { onChoose: (amount: Paise) => void }) {
   return <Chip icon="history" label={label + covering} onPress={() => onChoose(price.amount)} />;
 }
 
-/** One line under the amounts. The earlier price leads until there is an estimate, and then the advances do. */
-export function AmountOffers() {
+function useFill(field: 'estimatedCost' | 'advance') {
   const { change, focus } = useIntake();
-  const { estimatedCost, paid } = useDraft(amountsOfDraft) ?? {};
-  const isPriced = useDraft((draft) => draft.estimatedCost !== '');
-  const usual = advanceOffers(useUsual().advances);
-  const isShort = useShortWindow();
-
-  const fill = (field: 'estimatedCost' | 'advance', amount: Paise | null) => {
+  return (amount: Paise) => {
     change({ [field]: amountAsTyped(amount) });
     focus('advance');
   };
-  const advanceOf = (amount: Paise) => ({
-    chosen: amount === paid,
-    onPress: () => fill('advance', amount),
-  });
-  const lastPrice = <LastPrice onChoose={(amount) => fill('estimatedCost', amount)} />;
+}
+
+function AdvanceChip({ amount, ...words }: { amount: Paise; label: string; spoken?: string }) {
+  const fill = useFill('advance');
+  const chosen = useDraft((draft) => amountsOf(draft)?.paid === amount);
+  return <Chip {...words} chosen={chosen} onPress={() => fill(amount)} />;
+}
+
+/** One line under the amounts. The earlier price leads until there is an estimate, and then the advances do. */
+export function AmountOffers() {
+  const estimatedCost = useDraft((draft) => amountsOf(draft)?.estimatedCost);
+  const isPriced = useDraft((draft) => draft.estimatedCost !== '');
+  const usual = advanceOffers(useUsual().advances);
+  const isShort = useShortWindow();
+  const lastPrice = <LastPrice onChoose={useFill('estimatedCost')} />;
 
   return (
     <ChipGroup label={t('Usual amounts')} oneLine={isShort}>
       {!isPriced && lastPrice}
       {usual.map((amount) => (
-        <Chip
+        <AdvanceChip
           key={amount}
+          amount={amount}
           label={formatRupees(amount)}
           spoken={t('Advance {amount}', { amount: formatRupees(amount) })}
-          {...advanceOf(amount)}
         />
       ))}
-      {estimatedCost ? <Chip label={t('Full advance')} {...advanceOf(estimatedCost)} /> : null}
+      {estimatedCost ? <AdvanceChip amount={estimatedCost} label={t('Full advance')} /> : null}
       {isPriced && lastPrice}
     </ChipGroup>
   );

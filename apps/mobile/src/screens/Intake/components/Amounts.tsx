@@ -1,18 +1,10 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import {
-  amountsOfDraft,
-  balanceOf,
-  formatBalance,
-  formatMoney,
-  METHOD_LABELS,
-  PAYMENT_METHODS,
-  t,
-} from '@parchi/rules';
+import { balanceOf, formatBalance, formatMoney, METHOD_LABELS, PAYMENT_METHODS, t } from '@parchi/rules';
 import { ChipChoice, LabelledValue, Notice, space, TOUCH_TARGET } from '@parchi/widgets';
 
 import { BALANCE_TONES } from '../../../components/statusLook';
-import { useDraft, useIntake } from '../draftContext';
+import { amountsOf, useDraft, useIntake } from '../draftContext';
 
 import { AmountOffers } from './AmountOffers';
 import { DraftField } from './DraftField';
@@ -22,7 +14,7 @@ const NARROWEST_AMOUNT = 140;
 const BELOW_ADVANCE = 3 * (TOUCH_TARGET + space.xs);
 
 function LiveBalance() {
-  const amounts = useDraft(amountsOfDraft);
+  const amounts = useDraft(amountsOf);
   if (!amounts) return null;
   const { state, amount } = balanceOf(amounts);
   return (
