@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { allStored } from './support/stored';
 
 const SITA = { name: 'Sita Kumar', brand: 'Vivo', model: 'Y21' };
 const IMRAN = { phone: '9000000001', name: 'Imran Khan', brand: 'Nokia', model: '105' };
@@ -64,13 +65,10 @@ test('an unsaved edit outlasts another job’s, and saving after a reload lands 
   const shop = await openShop({ jobs: [{}, IMRAN] });
   const { page } = shop;
   await page.goto('/jobs/job1/edit');
-  // The draft is stored a moment after the key.
-  await expect(async () => {
-    await shop.field('Name').fill('Ravi Shankar');
-    await page.waitForTimeout(500);
-    await page.reload();
-    await expect(shop.field('Name')).toHaveValue('Ravi Shankar', { timeout: 5000 });
-  }).toPass();
+  await shop.field('Name').fill('Ravi Shankar');
+  await allStored(page);
+  await page.reload();
+  await expect(shop.field('Name')).toHaveValue('Ravi Shankar');
 
   await page.goto('/jobs/job2/edit');
   await shop.field('Name').fill('Imran Ali');

@@ -5,6 +5,7 @@ import { test as base, expect } from '@playwright/test';
 import { type AppOptions, launchApp, type RunningApp } from './launchApp';
 import { Operator } from './Operator';
 import { type Seed, seedShop } from './seedShop';
+import { COUNT_DATABASE_CALLS } from './stored';
 
 interface Fixtures {
   /** Opens the app on fresh storage. The test fails on an uncaught error or a request beyond loopback. */
@@ -20,7 +21,10 @@ export const test = base.extend<Fixtures>({
   openApp: async ({}, use) => {
     const opened: RunningApp[] = [];
     await use(async (options) => {
-      const app = await launchApp(options);
+      const app = await launchApp({
+        ...options,
+        prepare: (context) => context.addInitScript(COUNT_DATABASE_CALLS).then(() => options?.prepare?.(context)),
+      });
       opened.push(app);
       return app;
     });
