@@ -4,8 +4,8 @@ import typedInput from '../../packages/rules/test/typedInput.json';
 
 import { expect, test } from './support/fixtures';
 import { Operator } from './support/Operator';
-import { PHOTO } from './support/tour';
 import { allStored } from './support/stored';
+import { PHOTO } from './support/tour';
 
 const photoCount = (shop: Operator) => expect.poll(async () => Object.keys(await shop.storedPhotos()).length);
 

@@ -12,7 +12,7 @@ export function Pressable({ style, disabled, onPressIn, onPress, ...view }: Pres
   }
   // Only a button clicks by itself at these keys.
   function onKeyDown(event: KeyboardEvent) {
-    if (view.role === 'button' || ![' ', 'Enter'].includes(event.key)) return;
+    if (view.role === 'button' || (event.key !== ' ' && event.key !== 'Enter')) return;
     event.preventDefault();
     onPress(false);
   }

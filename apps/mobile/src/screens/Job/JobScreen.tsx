@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { type Job, offeredMessage, STAGE_LABELS, t } from '@parchi/rules';
-import { Deferred, Button, HStack, Notice } from '@parchi/widgets';
+import { Button, Deferred, HStack, Notice } from '@parchi/widgets';
 
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
