@@ -66,7 +66,6 @@ export default tseslint.config(
             '*.replace',
             '*.reset',
             'StackActions.*',
-            'later',
           ],
           // These hold a route's id, or the make of an example device.
           ignoreNames: ['to', 'initialRouteName', 'brand', 'model'],

@@ -11,7 +11,6 @@ import { Button, colors, Deferred, EmptyState, KeyboardProvider, Progress } from
 
 import { AppRoot, firstMetrics } from './device/appRoot';
 import { loadFonts } from './device/fonts';
-import { fetchLaterScreens } from './navigation/later';
 import { RootNavigator } from './navigation/RootNavigator';
 import { warmUp } from './navigation/warmUp';
 import { followClock } from './store/clock';
@@ -21,8 +20,6 @@ import type { AppStore } from './store/store';
 
 function BackgroundWork({ store }: { store: AppStore }) {
   useEffect(() => runBackgroundWork(store), [store]);
-  // A failure shows on the screen that needs them.
-  useEffect(() => void fetchLaterScreens().catch(() => undefined), []);
   return null;
 }
 
