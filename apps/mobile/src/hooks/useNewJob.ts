@@ -5,7 +5,7 @@ import { useAsk } from '@parchi/widgets';
 
 import { begunDraft } from '../store/intake/drafts';
 import { beginFor, closeDraft } from '../store/intake/intake';
-import { recordsApi } from '../store/recordsApi';
+import { ONCE, recordsApi } from '../store/recordsApi';
 import { useAppStore } from '../store/store';
 
 import { useAction } from './useAction';
@@ -17,7 +17,7 @@ export function useNewJob() {
   const ask = useAsk();
 
   return useAction(t('A new job could not be started'), async (customer?: DraftChanges) => {
-    const left = await dispatch(recordsApi.endpoints.jobsLeft.initiate(undefined, { subscribe: false })).unwrap();
+    const left = await dispatch(recordsApi.endpoints.jobsLeft.initiate(undefined, ONCE)).unwrap();
     if (left === 0) return navigation.navigate('Premium');
 
     // The next customer must not inherit the last one's device and advance.

@@ -12,10 +12,8 @@ import { recoverPhoto, tidyFiles } from './intake/photos';
 import { keepFirstLanguage, startLanguage } from './language';
 import { messageEditsLoaded } from './messageEdits';
 import { followPremium } from './premium/followPremium';
-import { recordsApi } from './recordsApi';
+import { ONCE, recordsApi } from './recordsApi';
 import { type AppStore, createStore } from './store';
-
-const AHEAD = { subscribe: false };
 
 /** Opens the database, and gives a store that holds the shop and any unfinished intake. */
 export async function openStore(onUpgradeProgress?: (fraction: number) => void) {
@@ -34,10 +32,10 @@ export async function openStore(onUpgradeProgress?: (fraction: number) => void) 
     getMessageEdits(database),
     store.dispatch(recordsApi.endpoints.shop.initiate()).unwrap(),
     // Read ahead, so that the dashboard is drawn once, and not first with spinners.
-    store.dispatch(dashboard.initiate(undefined, AHEAD)),
-    store.dispatch(toTellCount.initiate(undefined, AHEAD)),
-    store.dispatch(takenToday.initiate(undefined, AHEAD)),
-    store.dispatch(jobs.initiate({ filter: 'all', search: '' }, AHEAD)),
+    store.dispatch(dashboard.initiate(undefined, ONCE)),
+    store.dispatch(toTellCount.initiate(undefined, ONCE)),
+    store.dispatch(takenToday.initiate(undefined, ONCE)),
+    store.dispatch(jobs.initiate({ filter: 'all', search: '' }, ONCE)),
     watchForChanges(database),
   ]);
   startLanguage({ hasShop: shop !== null });

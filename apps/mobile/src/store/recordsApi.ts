@@ -9,8 +9,11 @@ type ReminderPage = Awaited<ReturnType<typeof records.listToTell>>;
 type JobPage = Awaited<ReturnType<typeof records.listJobs>>;
 type CustomerPage = Awaited<ReturnType<typeof records.listCustomers>>;
 
+/** For one read, which may take an answer that is cached and still valid. */
+export const ONCE = { subscribe: false };
+
 /** For a thunk that needs what the database holds at this moment. */
-export const FRESH = { subscribe: false, forceRefetch: true };
+export const FRESH = { ...ONCE, forceRefetch: true };
 
 /** Reads a job ahead of its screen, which then draws once and not first as a spinner. A failure shows on that screen. */
 export const loadJob =

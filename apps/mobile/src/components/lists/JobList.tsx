@@ -6,7 +6,7 @@ import { formatDate, isSearch, type JobFilter, type JobSummary, t } from '@parch
 import { colors, EmptyState, space, Text } from '@parchi/widgets';
 
 import { useToday } from '../../hooks/useToday';
-import { recordsApi } from '../../store/recordsApi';
+import { ONCE, recordsApi } from '../../store/recordsApi';
 import { useAppDispatch } from '../../store/store';
 import { Loaded } from '../Loaded';
 
@@ -55,7 +55,7 @@ export function JobList({ header, visit, ...query }: Props) {
 
   function loadMore() {
     if ((pages?.at(-1)?.next ?? null) === null) return;
-    void dispatch(recordsApi.endpoints.jobs.initiate(shown, { direction: 'forward', subscribe: false }));
+    void dispatch(recordsApi.endpoints.jobs.initiate(shown, { ...ONCE, direction: 'forward' }));
   }
 
   return (

@@ -7,7 +7,7 @@ import { Scanner } from '../../components/camera/Scanner';
 import { useAction } from '../../hooks/useAction';
 import { useOpenJob } from '../../hooks/useOpenJob';
 import type { ScreenProps } from '../../navigation/routes';
-import { recordsApi } from '../../store/recordsApi';
+import { ONCE, recordsApi } from '../../store/recordsApi';
 import { useAppDispatch } from '../../store/store';
 
 const noSuchJob = () => t('No job with this number on this phone.');
@@ -21,7 +21,7 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
 
   const open = useAction(t('The job could not be looked up'), async (number: string) => {
     if (opened.current) return;
-    const jobId = await dispatch(recordsApi.endpoints.jobByNumber.initiate(number, { subscribe: false })).unwrap();
+    const jobId = await dispatch(recordsApi.endpoints.jobByNumber.initiate(number, ONCE)).unwrap();
     if (!jobId) return setMiss(noSuchJob());
     opened.current = true;
     await openJob(jobId);

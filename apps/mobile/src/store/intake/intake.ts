@@ -2,7 +2,7 @@ import { type DraftChanges, draftFor, type IntakeFlaw, knownFrom, parseIntake, p
 
 import { newId } from '../../device/ids';
 import { runMutation } from '../endpoints';
-import { recordsApi } from '../recordsApi';
+import { ONCE, recordsApi } from '../recordsApi';
 import type { Thunk } from '../store';
 
 import { draftActions, type DraftKind } from './drafts';
@@ -13,7 +13,7 @@ import { tidyFiles, withFiles } from './photos';
 export const readKnown =
   (phone: string): Thunk<Promise<DraftChanges['known']>> =>
   async (dispatch) => {
-    const { data } = await dispatch(recordsApi.endpoints.customerHistory.initiate(phone, { subscribe: false }));
+    const { data } = await dispatch(recordsApi.endpoints.customerHistory.initiate(phone, ONCE));
     return data ? knownFrom(data.people) : undefined;
   };
 
