@@ -128,6 +128,23 @@ test('check 12: after a reinstall, the code and passphrase bring back jobs, phot
   await expect(app.page.getByRole('dialog')).toContainText('JOB-00025');
 });
 
+test('a backup whose compressor did not load fails, and the next one works', async ({ openApp }) => {
+  const { page } = (await openShop(openApp)).app;
+  await page.goto('/backup');
+  await button(page, 'Back up now').waitFor();
+  await page.evaluate(() => {
+    const real = Worker;
+    globalThis.Worker = function (_url) {
+      globalThis.Worker = real;
+      return new real('/missing.js');
+    };
+  });
+  await startBackup(page);
+  await expect(page.getByRole('alert')).toBeVisible();
+  await startBackup(page);
+  await expect(page.getByText('Backup complete', { exact: true })).toBeVisible();
+});
+
 test('an altered backup changes nothing, and the one before it can be chosen', async ({ openApp }) => {
   const { app, job, code } = await openShop(openApp);
   const { page } = app;

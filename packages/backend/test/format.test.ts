@@ -4,7 +4,7 @@ import { inflateRawSync } from 'node:zlib';
 import fc from 'fast-check';
 
 import { readArchive, writeArchive } from '../src/format/archive';
-import { compress, expand } from '../src/format/compress';
+import { deflate, inflate } from '../src/format/deflate';
 import { createEnvelope, openEnvelope } from '../src/format/envelope';
 import { createKeyMaterial, importBackupKey } from '../src/format/keys';
 import { createPhotoCopy, openPhoto, sealPhoto } from '../src/format/photoCopy';
@@ -118,7 +118,7 @@ test('two backups under one key share no key stream', async () => {
 });
 
 test('any text comes back from compression, which is plain DEFLATE', () => {
-  const comesBack = (text) => expand(compress(text)) === text && String(inflateRawSync(compress(text))) === text;
+  const comesBack = (text) => inflate(deflate(text)) === text && String(inflateRawSync(deflate(text))) === text;
   fc.assert(fc.property(fc.string({ unit: 'grapheme' }), comesBack), { seed: 6, examples: [['राज '.repeat(9000)]] });
 });
 

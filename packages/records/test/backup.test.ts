@@ -97,7 +97,7 @@ describe('large records', () => {
   const scratchFiles = ({ files }) => [...files.keys()].filter((path) => path.endsWith('.spool'));
   beforeEach(async () => {
     for (let nth = 0; nth < 40; nth++) await phone.save(`long ${nth}`);
-    await phone.driver.exec('UPDATE jobs SET problem = hex(randomblob(30000))');
+    await phone.driver.exec('UPDATE jobs SET problem = hex(randomblob(60000))');
   });
 
   test('wait in scratch files, which go with the next sweep', async () => {

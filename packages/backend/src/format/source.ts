@@ -1,4 +1,5 @@
 import { type Bytes, joinBytes, type ReadBytes, totalLength } from './bytes';
+import { compress, expand } from './compress';
 
 /** A run of bytes that is made only as it is read, so that it is never in memory whole. */
 export interface ByteSource {
@@ -24,3 +25,7 @@ export const joinSources = (sources: ByteSource[]): ByteSource => ({
     return joinBytes(parts);
   },
 });
+
+export const compressedSource = async (text: string) => sourceOf(await compress(text));
+
+export const expandSource = async ({ read, length }: ByteSource) => expand(await read(0, length));

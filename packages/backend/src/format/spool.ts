@@ -3,7 +3,7 @@ import { gcmOf, NONCE_BYTES } from './cipher';
 import { type BackupCrypto, KEY_BYTES, randomBytes } from './keys';
 import type { ByteSource } from './source';
 
-const SEGMENT_BYTES = 250_000;
+const SEGMENT_BYTES = 1_000_000;
 
 export interface Spool {
   /** Gives the way to read the bytes back. One call at a time. */

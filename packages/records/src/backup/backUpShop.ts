@@ -41,12 +41,14 @@ const COPIES_TO_A_PAGE = 500;
 /** No less than what the envelope adds to the file for each page and each photo. */
 const ENTRY_BYTES = 200;
 
-function* copyEntries(photos: (SnapshotPhoto & { sizeBytes: number })[]): Generator<Entry> {
+async function copyEntries(photos: (SnapshotPhoto & { sizeBytes: number })[]) {
+  const entries: Entry[] = [];
   for (let first = 0; first < photos.length; first += COPIES_TO_A_PAGE) {
     const page = photos.slice(first, first + COPIES_TO_A_PAGE);
     const rows = page.map(({ id, name, secret, sizeBytes }) => [id, name, secret, sizeBytes]);
-    yield { name: COPIES, bytes: compressedSource(JSON.stringify(rows)) };
+    entries.push({ name: COPIES, bytes: await compressedSource(JSON.stringify(rows)) });
   }
+  return entries;
 }
 
 /** Sends the photos that the server lacks and that fit, and then the records, which name them. */
@@ -59,7 +61,7 @@ export async function backUpShop(database: Database, tools: ShopTools, plan: Bac
       tools.onProgress('encrypting', part),
     );
     const rows = pages.map(({ table, bytes }) => ({ name: ROWS + table.name, bytes }));
-    const entries = [{ name: MANIFEST, bytes: compressedSource(JSON.stringify(manifest)) }, ...rows];
+    const entries = [{ name: MANIFEST, bytes: await compressedSource(JSON.stringify(manifest)) }, ...rows];
     const photos = await listSnapshotPhotos(database, tools.crypto, pages);
     const recordsBytes =
       totalLength(entries.map(({ bytes }) => bytes)) + (entries.length + photos.length) * ENTRY_BYTES;
@@ -75,7 +77,7 @@ export async function backUpShop(database: Database, tools: ShopTools, plan: Bac
     const backup = await sendRecords(tools, {
       ...plan,
       jobCount: manifest.jobCount,
-      entries: [...entries, ...copyEntries(stored)],
+      entries: [...entries, ...(await copyEntries(stored))],
       photoNames: stored.map(({ name }) => name),
     });
     await completeBackup(database, { backup, code, revision, limitBytes, ...absent });

@@ -1,5 +1,5 @@
-import type { SqlDriver, SqlValue } from '../database/driver';
-import { firstRow } from '../database/session';
+import type { SqlDriver, SqlValue, SqlWriter } from '../database/driver';
+import { onlyRow } from '../database/session';
 
 import { damaged, type Table } from './contents';
 
@@ -9,33 +9,34 @@ export interface KeyRange {
   to: SqlValue;
 }
 
-function within({ key }: Table, bounds: Record<string, SqlValue>) {
-  const given = Object.entries(bounds).filter(([, value]) => value !== null);
-  const where = given.map(([comparison]) => `${key} ${comparison} ?`).join(' AND ') || 'true';
-  return { where, params: given.map(([, value]) => value) };
-}
+/** A blob sorts after every number and text. */
+const AFTER_ALL_KEYS = "x'ff'";
 
-/** The key at which a page of about this many rows ends. */
-export async function findPageEnd(sql: SqlDriver, table: Table, from: SqlValue, rows: number) {
-  const { where, params } = within(table, { '>': from });
-  const query = `SELECT ${table.key} AS key FROM ${table.name} WHERE ${where} ORDER BY 1 LIMIT 1 OFFSET ?`;
-  return (await firstRow<{ key: SqlValue }>(sql, query, [...params, rows]))?.key ?? null;
-}
+const keysFrom = ({ key }: Table, comparison: '>' | '>=', from: SqlValue) =>
+  from === null ? '? IS NULL' : `${key} ${comparison} ?`;
 
-/** SQLite writes the page as one JSON text, so no row becomes a JavaScript object. */
-export async function selectPage(sql: SqlDriver, table: Table, { from, to }: KeyRange) {
-  const { where, params } = within(table, { '>=': from, '<': to });
-  const page = await firstRow<{ json: string; rowCount: number }>(
+/** SQLite writes the page as one JSON text, so no row becomes a JavaScript object. `end` is SQL that gives its `to`. */
+const selectRows = (sql: SqlDriver, table: Table, from: SqlValue, end: string, endParams: SqlValue[]) =>
+  onlyRow<{ json: string; to: SqlValue }>(
     sql,
-    `SELECT json_group_array(json_array(${table.columns.join(', ')})) AS json, count(*) AS rowCount
-     FROM ${table.name} WHERE ${where}`,
-    params,
+    `SELECT pageEnd AS "to", (
+       SELECT json_group_array(json_array(${table.columns.join(', ')})) FROM ${table.name}
+       WHERE ${keysFrom(table, '>=', from)} AND ${table.key} < coalesce(pageEnd, ${AFTER_ALL_KEYS})
+     ) AS json FROM (SELECT (${end}) AS pageEnd)`,
+    [from, ...endParams],
   );
-  return page ?? { json: '[]', rowCount: 0 };
+
+export const selectPage = (sql: SqlDriver, table: Table, { from, to }: KeyRange) =>
+  selectRows(sql, table, from, '?', [to]);
+
+/** About this many rows, with the key at which the next page starts. */
+export function selectNextPage(sql: SqlDriver, table: Table, from: SqlValue, rows: number) {
+  const end = `SELECT ${table.key} FROM ${table.name} WHERE ${keysFrom(table, '>', from)} ORDER BY 1 LIMIT 1 OFFSET ?`;
+  return selectRows(sql, table, from, end, [from, rows]);
 }
 
 /** Adds one page, whose rows hold these columns, to the table. */
-export function loadPage(sql: SqlDriver, table: Table, columns: string[], json: string) {
+export function loadPage(sql: SqlWriter, table: Table, columns: string[], json: string) {
   if (columns.length === 0 || !columns.every((name) => table.columns.includes(name))) throw damaged();
   const values = columns.map((_, index) => `value ->> ${index}`);
   return sql.all(`INSERT INTO ${table.name} (${columns.join(', ')}) SELECT ${values.join(', ')} FROM json_each(?)`, [

@@ -23,7 +23,7 @@ export async function openBackup(tools: BackupTools, secrets: Secrets, backup: S
   const { format, next } = await fetchRecords(tools, secrets, backup);
   const first = await next();
   if (first?.name !== MANIFEST) throw damaged();
-  const manifest: Manifest = JSON.parse(format === 1 ? textOf(first) : expand(first.bytes));
+  const manifest: Manifest = JSON.parse(format === 1 ? textOf(first) : await expand(first.bytes));
   return { format, manifest, next };
 }
 
@@ -58,7 +58,7 @@ export async function readFormat1(
   let photos = 0;
   for (let entry = await next(); entry; entry = await next()) {
     if (photos === 0 && entry.name.startsWith(ROWS)) {
-      rows.push({ ...entry, bytes: await spool.add(compress(textOf(entry))) });
+      rows.push({ ...entry, bytes: await spool.add(await compress(textOf(entry))) });
     } else if (++photos > photoCount) throw damaged();
     else if (entry.bytes.length > 0) {
       await writeFile(`${prefix}${photos}.jpg`, entry.bytes);

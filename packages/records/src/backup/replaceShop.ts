@@ -3,6 +3,7 @@ import { type Entry, expandSource, type StoredBackup } from '@parchi/backend';
 import { type Migration, runMigration, upgradeRows } from '../database/migrations';
 import { firstRow, type Session } from '../database/session';
 import { inTransaction } from '../database/transaction';
+import { workingAhead } from '../database/workingAhead';
 
 import { storeGoodBackup } from './backupRecords';
 import { installWatch } from './changes';
@@ -28,12 +29,24 @@ async function loadRows(session: Session, { manifest, rows, onProgress }: Replac
   const tables = (await describeTables(session)).filter(({ name }) => !PHONE_TABLES.includes(name));
   // A migration may have put starting rows there.
   for (const { name } of tables) await session.exec(`DELETE FROM ${name}`);
-  for (const [nth, { name, bytes }] of rows.entries()) {
-    const table = tables.find((one) => ROWS + one.name === name);
-    if (!table) throw damaged();
-    await loadPage(session, table, manifest.columns[table.name] ?? [], await expandSource(bytes));
-    onProgress((LOADING_SHARE * nth) / rows.length);
-  }
+  await workingAhead(session, async (ahead) => {
+    for (const [nth, { name, bytes }] of rows.entries()) {
+      const table = tables.find((one) => ROWS + one.name === name);
+      if (!table) throw damaged();
+      await loadPage(ahead, table, manifest.columns[table.name] ?? [], await expandSource(bytes));
+      onProgress((LOADING_SHARE * nth) / rows.length);
+    }
+  });
+}
+
+/** An index is far quicker to build in one go than row by row. */
+async function withoutIndexes(session: Session, work: () => Promise<void>) {
+  const indexes = await session.all<{ name: string; sql: string }>(
+    "SELECT name, sql FROM sqlite_schema WHERE type = 'index' AND sql GLOB 'CREATE INDEX *' ORDER BY rowid",
+  );
+  await session.exec(indexes.map(({ name }) => `DROP INDEX ${name}`).join(';'));
+  await work();
+  for (const { sql } of indexes) await session.exec(sql);
 }
 
 async function checkWhole(session: Session, { jobCount, photoCount }: Manifest) {
@@ -50,7 +63,7 @@ async function checkWhole(session: Session, { jobCount, photoCount }: Manifest) 
 async function rebuild(session: Session, replacement: Replacement) {
   const { manifest, migrations, onProgress } = replacement;
   await runMigration(session, migrations.slice(0, manifest.schemaVersion));
-  await loadRows(session, replacement);
+  await withoutIndexes(session, () => loadRows(session, replacement));
   await checkWhole(session, manifest);
   const onUpgrade = (fraction: number) => onProgress(LOADING_SHARE + (1 - LOADING_SHARE) * fraction);
   await upgradeRows(session, migrations.slice(manifest.schemaVersion), onUpgrade);

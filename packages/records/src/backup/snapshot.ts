@@ -1,4 +1,4 @@
-import { type ByteSource, compress, compressedSource, type Spool } from '@parchi/backend';
+import { type ByteSource, compress, compressedSource, PAGE_LENGTH, type Spool } from '@parchi/backend';
 
 import type { Database } from '../database/database';
 import type { SqlDriver, SqlValue } from '../database/driver';
@@ -6,31 +6,34 @@ import { firstRow } from '../database/session';
 
 import { installWatch, takeChanges, UNWATCHED_TABLES } from './changes';
 import { describeBackedUpTables, type Manifest, type Table } from './contents';
-import { findPageEnd, type KeyRange, selectPage } from './pages';
+import { type KeyRange, selectNextPage, selectPage } from './pages';
 
 const FIRST_PAGE_ROWS = 16;
-/** Small, since a save may have to wait for one page to be read and compressed. */
-const PAGE_LENGTH = 16_000;
+const MOST_GROWTH = 32;
 
 export interface SnapshotPage extends KeyRange {
   table: Table;
   bytes: ByteSource;
 }
 
-/** Reads a table one page to a turn, so that other work goes on in between. */
+/** Reads a table one page to a turn, so that other work goes on in between, and each while the last is compressed. */
 async function selectPages(database: Database, spool: Spool, table: Table, onPage: () => void) {
   const pages: SnapshotPage[] = [];
-  let from: SqlValue = null;
-  let rows = FIRST_PAGE_ROWS;
-  do {
-    const to: SqlValue = await database.read((session) => findPageEnd(session, table, from, rows));
-    const { json, rowCount } = await database.read((session) => selectPage(session, table, { from, to }));
-    pages.push({ table, from, to, bytes: await spool.add(compress(json)) });
+  const read = (from: SqlValue, rows: number) => database.read((session) => selectNextPage(session, table, from, rows));
+  async function keep(range: KeyRange, json: string) {
+    pages.push({ table, ...range, bytes: await spool.add(await compress(json)) });
     onPage();
+  }
+  let range: KeyRange = { from: null, to: null };
+  let rows = FIRST_PAGE_ROWS;
+  let page = await read(null, rows);
+  while (page.to !== null) {
+    range = { from: range.to, to: page.to };
     // Rows differ in size a thousandfold between tables, so each page is sized by the one before.
-    rows = Math.ceil((rowCount * PAGE_LENGTH) / json.length) || FIRST_PAGE_ROWS;
-    from = to;
-  } while (from !== null);
+    rows = Math.ceil(rows * Math.min(MOST_GROWTH, PAGE_LENGTH / page.json.length));
+    [page] = await Promise.all([read(page.to, rows), keep(range, page.json)]);
+  }
+  await keep({ from: range.to, to: null }, page.json);
   return pages;
 }
 
@@ -45,7 +48,7 @@ async function findStale(sql: SqlDriver, pagesOf: Map<string, SnapshotPage[]>) {
 
 /** The page stays in memory, since the spool writes to the database and so cannot be used within a turn. */
 async function selectAgain(sql: SqlDriver, page: SnapshotPage) {
-  page.bytes = compressedSource((await selectPage(sql, page.table, page)).json);
+  page.bytes = await compressedSource((await selectPage(sql, page.table, page)).json);
 }
 
 async function selectTotals(sql: SqlDriver) {
