@@ -65,6 +65,36 @@ test('photos that were cut off go on from where they stopped, a half-written one
   for (const jobId of ['one', 'two']) expect(await present.photoOf(jobId)).toBe(await old.photoOf(jobId));
 });
 
+test('thousands of photos all come, each once, though an outage stops a round', async () => {
+  const paths = Array.from({ length: 2100 }, (_, nth) => `photos/many-${nth}.jpg`);
+  for (const path of paths) old.files.set(path, Buffer.from(path));
+  await old.driver.all(
+    "INSERT INTO photos (id, job, slot, filePath, takenAt) SELECT value, 1, 'damage', value, 0 FROM json_each(?)",
+    [JSON.stringify(paths)],
+  );
+  const fresh = await openPhone(store, { isNew: true });
+  await fresh.restoreRecords(await old.backUp());
+
+  const getPhotos = store.getPhotos.bind(store);
+  let calls = 0;
+  store.getPhotos = (...asked) =>
+    ++calls === 25 ? Promise.reject(new BackendError('unreachable')) : getPhotos(...asked);
+  const writeFile = jest.fn(fresh.tools.writeFile);
+  await fresh.receivePhotos({ writeFile, retrying: (work) => work().catch(work) });
+
+  const contentsOf = ({ files }) => [...files.values()].map((bytes) => Buffer.from(bytes).toString('base64')).sort();
+  expect([calls > 25, writeFile.mock.calls.length]).toEqual([true, old.files.size]);
+  expect(contentsOf(fresh)).toEqual(contentsOf(old));
+  expect(await records.countAbsentPhotos(fresh.database)).toEqual({ coming: 0, lost: 0 });
+});
+
+test('a restored shop has every index that a new one has', async () => {
+  const indexesOf = ({ driver }) =>
+    driver.all("SELECT name, sql FROM sqlite_schema WHERE type = 'index' ORDER BY name");
+  await present.restore(backup);
+  expect(await indexesOf(present)).toEqual(await indexesOf(old));
+});
+
 test('a photo that the server lost or altered says so, and holds up no other', async () => {
   [...store.photos.values()][0].fill(0, 100, 120);
   await present.restore(backup);
@@ -115,10 +145,10 @@ const stored = (bytes) => store.add(SECRETS.code, bytes);
 /** A backup that its cipher finds whole, though one kind of entry is changed. */
 async function rewritten(wanted, from, to) {
   const { manifest, next } = await records.openBackup(old.tools, SECRETS, backup);
-  const entries = [{ name: 'manifest', bytes: compressedSource(JSON.stringify(manifest)) }];
+  const entries = [{ name: 'manifest', bytes: await compressedSource(JSON.stringify(manifest)) }];
   entries.push(...(await readFormat2(next, IN_MEMORY)).rows);
   for (const entry of entries.filter(({ name }) => name === wanted)) {
-    entry.bytes = compressedSource((await expandSource(entry.bytes)).replace(from, to));
+    entry.bytes = await compressedSource((await expandSource(entry.bytes)).replace(from, to));
   }
   const key = await importBackupKey(crypto, await createKeyMaterial(crypto, SECRETS));
   return sendRecords(old.tools, { ...SECRETS, key, id: 'rewritten', replaces: backup.id, entries, photoNames: [] });
