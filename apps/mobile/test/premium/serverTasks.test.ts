@@ -52,3 +52,25 @@ test('a task that is cancelled while it waits is not tried again', async () => {
     undefined,
   ]);
 });
+
+test('progress is shown twice a second, and a new step at once', async () => {
+  const shown = [];
+  store.subscribe(() => shown.push(store.getState().serverTasks.backup));
+  await store.dispatch(
+    runServerTask('backup', async ({ onProgress }) => {
+      for (let percent = 0; percent < 12; percent++) {
+        onProgress('encrypting', (percent + 0.5) / 100);
+        jest.advanceTimersByTime(100);
+      }
+      onProgress('uploading', 0);
+    }),
+  );
+  expect(shown.map((task) => task && `${task.step} ${task.percent}`)).toEqual([
+    'connecting 0',
+    'encrypting 0',
+    'encrypting 5',
+    'encrypting 10',
+    'uploading 0',
+    undefined,
+  ]);
+});

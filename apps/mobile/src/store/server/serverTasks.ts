@@ -36,6 +36,9 @@ export const serverTasksSlice = createSlice({
 
 export const isUnderWay = (task?: ServerTaskState) => task !== undefined && task.phase !== 'failed';
 
+/** Drawing each per cent would take longer than a small backup itself. */
+const REDRAW_MS = 500;
+
 const running = new Map<ServerTaskName, { cancel: AbortController; retry?(): void }>();
 
 export const retryServerTask = (name: ServerTaskName) => running.get(name)?.retry?.();
@@ -64,6 +67,7 @@ export const runServerTask =
     // Listening from the start catches a reconnection that comes while an attempt is still failing.
     let wake: (by: 'chance' | 'timer') => void = () => {};
     let tries = 0;
+    let shownAt = 0;
     const retry = () => wake('chance');
     const stopListening = onChanceToRetry(retry);
     running.set(name, { cancel, retry });
@@ -74,9 +78,10 @@ export const runServerTask =
       if (step === 'uploading' || step === 'downloading') tries = 0;
       const now = getState().serverTasks[name];
       const percent = Math.min(100, Math.floor(fraction * 100));
-      if (now?.phase !== 'working' || now.step !== step || now.percent !== percent) {
-        show({ phase: 'working', step, percent });
-      }
+      const isSameStep = now?.phase === 'working' && now.step === step;
+      if (isSameStep && (now.percent === percent || performance.now() - shownAt < REDRAW_MS)) return;
+      shownAt = performance.now();
+      show({ phase: 'working', step, percent });
     }
 
     async function retrying<Answer>(call: () => Promise<Answer>) {

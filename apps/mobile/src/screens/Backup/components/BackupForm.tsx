@@ -9,9 +9,9 @@ import { ServerTaskStatus } from '../../../components/ServerTaskStatus';
 import { useAction } from '../../../hooks/useAction';
 import { useForm } from '../../../hooks/useForm';
 import { useMutation } from '../../../hooks/useMutation';
+import { useServerTask } from '../../../hooks/useServerTask';
 import { changePassphrase } from '../../../store/backup/backup';
 import { backupApi, type BackupState } from '../../../store/backup/backupApi';
-import { isUnderWay } from '../../../store/server/serverTasks';
 import { useAppDispatch, useAppSelector } from '../../../store/store';
 import { useBackUp } from '../useBackUp';
 
@@ -22,13 +22,13 @@ export function BackupForm({ code, state }: { code: string; state: BackupState }
   const dispatch = useAppDispatch();
   const present = usePresent();
   const backUp = useBackUp();
-  const task = useAppSelector(({ serverTasks }) => serverTasks.backup);
+  const hasStatus = useAppSelector(({ serverTasks }) => serverTasks.backup !== undefined);
+  const busy = useServerTask('backup');
   const { data: hasKey, isLoading } = backupApi.useHasBackupKeyQuery(code);
   const setDaily = useMutation(backupApi.endpoints.setDailyBackup);
   const form = useForm(parseNewPassphrase, NO_PASSPHRASE);
   const [lastOnOpening] = useState(state.last?.id);
-  const busy = isUnderWay(task);
-  const isComplete = !task && state.last?.id !== lastOnOpening && !state.tried;
+  const isComplete = !hasStatus && state.last?.id !== lastOnOpening && !state.tried;
 
   function start() {
     const typed = hasKey ? {} : form.submit();
@@ -52,7 +52,7 @@ export function BackupForm({ code, state }: { code: string; state: BackupState }
       {!busy && <Button label={t('Back up now')} icon="cloud-upload-outline" look="filled" onPress={start} />}
       <ServerTaskStatus name="backup" />
       {busy && <Notice text={t('You can go on working. If Parchi is closed, the backup goes on when it opens.')} />}
-      {!task && state.failed && <Notice tone="danger" text={failureText(state.failed)} />}
+      {!hasStatus && state.failed && <Notice tone="danger" text={failureText(state.failed)} />}
       {isComplete && <Notice tone="good" text={t('Backup complete')} />}
       {hasKey && <CheckboxRow label={t('Back up by itself once a day')} ticked={state.daily} onChange={switchDaily} />}
       {!busy && hasKey && <Button label={t('Change passphrase')} icon="key-outline" onPress={change} />}
