@@ -5,7 +5,8 @@ const DAY = 86_400_000;
 test('a new search, filter or visit starts at the top, with the chosen filter in view', async ({ openShop }) => {
   const shop = await openShop({ sampleJobs: 200 });
   async function scrollDown() {
-    await shop.page.mouse.move(180, 500);
+    // This waits until the closing drawer no longer covers the list.
+    await shop.jobRow('JOB-00197').hover();
     await shop.page.mouse.wheel(0, 1500);
     await expect(shop.jobRow('JOB-00200')).not.toBeInViewport();
   }
@@ -22,6 +23,16 @@ test('a new search, filter or visit starts at the top, with the chosen filter in
 
   await shop.tap('Menu', 'Dashboard', /^Ready for pickup: /);
   await expect(shop.button('Ready for pickup')).toBeInViewport({ ratio: 1 });
+});
+
+test('the dashboard’s rows fill the room that its header gives up', async ({ openShop }) => {
+  const shop = await openShop({ sampleJobs: 200 });
+  await expect(shop.jobRow('JOB-00200')).toBeInViewport();
+  await expect(shop.jobRow('JOB-00196')).toHaveCount(0);
+  await shop
+    .button(/^Open jobs/)
+    .evaluate((tile) => (tile.parentElement.parentElement.parentElement.style.height = '0'));
+  await expect(shop.jobRow('JOB-00196')).toBeInViewport();
 });
 
 test('a search that a filter hides says so, and offers all jobs', async ({ openShop }) => {

@@ -75,7 +75,7 @@ export function JobList({ header, visit, ...query }: Props) {
       )}
       keyExtractor={({ job }) => job.id}
       onEndReached={loadMore}
-      ListHeaderComponent={isSearch(search) ? undefined : header}
+      header={isSearch(search) ? undefined : header}
       ListEmptyComponent={
         <Loaded query={{ data, error, refetch }}>
           {() => <EmptyState icon="clipboard-text-outline" text={emptyText(shown)} />}
