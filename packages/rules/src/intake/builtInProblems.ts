@@ -38,10 +38,14 @@ export const failsItem = (problems: ProblemId[], { id }: CheckItem) =>
 
 export const problemLabels = (id: ProblemId) => [problemLabel(id, 'en'), problemLabel(id, 'hi')];
 
-let idsByKey: Map<string, ProblemId> | undefined;
+function lookUpBy(keyOf: (label: string) => string) {
+  let ids: Map<string, ProblemId> | undefined;
+  return (key: string) =>
+    (ids ??= new Map(PROBLEM_IDS.flatMap((id) => problemLabels(id).map((label) => [keyOf(label), id])))).get(key);
+}
 
 /** The built-in problem that a compact key stands for, in either language. */
-export function problemWithKey(key: string) {
-  idsByKey ??= new Map(PROBLEM_IDS.flatMap((id) => problemLabels(id).map((label) => [compactKey(label), id] as const)));
-  return idsByKey.get(key);
-}
+export const problemWithKey = lookUpBy((label) => compactKey(label));
+
+/** The one whose chip writes exactly these words, in either language. */
+export const problemWithLabel = lookUpBy((label) => label);

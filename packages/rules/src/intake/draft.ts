@@ -80,12 +80,12 @@ export function resumeCorrection(unsaved: IntakeDraft, job: Job): IntakeDraft {
 export type TextField = { [Name in IntakeField]: string extends ShownFields[Name] ? Name : never }[IntakeField];
 
 /** Each field as the operator sees it. A prefilled model shows only under its own brand. */
-export function draftFields(draft: IntakeDraft) {
+export function draftFields(draft: IntakeDraft): ShownFields {
   const { prefill } = draft;
   const brand = draft.brand ?? prefill?.brand ?? '';
   const model = draft.model ?? (prefill?.brand === brand ? prefill.model : '');
   const name = draft.name ?? prefill?.name ?? '';
-  return { ...byField((spec) => draft[spec.name]), name, brand, model } as ShownFields;
+  return { ...draft, name, brand, model };
 }
 
 export function isBlankDraft(draft: IntakeDraft) {

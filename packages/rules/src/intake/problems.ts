@@ -6,7 +6,7 @@ import { compactKey, deviceKey } from '../job/device';
 import type { Device } from '../model';
 import { remembering } from '../remembering';
 
-import { COMMON_PROBLEMS, problemLabel, problemLabels, problemWithKey } from './builtInProblems';
+import { COMMON_PROBLEMS, problemLabel, problemLabels, problemWithKey, problemWithLabel } from './builtInProblems';
 import { uniqueBy } from './suggestions';
 
 const OWN_CHIPS = 4;
@@ -30,8 +30,8 @@ export const problemKeys = (text: string) => [...new Set(splitProblems(text).map
 /** A job's problem with the words that chips wrote put into the given language. All else stays as it was typed. */
 export const problemIn = (text: string, locale: Locale = getLocale()) =>
   text.replace(/[^,\n]+/g, (part) => {
-    const [id, words] = [builtInProblem(part), part.trim()];
-    return id && problemLabels(id).includes(words) ? part.replace(words, problemLabel(id, locale)) : part;
+    const id = problemWithLabel(part.trim());
+    return id ? part.replace(part.trim(), problemLabel(id, locale)) : part;
   });
 
 /** The texts by which a problem is found: as it was written, and its built-in problems in the other language. */

@@ -1,9 +1,9 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useDeferredValue } from 'react';
 
 import { draftFields, jobsOnDevice, jobsOnHandset, parseImei } from '@parchi/rules';
 
+import { useSettled } from '../../hooks/useSettled';
 import { recordsApi } from '../../store/recordsApi';
 
 import { useDraft } from './draftContext';
@@ -32,8 +32,8 @@ export function useImeiHistory() {
   const imeis = useDraft(({ imei, imei2 }) => [imei, imei2].flatMap((typed) => lookedUp(typed) ?? []));
   const exceptJobId = useDraft(({ jobId }) => jobId);
   const own = jobsOnHandset(usePerson()?.jobs ?? [], imeis).filter(({ id }) => id !== exceptJobId);
-  // With one of those to show, the key is drawn before the records are asked.
-  const settled = useDeferredValue(imeis);
+  // With one of those to show, the records are asked once the typing stops, and not at each of the last digits.
+  const settled = useSettled(imeis);
   const asked = own.length > 0 ? settled : imeis;
   const answer = recordsApi.useImeiHistoryQuery(asked.length > 0 ? { imeis: asked, exceptJobId } : skipToken);
   return (asked === imeis && answer.currentData) || { jobs: own.slice(0, 1), sameType: null };
