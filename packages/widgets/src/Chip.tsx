@@ -1,6 +1,7 @@
 import { Children, type ReactNode, type Ref, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 
+import { Box } from './elements';
 import { Text } from './Text';
 import { colors, radius, space } from './theme';
 import { type IconName, ThemedIcon } from './ThemedIcon';
@@ -14,26 +15,25 @@ interface ChipProps {
   chosen?: boolean;
   icon?: IconName;
   onPress: () => void;
-  onLayout?: ViewProps['onLayout'];
 }
 
-export function Chip({ label, spoken = label, chosen, icon, ...touch }: ChipProps) {
+export function Chip({ label, spoken = label, chosen, icon, onPress }: ChipProps) {
   const ink = chosen ? 'onPrimary' : 'primary';
   return (
     <Touchable
       aria-label={spoken}
       aria-pressed={chosen}
       accessibilityState={{ selected: chosen }}
-      {...touch}
+      onPress={onPress}
       style={styles.target}
     >
       {icon ? (
-        <View style={[styles.pill, styles.withIcon, chosen && styles.chosen]}>
+        <Box style={[styles.pill, styles.withIcon, chosen && styles.chosen]}>
           <ThemedIcon name={icon} tone={ink} size={18} />
           <Text kind="caption" tone={ink}>
             {label}
           </Text>
-        </View>
+        </Box>
       ) : (
         <Text kind="caption" tone={ink} style={[styles.pill, chosen && styles.chosen]}>
           {label}
@@ -55,7 +55,7 @@ interface GroupProps {
 function inColumns(children: ReactNode, rows: number) {
   const pills = Children.toArray(children);
   return Array.from({ length: Math.ceil(pills.length / rows) }, (_, column) => (
-    <View key={column}>{pills.slice(column * rows, (column + 1) * rows)}</View>
+    <Box key={column}>{pills.slice(column * rows, (column + 1) * rows)}</Box>
   ));
 }
 
@@ -63,9 +63,9 @@ function inColumns(children: ReactNode, rows: number) {
 export function ChipGroup({ label, oneLine, rows, scroller, children }: GroupProps) {
   const wraps = !oneLine && !rows;
   const group = (
-    <View role="group" aria-label={label} style={[styles.row, wraps && styles.wrapped]}>
+    <Box role="group" aria-label={label} style={[styles.row, wraps && styles.wrapped]}>
       {rows ? inColumns(children, rows) : children}
-    </View>
+    </Box>
   );
   if (wraps) return group;
   return (
@@ -108,15 +108,18 @@ export function ChipChoice<Option extends string>({ options, labels, value, onCh
     };
   return (
     <ChipGroup {...group} scroller={scroller}>
-      {options.map((option) => (
-        <Chip
-          key={option}
-          label={labels[option]}
-          chosen={option === value}
-          onPress={() => onChange(option)}
-          onLayout={group.oneLine ? measure(option) : undefined}
-        />
-      ))}
+      {options.map((option) => {
+        const pill = (
+          <Chip key={option} label={labels[option]} chosen={option === value} onPress={() => onChange(option)} />
+        );
+        return group.oneLine ? (
+          <View key={option} onLayout={measure(option)}>
+            {pill}
+          </View>
+        ) : (
+          pill
+        );
+      })}
     </ChipGroup>
   );
 }

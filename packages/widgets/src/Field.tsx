@@ -1,9 +1,10 @@
 import { type ReactNode, type Ref, useContext, useId, useImperativeHandle, useRef, useState } from 'react';
-import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { t } from '@parchi/rules';
 
 import { IconButton } from './Button';
+import { Box } from './elements';
 import { Text } from './Text';
 import { colors, fonts, radius, space, TOUCH_TARGET } from './theme';
 import { RoomContext } from './useFieldRoom';
@@ -51,7 +52,7 @@ export function Field(props: FieldProps) {
   };
 
   return (
-    <View>
+    <Box>
       <Text
         aria-hidden
         kind="note"
@@ -60,9 +61,9 @@ export function Field(props: FieldProps) {
       >
         {label}
       </Text>
-      <View style={styles.row}>
-        <View style={styles.box}>
-          <View style={[styles.outline, focused && styles.focused, Boolean(error) && styles.wrong]} />
+      <Box style={styles.row}>
+        <Box style={styles.box}>
+          <Box style={[styles.outline, focused && styles.focused, Boolean(error) && styles.wrong]} />
           <TextInput
             ref={box}
             aria-label={label}
@@ -103,9 +104,9 @@ export function Field(props: FieldProps) {
               style={styles.clear}
             />
           )}
-        </View>
+        </Box>
         {beside}
-      </View>
+      </Box>
       {remark ? (
         <Text
           id={remarkId}
@@ -118,7 +119,7 @@ export function Field(props: FieldProps) {
           {remark}
         </Text>
       ) : null}
-    </View>
+    </Box>
   );
 }
 
@@ -138,7 +139,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   unseen: { opacity: 0 },
-  box: { flex: 1, ...inBrowser({ display: 'block' }) },
+  box: { flex: 1, position: 'relative', ...inBrowser({ display: 'block' }) },
   // A key then lays out its own line, and not the page around it.
   line: inBrowser({ contain: 'strict' }),
   outline: {

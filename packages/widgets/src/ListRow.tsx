@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Box } from './elements';
 import { Text } from './Text';
 import { colors, space, type Tone } from './theme';
 import { type IconName, ThemedIcon } from './ThemedIcon';
@@ -22,7 +23,7 @@ export function ListRow({ icon, tone, title, detail, children, ...touch }: Props
   return (
     <Touchable {...touch} style={styles.row}>
       <ThemedIcon name={icon} tone={tone} size={26} />
-      <View style={styles.lines}>
+      <Box style={styles.lines}>
         {title ? <Text kind="strong">{title}</Text> : null}
         {detail ? (
           <Text kind="caption" tone="secondary">
@@ -30,7 +31,7 @@ export function ListRow({ icon, tone, title, detail, children, ...touch }: Props
           </Text>
         ) : null}
         {children}
-      </View>
+      </Box>
     </Touchable>
   );
 }

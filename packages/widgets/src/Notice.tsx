@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Box } from './elements';
 import { HStack } from './layout';
 import { Text } from './Text';
 import { radius, space, tints } from './theme';
@@ -30,10 +31,10 @@ export function Notice({ tone = 'info', icon = ICONS[tone], text, children }: Pr
       role={tone === 'danger' ? 'alert' : 'status'}
       style={[styles.notice, { backgroundColor: tints[tone] }]}
     >
-      <View style={styles.message}>
+      <Box style={styles.message}>
         <ThemedIcon name={icon} tone={tone} />
         <Text kind="caption">{text}</Text>
-      </View>
+      </Box>
       {children}
     </HStack>
   );

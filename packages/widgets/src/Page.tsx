@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Box } from './elements';
 import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
 import { Text } from './Text';
 import { colors, readableColumn, space, TOUCH_TARGET } from './theme';
@@ -40,9 +41,9 @@ export function Page({ title, subject, leading, actions, pinned, footer, list, c
   }, [contentKey]);
   const { room, askForRoom, events } = useFieldRoom(scroller);
   return (
-    <View style={[styles.page, !footer && { paddingBottom: bottom }]}>
-      <View style={[styles.top, { paddingTop: top }]}>
-        <View style={[styles.column, styles.bar, Boolean(subject) && styles.low]}>
+    <Box style={[styles.page, !footer && { paddingBottom: bottom }]}>
+      <Box style={[styles.top, { paddingTop: top }]}>
+        <Box style={[styles.column, styles.bar, Boolean(subject) && styles.low]}>
           {leading}
           {subject ? (
             <View role="heading" aria-level={1} aria-label={title} style={styles.fill}>
@@ -60,11 +61,11 @@ export function Page({ title, subject, leading, actions, pinned, footer, list, c
             </Text>
           )}
           {actions}
-        </View>
-        {pinned && <View style={styles.column}>{pinned}</View>}
-      </View>
+        </Box>
+        {pinned && <Box style={styles.column}>{pinned}</Box>}
+      </Box>
       {list ? (
-        <View style={[styles.column, styles.fill]}>{children}</View>
+        <Box style={[styles.column, styles.fill]}>{children}</Box>
       ) : (
         <KeyboardAwareScrollView
           ref={scroller}
@@ -88,7 +89,7 @@ export function Page({ title, subject, leading, actions, pinned, footer, list, c
           </View>
         </KeyboardStickyView>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,10 +1,9 @@
-import type { Ref } from 'react';
-import { type GestureResponderEvent, Pressable as NativePressable, type View, type ViewProps } from 'react-native';
+import { type GestureResponderEvent, Pressable as NativePressable, type ViewProps } from 'react-native';
 
+import type { BoxProps } from './elements';
 import { DIMMED } from './theme';
 
-export interface PressableProps extends ViewProps {
-  ref?: Ref<View>;
+export interface PressableProps extends BoxProps, Pick<ViewProps, 'accessibilityState'> {
   disabled?: boolean;
   /** A finger has come down, and may yet slide away. */
   onPressIn?: () => void;

@@ -1,11 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Box } from './elements';
 import type { PressableProps } from './Pressable';
 
-const MARK = { pressable: true };
-
 /** A browser tracks presses and double taps itself, and the page's style sheet dims what is pressed. */
-export function Pressable({ style, disabled, onPressIn, onPress, ...view }: PressableProps) {
+export function Pressable(props: PressableProps) {
+  const { style, disabled, onPressIn, onPress, accessibilityState: _phoneOnly, ...view } = props;
   function onClick(event: MouseEvent) {
     event.stopPropagation();
     onPress(event.detail > 1);
@@ -16,11 +16,11 @@ export function Pressable({ style, disabled, onPressIn, onPress, ...view }: Pres
     event.preventDefault();
     onPress(false);
   }
-  const events = !disabled && { dataSet: MARK, onClick, onKeyDown, onPointerDown: onPressIn };
+  const events = !disabled && { 'data-pressable': true, onClick, onKeyDown, onPointerDown: onPressIn };
   return (
-    <View
+    <Box
       tabIndex={disabled ? -1 : 0}
-      aria-disabled={disabled}
+      aria-disabled={disabled || undefined}
       {...view}
       {...(events as object)}
       style={[styles.pressable, style]}

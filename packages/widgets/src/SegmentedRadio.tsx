@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { byTone } from './byTone';
+import { Box } from './elements';
 import { Text } from './Text';
 import { colors, radius, type Tone } from './theme';
 import { Touchable } from './Touchable';
@@ -49,7 +50,7 @@ function Segment({ label, tone, chosen, isQuiet, onPress }: SegmentProps) {
 export function SegmentedRadio<Option extends string>(props: Props<Option>) {
   const { label, options, labels, looks, quiet, value, onChange } = props;
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <Box role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => (
         <Segment
           key={option}
@@ -60,7 +61,7 @@ export function SegmentedRadio<Option extends string>(props: Props<Option>) {
           onPress={() => onChange(option)}
         />
       ))}
-    </View>
+    </Box>
   );
 }
 

@@ -1,15 +1,16 @@
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { byTone } from './byTone';
+import { PlainText, type PlainTextProps } from './elements';
 import { fonts, type Tone } from './theme';
 
-interface Props extends TextProps {
+interface Props extends PlainTextProps {
   kind?: keyof typeof styles;
   tone?: Tone;
 }
 
 export function Text({ kind = 'body', tone = 'text', style, ...text }: Props) {
-  return <NativeText {...text} style={[styles[kind], inks[tone], style]} />;
+  return <PlainText {...text} style={[styles[kind], inks[tone], style]} />;
 }
 
 export const inks = byTone((color) => ({ color }));

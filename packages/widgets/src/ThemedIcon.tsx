@@ -1,7 +1,8 @@
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import glyphs from '../fonts/icons.json';
 
+import { PlainText } from './elements';
 import { inks } from './Text';
 import { fonts, type Tone } from './theme';
 
@@ -17,9 +18,9 @@ interface Props {
 /** An icon is decoration: the control around it carries the name. */
 export function ThemedIcon({ name, tone = 'primary', size = 22 }: Props) {
   return (
-    <Text aria-hidden allowFontScaling={false} style={[sizes[size], inks[tone]]}>
+    <PlainText aria-hidden allowFontScaling={false} style={[sizes[size], inks[tone]]}>
       {String.fromCodePoint(glyphs[name])}
-    </Text>
+    </PlainText>
   );
 }
 

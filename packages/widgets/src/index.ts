@@ -1,5 +1,6 @@
 export { Deferred } from './Deferred';
 export { Button, IconButton } from './Button';
+export { Box } from './elements';
 export { EmptyState, Spinner } from './EmptyState';
 export { Field, type FieldProps, type Focusable } from './Field';
 export { ThemedIcon, type IconName } from './ThemedIcon';

@@ -1,12 +1,13 @@
-import type { ReactNode, Ref } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { Box, type BoxProps } from './elements';
 import { Text } from './Text';
 import { colors, radius, space, type Tone } from './theme';
 
 /** Children side by side, wrapping when they no longer fit. */
-export function HStack({ spread, style, ...view }: ViewProps & { ref?: Ref<View>; spread?: boolean }) {
-  return <View {...view} style={[styles.row, spread && styles.spread, style]} />;
+export function HStack({ spread, style, ...view }: BoxProps & { spread?: boolean }) {
+  return <Box {...view} style={[styles.row, spread && styles.spread, style]} />;
 }
 
 export function Heading({ children }: { children: string }) {
@@ -27,9 +28,9 @@ interface CardProps {
 
 export function Card({ title, action, stripe, children }: CardProps) {
   return (
-    <View style={styles.panel}>
-      {stripe && <View style={[styles.stripe, { backgroundColor: colors[stripe] }]} />}
-      <View style={styles.panelBody}>
+    <Box style={styles.panel}>
+      {stripe && <Box style={[styles.stripe, { backgroundColor: colors[stripe] }]} />}
+      <Box style={styles.panelBody}>
         {title ? (
           <HStack spread style={action ? styles.tightTitle : null}>
             <Text role="heading" aria-level={2} kind="strong">
@@ -39,8 +40,8 @@ export function Card({ title, action, stripe, children }: CardProps) {
           </HStack>
         ) : null}
         {children}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

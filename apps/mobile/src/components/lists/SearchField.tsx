@@ -1,11 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { t } from '@parchi/rules';
-import { Field, type FieldProps, space } from '@parchi/widgets';
+import { Box, Field, type FieldProps, space } from '@parchi/widgets';
 
 export function SearchField(props: Omit<FieldProps, 'label'>) {
   return (
-    <View style={styles.search}>
+    <Box style={styles.search}>
       <Field
         label={t('Search')}
         placeholder={t('Name, phone, model, IMEI or job')}
@@ -14,7 +14,7 @@ export function SearchField(props: Omit<FieldProps, 'label'>) {
         autoCorrect={false}
         {...props}
       />
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,8 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { draftFields, FEW_JOBS_LEFT, formatMoney, type JobFilter, msg, t } from '@parchi/rules';
-import { Button, Deferred, Notice, space, tileColors } from '@parchi/widgets';
+import { Box, Button, Deferred, Notice, space, tileColors } from '@parchi/widgets';
 
 import { BackupNotice } from '../../components/backup/BackupNotice';
 import { PhotosToCome } from '../../components/backup/PhotosToCome';
@@ -60,10 +60,10 @@ export function Overview() {
   const openList = (filter: JobFilter) => navigation.navigate('Home', { screen: 'Jobs', params: { filter } });
 
   return (
-    <View style={styles.overview}>
+    <Box style={styles.overview}>
       <Loaded query={dashboard}>
         {(figures) => (
-          <View style={styles.tiles}>
+          <Box style={styles.tiles}>
             {TILES.map(({ filter, label, ...tile }) => (
               <Tile
                 key={filter}
@@ -73,7 +73,7 @@ export function Overview() {
                 onPress={() => openList(filter)}
               />
             ))}
-          </View>
+          </Box>
         )}
       </Loaded>
       <ToTell />
@@ -86,7 +86,7 @@ export function Overview() {
         <PlanEnding linked />
       </Deferred>
       <DataAtRisk />
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { type IconName, radius, space, Text, ThemedIcon, Touchable } from '@parchi/widgets';
+import { Box, type IconName, radius, space, Text, ThemedIcon, Touchable } from '@parchi/widgets';
 
 interface Props {
   label: string;
@@ -15,7 +15,7 @@ const LONG_FIGURE = 10;
 /** Half a row wide, or a whole one where large text needs it. */
 export function Tile({ label, figure, icon, color, onPress }: Props) {
   return (
-    <View style={styles.cell}>
+    <Box style={styles.cell}>
       <Touchable aria-label={`${label}: ${figure}`} onPress={onPress} style={[styles.tile, { backgroundColor: color }]}>
         <Text kind="label" tone="onPrimary">
           {label}{' '}
@@ -25,7 +25,7 @@ export function Tile({ label, figure, icon, color, onPress }: Props) {
         </Text>
         <ThemedIcon name={icon} tone="onPrimary" size={28} />
       </Touchable>
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { DueReminder } from '@parchi/records';
 import { amountDue, describeReminder, deviceTitle, formatMoney, type ReminderKind, t } from '@parchi/rules';
-import { colors, HStack, IconButton, type IconName, ListRow, Text, type Tone } from '@parchi/widgets';
+import { Box, colors, HStack, IconButton, type IconName, ListRow, Text, type Tone } from '@parchi/widgets';
 
 import { useNow } from '../../hooks/useNow';
 import { useOpenJob } from '../../hooks/useOpenJob';
@@ -24,8 +24,8 @@ export function ReminderRow({ reminder }: { reminder: DueReminder }) {
   const now = useNow();
   const due = amountDue(job);
   return (
-    <View style={styles.row}>
-      <View style={styles.message}>
+    <Box style={styles.row}>
+      <Box style={styles.message}>
         <ListRow {...LOOKS[kind]} onPress={() => openMessage(job.id, kind)}>
           <HStack spread>
             <Text kind="strong" numberOfLines={2}>
@@ -40,14 +40,14 @@ export function ReminderRow({ reminder }: { reminder: DueReminder }) {
             {describeReminder(reminder, now)}
           </Text>
         </ListRow>
-      </View>
+      </Box>
       <IconButton
         label={t('Open the job of {name}', { name: job.customerName })}
         icon="chevron-right"
         onPress={() => openJob(job.id)}
         style={styles.open}
       />
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,7 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { balanceOf, formatBalance, formatMoney, METHOD_LABELS, PAYMENT_METHODS, t } from '@parchi/rules';
-import { ChipChoice, LabelledValue, Notice, space, TOUCH_TARGET } from '@parchi/widgets';
+import { Box, ChipChoice, LabelledValue, Notice, space, TOUCH_TARGET } from '@parchi/widgets';
 
 import { BALANCE_TONES } from '../../../components/statusLook';
 import { amountsOf, useDraft, useIntake } from '../draftContext';
@@ -37,14 +37,14 @@ export function Amounts() {
   const half = { flexGrow: 1, flexBasis: NARROWEST_AMOUNT * useWindowDimensions().fontScale };
   return (
     <>
-      <View style={styles.pair}>
-        <View style={half}>
+      <Box style={styles.pair}>
+        <Box style={half}>
           <DraftField name="estimatedCost" then="advance" inputMode="decimal" placeholder={t('If known')} />
-        </View>
-        <View style={half}>
+        </Box>
+        <Box style={half}>
           <DraftField name="advance" inputMode="decimal" roomBelow={BELOW_ADVANCE} />
-        </View>
-      </View>
+        </Box>
+      </Box>
       <AmountOffers />
       <ChipChoice
         label={t('Paid by')}

@@ -10,7 +10,7 @@ import {
   parseFaultNote,
   t,
 } from '@parchi/rules';
-import { colors, Field, HStack, SegmentedRadio, space, Text, ThemedIcon, tints, Touchable } from '@parchi/widgets';
+import { Box, colors, Field, HStack, SegmentedRadio, space, Text, ThemedIcon, tints, Touchable } from '@parchi/widgets';
 
 import { CHECK_LOOK } from '../../../components/statusLook';
 import { useDraft } from '../draftContext';
@@ -43,22 +43,22 @@ export function ChecklistRow({ position, ref }: { position: number; ref?: Ref<Vi
             style={styles.words}
           >
             <Text kind="label">{label}</Text>
-            <View style={styles.remark}>
+            <Box style={styles.remark}>
               <Text kind="note" tone="danger">
                 {t('From the problem')}
               </Text>
               <ThemedIcon name="pencil-outline" tone="secondary" size={14} />
-            </View>
+            </Box>
           </Touchable>
         ) : (
-          <View style={styles.words}>
+          <Box style={styles.words}>
             <Text kind="label">{label}</Text>
             {awaited && (
               <Text kind="note" tone="warning">
                 {t('In the problem')}
               </Text>
             )}
-          </View>
+          </Box>
         )}
         <SegmentedRadio
           label={label}
@@ -71,7 +71,7 @@ export function ChecklistRow({ position, ref }: { position: number; ref?: Ref<Vi
         />
       </HStack>
       {state === 'faulty' && by !== 'chip' && (
-        <View style={styles.note}>
+        <Box style={styles.note}>
           <Field
             {...noteInput}
             label={t('Note on {label}', { label })}
@@ -81,7 +81,7 @@ export function ChecklistRow({ position, ref }: { position: number; ref?: Ref<Vi
             onChangeText={(typed) => change({ note: typed })}
             error={parseFaultNote(note).error}
           />
-        </View>
+        </Box>
       )}
     </View>
   );

@@ -1,9 +1,8 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { View } from 'react-native';
 
 import type { PersonMatch } from '@parchi/records';
 import { chooseCustomer, parsePhone, phoneFragment, phoneOf, t, TEXT_LIMITS } from '@parchi/rules';
-import { ListRow, Text } from '@parchi/widgets';
+import { Box, ListRow, Text } from '@parchi/widgets';
 
 import { readKnown } from '../../../store/intake/intake';
 import { recordsApi } from '../../../store/recordsApi';
@@ -25,7 +24,7 @@ function Matches({ label, matches, more }: { label: string; matches: PersonMatch
   }
 
   return (
-    <View role="group" aria-label={label}>
+    <Box role="group" aria-label={label}>
       {matches.map((match) => (
         <ListRow
           key={match.phone + match.name}
@@ -41,7 +40,7 @@ function Matches({ label, matches, more }: { label: string; matches: PersonMatch
           {t('More customers match. Keep typing to see them.')}
         </Text>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { deviceName, draftFields, formatMoney, t } from '@parchi/rules';
-import { space, Text, ThemedIcon, Touchable } from '@parchi/widgets';
+import { Box, space, Text, ThemedIcon, Touchable } from '@parchi/widgets';
 
 import { useDraft, useDraftText, useIntake } from '../draftContext';
 import { useCustomerHistory } from '../FromRecords';
@@ -26,13 +26,13 @@ export function DeviceLine({ onUnfold }: { onUnfold: () => void }) {
 
   return (
     <Touchable aria-label={spoken} onPress={unfold}>
-      <View style={styles.line}>
+      <Box style={styles.line}>
         <Text kind="strong" numberOfLines={1}>
           {device}
         </Text>
         <ThemedIcon name="pencil-outline" tone="secondary" size={18} />
-      </View>
-      <View style={styles.line}>
+      </Box>
+      <Box style={styles.line}>
         <Text kind="note" tone="secondary" numberOfLines={1}>
           {name}
         </Text>
@@ -41,7 +41,7 @@ export function DeviceLine({ onUnfold }: { onUnfold: () => void }) {
             {owed}
           </Text>
         )}
-      </View>
+      </Box>
     </Touchable>
   );
 }

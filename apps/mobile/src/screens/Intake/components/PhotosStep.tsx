@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { type Photo, PHOTO_SLOTS, type PhotoSlot, type PhotoTarget, SLOT_LABELS, t } from '@parchi/rules';
-import { colors, IconButton, radius, space, Spinner, Text, ThemedIcon, Touchable } from '@parchi/widgets';
+import { Box, colors, IconButton, radius, space, Spinner, Text, ThemedIcon, Touchable } from '@parchi/widgets';
 
 import { CameraRefused } from '../../../components/camera/CameraRefused';
 import { Thumbnail, THUMBNAIL_SIZE } from '../../../components/camera/PhotoView';
@@ -26,9 +26,9 @@ function EmptySlot({ slot, another, onPress }: { slot: PhotoSlot; another: boole
       onPress={onPress}
       style={styles.slot}
     >
-      <View style={styles.placeholder}>
+      <Box style={styles.placeholder}>
         {busySlot === slot ? <Spinner /> : <ThemedIcon name="camera-plus-outline" size={28} />}
-      </View>
+      </Box>
       <Text kind="strong">{another ? t('More damage') : SLOT_LABELS[slot]}</Text>
     </Touchable>
   );
@@ -36,7 +36,7 @@ function EmptySlot({ slot, another, onPress }: { slot: PhotoSlot; another: boole
 
 function FilledSlot({ photo, onRetake, onRemove }: { photo: Photo; onRetake: () => void; onRemove: () => void }) {
   return (
-    <View style={styles.slot}>
+    <Box style={styles.slot}>
       <Thumbnail photo={photo} />
       <Text kind="strong" style={styles.name}>
         {SLOT_LABELS[photo.slot]}
@@ -52,7 +52,7 @@ function FilledSlot({ photo, onRetake, onRemove }: { photo: Photo; onRetake: () 
         tone="danger"
         onPress={onRemove}
       />
-    </View>
+    </Box>
   );
 }
 

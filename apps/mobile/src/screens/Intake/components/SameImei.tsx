@@ -1,7 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { chooseSameImei, identifiesDevice, t } from '@parchi/rules';
-import { Chip, space } from '@parchi/widgets';
+import { Box, Chip, space } from '@parchi/widgets';
 
 import { useIntake } from '../draftContext';
 import { useJobsOnModel } from '../useEarlierJobs';
@@ -13,7 +13,7 @@ export function SameImei({ serial }: { serial?: boolean }) {
   if (!earlier?.imei) return null;
   const end = earlier.imei.slice(-4);
   return (
-    <View style={styles.offer}>
+    <Box style={styles.offer}>
       <Chip
         label={serial ? t('Same serial …{end}', { end }) : t('Same IMEI …{end}', { end })}
         onPress={() => {
@@ -21,7 +21,7 @@ export function SameImei({ serial }: { serial?: boolean }) {
           focus('problem');
         }}
       />
-    </View>
+    </Box>
   );
 }
 

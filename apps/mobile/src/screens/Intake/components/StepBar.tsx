@@ -1,14 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { INTAKE_STEPS, type IntakeStep, STEP_LABELS, t } from '@parchi/rules';
-import { colors, space, Text, Touchable } from '@parchi/widgets';
+import { Box, colors, space, Text, Touchable } from '@parchi/widgets';
 
 import { useIntake } from '../draftContext';
 
 export function StepBar({ step: current }: { step: IntakeStep }) {
   const { change } = useIntake();
   return (
-    <View role="tablist" aria-label={t('Steps')} style={styles.bar}>
+    <Box role="tablist" aria-label={t('Steps')} style={styles.bar}>
       {INTAKE_STEPS.map((step) => (
         <Touchable
           key={step}
@@ -22,7 +22,7 @@ export function StepBar({ step: current }: { step: IntakeStep }) {
           </Text>
         </Touchable>
       ))}
-    </View>
+    </Box>
   );
 }
 

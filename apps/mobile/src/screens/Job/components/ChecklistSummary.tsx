@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import {
   CHECK_LABELS,
@@ -10,19 +10,19 @@ import {
   summariseChecklist,
   t,
 } from '@parchi/rules';
-import { space, Text, ThemedIcon, Touchable } from '@parchi/widgets';
+import { Box, space, Text, ThemedIcon, Touchable } from '@parchi/widgets';
 
 import { CHECK_LOOK } from '../../../components/statusLook';
 
 function CheckLine({ state, text }: { state: CheckState; text: string }) {
   const look = CHECK_LOOK[state];
   return (
-    <View style={styles.line}>
+    <Box style={styles.line}>
       <ThemedIcon name={look.icon} tone={look.tone} size={20} />
       <Text kind={state === 'faulty' ? 'label' : 'caption'} tone={state === 'faulty' ? 'danger' : 'text'}>
         {text}
       </Text>
-    </View>
+    </Box>
   );
 }
 

@@ -1,14 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { describeLogEntry, formatDateTime, type LogEntry, t } from '@parchi/rules';
-import { Card, space, Text } from '@parchi/widgets';
+import { Box, Card, space, Text } from '@parchi/widgets';
 
 import { LatestRows } from './LatestRows';
 
 function LogLine({ entry }: { entry: LogEntry }) {
   const { title, detail } = describeLogEntry(entry);
   return (
-    <View style={styles.entry}>
+    <Box style={styles.entry}>
       <Text kind="label">{title}</Text>
       <Text kind="caption" tone="muted">
         {formatDateTime(entry.at)}
@@ -18,7 +18,7 @@ function LogLine({ entry }: { entry: LogEntry }) {
           {detail}
         </Text>
       ) : null}
-    </View>
+    </Box>
   );
 }
 

@@ -1,13 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { describePayment, formatDateTime, formatMoney, isRefund, type Payment, signedAmount, t } from '@parchi/rules';
-import { IconButton, LabelledValue, space, Text } from '@parchi/widgets';
+import { Box, IconButton, LabelledValue, space, Text } from '@parchi/widgets';
 
 export function PaymentRow({ payment, onRemove }: { payment: Payment; onRemove: () => void }) {
   const amount = formatMoney(payment.amount);
   return (
-    <View style={styles.payment}>
-      <View style={styles.lines}>
+    <Box style={styles.payment}>
+      <Box style={styles.lines}>
         <LabelledValue
           label={describePayment(payment)}
           value={formatMoney(signedAmount(payment))}
@@ -17,14 +17,14 @@ export function PaymentRow({ payment, onRemove }: { payment: Payment; onRemove: 
           {formatDateTime(payment.paidAt)}
           {payment.note ? ` · ${payment.note}` : ''}
         </Text>
-      </View>
+      </Box>
       <IconButton
         label={isRefund(payment) ? t('Remove refund {amount}', { amount }) : t('Remove {amount}', { amount })}
         icon="trash-can-outline"
         tone="danger"
         onPress={onRemove}
       />
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { HStack, type IconName, space, Text, ThemedIcon } from '@parchi/widgets';
+import { Box, HStack, type IconName, space, Text, ThemedIcon } from '@parchi/widgets';
 
 interface Props {
   icon: IconName;
@@ -13,15 +13,15 @@ interface Props {
 export function RegisterRow({ icon, label, action, children }: Props) {
   return (
     <HStack role="group" aria-label={label} style={styles.row}>
-      <View style={styles.entry}>
+      <Box style={styles.entry}>
         <ThemedIcon name={icon} tone="secondary" />
-        <View style={styles.lines}>
+        <Box style={styles.lines}>
           <Text kind="caption" tone="secondary">
             {label}
           </Text>
           {children}
-        </View>
-      </View>
+        </Box>
+      </Box>
       {action}
     </HStack>
   );
