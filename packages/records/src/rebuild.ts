@@ -1,7 +1,7 @@
 import type { SqlDriver, SqlWriter } from './database/driver';
 import type { OnProgress } from './database/migrations';
+import { pipelined } from './database/pipelined';
 import { selectNumber } from './database/session';
-import { workingAhead } from './database/workingAhead';
 import { DERIVED_TABLES, derivedColumns, staleColumns } from './derived';
 import { countHabits } from './habits';
 import { scheduleOf } from './jobs/jobReminders';
@@ -34,7 +34,7 @@ export async function rebuildDerived(sql: SqlDriver, onProgress?: OnProgress) {
   await indexAllNames(sql);
   const read = (first: number) => selectStoredFacts(sql, IN_RANGE, first, first + SEGMENT);
 
-  await workingAhead(sql, async (ahead) => {
+  await pipelined(sql, async (ahead) => {
     let jobs = await read(0);
     for (let first = 0; first <= lastKey; first += SEGMENT) {
       const next = await ahead.start(() => read(first + SEGMENT));

@@ -1,9 +1,9 @@
 import { type Entry, expandSource, type StoredBackup } from '@parchi/backend';
 
 import { type Migration, runMigration, upgradeRows } from '../database/migrations';
+import { pipelined } from '../database/pipelined';
 import { firstRow, type Session } from '../database/session';
 import { inTransaction } from '../database/transaction';
-import { workingAhead } from '../database/workingAhead';
 
 import { storeGoodBackup } from './backupRecords';
 import { installWatch } from './changes';
@@ -29,7 +29,7 @@ async function loadRows(session: Session, { manifest, rows, onProgress }: Replac
   const tables = (await describeTables(session)).filter(({ name }) => !PHONE_TABLES.includes(name));
   // A migration may have put starting rows there.
   for (const { name } of tables) await session.exec(`DELETE FROM ${name}`);
-  await workingAhead(session, async (ahead) => {
+  await pipelined(session, async (ahead) => {
     for (const [nth, { name, bytes }] of rows.entries()) {
       const table = tables.find((one) => ROWS + one.name === name);
       if (!table) throw damaged();

@@ -9,7 +9,7 @@ interface Ahead extends SqlWriter {
  * Lets `work` prepare its next call while SQLite's thread runs the last. A call is sent only once the last has
  * succeeded, since on a full disk even a read can end the transaction, and a later write would then stay.
  */
-export async function workingAhead(sql: SqlDriver, work: (ahead: Ahead) => Promise<void>) {
+export async function pipelined(sql: SqlDriver, work: (ahead: Ahead) => Promise<void>) {
   let last: Promise<unknown> = Promise.resolve();
   async function start<Rows>(call: () => Promise<Rows>) {
     await last;
