@@ -4,6 +4,9 @@ import { ProgressBar } from 'react-native-paper';
 import { paperTheme } from './paperTheme';
 import { colors, radius } from './theme';
 
+/** Paper ignores a zero, and would go on showing the step before. */
+const EMPTY = 0.0001;
+
 export function Progress({ label, fraction }: { label: string; fraction: number }) {
   const percent = Math.round(fraction * 100);
   return (
@@ -17,7 +20,7 @@ export function Progress({ label, fraction }: { label: string; fraction: number 
     >
       {/* Paper gives its value only to a phone's screen reader. */}
       <View aria-hidden style={styles.bar}>
-        <ProgressBar theme={paperTheme} animatedValue={fraction} color={colors.primary} style={styles.bar} />
+        <ProgressBar theme={paperTheme} animatedValue={fraction || EMPTY} color={colors.primary} style={styles.bar} />
       </View>
     </View>
   );
