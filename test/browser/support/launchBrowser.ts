@@ -4,6 +4,10 @@ import { findBrowser } from '../../../scripts/lib/findPrograms.cjs';
 
 export type BrowserOptions = Parameters<typeof chromium.launchPersistentContext>[1];
 
+const SHOP_TIME_ZONE = 'Asia/Kolkata';
+// Whatever seeds a shop or works out an expected date must share the browser's midnight.
+process.env.TZ = SHOP_TIME_ZONE;
+
 const NOT_LOOPBACK = /^(http|ws)s?:\/\/(?!(localhost|127\.0\.0\.1)[:/])/;
 
 // What the page's own policy stops never becomes a request, and must not pass unseen.
@@ -23,7 +27,7 @@ export async function launchBrowser(
     executablePath: findBrowser(),
     viewport: { width: 360, height: 740 },
     locale: 'en-IN',
-    timezoneId: 'Asia/Kolkata',
+    timezoneId: SHOP_TIME_ZONE,
     ...options,
     args: [
       // Blocks every other host, for the page and for Chromium itself.
