@@ -29,11 +29,13 @@ export interface FieldProps extends Omit<TextInputProps, 'style'> {
   clearable?: boolean;
   /** The height that stays in view under the field while it has the focus. */
   roomBelow?: number;
+  /** It is given the focus as it appears, and so need not be drawn first without it. */
+  startsFocused?: boolean;
 }
 
 /** Drawn here, since Paper's input clips its label at large text sizes, and is slow at every key. */
-export function Field(props: FieldProps) {
-  const { ref, label, error, warning, confirmation, hint, beside, clearable, roomBelow, ...input } = props;
+export function Field({ ref, startsFocused = false, ...props }: FieldProps) {
+  const { label, error, warning, confirmation, hint, beside, clearable, roomBelow, ...input } = props;
   const askForRoom = useContext(RoomContext);
   const box = useRef<TextInput>(null);
   // Where a page makes room for the field, a browser must not first put it in the middle.
@@ -42,7 +44,7 @@ export function Field(props: FieldProps) {
   const remarkId = useId();
   const remark = error ?? warning ?? confirmation ?? hint;
   const tone = error ? 'danger' : warning ? 'warning' : confirmation ? 'good' : 'secondary';
-  const [focused, setFocused] = useState(false);
+  const [focused, setFocused] = useState(startsFocused);
   const floats = focused || input.value !== '';
   const showsClear = (clearable ?? !input.multiline) && input.value !== '';
 

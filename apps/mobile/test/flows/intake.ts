@@ -57,6 +57,18 @@ test('the last digits of a number bring back its customer and device', async () 
   expect(field('Model')).toHaveDisplayValue('iPhone 12');
 });
 
+test('a prefilled model brings no suggestions until it is typed in', async () => {
+  await launchShop({ jobs: [{}] });
+  await tap('New job');
+  await fill({ Phone: '3210' });
+  await tap('Ravi Kumar');
+  expect(screen.queryByLabelText('Suggestions')).toBeNull();
+
+  await fill({ Model: 'iPhone 12 m' });
+  await tap('iPhone 12 mini');
+  expect(field('Model')).toHaveDisplayValue('iPhone 12 mini');
+});
+
 test('each step’s first field asks for the keyboard as it appears', async () => {
   const asking = () =>
     ['Phone', 'Name', 'Model', 'Problem'].filter((name) => screen.queryByLabelText(name)?.props.autoFocus);

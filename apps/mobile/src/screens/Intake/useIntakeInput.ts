@@ -9,10 +9,11 @@ import { useIntake } from './draftContext';
 /** The props by which the intake can focus a field, even one that has yet to appear. */
 export function useIntakeInput(name: IntakeInput) {
   const { inputs, awaits, focus } = useIntake();
+  const [startsFocused] = useState(() => awaits(name));
   // On a phone, focus() can arrive before the view is on screen, and then brings up no keyboard.
-  const [autoFocus] = useState(() => Platform.OS !== 'web' && awaits(name));
+  const autoFocus = startsFocused && Platform.OS !== 'web';
   useEffect(() => {
     if (awaits(name)) focus(name);
   }, [name, awaits, focus]);
-  return { autoFocus, ref: (input: Focusable | null) => void inputs.set(name, input) };
+  return { startsFocused, autoFocus, ref: (input: Focusable | null) => void inputs.set(name, input) };
 }

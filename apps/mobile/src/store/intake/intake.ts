@@ -12,8 +12,10 @@ import { tidyFiles, withFiles } from './photos';
 /** What the shop knows of a number, or undefined if it could not be read. */
 export const readKnown =
   (phone: string): Thunk<Promise<DraftChanges['known']>> =>
-  async (dispatch) => {
-    const { data } = await dispatch(recordsApi.endpoints.customerHistory.initiate(phone, ONCE));
+  async (dispatch, getState) => {
+    const { select, initiate } = recordsApi.endpoints.customerHistory;
+    const cached = select(phone)(getState());
+    const { data } = cached.isSuccess ? cached : await dispatch(initiate(phone, ONCE));
     return data ? knownFrom(data.people) : undefined;
   };
 

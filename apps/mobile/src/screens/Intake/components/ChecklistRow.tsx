@@ -76,6 +76,7 @@ export function ChecklistRow({ position, ref }: { position: number; ref?: Ref<Vi
             {...noteInput}
             label={t('Note on {label}', { label })}
             autoFocus={wantsNote}
+            startsFocused={wantsNote}
             onBlur={() => setWantsNote(false)}
             value={note}
             onChangeText={(typed) => change({ note: typed })}

@@ -18,12 +18,13 @@ export function DraftField({ name, then, ...field }: Props) {
   const { change, focus, noteFocus, next } = useIntake();
   const value = useDraftText(name);
   const showsErrors = useContext(ShowErrorsContext);
-  const [focused, setFocused] = useState(false);
+  const input = useIntakeInput(name);
+  const [focused, setFocused] = useState(input.startsFocused);
   const { error, warning } = INTAKE_FIELDS[name].parse(value);
 
   return (
     <Field
-      {...useIntakeInput(name)}
+      {...input}
       label={t(INTAKE_FIELDS[name].label)}
       value={value}
       onChangeText={(text) => change({ [name]: text })}

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { chooseDevice, type Device, deviceKey, deviceName, modelSuggester, t } from '@parchi/rules';
+import { chooseDevice, type Device, deviceKey, deviceName, draftFields, modelSuggester, t } from '@parchi/rules';
 import { Chip, ChipGroup, Deferred } from '@parchi/widgets';
 
 import { recordsApi } from '../../../store/recordsApi';
@@ -38,13 +38,11 @@ function Suggestions() {
 }
 
 export function ModelField() {
+  const isPrefilled = useDraft((draft) => draft.model === null && draftFields(draft).model !== '');
   return (
     <>
       <DraftField name="model" then="imei" autoCapitalize="words" />
-      {/* The step mostly opens with nothing to suggest. */}
-      <Deferred>
-        <Suggestions />
-      </Deferred>
+      <Deferred>{!isPrefilled && <Suggestions />}</Deferred>
     </>
   );
 }
