@@ -1,30 +1,17 @@
-import { type LinkingOptions, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ComponentType } from 'react';
-import { Platform } from 'react-native';
 
 import { useShopIfSetUp } from '../hooks/useShop';
 import { useAppStore } from '../store/store';
 
 import { HomeDrawer } from './HomeDrawer';
+import { linking } from './linking';
 import type { StackParams } from './routes';
-import { DRAWER_SCREENS, STACK_SCREENS } from './screens';
+import { STACK_SCREENS } from './screens';
 import { screenShell } from './ScreenShell';
 
 const Stack = createStackNavigator<StackParams>();
-
-const pathsOf = (table: Record<string, { path: string }>) =>
-  Object.fromEntries(Object.entries(table).map(([name, { path }]) => [name, path]));
-
-/** Addresses give the browser its back button and reload. No other app can link into the phone's. */
-const linking: LinkingOptions<StackParams> = {
-  enabled: Platform.OS === 'web',
-  prefixes: [],
-  config: {
-    initialRouteName: 'Home',
-    screens: { Home: { screens: pathsOf(DRAWER_SCREENS) }, ...pathsOf(STACK_SCREENS) },
-  },
-};
 
 export function RootNavigator() {
   const isSetUp = useShopIfSetUp() !== null;

@@ -12,7 +12,8 @@ import { recoverPhoto, tidyFiles } from './intake/photos';
 import { keepFirstLanguage, startLanguage } from './language';
 import { messageEditsLoaded } from './messageEdits';
 import { followPremium } from './premium/followPremium';
-import { ONCE, recordsApi } from './recordsApi';
+import { readDashboardAhead } from './readAhead';
+import { recordsApi } from './recordsApi';
 import { type AppStore, createStore } from './store';
 
 /** Opens the database, and gives a store that holds the shop and any unfinished intake. */
@@ -26,16 +27,12 @@ export async function openStore(onUpgradeProgress?: (fraction: number) => void) 
     },
   });
   const store = createStore({ database });
-  const { dashboard, jobs, takenToday, toTellCount } = recordsApi.endpoints;
   const [drafts, messageEdits, shop] = await Promise.all([
     getDrafts(database),
     getMessageEdits(database),
     store.dispatch(recordsApi.endpoints.shop.initiate()).unwrap(),
-    // Read ahead, so that the dashboard is drawn once, and not first with spinners.
-    store.dispatch(dashboard.initiate(undefined, ONCE)),
-    store.dispatch(toTellCount.initiate(undefined, ONCE)),
-    store.dispatch(takenToday.initiate(undefined, ONCE)),
-    store.dispatch(jobs.initiate({ filter: 'all', search: '' }, ONCE)),
+    // After a failure the dashboard reads for itself, and says what is wrong.
+    readDashboardAhead(database).then(store.dispatch, () => undefined),
     watchForChanges(database),
   ]);
   startLanguage({ hasShop: shop !== null });

@@ -1,6 +1,8 @@
+import { getStateFromPath } from '@react-navigation/native';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
+import { linking } from '../../src/navigation/linking';
 import { shopDatabase } from '../support/nativeSqlite';
 import {
   expectHeading,
@@ -81,6 +83,24 @@ test('records from a newer release are refused and left as they are', async () =
 
   expectText(/saved by a newer version of Parchi/);
   expect(shopDatabase().serialize().equals(before)).toBe(true);
+});
+
+test('a dashboard that cannot be read does not stop the start, and can be tried again', async () => {
+  await launchShop({ jobs: [{}] });
+  shopDatabase().exec('ALTER TABLE payments RENAME TO mislaid');
+  await restart();
+  expectHeading('Asha Mobiles');
+
+  shopDatabase().exec('ALTER TABLE mislaid RENAME TO payments');
+  for (const retry of screen.getAllByRole('button', { name: 'Try again' })) fireEvent.press(retry);
+  await settle();
+
+  expect(screen.getByRole('button', { name: 'Open jobs: 1' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /JOB-00001/ })).toBeOnTheScreen();
+});
+
+test('the root address leads where the table of screens says', () => {
+  expect(linking.getStateFromPath('/', linking.config)).toEqual(getStateFromPath('/', linking.config));
 });
 
 async function askOverSheet() {

@@ -1,6 +1,8 @@
 // Triggers that last as long as the connection note which rows change. They keep keys, and no other value.
+import type { Database } from '../database/database';
 import type { SqlDriver, SqlValue } from '../database/driver';
-import { writing } from '../database/operation';
+import { reading } from '../database/operation';
+import { firstRow } from '../database/session';
 
 import { describeBackedUpTables } from './contents';
 
@@ -27,11 +29,14 @@ export async function installWatch(sql: SqlDriver) {
     ${triggers.join('')}`);
 }
 
-/** Must come before the shop's first change after each start. A shop with no backup to compare with pays nothing. */
-export const watchForChanges = writing(async (session) => {
-  const compared = await session.all('SELECT 1 FROM backup_records WHERE revision IS NOT NULL LIMIT 1');
-  if (compared.length > 0) await installWatch(session);
-});
+const findComparedBackup = reading((session) =>
+  firstRow(session, 'SELECT 1 FROM backup_records WHERE revision IS NOT NULL'),
+);
+
+/** Must end before the shop's first change after each start. A shop with no backup to compare with pays nothing. */
+export async function watchForChanges(database: Database) {
+  if (await findComparedBackup(database)) await database.write(installWatch);
+}
 
 /** The rows that have changed since the last call. */
 export async function takeChanges(sql: SqlDriver) {
