@@ -52,6 +52,14 @@ test('the sieve hides no match, through saves, corrections, deletions and a rebu
   const [{ waiting }] = await driver.all('SELECT count(*) AS waiting FROM job_search WHERE NOT sieved');
   expect(waiting).toBeLessThan(100);
   await expectSameAsUnsieved(database, 1);
+  const numbers = await driver.all(`SELECT jobs.id, phone, imei FROM jobs JOIN customers ON customers.key = customer
+     WHERE imei NOT NULL AND jobCount = 1 AND jobs.key % 97 = 0`);
+  expect(numbers.length).toBeGreaterThan(5);
+  for (const { id, phone, imei } of numbers)
+    for (const search of [phone.slice(2), phone.slice(1), imei, imei.slice(0, 10), imei.slice(-10)]) {
+      const { jobs } = await listJobs(database, { filter: 'all', search, before: null });
+      expect(jobs).toMatchObject([{ id }]);
+    }
   expect((await findCustomers(database, 'तेनज़िन')).customers).toMatchObject([{ name: 'Tenzin Bora' }]);
   expect((await findCustomers(database, 'kumar')).more).toBe(true);
 

@@ -6,6 +6,7 @@ const FIRST_PAIR = CLASSES;
 const FIRST_TRIPLE = FIRST_PAIR + CLASSES * CLASSES;
 const PER_PART = FIRST_TRIPLE + 512;
 const LEAST_PAIRS = 2;
+const LONG_NEEDLE = 10;
 
 /** `shortest` is the least length of a needle for that part. Its triples share 2 ** `hashBits` numbers. */
 const PARTS = {
@@ -46,7 +47,9 @@ export function gramsOf({ part, text }: Needle) {
   // Each gram costs a read. Digits need more of them, since every job has thirty.
   const most = /\d/.test(text) ? 6 : 4;
   const room = new Int32Array(3 * text.length);
-  const grams = new Set(room.subarray(0, writeGrams(part, text, room)));
+  // Without its space, a long number reads the same grams as an IMEI's beginning and as its end.
+  const piece = text.length > LONG_NEEDLE ? text.trim() : text;
+  const grams = new Set(room.subarray(0, writeGrams(part, piece, room)));
   const between = (from: number, to: number) =>
     [...grams].filter((gram) => gram % PER_PART >= from && gram % PER_PART < to);
   const triples = spreadOver(between(FIRST_TRIPLE, PER_PART), most - LEAST_PAIRS);

@@ -23,6 +23,8 @@ const MIN_IMEI_ENDING = 4;
 const MIN_SOUND_BEGINNING = 4;
 const PASTED_IMEI = /^imei.*\d|^[\d -]{14,}\/ ?\d{1,2}$/;
 const NUMBER = /^[+().-]*\d[\d+().-]*$/;
+/** Too long for a job number's prefix, and not begun in the country code, so the text has all its matches. */
+const WITHOUT_COUNTRY_CODE = /^(?!9?1)\d{10,}$/;
 
 function numberForms(typed: string) {
   const digits = digitsOf(typed);
@@ -68,7 +70,7 @@ function needlesFor(form: string): Needle[] {
     { part: 'imeis', text: ` ${handsetKey(form)}` },
     form.length >= MIN_IMEI_ENDING && /\d/.test(form) && { part: 'imeis', text: `${form} ` },
     sound.length > 1 && { part: 'sounds', text: ` ${sound}${sound.length < MIN_SOUND_BEGINNING ? ' ' : ''}` },
-    { part: 'common', text: form },
+    !WITHOUT_COUNTRY_CODE.test(form) && { part: 'common', text: form },
   ];
   return needles.filter((needle) => needle !== false);
 }
