@@ -14,6 +14,7 @@ export const readKnown =
   (phone: string): Thunk<Promise<DraftChanges['known']>> =>
   async (dispatch, getState) => {
     const { select, initiate } = recordsApi.endpoints.customerHistory;
+    // `initiate` would use the cache too, but dispatches an action even then.
     const cached = select(phone)(getState());
     const { data } = cached.isSuccess ? cached : await dispatch(initiate(phone, ONCE));
     return data ? knownFrom(data.people) : undefined;
