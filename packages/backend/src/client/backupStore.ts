@@ -14,6 +14,7 @@ import { type Bytes, joinBytes, splitByLength, totalLength } from '../format/byt
 import type { ByteSource } from '../format/source';
 import { createSpareBuffers } from '../format/spareBuffers';
 
+import { bodyOf } from './body';
 import { createPace } from './pace';
 import { parseReply, request, type ServerAddress, urlOf, withStallTimeout } from './request';
 
@@ -78,7 +79,11 @@ export function createBackupStore(server: ServerAddress): BackupStore {
   }
 
   const upload = (path: string, headers: Record<string, string>, body: Bytes, signal: AbortSignal) =>
-    exchange(path, { method: 'PUT', headers: { 'Content-Type': BINARY, ...headers }, body, signal }, body.length);
+    exchange(
+      path,
+      { method: 'PUT', headers: { 'Content-Type': BINARY, ...headers }, body: bodyOf(body), signal },
+      body.length,
+    );
 
   return {
     account: (code, signal) => request(server, `/accounts/${code}`, accountSchema, { signal }),
