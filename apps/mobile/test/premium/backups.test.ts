@@ -4,6 +4,7 @@ import { getBackupState, getJob } from '@parchi/records';
 // eslint-disable-next-line import/order -- its mocks must be in place before the store is loaded
 import { freshServer, keychain, openPhone, reconnect } from './standIns';
 import { listIds } from '../../../../packages/records/test/support/testShop';
+import { loadBackupCrypto } from '../../src/device/backup/backupCrypto';
 import { readFile } from '../../src/device/storage/files';
 import { backUp, changePassphrase } from '../../src/store/backup/backup';
 import { backUpIfDue } from '../../src/store/backup/followBackups';
@@ -114,6 +115,22 @@ test('a restore that is declined, or cancelled at its question, changes nothing'
   const confirm = () => new Promise(() => setTimeout(() => other.dispatch(dropServerTask('restore'))));
   await restoreOn(other, { confirm });
   expect([await listIds(other.database), other.task('restore')]).toEqual([[], undefined]);
+});
+
+test('a restore that fails while it replaces the shop keeps no key', async () => {
+  await phone.dispatch(backUp(secrets));
+  keychain.clear();
+  const other = await openPremiumPhone();
+  const stretching = jest.spyOn(loadBackupCrypto().subtle, 'deriveBits');
+  const keysMade = () => Promise.all(stretching.mock.results.map(({ value }) => value));
+  jest.spyOn(other.database, 'withConnection').mockImplementation(async () => {
+    await until(() => expect(stretching.mock.calls.filter(([{ name }]) => name === 'PBKDF2')).toHaveLength(2));
+    await keysMade();
+    await new Promise((resolve) => setTimeout(resolve));
+    throw new Error('database or disk is full');
+  });
+  await restoreOn(other);
+  expect([other.task('restore').message, keychain.size]).toEqual([expect.stringContaining('full'), 0]);
 });
 
 test('a restore calls off a backup that is waiting to run', async () => {

@@ -1,7 +1,8 @@
-import type { Secrets, StoredBackup } from '@parchi/backend';
+import { createKeyMaterial, type Secrets, type StoredBackup } from '@parchi/backend';
 import * as records from '@parchi/records';
 
-import { hasBackupKey } from '../../device/backup/backupKey';
+import { loadBackupCrypto } from '../../device/backup/backupCrypto';
+import { hasBackupKey, keepBackupKey } from '../../device/backup/backupKey';
 import { TAGS } from '../endpoints';
 import { logError } from '../errorLog';
 import { draftActions } from '../intake/drafts';
@@ -12,7 +13,7 @@ import { dropServerTask, runServerTask, type ServerTask } from '../server/server
 import type { Thunk } from '../store';
 
 import { backupsChanged } from './backupApi';
-import { adoptPassphrase, toolsFor, withShop } from './backupTools';
+import { toolsFor, withShop } from './backupTools';
 
 export type RestorePreview = Pick<records.StagedRestore, 'manifest' | 'jobsLost'>;
 
@@ -46,8 +47,12 @@ const showRestoredShop = (): Thunk => async (dispatch) => {
   dispatch(recordsApi.util.invalidateTags([...TAGS]));
 };
 
-async function keepPassphraseOf({ secrets, isNewest }: RestoreRequest) {
-  if (isNewest || !(await hasBackupKey(secrets.code))) await adoptPassphrase(secrets);
+/** The key is made while the shop is replaced, and kept only once it has been. */
+async function keepPassphraseOf({ secrets, isNewest }: RestoreRequest, replacing: Promise<void>) {
+  if (!isNewest && (await hasBackupKey(secrets.code))) return;
+  const key = await createKeyMaterial(loadBackupCrypto(), secrets);
+  const [{ status }] = await Promise.allSettled([replacing]);
+  if (status === 'fulfilled') await keepBackupKey(secrets.code, key);
 }
 
 /** Ends once the records are in place, while the photos go on coming. Gives undefined if the shop is as it was. */
@@ -63,9 +68,9 @@ export const restore =
         const lastSeqGiven = await Promise.race([cancelled, request.confirm(staged)]);
         if (lastSeqGiven === undefined) return;
         dispatch(dropServerTask('photos'));
-        await withArrivals(() => commit(lastSeqGiven));
+        const replacing = withArrivals(() => commit(lastSeqGiven));
         // Without a key, the next backup asks for the passphrase.
-        await keepPassphraseOf(request).catch(logError);
+        await Promise.all([replacing, keepPassphraseOf(request, replacing).catch(logError)]);
         await dispatch(showRestoredShop());
         return manifest;
       } finally {
