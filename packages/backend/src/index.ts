@@ -23,3 +23,4 @@ export * from './transfer/fetchRecords';
 export * from './transfer/sendPhotos';
 export * from './transfer/sendRecords';
 export * from './transfer/tools';
+export * from './transfer/workAhead';

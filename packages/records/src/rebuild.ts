@@ -1,6 +1,6 @@
 import type { SqlDriver, SqlWriter } from './database/driver';
 import type { OnProgress } from './database/migrations';
-import { pipelined } from './database/pipelined';
+import { inStretches } from './database/pipelined';
 import { selectNumber } from './database/session';
 import { DERIVED_TABLES, derivedColumns, staleColumns } from './derived';
 import { countHabits } from './habits';
@@ -32,19 +32,18 @@ export async function rebuildDerived(sql: SqlDriver, onProgress?: OnProgress) {
   await sql.exec(DERIVED_TABLES.map((table) => `DELETE FROM ${table}`).join('; '));
   const lastKey = await selectNumber(sql, 'SELECT coalesce(max(key), -1) FROM jobs');
   await indexAllNames(sql);
-  const read = (first: number) => selectStoredFacts(sql, IN_RANGE, first, first + SEGMENT);
-
-  await pipelined(sql, async (ahead) => {
-    let jobs = await read(0);
-    for (let first = 0; first <= lastKey; first += SEGMENT) {
-      const next = await ahead.start(() => read(first + SEGMENT));
+  await inStretches(sql, {
+    lastKey,
+    length: SEGMENT,
+    read: (first) => selectStoredFacts(sql, IN_RANGE, first, first + SEGMENT),
+    async write(ahead, jobs, first) {
       await indexSegment(ahead, first / SEGMENT, jobs, lastKey);
-      await countHabits(ahead, jobs, 1);
+      // These seldom write, so their work is done while SQLite stores the sieve.
       await storeDerivedColumns(ahead, jobs);
       await storePaymentKinds(ahead, jobs);
-      jobs = await next.rows;
+      await countHabits(ahead, jobs, 1);
       onProgress?.(Math.min(1, (first + SEGMENT) / (lastKey + 1)));
-    }
+    },
   });
   for (let first = 0; first <= lastKey; first += SEGMENT) {
     const unsettled = await selectStates(sql, `${IN_RANGE} AND ${UNSETTLED}`, first, first + SEGMENT);

@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 
+import { compressedSource } from '@parchi/backend';
 import { openSqlite } from '@parchi/sample';
 
-import { selectNextPage, selectPage } from '../src/backup/pages';
+import { batchesOf, expandBatch } from '../src/backup/batches';
+import { loadPage, selectNextPage, selectPage } from '../src/backup/pages';
 
 const table = { name: 'things', key: 'first', columns: ['first', 'second'] };
 
@@ -28,4 +30,32 @@ test.each([
     expect(found.sort((one, other) => one[1] - other[1])).toEqual(given);
   });
   await fc.assert(property, { seed: 16 });
+});
+
+test('pages of two tables, some of them empty, load in batches with every value as it was', async () => {
+  const text = fc.oneof(fc.string({ unit: 'grapheme' }), fc.json(), fc.constantFrom('],[', '\\', '"\n', 'null', '007'));
+  const value = fc.oneof(text, fc.maxSafeInteger(), fc.constant(null));
+  const page = fc.record({ name: fc.constantFrom('things', 'others'), rows: fc.array(fc.tuple(value, value)) });
+  const property = fc.asyncProperty(fc.array(page), async (pages) => {
+    const sql = openSqlite(':memory:');
+    await sql.exec('CREATE TABLE things (first, second); CREATE TABLE others (first, second)');
+    const entries = pages.map(async ({ name, rows }) => ({
+      name,
+      bytes: await compressedSource(JSON.stringify(rows)),
+    }));
+    for (const batch of batchesOf(await Promise.all(entries))) {
+      await loadPage(sql, { ...table, name: batch.name }, table.columns, await expandBatch(batch));
+    }
+    for (const name of ['things', 'others']) {
+      const given = pages.filter((one) => one.name === name).flatMap(({ rows }) => rows);
+      expect((await sql.all(`SELECT * FROM ${name}`)).map(Object.values)).toEqual(given);
+    }
+    sql.close();
+  });
+  await fc.assert(property, { seed: 17 });
+});
+
+test('a batch of a large table stays small', () => {
+  const entries = Array.from({ length: 10 }, () => ({ name: 'things', bytes: { length: 60_000 } }));
+  expect(batchesOf(entries).map(({ pages }) => pages.length)).toEqual([4, 4, 2]);
 });

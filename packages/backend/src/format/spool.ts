@@ -27,7 +27,7 @@ interface Segment {
 export async function createSpool(crypto: BackupCrypto, putAside: PutAside): Promise<Spool> {
   const gcm = await gcmOf(crypto, randomBytes(crypto, KEY_BYTES));
   let filling: Segment = { length: 0, parts: [] };
-  let latest: { segment: Segment; bytes: Bytes } | undefined;
+  let latest: { segment: Segment; length: number; bytes: Promise<Bytes> } | undefined;
 
   async function moveToFile(segment: Segment) {
     const nonce = randomBytes(crypto, NONCE_BYTES);
@@ -40,9 +40,10 @@ export async function createSpool(crypto: BackupCrypto, putAside: PutAside): Pro
     };
   }
 
-  async function bytesOf(segment: Segment) {
-    if (latest?.segment === segment && latest.bytes.length === segment.length) return latest.bytes;
-    latest = { segment, bytes: (await segment.load?.()) ?? joinBytes(segment.parts) };
+  /** Reads that overlap share one load. */
+  function bytesOf(segment: Segment) {
+    if (latest?.segment === segment && latest.length === segment.length) return latest.bytes;
+    latest = { segment, length: segment.length, bytes: segment.load?.() ?? Promise.resolve(joinBytes(segment.parts)) };
     return latest.bytes;
   }
 

@@ -1,4 +1,5 @@
 import type { SqlDriver, SqlValue, SqlWriter } from '../database/driver';
+import { boundRows } from '../database/jsonRows';
 import { onlyRow } from '../database/session';
 
 import { damaged, type Table } from './contents';
@@ -38,8 +39,5 @@ export function selectNextPage(sql: SqlDriver, table: Table, from: SqlValue, row
 /** Adds one page, whose rows hold these columns, to the table. */
 export function loadPage(sql: SqlWriter, table: Table, columns: string[], json: string) {
   if (columns.length === 0 || !columns.every((name) => table.columns.includes(name))) throw damaged();
-  const values = columns.map((_, index) => `value ->> ${index}`);
-  return sql.all(`INSERT INTO ${table.name} (${columns.join(', ')}) SELECT ${values.join(', ')} FROM json_each(?)`, [
-    json,
-  ]);
+  return sql.all(`INSERT INTO ${table.name} (${columns.join(', ')}) ${boundRows(columns.length)}`, [json]);
 }

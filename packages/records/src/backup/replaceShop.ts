@@ -1,11 +1,13 @@
-import { type Entry, expandSource, type StoredBackup } from '@parchi/backend';
+import { type Entry, type StoredBackup, workAhead } from '@parchi/backend';
 
+import { LARGE_CACHE, USUAL_CACHE } from '../database/cache';
 import { type Migration, runMigration, upgradeRows } from '../database/migrations';
 import { pipelined } from '../database/pipelined';
 import { firstRow, type Session } from '../database/session';
 import { inTransaction } from '../database/transaction';
 
 import { storeGoodBackup } from './backupRecords';
+import { batchesOf, expandBatch } from './batches';
 import { installWatch } from './changes';
 import { damaged, describeTables, type Manifest, PHONE_TABLES, ROWS } from './contents';
 import { loadPage } from './pages';
@@ -25,16 +27,24 @@ export interface Replacement {
 /** Of a restore's time, the rest of which goes to the derived data. */
 const LOADING_SHARE = 0.6;
 
+/** In one call, since each crosses a thread. */
+const execEach = (session: Session, names: string[], statementFor: (name: string) => string) =>
+  session.exec(names.map(statementFor).join(';'));
+
+const namesOf = (items: { name: string }[]) => items.map(({ name }) => name);
+
 async function loadRows(session: Session, { manifest, rows, onProgress }: Replacement) {
   const tables = (await describeTables(session)).filter(({ name }) => !PHONE_TABLES.includes(name));
   // A migration may have put starting rows there.
-  for (const { name } of tables) await session.exec(`DELETE FROM ${name}`);
+  await execEach(session, namesOf(tables), (name) => `DELETE FROM ${name}`);
+  const batches = batchesOf(rows);
+  let loaded = 0;
   await pipelined(session, async (ahead) => {
-    for (const [nth, { name, bytes }] of rows.entries()) {
+    for (const [{ name }, json] of workAhead(batches, expandBatch)) {
       const table = tables.find((one) => ROWS + one.name === name);
       if (!table) throw damaged();
-      await loadPage(ahead, table, manifest.columns[table.name] ?? [], await expandSource(bytes));
-      onProgress((LOADING_SHARE * nth) / rows.length);
+      await loadPage(ahead, table, manifest.columns[table.name] ?? [], await json);
+      onProgress((LOADING_SHARE * loaded++) / batches.length);
     }
   });
 }
@@ -44,9 +54,9 @@ async function withoutIndexes(session: Session, work: () => Promise<void>) {
   const indexes = await session.all<{ name: string; sql: string }>(
     "SELECT name, sql FROM sqlite_schema WHERE type = 'index' AND sql GLOB 'CREATE INDEX *' ORDER BY rowid",
   );
-  await session.exec(indexes.map(({ name }) => `DROP INDEX ${name}`).join(';'));
+  await execEach(session, namesOf(indexes), (name) => `DROP INDEX ${name}`);
   await work();
-  for (const { sql } of indexes) await session.exec(sql);
+  await session.exec(indexes.map(({ sql }) => sql).join(';'));
 }
 
 async function checkWhole(session: Session, { jobCount, photoCount }: Manifest) {
@@ -77,14 +87,14 @@ async function swap(session: Session, replacement: Replacement) {
     INSERT OR IGNORE INTO loose_files SELECT filePath FROM photos;
     CREATE TEMP TABLE former_photos AS SELECT id, filePath AS path FROM photos`);
   const oldTables = await describeTables(session);
-  for (const table of PHONE_TABLES) await session.exec(`CREATE TEMP TABLE kept_${table} AS SELECT * FROM ${table}`);
-  for (const { name } of oldTables) await session.exec(`DROP TABLE ${name}`);
+  await execEach(session, PHONE_TABLES, (name) => `CREATE TEMP TABLE kept_${name} AS SELECT * FROM ${name}`);
+  await execEach(session, namesOf(oldTables), (name) => `DROP TABLE ${name}`);
   await rebuild(session, replacement);
-  for (const table of PHONE_TABLES) {
-    await session.exec(
-      `DELETE FROM ${table}; INSERT INTO ${table} SELECT * FROM kept_${table}; DROP TABLE kept_${table}`,
-    );
-  }
+  await execEach(
+    session,
+    PHONE_TABLES,
+    (name) => `DELETE FROM ${name}; INSERT INTO ${name} SELECT * FROM kept_${name}; DROP TABLE kept_${name}`,
+  );
   await placePhotos(session, photos);
   await session.exec(`
     DROP TABLE former_photos;
@@ -99,10 +109,10 @@ async function swap(session: Session, replacement: Replacement) {
 /** One transaction, schema and all, so a kill or a full disk at any point leaves the old shop or the new one. */
 export async function replaceShop(session: Session, replacement: Replacement) {
   // Foreign keys cannot be switched inside a transaction. `checkWhole` checks them all at once instead.
-  await session.exec('PRAGMA foreign_keys = OFF');
+  await session.exec(`PRAGMA foreign_keys = OFF; ${LARGE_CACHE}`);
   try {
     await inTransaction(session, () => swap(session, replacement));
   } finally {
-    await session.exec('PRAGMA foreign_keys = ON');
+    await session.exec(`PRAGMA foreign_keys = ON; ${USUAL_CACHE}`);
   }
 }

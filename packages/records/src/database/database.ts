@@ -3,6 +3,7 @@ import type { Instant } from '@parchi/rules';
 import { createTurns } from '../queue';
 import { type Notifier, storedNotifier } from '../reminders';
 
+import { USUAL_CACHE } from './cache';
 import type { SqlDriver } from './driver';
 import { migrate, type Migration, type OnProgress } from './migrations';
 import type { Session } from './session';
@@ -34,7 +35,7 @@ export async function openDatabase(
 ): Promise<Database> {
   await migrate(driver, migrations, options.onUpgradeProgress);
   // A lock that was erased, or that stood in a draft, must not stay behind in the file.
-  await driver.exec('PRAGMA foreign_keys = ON; PRAGMA cache_size = -16000; PRAGMA secure_delete = ON');
+  await driver.exec(`PRAGMA secure_delete = ON; PRAGMA foreign_keys = ON; ${USUAL_CACHE}`);
   const { now, newId, notifier = storedNotifier(driver) } = options;
   const { alone, together } = createTurns();
   const startSession = (): Session => ({ ...driver, now: now(), newId, notifier });

@@ -33,3 +33,11 @@ export function jsonObjectOf(columns: string[], named: Record<string, string> = 
   const pairs = [...columns.map((column) => [column, column]), ...Object.entries(named)];
   return `json_object(${pairs.map(([name, value]) => `'${name}', ${value}`).join(', ')})`;
 }
+
+/**
+ * The other way: a query for the rows of one bound JSON text, in which each is an array of `width` values. The OFFSET
+ * keeps SQLite from flattening it, so that a row is parsed once and not for each value.
+ */
+export const boundRows = (width: number) =>
+  `SELECT ${Array.from({ length: width }, (_, at) => `row ->> '$[${at}]'`).join(', ')}
+   FROM (SELECT jsonb(value) AS row FROM json_each(?) LIMIT -1 OFFSET 0)`;

@@ -2,6 +2,7 @@ import { Refusal, t } from '@parchi/rules';
 
 import { rebuildDerived } from '../rebuild';
 
+import { LARGE_CACHE } from './cache';
 import type { SqlDriver } from './driver';
 import { SCHEMA_1 } from './schema1';
 import { SCHEMA_2 } from './schema2';
@@ -50,8 +51,7 @@ export async function migrate(driver: SqlDriver, migrations = MIGRATIONS, onProg
   if (version === migrations.length) return;
   const report = version > 0 ? onProgress : undefined;
   report?.(0);
-  // Until the database is open, since a migration goes over the same table many times.
-  await driver.exec('PRAGMA cache_size = -64000');
+  await driver.exec(LARGE_CACHE);
   await inTransaction(driver, async () => {
     await upgradeRows(driver, migrations.slice(version), report);
     await driver.exec(`PRAGMA user_version = ${migrations.length}`);

@@ -19,3 +19,23 @@ export async function pipelined(sql: SqlDriver, work: (ahead: Ahead) => Promise<
   }
   await work({ start, all: (query, params) => start(() => sql.all(query, params)) }).finally(() => last);
 }
+
+interface Stretches<Rows> {
+  lastKey: number;
+  length: number;
+  read(first: number): Promise<Rows>;
+  write(ahead: SqlWriter, rows: Rows, first: number): Promise<unknown>;
+}
+
+/** Goes through a table by its keys, and reads each stretch while the one before is worked on. */
+export async function inStretches<Rows>(sql: SqlDriver, { lastKey, length, read, write }: Stretches<Rows>) {
+  if (lastKey < 0) return;
+  await pipelined(sql, async (ahead) => {
+    let next = await ahead.start(() => read(0));
+    for (let first = 0; first <= lastKey; first += length) {
+      const rows = await next.rows;
+      if (first + length <= lastKey) next = await ahead.start(() => read(first + length));
+      await write(ahead, rows, first);
+    }
+  });
+}

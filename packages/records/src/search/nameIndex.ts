@@ -2,6 +2,7 @@ import { nameEntry } from '@parchi/rules';
 
 import type { SqlDriver } from '../database/driver';
 import { jsonRows } from '../database/jsonRows';
+import { inStretches } from '../database/pipelined';
 import { firstRow, selectNumber } from '../database/session';
 
 type NameUse = [customer: number, name: string];
@@ -44,18 +45,24 @@ export async function followNames(sql: SqlDriver, customer: number, names: strin
   await storePresentNames(sql, customer, customer);
 }
 
+function selectUses(sql: SqlDriver, first: number) {
+  const range = [first, first + CUSTOMERS_AT_ONCE - 1];
+  return jsonRows<NameUse>(
+    sql,
+    'json_array(key, name)',
+    `(SELECT key, name FROM customers WHERE key BETWEEN ? AND ?
+      UNION SELECT customer, customerName FROM jobs WHERE customer BETWEEN ? AND ?)`,
+    [...range, ...range],
+  );
+}
+
 export async function indexAllNames(sql: SqlDriver) {
   const lastKey = await selectNumber(sql, 'SELECT coalesce(max(key), -1) FROM customers');
-  for (let first = 0; first <= lastKey; first += CUSTOMERS_AT_ONCE) {
-    const range = [first, first + CUSTOMERS_AT_ONCE - 1];
-    const uses = await jsonRows<NameUse>(
-      sql,
-      'json_array(key, name)',
-      `(SELECT key, name FROM customers WHERE key BETWEEN ? AND ?
-        UNION SELECT customer, customerName FROM jobs WHERE customer BETWEEN ? AND ?)`,
-      [...range, ...range],
-    );
-    await sql.all(STORE_NAMES, [entriesOf(uses)]);
-  }
+  await inStretches(sql, {
+    lastKey,
+    length: CUSTOMERS_AT_ONCE,
+    read: (first) => selectUses(sql, first),
+    write: (ahead, uses) => ahead.all(STORE_NAMES, [entriesOf(uses)]),
+  });
   await storePresentNames(sql, 0, lastKey);
 }

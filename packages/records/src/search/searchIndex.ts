@@ -1,7 +1,7 @@
 import { SEARCHED_COLUMNS, type SearchEntry, searchEntry } from '@parchi/rules';
 
 import type { SqlDriver, SqlWriter } from '../database/driver';
-import { jsonObjectOf, jsonRows } from '../database/jsonRows';
+import { boundRows, jsonObjectOf, jsonRows } from '../database/jsonRows';
 import type { JobFacts } from '../derived';
 
 import { SEGMENT } from './bits';
@@ -17,9 +17,8 @@ const entriesOf = (jobs: JobFacts[]) => jobs.map((job): Entry => Object.assign(s
 
 async function storeEntries(sql: SqlWriter, entries: Entry[], sieved: boolean) {
   await sql.all(
-    `INSERT OR REPLACE INTO job_search (sieved, job, ${ENTRY_PARTS.join(', ')})
-     SELECT ?, value ->> 0, ${ENTRY_PARTS.map((_, index) => `value ->> ${index + 1}`).join(', ')} FROM json_each(?)`,
-    [Number(sieved), JSON.stringify(entries.map((entry) => [entry.job, ...ENTRY_PARTS.map((part) => entry[part])]))],
+    `INSERT OR REPLACE INTO job_search (sieved, job, ${ENTRY_PARTS.join(', ')}) ${boundRows(ENTRY_PARTS.length + 2)}`,
+    [JSON.stringify(entries.map((entry) => [Number(sieved), entry.job, ...ENTRY_PARTS.map((part) => entry[part])]))],
   );
 }
 
