@@ -1,4 +1,4 @@
-import { createDrawerNavigator } from '@react-navigation/drawer';
+import { createDrawerNavigator, type DrawerContentComponentProps } from '@react-navigation/drawer';
 
 import { Deferred } from '@parchi/widgets';
 
@@ -10,13 +10,16 @@ import { screenShell } from './ScreenShell';
 
 const Drawer = createDrawerNavigator<DrawerParams>();
 
+/** Names the menu, and so runs its module, only when it is drawn. */
+const LateMenu = (props: DrawerContentComponentProps) => <DrawerMenu {...props} />;
+
 export function HomeDrawer() {
   return (
     <Drawer.Navigator
       drawerContent={(props) => (
         <InLanguage>
           <Deferred>
-            <DrawerMenu {...props} />
+            <LateMenu {...props} />
           </Deferred>
         </InLanguage>
       )}

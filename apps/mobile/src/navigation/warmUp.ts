@@ -15,10 +15,11 @@ import { DRAWER_SCREENS } from './screens';
 
 /** A module runs when it is first named. */
 const STEPS = [
-  () => createStore,
   () => [NavigationContainer, RootNavigator],
   () => [HomeDrawer, DRAWER_SCREENS.Dashboard.getComponent(), Page],
-  () => [Button, Field, HStack, ListRow, Notice, Text, ThemedIcon, Touchable],
+  () => [Button, HStack, ListRow, Notice, Text, ThemedIcon, Touchable],
+  () => createStore,
+  () => Field,
   () => [FlashList, JobList, JobRow, Overview, formatDate(0)],
 ];
 
