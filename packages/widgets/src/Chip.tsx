@@ -1,6 +1,7 @@
 import { Children, type ReactNode, type Ref, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 
+import { paintedApart } from './browserStyles';
 import { Box } from './elements';
 import { Text } from './Text';
 import { colors, radius, space } from './theme';
@@ -138,6 +139,6 @@ const styles = StyleSheet.create({
   withIcon: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   chosen: { backgroundColor: colors.primary, borderColor: colors.primary },
   row: { flexDirection: 'row', columnGap: 6 },
-  wrapped: { flexWrap: 'wrap' },
+  wrapped: { flexWrap: 'wrap', ...paintedApart },
   line: { flexGrow: 0, flexShrink: 0 },
 });

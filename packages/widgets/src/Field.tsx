@@ -1,8 +1,9 @@
 import { type ReactNode, type Ref, useContext, useId, useImperativeHandle, useRef, useState } from 'react';
-import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { t } from '@parchi/rules';
 
+import { inBrowser, paintedApart } from './browserStyles';
 import { IconButton } from './Button';
 import { Box } from './elements';
 import { Text } from './Text';
@@ -54,7 +55,7 @@ export function Field({ ref, startsFocused = false, ...props }: FieldProps) {
   };
 
   return (
-    <Box>
+    <Box style={styles.field}>
       <Text
         aria-hidden
         kind="note"
@@ -125,9 +126,8 @@ export function Field({ ref, startsFocused = false, ...props }: FieldProps) {
   );
 }
 
-const inBrowser = (css: object) => (Platform.OS === 'web' ? css : {});
-
 const styles = StyleSheet.create({
+  field: paintedApart,
   row: { flexDirection: 'row', alignItems: 'flex-end' },
   label: {
     zIndex: 1,
