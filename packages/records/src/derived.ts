@@ -2,7 +2,6 @@
 import { amountDue, type JobAmounts, type JobFields, repairKey } from '@parchi/rules';
 
 import type { Columns } from './database/session';
-import type { StoredFacts } from './jobs/jobState';
 
 /** All that the derived data of a job follows from. */
 export type JobFacts = JobFields & JobAmounts & { key: number; jobNumber: string };
@@ -10,14 +9,19 @@ export type JobFacts = JobFields & JobAmounts & { key: number; jobNumber: string
 /** The tables that a rebuild fills from nothing. */
 export const DERIVED_TABLES = ['job_search', 'search_sieve', 'customer_names', 'present_names', 'habits', 'reminders'];
 
+type ColumnFacts = JobAmounts & Pick<JobFields, 'brand' | 'model' | 'problem'>;
+type DerivedColumns = ReturnType<typeof derivedColumns>;
+
 /** The derived columns of the jobs table. */
-export const derivedColumns = (job: Omit<JobFacts, 'key' | 'jobNumber'>) => ({
+export const derivedColumns = (job: ColumnFacts) => ({
   repairKey: repairKey(job),
   owing: Number(amountDue(job) > 0),
 });
 
 /** Only those that differ from what is stored, since writing a column also moves its indexes. Null if none does. */
-export function staleColumns(job: StoredFacts): Columns | null {
-  const stale = Object.entries(derivedColumns(job)).filter(([name, value]) => job[name as keyof StoredFacts] !== value);
+export function staleColumns(job: ColumnFacts & DerivedColumns): Columns | null {
+  const stale = Object.entries(derivedColumns(job)).filter(
+    ([name, value]) => job[name as keyof DerivedColumns] !== value,
+  );
   return stale.length > 0 ? Object.fromEntries(stale) : null;
 }

@@ -80,6 +80,7 @@ export {
   isSameValue,
   JOB_FIELDS,
   type JobFields,
+  type SearchedFields,
   jobFieldsOf,
 } from './intake/fieldValues';
 export {

@@ -1,6 +1,7 @@
 import { Refusal, t } from '@parchi/rules';
 
 import { rebuildDerived } from '../rebuild';
+import { refreshDerivedColumns } from '../refreshColumns';
 
 import { LARGE_CACHE } from './cache';
 import type { SqlDriver } from './driver';
@@ -17,7 +18,7 @@ export type OnProgress = (fraction: number) => void;
 export const MIGRATIONS: Migration[] = [SCHEMA_1, SCHEMA_2];
 
 /** For the progress bar: about this much of an upgrade goes on its migrations, and the rest on the rebuild. */
-const MIGRATING_SHARE = 0.3;
+const MIGRATING_SHARE = 0.4;
 
 const stepsOf = (migration: Migration): Step[] => (Array.isArray(migration) ? migration.flatMap(stepsOf) : [migration]);
 
@@ -31,9 +32,10 @@ export async function runMigration(sql: SqlDriver, migration: Migration, onProgr
 
 /** Brings the rows of an earlier version up to date, for an app update and a restore alike. It needs a transaction. */
 export async function upgradeRows(sql: SqlDriver, pending: Migration[], onProgress?: OnProgress) {
+  const steps = pending.length > 0 ? [pending, refreshDerivedColumns] : [];
   // The rows are sound already, and SQLite would check them all again for each new column.
   await sql.exec('PRAGMA ignore_check_constraints = ON');
-  await runMigration(sql, pending, (done) => onProgress?.(done * MIGRATING_SHARE)).finally(() =>
+  await runMigration(sql, steps, (done) => onProgress?.(done * MIGRATING_SHARE)).finally(() =>
     sql.exec('PRAGMA ignore_check_constraints = OFF'),
   );
   await rebuildDerived(sql, (done) => onProgress?.(1 - (1 - done) * (1 - MIGRATING_SHARE)));

@@ -28,6 +28,10 @@ export async function onlyRow<Row>(sql: SqlDriver, query: string, params?: SqlVa
 export const selectNumber = async (sql: SqlDriver, query: string, params?: SqlValue[]) =>
   Object.values((await firstRow<Record<string, number | null>>(sql, query, params)) ?? {})[0] ?? 0;
 
+/** -1 for an empty table. */
+export const selectLastKey = (sql: SqlDriver, table: string) =>
+  selectNumber(sql, `SELECT coalesce(max(key), -1) FROM ${table}`);
+
 export const marks = (count: number) => '?, '.repeat(count).slice(0, -2);
 
 /** Table and column names come from the code alone; every value is bound. */

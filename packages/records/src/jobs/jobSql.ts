@@ -34,7 +34,9 @@ const JSON_FIELDS = JOB_FIELDS.filter(({ parseStored }) => parseStored);
 /** Reads, in place, the fields of a fresh row that are stored as JSON. */
 export function parseFields<Row>(row: Row) {
   const values = row as Record<string, unknown>;
-  for (const { column, parseStored } of JSON_FIELDS) values[column] = parseStored?.(String(values[column]));
+  for (const { column, parseStored } of JSON_FIELDS) {
+    if (column in values) values[column] = parseStored?.(String(values[column]));
+  }
   return row;
 }
 

@@ -30,6 +30,8 @@ const STATE = {
     WHERE job = jobs.key AND kind IN ('status', 'message', 'call') GROUP BY kind, about))`,
 };
 
+export const IN_RANGE = 'jobs.key >= ? AND jobs.key < ?';
+
 const selecting =
   <Row>(values: Record<string, string>) =>
   async (sql: SqlDriver, condition: string, ...params: SqlValue[]) =>
@@ -37,5 +39,10 @@ const selecting =
       await namedRows<Row>(sql, values, `jobs JOIN customers ON customers.key = customer WHERE ${condition}`, params)
     ).map(parseFields);
 
-export const selectStoredFacts = selecting<StoredFacts>(FACTS);
+/** For a whole shop, where each value that is left out saves time. */
+export const selectingFacts = <Name extends keyof StoredFacts>(names: Name[]) =>
+  selecting<Pick<StoredFacts, Name>>(
+    Object.fromEntries(Object.entries(FACTS).filter(([name]) => names.includes(name as Name))),
+  );
+
 export const selectStates = selecting<JobState>(STATE);

@@ -3,7 +3,7 @@ import { nameEntry } from '@parchi/rules';
 import type { SqlDriver } from '../database/driver';
 import { jsonRows } from '../database/jsonRows';
 import { inStretches } from '../database/pipelined';
-import { firstRow, selectNumber } from '../database/session';
+import { firstRow, selectLastKey } from '../database/session';
 
 type NameUse = [customer: number, name: string];
 
@@ -57,7 +57,7 @@ function selectUses(sql: SqlDriver, first: number) {
 }
 
 export async function indexAllNames(sql: SqlDriver) {
-  const lastKey = await selectNumber(sql, 'SELECT coalesce(max(key), -1) FROM customers');
+  const lastKey = await selectLastKey(sql, 'customers');
   await inStretches(sql, {
     lastKey,
     length: CUSTOMERS_AT_ONCE,

@@ -1,8 +1,7 @@
-import { SEARCHED_COLUMNS, type SearchEntry, searchEntry } from '@parchi/rules';
+import { SEARCHED_COLUMNS, type SearchedFields, type SearchEntry, searchEntry } from '@parchi/rules';
 
 import type { SqlDriver, SqlWriter } from '../database/driver';
 import { boundRows, jsonObjectOf, jsonRows } from '../database/jsonRows';
-import type { JobFacts } from '../derived';
 
 import { SEGMENT } from './bits';
 import { ENTRY_PARTS } from './grams';
@@ -11,9 +10,10 @@ import { storeSieve } from './sieve';
 /** A new or changed job waits outside the sieve, where every search tests it, so that a save writes one short row. */
 const SIEVE_EVERY = SEGMENT / 2;
 
+type SearchedJob = SearchedFields & { key: number; jobNumber: string };
 type Entry = SearchEntry & { job: number };
 
-const entriesOf = (jobs: JobFacts[]) => jobs.map((job): Entry => Object.assign(searchEntry(job), { job: job.key }));
+const entriesOf = (jobs: SearchedJob[]) => jobs.map((job): Entry => Object.assign(searchEntry(job), { job: job.key }));
 
 async function storeEntries(sql: SqlWriter, entries: Entry[], sieved: boolean) {
   await sql.all(
@@ -35,18 +35,18 @@ async function sieveWaitingJobs(sql: SqlDriver) {
   }
 }
 
-export async function indexForSearch(sql: SqlDriver, jobs: JobFacts[]) {
+export async function indexForSearch(sql: SqlDriver, jobs: SearchedJob[]) {
   await storeEntries(sql, entriesOf(jobs), false);
   if (jobs.some(({ key }) => (key + 1) % SIEVE_EVERY === 0)) await sieveWaitingJobs(sql);
 }
 
 /** After a change to a job, which mostly leaves its text as it was. */
-export async function reindex(sql: SqlDriver, was: JobFacts, job: JobFacts) {
+export async function reindex(sql: SqlDriver, was: SearchedJob, job: SearchedJob) {
   if (SEARCHED_COLUMNS.some((column) => was[column] !== job[column])) await indexForSearch(sql, [job]);
 }
 
 /** For a rebuild, which has all the jobs of a segment at hand. */
-export async function indexSegment(sql: SqlWriter, segment: number, jobs: JobFacts[], lastKey: number) {
+export async function indexSegment(sql: SqlWriter, segment: number, jobs: SearchedJob[], lastKey: number) {
   const entries = entriesOf(jobs);
   const sieved = lastKey + 1 >= SIEVE_EVERY;
   await storeEntries(sql, entries, sieved);

@@ -15,6 +15,7 @@ type ColumnsWhere<Condition> = {
 
 /** The fields as a stored job has them. */
 export type JobFields = ColumnsWhere<{ secret: false }>;
+export type SearchedFields = ColumnsWhere<{ searched: true }>;
 export type UnprintedColumn = keyof ColumnsWhere<{ printed: false }>;
 
 type NamedField = FieldSpec & { name: IntakeField };

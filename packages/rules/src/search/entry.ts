@@ -1,7 +1,7 @@
 // What is stored for a search to look in. Its lines are folded text, which has no line break to match across.
 
 import { foldText } from '../input/text';
-import { JOB_FIELDS, type JobFields } from '../intake/fieldValues';
+import { JOB_FIELDS, type SearchedFields } from '../intake/fieldValues';
 import { problemWordings } from '../intake/problems';
 import { remembering } from '../remembering';
 
@@ -44,7 +44,7 @@ const asPhone = (phone: string): Parts => ({ text: nationalNumber(phone), common
 const asImei = (imei: string): Parts => ({ imeis: spaced([/^\d+$/.test(imei) ? imei : foldText(imei)]) });
 
 /** The searched fields that are more than plain text. */
-const PARTS_BY_COLUMN: Partial<Record<keyof JobFields, (value: string) => Parts>> = {
+const PARTS_BY_COLUMN: Partial<Record<keyof SearchedFields, (value: string) => Parts>> = {
   customerName: nameEntry,
   phone: asPhone,
   messagePhone: asPhone,
@@ -53,9 +53,11 @@ const PARTS_BY_COLUMN: Partial<Record<keyof JobFields, (value: string) => Parts>
   problem: remembering((problem) => ({ text: problemWordings(problem).map(foldText).join('\n') })),
 };
 
-export const SEARCHED_COLUMNS = JOB_FIELDS.filter(({ searched }) => searched).map(({ column }) => column);
+export const SEARCHED_COLUMNS = JOB_FIELDS.filter(({ searched }) => searched).map(
+  ({ column }) => column as keyof SearchedFields,
+);
 
-export function searchEntry(job: JobFields & { jobNumber: string }): SearchEntry {
+export function searchEntry(job: SearchedFields & { jobNumber: string }): SearchEntry {
   const number = job.jobNumber.toLowerCase();
   const entry = { text: number.slice(number.lastIndexOf('-') + 1), sounds: '', imeis: '', common: number };
   for (const column of SEARCHED_COLUMNS) {
