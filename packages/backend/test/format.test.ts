@@ -118,7 +118,8 @@ test('two backups under one key share no key stream', async () => {
 });
 
 test('any text comes back from compression, which is plain DEFLATE', () => {
-  const comesBack = (text) => inflate(deflate(text)) === text && String(inflateRawSync(deflate(text))) === text;
+  const comesBack = (text) =>
+    new TextDecoder().decode(inflate(deflate(text))) === text && String(inflateRawSync(deflate(text))) === text;
   fc.assert(fc.property(fc.string({ unit: 'grapheme' }), comesBack), { seed: 6, examples: [['राज '.repeat(9000)]] });
 });
 

@@ -11,7 +11,7 @@ export { correctCustomer } from './correctCustomer';
 export { type CustomerListing, deleteCustomer, findCustomers, getCustomer, listCustomers } from './customers';
 export { getDashboard } from './dashboard';
 export { type Database, openDatabase } from './database/database';
-export type { SqlDriver, SqlValue } from './database/driver';
+export type { SqlDriver, SqlParam } from './database/driver';
 export type { Operation } from './database/operation';
 export { type DayRow, getDayMoney, getTakenToday } from './dayMoney';
 export { getDrafts, storeDrafts } from './drafts';

@@ -31,6 +31,15 @@ test('rows come by the names of their columns, also from one statement run twice
   expect(await driver.all(FROM, [0], true)).toEqual([{ name: 'बैटरी', price: 900 }]);
 });
 
+test('bytes are bound in their place among the other values', async () => {
+  await driver.all('INSERT INTO parts (price, name) VALUES (?, CAST(? AS TEXT) || ?)', [
+    5,
+    Uint8Array.of(0xe2, 0x82, 0xb9),
+    '5',
+  ]);
+  expect(await driver.all(FROM, [0], true)).toEqual([{ name: '₹5', price: 5 }]);
+});
+
 test('a statement that has run before takes one trip to write or for its first row, and two for every row', async () => {
   await driver.all(FROM, [0]);
   expect(await tripsOf(() => driver.all(ADD, ['Screen', 1500]))).toEqual(['runAsync']);

@@ -30,9 +30,10 @@ class NativeStatement {
     });
   }
 
-  runAsync = (_database, params) =>
+  runAsync = (_database, plain, blobs) =>
     natively(() => {
-      const values = Object.values(params).map(bound);
+      if (Object.values(plain).some(ArrayBuffer.isView)) throw new Error('Bytes must come apart from the other values');
+      const values = Object.values({ ...plain, ...blobs }).map(bound);
       if (this.prepared.reader) this.rows = this.prepared.raw().all(values);
       else this.prepared.run(values);
       return { lastInsertRowId: 0, changes: 0, firstRowValues: this.rows.shift() ?? [] };

@@ -5,7 +5,7 @@ export const PAGE_LENGTH = 250_000;
 
 let worker: Worker | undefined;
 /** The worker answers in order. */
-const waiting: { resolve(answer: unknown): void; reject(error: Error): void }[] = [];
+const waiting: { resolve(answer: Bytes): void; reject(error: Error): void }[] = [];
 
 function startWorker() {
   const started = new Worker(new URL('./deflateWorker', window.location.href));
@@ -20,13 +20,13 @@ function startWorker() {
   return started;
 }
 
-const ask = <Answer>(given: string | Bytes) =>
-  new Promise<Answer>((resolve, reject) => {
+const ask = (given: string | Bytes) =>
+  new Promise<Bytes>((resolve, reject) => {
     (worker ??= startWorker()).postMessage(given);
     waiting.push({ resolve, reject });
   });
 
-export const compress = (text: string) => ask<Bytes>(text);
+export const compress = (text: string) => ask(text);
 
 /** A view would take its whole buffer along. */
-export const expand = (bytes: Bytes) => ask<string>(bytes.slice());
+export const expand = (bytes: Bytes) => ask(bytes.slice());

@@ -9,4 +9,4 @@ const fflate = () => require('fflate') as typeof Fflate;
 export const deflate = (text: string) =>
   fflate().deflateSync(new TextEncoder().encode(text), { level: 1, mem: 0 }) as Bytes;
 
-export const inflate = (bytes: Bytes) => new TextDecoder().decode(fflate().inflateSync(bytes));
+export const inflate = (bytes: Bytes) => fflate().inflateSync(bytes) as Bytes;

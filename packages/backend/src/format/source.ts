@@ -28,4 +28,5 @@ export const joinSources = (sources: ByteSource[]): ByteSource => ({
 
 export const compressedSource = async (text: string) => sourceOf(await compress(text));
 
-export const expandSource = async ({ read, length }: ByteSource) => expand(await read(0, length));
+export const expandSource = async ({ read, length }: ByteSource) =>
+  new TextDecoder().decode(await expand(await read(0, length)));

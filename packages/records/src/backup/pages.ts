@@ -37,7 +37,7 @@ export function selectNextPage(sql: SqlDriver, table: Table, from: SqlValue, row
 }
 
 /** Adds one page, whose rows hold these columns, to the table. */
-export function loadPage(sql: SqlWriter, table: Table, columns: string[], json: string) {
+export function loadPage(sql: SqlWriter, table: Table, columns: string[], json: Uint8Array) {
   if (columns.length === 0 || !columns.every((name) => table.columns.includes(name))) throw damaged();
   return sql.all(`INSERT INTO ${table.name} (${columns.join(', ')}) ${boundRows(columns.length)}`, [json]);
 }

@@ -16,14 +16,14 @@ import type { Database } from '../database/database';
 import type { ShopTools } from './backUpShop';
 import { COPIES, damaged, type Manifest, MANIFEST, ROWS } from './contents';
 
-const textOf = ({ bytes }: Entry<Bytes>) => new TextDecoder().decode(bytes);
+const textOf = (bytes: Bytes) => new TextDecoder().decode(bytes);
 
 /** Tests the passphrase, and downloads as far as the manifest. */
 export async function openBackup(tools: BackupTools, secrets: Secrets, backup: StoredBackup) {
   const { format, next } = await fetchRecords(tools, secrets, backup);
   const first = await next();
   if (first?.name !== MANIFEST) throw damaged();
-  const manifest: Manifest = JSON.parse(format === 1 ? textOf(first) : await expand(first.bytes));
+  const manifest: Manifest = JSON.parse(textOf(format === 1 ? first.bytes : await expand(first.bytes)));
   return { format, manifest, next };
 }
 
@@ -58,7 +58,7 @@ export async function readFormat1(
   let photos = 0;
   for (let entry = await next(); entry; entry = await next()) {
     if (photos === 0 && entry.name.startsWith(ROWS)) {
-      rows.push({ ...entry, bytes: await spool.add(await compress(textOf(entry))) });
+      rows.push({ ...entry, bytes: await spool.add(await compress(textOf(entry.bytes))) });
     } else if (++photos > photoCount) throw damaged();
     else if (entry.bytes.length > 0) {
       await writeFile(`${prefix}${photos}.jpg`, entry.bytes);

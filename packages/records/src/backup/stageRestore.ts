@@ -1,4 +1,4 @@
-import { BackendError, type Entry, expandSource, type Secrets, type StoredBackup } from '@parchi/backend';
+import { BackendError, type Entry, type Secrets, type StoredBackup } from '@parchi/backend';
 
 import type { Database } from '../database/database';
 import { MIGRATIONS } from '../database/migrations';
@@ -7,6 +7,7 @@ import { holdLooseFiles } from '../photoFiles';
 
 import type { ShopTools } from './backUpShop';
 import { countJobs } from './backupState';
+import { batchesOf, expandBatch } from './batches';
 import { type Manifest, ROWS } from './contents';
 import { openBackup, readFormat1, readFormat2 } from './readBackup';
 import { replaceShop } from './replaceShop';
@@ -22,18 +23,15 @@ export interface StagedRestore {
   release(): void;
 }
 
+const COUNT_AMONG = 'SELECT count(*) FROM jobs WHERE id IN (SELECT value ->> ? FROM json_each(CAST(? AS TEXT)))';
+
 async function countJobsLost(database: Database, tools: ShopTools, { columns }: Manifest, rows: Entry[]) {
   let lost = await countJobs(database);
-  const pages = lost > 0 ? rows.filter(({ name }) => name === `${ROWS}jobs`) : [];
-  for (const [nth, { bytes }] of pages.entries()) {
-    const json = await expandSource(bytes);
-    lost -= await database.read((session) =>
-      selectNumber(session, 'SELECT count(*) FROM jobs WHERE id IN (SELECT value ->> ? FROM json_each(?))', [
-        columns.jobs?.indexOf('id') ?? 0,
-        json,
-      ]),
-    );
-    tools.onProgress('checking', nth / pages.length);
+  const batches = lost > 0 ? batchesOf(rows).filter(({ name }) => name === `${ROWS}jobs`) : [];
+  for (const [nth, batch] of batches.entries()) {
+    const params = [columns.jobs?.indexOf('id') ?? 0, await expandBatch(batch)];
+    lost -= await database.read((session) => selectNumber(session, COUNT_AMONG, params));
+    tools.onProgress('checking', nth / batches.length);
   }
   return lost;
 }

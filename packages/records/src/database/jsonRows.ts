@@ -40,4 +40,4 @@ export function jsonObjectOf(columns: string[], named: Record<string, string> = 
  */
 export const boundRows = (width: number) =>
   `SELECT ${Array.from({ length: width }, (_, at) => `row ->> '$[${at}]'`).join(', ')}
-   FROM (SELECT jsonb(value) AS row FROM json_each(?) LIMIT -1 OFFSET 0)`;
+   FROM (SELECT jsonb(value) AS row FROM json_each(CAST(? AS TEXT)) LIMIT -1 OFFSET 0)`;

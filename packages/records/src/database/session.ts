@@ -2,7 +2,7 @@ import type { Instant } from '@parchi/rules';
 
 import type { Notifier } from '../reminders';
 
-import type { SqlDriver, SqlValue } from './driver';
+import type { SqlDriver, SqlParam, SqlValue } from './driver';
 
 /** One turn in the queue: the connection, and a clock that stands still meanwhile. */
 export interface Session extends SqlDriver {
@@ -14,18 +14,18 @@ export interface Session extends SqlDriver {
 export type Columns = Record<string, SqlValue>;
 
 /** Only a query may be stopped at its first row. A write that returns one has still to finish, and may fail. */
-export const firstRow = async <Row>(sql: SqlDriver, query: string, params?: SqlValue[]): Promise<Row | undefined> =>
+export const firstRow = async <Row>(sql: SqlDriver, query: string, params?: SqlParam[]): Promise<Row | undefined> =>
   (await sql.all<Row>(query, params, query.startsWith('SELECT')))[0];
 
 /** For a statement that always gives a row. */
-export async function onlyRow<Row>(sql: SqlDriver, query: string, params?: SqlValue[]) {
+export async function onlyRow<Row>(sql: SqlDriver, query: string, params?: SqlParam[]) {
   const row = await firstRow<Row>(sql, query, params);
   if (!row) throw new Error(`No row came from ${query}`);
   return row;
 }
 
 /** The one number that a query gives, such as a count or a sum. Null, as over no rows, is 0. */
-export const selectNumber = async (sql: SqlDriver, query: string, params?: SqlValue[]) =>
+export const selectNumber = async (sql: SqlDriver, query: string, params?: SqlParam[]) =>
   Object.values((await firstRow<Record<string, number | null>>(sql, query, params)) ?? {})[0] ?? 0;
 
 /** -1 for an empty table. */

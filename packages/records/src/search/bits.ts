@@ -1,4 +1,4 @@
-/** Bits are stored as text, six to a character, because the driver binds no blobs. */
+/** Bits are stored as text, six to a character, so that SQLite can join many rows into one value. */
 export const BITS = 6;
 export const NO_BITS = 2 ** BITS;
 export const WIDTH = 340;

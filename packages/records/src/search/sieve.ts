@@ -11,7 +11,7 @@ import { ENTRY_PARTS, GRAM_COUNT, writeGrams } from './grams';
 
 type Row = SearchEntry & { job: number };
 
-/** The grams that these entries have, and their rows of bits in one text. A rebuild comes by here 30 million times. */
+/** The grams that these entries have, and their rows of bits end to end. A rebuild comes by here 30 million times. */
 function sieveOf(entries: Row[]) {
   const grams: number[] = [];
   const starts = new Int32Array(GRAM_COUNT).fill(-1);
@@ -39,16 +39,15 @@ function sieveOf(entries: Row[]) {
       }
     }
   }
-  return { grams, rows: new TextDecoder().decode(rows.subarray(0, grams.length * WIDTH)) };
+  return { grams, rows: rows.slice(0, grams.length * WIDTH) };
 }
 
 /** Takes all the entries of one segment. A gram that none of them has any more may stay, which does no harm. */
 export async function storeSieve(sql: SqlWriter, segment: number, entries: Row[]) {
   const { grams, rows } = sieveOf(entries);
-  // As a blob, which SQLite can cut without counting its characters.
   await sql.all(
     `INSERT OR REPLACE INTO search_sieve (place, bits)
-     SELECT value * ${PLACES_PER_GRAM} + ?, CAST(substr(CAST(? AS BLOB), key * ${WIDTH} + 1, ${WIDTH}) AS TEXT)
+     SELECT value * ${PLACES_PER_GRAM} + ?, CAST(substr(?, key * ${WIDTH} + 1, ${WIDTH}) AS TEXT)
      FROM json_each(?)`,
     [segment, rows, JSON.stringify(grams)],
   );

@@ -1,10 +1,17 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
-import type { SqlDriver, SqlValue } from '@parchi/records';
+import type { SqlDriver, SqlParam } from '@parchi/records';
 
 interface Statement {
   native: Parameters<SQLiteDatabase['nativeDatabase']['prepareAsync']>[0];
   columns?: Promise<string[]>;
+}
+
+function byPlace(params: SqlParam[]) {
+  const plain: Record<number, Exclude<SqlParam, Uint8Array>> = {};
+  const blobs: Record<number, Uint8Array> = {};
+  params.forEach((value, at) => (value instanceof Uint8Array ? (blobs[at] = value) : (plain[at] = value)));
+  return { plain, blobs };
 }
 
 /**
@@ -36,10 +43,10 @@ export async function openSqlite(databaseName: string): Promise<SqlDriver> {
     rewinding.add(done);
   }
 
-  async function run(sql: string, statement: Statement, params: SqlValue[], firstOnly: boolean) {
+  async function run(sql: string, statement: Statement, params: SqlParam[], firstOnly: boolean) {
     const { native } = statement;
-    const byPlace = Object.fromEntries(params.entries());
-    const { firstRowValues } = await native.runAsync(nativeDatabase, byPlace, {}, true);
+    const { plain, blobs } = byPlace(params);
+    const { firstRowValues } = await native.runAsync(nativeDatabase, plain, blobs, true);
     if (firstRowValues.length === 0) {
       keep(sql, statement);
       return [];
@@ -57,7 +64,7 @@ export async function openSqlite(databaseName: string): Promise<SqlDriver> {
       await Promise.all(rewinding);
       await connection.execAsync(sql);
     },
-    async all<Row>(sql: string, params: SqlValue[] = [], firstOnly = false) {
+    async all<Row>(sql: string, params: SqlParam[] = [], firstOnly = false) {
       const statement = idle.get(sql)?.pop() ?? (await prepare(sql));
       try {
         return (await run(sql, statement, params, firstOnly)) as Row[];
