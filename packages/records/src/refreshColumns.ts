@@ -1,4 +1,5 @@
 import type { SqlDriver, SqlWriter } from './database/driver';
+import type { OnProgress } from './database/migrations';
 import { inStretches } from './database/pipelined';
 import { selectLastKey } from './database/session';
 import { derivedColumns, staleColumns } from './derived';
@@ -24,14 +25,16 @@ async function storeDerivedColumns(sql: SqlWriter, jobs: Awaited<ReturnType<type
 }
 
 /** What is derived but stands in the shop's own tables. A backup holds it, so only a migration can leave it stale. */
-export async function refreshDerivedColumns(sql: SqlDriver) {
+export async function refreshDerivedColumns(sql: SqlDriver, onProgress: OnProgress) {
+  const lastKey = await selectLastKey(sql, 'jobs');
   await inStretches(sql, {
-    lastKey: await selectLastKey(sql, 'jobs'),
+    lastKey,
     length: JOBS_AT_ONCE,
     read: (first) => selectFacts(sql, IN_RANGE, first, first + JOBS_AT_ONCE),
-    async write(ahead, jobs) {
+    async write(ahead, jobs, first) {
       await storeDerivedColumns(ahead, jobs);
       await storePaymentKinds(ahead, jobs);
+      onProgress(Math.min(1, (first + JOBS_AT_ONCE) / (lastKey + 1)));
     },
   });
 }

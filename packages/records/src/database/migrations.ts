@@ -17,8 +17,8 @@ export type OnProgress = (fraction: number) => void;
 /** Entry n takes a database from version n to n + 1. A released entry never changes. */
 export const MIGRATIONS: Migration[] = [SCHEMA_1, SCHEMA_2];
 
-/** For the progress bar: about this much of an upgrade goes on its migrations, and the rest on the rebuild. */
-const MIGRATING_SHARE = 0.4;
+/** For the progress bar: about this much of an upgrade is done after its migrations, and after the derived columns. */
+const [MIGRATED, REFRESHED] = [0.3, 0.45];
 
 const stepsOf = (migration: Migration): Step[] => (Array.isArray(migration) ? migration.flatMap(stepsOf) : [migration]);
 
@@ -32,13 +32,15 @@ export async function runMigration(sql: SqlDriver, migration: Migration, onProgr
 
 /** Brings the rows of an earlier version up to date, for an app update and a restore alike. It needs a transaction. */
 export async function upgradeRows(sql: SqlDriver, pending: Migration[], onProgress?: OnProgress) {
-  const steps = pending.length > 0 ? [pending, refreshDerivedColumns] : [];
+  if (pending.length === 0) return rebuildDerived(sql, onProgress);
+  const between = (from: number, to: number) => (done: number) => onProgress?.(from * (1 - done) + to * done);
   // The rows are sound already, and SQLite would check them all again for each new column.
   await sql.exec('PRAGMA ignore_check_constraints = ON');
-  await runMigration(sql, steps, (done) => onProgress?.(done * MIGRATING_SHARE)).finally(() =>
+  await runMigration(sql, pending, between(0, MIGRATED)).finally(() =>
     sql.exec('PRAGMA ignore_check_constraints = OFF'),
   );
-  await rebuildDerived(sql, (done) => onProgress?.(1 - (1 - done) * (1 - MIGRATING_SHARE)));
+  await refreshDerivedColumns(sql, between(MIGRATED, REFRESHED));
+  await rebuildDerived(sql, between(REFRESHED, 1));
 }
 
 export async function migrate(driver: SqlDriver, migrations = MIGRATIONS, onProgress?: OnProgress) {
