@@ -13,7 +13,7 @@ export type { BackupCrypto, BackupKey, KeyMaterial, Secrets } from './format/key
 export { createKeyMaterial, importBackupKey } from './format/keys';
 export { createPhotoCopy, type PhotoCopy } from './format/photoCopy';
 export { createSpareBuffers } from './format/spareBuffers';
-export { type ByteSource, compressedSource, expandSource } from './format/source';
+export { type ByteSource, compressedSource, expandedBytes, expandSource } from './format/source';
 export { createSpool, type Spool } from './format/spool';
 export { openJobCount } from './format/summary';
 export { parseNewPassphrase, parsePassphrase } from './passphrase';

@@ -3,14 +3,11 @@ import { amountDue, type JobAmounts, type JobFields, repairKey } from '@parchi/r
 
 import type { Columns } from './database/session';
 
-/** All that the derived data of a job follows from. */
-export type JobFacts = JobFields & JobAmounts & { key: number; jobNumber: string };
-
 /** The tables that a rebuild fills from nothing. */
 export const DERIVED_TABLES = ['job_search', 'search_sieve', 'customer_names', 'present_names', 'habits', 'reminders'];
 
 type ColumnFacts = JobAmounts & Pick<JobFields, 'brand' | 'model' | 'problem'>;
-type DerivedColumns = ReturnType<typeof derivedColumns>;
+export type DerivedColumns = ReturnType<typeof derivedColumns>;
 
 /** The derived columns of the jobs table. */
 export const derivedColumns = (job: ColumnFacts) => ({

@@ -3,7 +3,7 @@ import { SEARCHED_COLUMNS } from '@parchi/rules';
 import type { SqlDriver } from './database/driver';
 import type { OnProgress } from './database/migrations';
 import { inStretches } from './database/pipelined';
-import { selectLastKey } from './database/session';
+import { execEach, selectLastKey } from './database/session';
 import { DERIVED_TABLES } from './derived';
 import { countHabits } from './habits';
 import { scheduleOf } from './jobs/jobReminders';
@@ -20,7 +20,7 @@ const selectTexts = selectingFacts(['key', 'jobNumber', 'leftItems', ...SEARCHED
 
 /** Fills the derived tables after every migration and restore, so that a better rule never leaves old rows behind. */
 export async function rebuildDerived(sql: SqlDriver, onProgress?: OnProgress) {
-  await sql.exec(DERIVED_TABLES.map((table) => `DELETE FROM ${table}`).join('; '));
+  await execEach(sql, DERIVED_TABLES, (table) => `DELETE FROM ${table}`);
   const lastKey = await selectLastKey(sql, 'jobs');
   await indexAllNames(sql);
   await inStretches(sql, {
@@ -30,8 +30,8 @@ export async function rebuildDerived(sql: SqlDriver, onProgress?: OnProgress) {
     async write(ahead, jobs, first) {
       await indexSegment(ahead, first / SEGMENT, jobs, lastKey);
       await countHabits(ahead, jobs, 1);
-      onProgress?.(Math.min(1, (first + SEGMENT) / (lastKey + 1)));
     },
+    onProgress,
   });
   for (let first = 0; first <= lastKey; first += SEGMENT) {
     const unsettled = await selectStates(sql, `${IN_RANGE} AND ${UNSETTLED}`, first, first + SEGMENT);

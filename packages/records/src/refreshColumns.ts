@@ -26,15 +26,14 @@ async function storeDerivedColumns(sql: SqlWriter, jobs: Awaited<ReturnType<type
 
 /** What is derived but stands in the shop's own tables. A backup holds it, so only a migration can leave it stale. */
 export async function refreshDerivedColumns(sql: SqlDriver, onProgress: OnProgress) {
-  const lastKey = await selectLastKey(sql, 'jobs');
   await inStretches(sql, {
-    lastKey,
+    lastKey: await selectLastKey(sql, 'jobs'),
     length: JOBS_AT_ONCE,
     read: (first) => selectFacts(sql, IN_RANGE, first, first + JOBS_AT_ONCE),
-    async write(ahead, jobs, first) {
+    async write(ahead, jobs) {
       await storeDerivedColumns(ahead, jobs);
       await storePaymentKinds(ahead, jobs);
-      onProgress(Math.min(1, (first + JOBS_AT_ONCE) / (lastKey + 1)));
     },
+    onProgress,
   });
 }

@@ -28,5 +28,6 @@ export const joinSources = (sources: ByteSource[]): ByteSource => ({
 
 export const compressedSource = async (text: string) => sourceOf(await compress(text));
 
-export const expandSource = async ({ read, length }: ByteSource) =>
-  new TextDecoder().decode(await expand(await read(0, length)));
+export const expandedBytes = async ({ read, length }: ByteSource) => expand(await read(0, length));
+
+export const expandSource = async (source: ByteSource) => new TextDecoder().decode(await expandedBytes(source));

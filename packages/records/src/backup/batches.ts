@@ -1,5 +1,5 @@
 // A backup's pages are small so that the counter never waits for one. A restore takes many at a time.
-import { type ByteSource, type Entry, expand, joinBytes, totalLength } from '@parchi/backend';
+import { type ByteSource, type Entry, expandedBytes, joinBytes, totalLength } from '@parchi/backend';
 
 /** Compressed, which is about a third of the text. */
 const BATCH_BYTES = 200_000;
@@ -23,7 +23,7 @@ const [OPEN, COMMA, CLOSE] = [Uint8Array.of(0x5b), Uint8Array.of(0x2c), Uint8Arr
 
 /** The rows of all its pages, as one JSON array in UTF-8. */
 export async function expandBatch({ pages }: Batch) {
-  const expanded = await Promise.all(pages.map(async ({ read, length }) => expand(await read(0, length))));
+  const expanded = await Promise.all(pages.map(expandedBytes));
   const rows = expanded.map((array) => array.subarray(1, -1)).filter(({ length }) => length > 0);
   return joinBytes([OPEN, ...rows.flatMap((some) => [COMMA, some]).slice(1), CLOSE]);
 }

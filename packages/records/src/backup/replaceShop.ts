@@ -3,7 +3,7 @@ import { type Entry, type StoredBackup, workAhead } from '@parchi/backend';
 import { LARGE_CACHE, USUAL_CACHE } from '../database/cache';
 import { type Migration, runMigration, upgradeRows } from '../database/migrations';
 import { pipelined } from '../database/pipelined';
-import { firstRow, type Session } from '../database/session';
+import { execEach, firstRow, type Session } from '../database/session';
 import { inTransaction } from '../database/transaction';
 
 import { storeGoodBackup } from './backupRecords';
@@ -27,16 +27,10 @@ export interface Replacement {
 /** Of a restore's time, the rest of which goes to the derived data. */
 const LOADING_SHARE = 0.6;
 
-/** In one call, since each crosses a thread. */
-const execEach = (session: Session, names: string[], statementFor: (name: string) => string) =>
-  session.exec(names.map(statementFor).join(';'));
-
-const namesOf = (items: { name: string }[]) => items.map(({ name }) => name);
-
 async function loadRows(session: Session, { manifest, rows, onProgress }: Replacement) {
   const tables = (await describeTables(session)).filter(({ name }) => !PHONE_TABLES.includes(name));
   // A migration may have put starting rows there.
-  await execEach(session, namesOf(tables), (name) => `DELETE FROM ${name}`);
+  await execEach(session, tables, ({ name }) => `DELETE FROM ${name}`);
   const batches = batchesOf(rows);
   let loaded = 0;
   await pipelined(session, async (ahead) => {
@@ -54,9 +48,9 @@ async function withoutIndexes(session: Session, work: () => Promise<void>) {
   const indexes = await session.all<{ name: string; sql: string }>(
     "SELECT name, sql FROM sqlite_schema WHERE type = 'index' AND sql GLOB 'CREATE INDEX *' ORDER BY rowid",
   );
-  await execEach(session, namesOf(indexes), (name) => `DROP INDEX ${name}`);
+  await execEach(session, indexes, ({ name }) => `DROP INDEX ${name}`);
   await work();
-  await session.exec(indexes.map(({ sql }) => sql).join(';'));
+  await execEach(session, indexes, ({ sql }) => sql);
 }
 
 async function checkWhole(session: Session, { jobCount, photoCount }: Manifest) {
@@ -88,7 +82,7 @@ async function swap(session: Session, replacement: Replacement) {
     CREATE TEMP TABLE former_photos AS SELECT id, filePath AS path FROM photos`);
   const oldTables = await describeTables(session);
   await execEach(session, PHONE_TABLES, (name) => `CREATE TEMP TABLE kept_${name} AS SELECT * FROM ${name}`);
-  await execEach(session, namesOf(oldTables), (name) => `DROP TABLE ${name}`);
+  await execEach(session, oldTables, ({ name }) => `DROP TABLE ${name}`);
   await rebuild(session, replacement);
   await execEach(
     session,

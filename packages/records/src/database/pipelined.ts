@@ -25,10 +25,12 @@ interface Stretches<Rows> {
   length: number;
   read(first: number): Promise<Rows>;
   write(ahead: SqlWriter, rows: Rows, first: number): Promise<unknown>;
+  onProgress?(fraction: number): void;
 }
 
 /** Goes through a table by its keys, and reads each stretch while the one before is worked on. */
-export async function inStretches<Rows>(sql: SqlDriver, { lastKey, length, read, write }: Stretches<Rows>) {
+export async function inStretches<Rows>(sql: SqlDriver, stretches: Stretches<Rows>) {
+  const { lastKey, length, read, write, onProgress } = stretches;
   if (lastKey < 0) return;
   await pipelined(sql, async (ahead) => {
     let next = await ahead.start(() => read(0));
@@ -36,6 +38,7 @@ export async function inStretches<Rows>(sql: SqlDriver, { lastKey, length, read,
       const rows = await next.rows;
       if (first + length <= lastKey) next = await ahead.start(() => read(first + length));
       await write(ahead, rows, first);
+      onProgress?.(Math.min(1, (first + length) / (lastKey + 1)));
     }
   });
 }

@@ -32,6 +32,10 @@ export const selectNumber = async (sql: SqlDriver, query: string, params?: SqlPa
 export const selectLastKey = (sql: SqlDriver, table: string) =>
   selectNumber(sql, `SELECT coalesce(max(key), -1) FROM ${table}`);
 
+/** In one call, since each crosses a thread. */
+export const execEach = <Item>(sql: SqlDriver, items: Item[], statementFor: (item: Item) => string) =>
+  sql.exec(items.map(statementFor).join(';'));
+
 export const marks = (count: number) => '?, '.repeat(count).slice(0, -2);
 
 /** Table and column names come from the code alone; every value is bound. */

@@ -1,14 +1,15 @@
-import type { JobSummary, PaymentFacts, ReminderFacts } from '@parchi/rules';
+import type { JobAmounts, JobFields, JobSummary, PaymentFacts, ReminderFacts } from '@parchi/rules';
 
 import type { SqlDriver, SqlValue } from '../database/driver';
 import { jsonObjectOf, namedRows } from '../database/jsonRows';
-import type { derivedColumns, JobFacts } from '../derived';
+import type { DerivedColumns } from '../derived';
 
 import { FIELD_VALUES, HAS_LOCK, PAID, parseFields, partsIn, SUMMARY } from './jobSql';
 
 /** A job's facts, with what was last derived from them. Its payments are in the order of entry. */
-export type StoredFacts = JobFacts &
-  ReturnType<typeof derivedColumns> & { payments: (PaymentFacts & { key: number })[] };
+export type StoredFacts = JobFields &
+  JobAmounts &
+  DerivedColumns & { key: number; jobNumber: string; payments: (PaymentFacts & { key: number })[] };
 
 /** All that a change to a job goes by. */
 export type JobState = StoredFacts & JobSummary & ReminderFacts & { hasLock: boolean; paymentIds: string[] };
